@@ -1,0 +1,38 @@
+import {
+  APEX_HOST,
+  isAddressRecord,
+  MIN_TTL,
+  type RecordManager,
+  type ZoneRecord,
+} from './dns-record';
+
+const WEB_HOSTS = [APEX_HOST, 'www'];
+
+/** Creates the records that point the apex and `www` at our web servers' `addresses`. */
+export function createWebRecords(
+  addresses: readonly string[],
+  managedBy: RecordManager,
+): ZoneRecord[] {
+  return WEB_HOSTS.flatMap((host) =>
+    addresses.map((value): ZoneRecord => {
+      return { type: value.includes(':') ? 'AAAA' : 'A', host, value, ttl: MIN_TTL, managedBy };
+    }),
+  );
+}
+
+/** Returns the owner's own records that forwarding or a landing page replaces. */
+export function selectReplacedWebRecords<Item extends ZoneRecord>(
+  records: readonly Item[],
+): Item[] {
+  return records.filter(
+    (record) =>
+      !record.managedBy &&
+      WEB_HOSTS.includes(record.host) &&
+      (isAddressRecord(record) || record.type === 'CNAME'),
+  );
+}
+
+/** Returns the domain whose forward or landing page answers requests for `hostname`. */
+export function getWebDomainName(hostname: string): string {
+  return hostname.toLowerCase().replace(/^www\.(?=[^.]+\.[^.])|\.$/g, '');
+}
