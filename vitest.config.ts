@@ -1,24 +1,21 @@
 import { defineConfig } from 'vitest/config';
 
-function defineProject(name, include, options = {}) {
-  return { extends: true, test: { name, include, ...options } };
-}
-
-const databaseSetup = { globalSetup: ['test/support/global-setup.ts'] };
+const testFilesByProject = {
+  server: '{apps/server/src,dev,test/api,test/contract}/**/*.test.{ts,tsx}',
+  conformance: 'test/conformance/**/*.test.ts',
+  deploy: 'test/deploy/**/*.test.ts',
+};
 
 export default defineConfig({
   test: {
+    // Each file builds its own server and database, so files can share loaded modules.
+    isolate: false,
     testTimeout: 90_000,
     hookTimeout: 120_000,
     expect: { poll: { timeout: 30_000, interval: 25 } },
-    projects: [
-      defineProject(
-        'server',
-        ['{apps/server,dev,test/api,test/contract}/**/*.test.{ts,tsx}'],
-        databaseSetup,
-      ),
-      defineProject('conformance', ['test/conformance/**/*.test.ts']),
-      defineProject('deploy', ['test/deploy/**/*.test.ts'], databaseSetup),
-    ],
+    projects: Object.entries(testFilesByProject).map(([name, pattern]) => ({
+      extends: true,
+      test: { name, include: [pattern] },
+    })),
   },
 });

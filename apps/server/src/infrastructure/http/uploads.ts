@@ -1,0 +1,22 @@
+import { z } from 'zod';
+import type { Api } from './api';
+
+/** Route options and schema members for a body that is one file. */
+export const uploadRoute = {
+  bodyLimit: 50 * 2 ** 20,
+  schema: {
+    consumes: ['application/octet-stream'],
+    body: z.custom<Buffer>(
+      (body) => Buffer.isBuffer(body),
+      'Send the file as application/octet-stream.',
+    ),
+  },
+};
+
+export function acceptUploads(api: Api): void {
+  api.addContentTypeParser(
+    'application/octet-stream',
+    { parseAs: 'buffer' },
+    (_request, body, done) => done(null, body),
+  );
+}

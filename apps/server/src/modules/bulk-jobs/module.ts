@@ -1,0 +1,3 @@
+import type { ServerModule } from '../../infrastructure/server-module';
+
+export const bulkJobsModule: ServerModule = {};

@@ -1,0 +1,15 @@
+import type { Environment } from '@domain-manager/server/infrastructure/configuration';
+
+/** Development defaults. Mail listeners use the ports after `port`. */
+export function createDevEnvironment(databaseUrl: string, port: number): Environment {
+  return {
+    DATABASE_URL: databaseUrl,
+    PORT: String(port),
+    PUBLIC_URL: `http://localhost:${port}`,
+    SMTP_URL: `smtp://127.0.0.1:${port + 1}`,
+    INBOUND_SMTP_PORT: String(port + 3),
+    MAIL_FROM: 'Domain Manager <notifications@domain-manager.example>',
+    ENCRYPTION_KEYS: Buffer.alloc(32, 'development').toString('base64'),
+    LOG_LEVEL: 'warn',
+  };
+}
