@@ -1,0 +1,80 @@
+import type { Contact } from '@domain-manager/core/contacts/contact';
+import { isEqual } from 'es-toolkit';
+import { sql } from 'kysely';
+import type { Context } from '../../infrastructure/context';
+import type { Transaction } from '../../infrastructure/database/database';
+import { publishUserEvent } from '../../infrastructure/events';
+import { ProblemError } from '../../infrastructure/http/problem';
+import { getContact, listContacts, type ContactProfile } from './read-contacts';
+import { publishContactTask } from './tasks';
+
+const MAX_CONTACT_COUNT = 100;
+
+/** Serializes the user's contact changes, so that exactly one contact is the default. */
+async function beginContactChange(transaction: Transaction, userId: string): Promise<void> {
+  await sql`SELECT pg_advisory_xact_lock(hashtextextended(${`contacts:${userId}`}, 0))`.execute(
+    transaction,
+  );
+  await publishUserEvent(transaction, userId, { type: 'contacts' });
+}
+
+/** The user's first contact becomes the default. */
+export async function createContact(
+  context: Context,
+  transaction: Transaction,
+  userId: string,
+  contact: Contact,
+): Promise<ContactProfile> {
+  await beginContactChange(transaction, userId);
+  const { length: contactCount } = await listContacts(transaction, userId);
+  if (contactCount >= MAX_CONTACT_COUNT) {
+    throw new ProblemError(
+      400,
+      'limit_exceeded',
+      `You can keep up to ${MAX_CONTACT_COUNT} contacts.`,
+    );
+  }
+  const row = await transaction
+    .insertInto('contacts')
+    .values({
+      userId,
+      details: JSON.stringify(contact),
+      isDefault: contactCount === 0,
+      createdAt: context.clock.now(),
+    })
+    .returning(['id', 'isDefault'])
+    .executeTakeFirstOrThrow();
+  return { ...contact, ...row };
+}
+
+export async function updateContact(
+  transaction: Transaction,
+  userId: string,
+  contactId: string,
+  contact: Contact,
+): Promise<ContactProfile> {
+  await beginContactChange(transaction, userId);
+  const { id, isDefault, ...previousContact } = await getContact(transaction, userId, contactId);
+  if (!isEqual(contact, previousContact)) {
+    await transaction
+      .updateTable('contacts')
+      .set({ details: JSON.stringify(contact) })
+      .where('id', '=', id)
+      .execute();
+    await publishContactTask.enqueue(transaction, { userId, contactId, afterName: '' });
+  }
+  return { ...contact, id, isDefault };
+}
+
+export async function setDefaultContact(
+  transaction: Transaction,
+  userId: string,
+  contactId: string,
+): Promise<ContactProfile> {
+  await beginContactChange(transaction, userId);
+  const contact = await getContact(transaction, userId, contactId);
+  const contacts = transaction.updateTable('contacts').where('userId', '=', userId);
+  await contacts.set({ isDefault: false }).where('isDefault', '=', true).execute();
+  await contacts.set({ isDefault: true }).where('id', '=', contactId).execute();
+  return { ...contact, isDefault: true };
+}
