@@ -1,0 +1,19 @@
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, type ReactNode } from 'react';
+import { restoreSession } from '@/api/session';
+import { usePlatform } from '@/platform/platform-context';
+import { AppProviders } from './app-providers';
+import { ScreenStack } from './screen-stack';
+
+export function RootLayout(): ReactNode {
+  const platform = usePlatform();
+  useEffect(() => {
+    restoreSession(platform).catch(platform.monitoring.captureError);
+  }, [platform]);
+  return (
+    <AppProviders>
+      <StatusBar style="auto" />
+      <ScreenStack />
+    </AppProviders>
+  );
+}

@@ -1,0 +1,76 @@
+import type { ReactNode } from 'react';
+import { CountBadge } from '@/ui/badge';
+import { formatCount } from '@/ui/format-count';
+import { Icon, type IconComponent } from '@/ui/icon';
+import { Text } from '@/ui/text';
+import { createStyles } from '@/ui/theme';
+import { radii } from '@/ui/tokens';
+import { Touchable } from '@/ui/touchable';
+
+interface SidebarItemProps {
+  label: string;
+  icon: IconComponent;
+  onPress: () => void;
+  role?: 'link' | 'button';
+  selected?: boolean;
+  count?: number;
+  unreadCount?: number;
+  trailingIcon?: IconComponent;
+  accessibilityLabel?: string;
+}
+
+export function SidebarItem({
+  label,
+  icon,
+  onPress,
+  role = 'link',
+  selected,
+  count,
+  unreadCount = 0,
+  trailingIcon,
+  accessibilityLabel,
+}: SidebarItemProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <Touchable
+      role={role}
+      aria-label={unreadCount > 0 ? `${label}, ${unreadCount} unread` : accessibilityLabel}
+      aria-current={selected ? 'page' : undefined}
+      feedback="opacity"
+      onPress={() => onPress()}
+      style={[styles.item, selected && styles.selected]}
+      hoverStyle={!selected && styles.hovered}
+    >
+      <Icon icon={icon} color={selected ? 'accent' : 'secondary'} />
+      <Text
+        color={selected ? 'accent' : 'text'}
+        weight={selected ? 'medium' : 'regular'}
+        numberOfLines={1}
+        style={styles.label}
+      >
+        {label}
+      </Text>
+      {count !== undefined && (
+        <Text variant="caption" color="secondary">
+          {formatCount(count)}
+        </Text>
+      )}
+      <CountBadge count={unreadCount} />
+      {trailingIcon && <Icon icon={trailingIcon} size={14} />}
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  item: {
+    minHeight: 32,
+    paddingHorizontal: 8,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    borderRadius: radii.control,
+  },
+  selected: { backgroundColor: colors.accentTint },
+  hovered: { backgroundColor: colors.muted },
+  label: { flex: 1 },
+}));

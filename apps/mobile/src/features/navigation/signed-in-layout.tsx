@@ -1,0 +1,55 @@
+import { Redirect, useGlobalSearchParams, usePathname, useSegments, type Href } from 'expo-router';
+import { useEffect, useState, type ReactNode } from 'react';
+import { connectEventChannel } from '@/api/event-channel';
+import { useSession } from '@/api/session';
+import { AccountQueryProvider } from '@/query/account-query-provider';
+import { Column, Row } from '@/ui/layout';
+import { useTheme } from '@/ui/theme';
+import { TopLayer } from '@/ui/top-layer';
+import { ScreenStack } from './screen-stack';
+import { Sidebar } from './sidebar';
+
+export function SignedInLayout(): ReactNode {
+  const status = useSession((session) => session.status);
+  const userId = useSession((session) => session.user?.id);
+  const [wasSignedIn, setWasSignedIn] = useState(false);
+  if (userId && !wasSignedIn) setWasSignedIn(true);
+
+  if (status === 'restoring') return null;
+  if (!userId) return wasSignedIn ? <Redirect href="/sign-in" /> : <DeepLinkRedirect />;
+  return (
+    <AccountQueryProvider key={userId} userId={userId}>
+      <AccountFrame />
+    </AccountQueryProvider>
+  );
+}
+
+function AccountFrame(): ReactNode {
+  const { isDesktop } = useTheme();
+  useEffect(() => connectEventChannel(), []);
+  return (
+    <TopLayer content={null}>
+      <Row fill gap={0} align="stretch">
+        {isDesktop && <Sidebar />}
+        <Column fill role="main">
+          <ScreenStack />
+        </Column>
+      </Row>
+    </TopLayer>
+  );
+}
+
+/** Opens Sign in, which then returns to the requested route. */
+function DeepLinkRedirect(): ReactNode {
+  const pathname = usePathname();
+  const segments: string[] = useSegments();
+  const params = useGlobalSearchParams<Record<string, string>>();
+  const [href] = useState((): Href => {
+    const query = new URLSearchParams(
+      Object.entries(params).filter(([key]) => !segments.includes(`[${key}]`)),
+    ).toString();
+    const next = query ? `${pathname}?${query}` : pathname;
+    return { pathname: '/sign-in', params: next === '/' || next === '/domains' ? {} : { next } };
+  });
+  return <Redirect href={href} />;
+}

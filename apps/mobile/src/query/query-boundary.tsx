@@ -1,0 +1,73 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useEffect, type ReactNode } from 'react';
+import { usePlatform } from '@/platform/platform-context';
+import { Button } from '@/ui/button';
+import { EmptyState } from '@/ui/empty-state';
+import { Column } from '@/ui/layout';
+import { Notice } from '@/ui/notice';
+import { Skeleton } from '@/ui/skeleton';
+import { useIsOffline } from './connectivity';
+
+type QueryState = Pick<UseQueryResult, 'error' | 'isFetching'> & { refetch: () => unknown };
+
+interface ErrorBannerProps {
+  query: QueryState;
+  /** Adds a margin, for a parent without padding. */
+  inset?: boolean;
+}
+
+/** The banner for a failed load. Each failure is reported to monitoring. Offline, the Offline banner replaces it. */
+export function ErrorBanner({ query, inset }: ErrorBannerProps): ReactNode {
+  const { monitoring } = usePlatform();
+  const error = useIsOffline() ? null : query.error;
+  useEffect(() => {
+    if (error) monitoring.captureError(error, { source: 'error-banner' });
+  }, [error, monitoring]);
+  if (!error) return null;
+  return (
+    <Column padding={inset ? 12 : 0}>
+      <Notice
+        tone="danger"
+        title="Couldn't load this data"
+        action={
+          <Button label="Retry" loading={query.isFetching} onPress={() => void query.refetch()} />
+        }
+      />
+    </Column>
+  );
+}
+
+interface QueryBoundaryProps<Data> extends ErrorBannerProps {
+  query: QueryState & { data: Data | undefined };
+  skeleton?: ReactNode;
+  children: (data: Data) => ReactNode;
+}
+
+/** Renders the loading, failed and offline states of `query`. Cached data stays visible below the banner. */
+export function QueryBoundary<Data>({
+  query,
+  inset,
+  skeleton,
+  children,
+}: QueryBoundaryProps<Data>): ReactNode {
+  const isOffline = useIsOffline();
+  function renderContent(): ReactNode {
+    if (query.data !== undefined) return children(query.data);
+    if (isOffline)
+      return (
+        <EmptyState
+          icon={WifiOff}
+          title="Not saved on this device"
+          message="This will load when you are connected again."
+        />
+      );
+    return query.error ? null : (skeleton ?? <Skeleton />);
+  }
+  return (
+    <>
+      <ErrorBanner query={query} inset={inset} />
+      {renderContent()}
+    </>
+  );
+}

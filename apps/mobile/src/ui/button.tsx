@@ -1,0 +1,90 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator } from 'react-native';
+import { Icon, type IconComponent } from './icon';
+import { Text } from './text';
+import { createStyles, useTheme } from './theme';
+import { radii, type ColorName } from './tokens';
+import { Touchable, type ControlProps } from './touchable';
+
+const labelColors = {
+  primary: 'onAccent',
+  secondary: 'text',
+  danger: 'danger',
+  link: 'accent',
+} satisfies Record<string, ColorName>;
+
+export interface ButtonProps extends ControlProps {
+  label: string;
+  onPress: () => void;
+  /** Defaults to `secondary`. A screen has one `primary` button. */
+  variant?: keyof typeof labelColors;
+  icon?: IconComponent;
+  /** Shows a spinner and ignores presses. */
+  loading?: boolean;
+  /** Takes the remaining width of a row. */
+  fill?: boolean;
+  accessibilityLabel?: string;
+}
+
+export function Button({
+  label,
+  onPress,
+  variant = 'secondary',
+  icon,
+  loading,
+  fill,
+  disabled,
+  accessibilityLabel,
+  ...props
+}: ButtonProps): ReactNode {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const color = labelColors[variant];
+  return (
+    <Touchable
+      {...props}
+      aria-label={accessibilityLabel ?? label}
+      aria-busy={loading}
+      disabled={disabled || loading}
+      feedback={variant === 'primary' || variant === 'link' ? 'opacity' : 'highlight'}
+      onPress={() => onPress()}
+      style={[styles.button, styles[variant], fill && styles.fill]}
+    >
+      {loading ? (
+        <ActivityIndicator aria-hidden color={colors[color]} style={styles.spinner} />
+      ) : (
+        icon && <Icon icon={icon} color={color} />
+      )}
+      <Text
+        variant={variant === 'link' ? 'base' : 'body'}
+        color={color}
+        weight="medium"
+        align="center"
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles(({ colors, sizes, isDesktop }) => {
+  const outlined = { backgroundColor: colors.surface, borderColor: colors.border, borderWidth: 1 };
+  return {
+    button: {
+      minHeight: sizes.control,
+      minWidth: sizes.control,
+      paddingHorizontal: isDesktop ? 12 : 16,
+      borderRadius: radii.control,
+      flexDirection: 'row',
+      alignItems: 'center',
+      justifyContent: 'center',
+      gap: 6,
+    },
+    primary: { backgroundColor: colors.accent },
+    secondary: outlined,
+    danger: outlined,
+    link: { paddingHorizontal: 0 },
+    fill: { flex: 1 },
+    spinner: { width: 16, height: 16, transform: [{ scale: 0.8 }] },
+  };
+});

@@ -1,0 +1,96 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Icon, type IconComponent } from './icon';
+import { Column } from './layout';
+import { Text } from './text';
+import { createStyles } from './theme';
+import { gutter } from './tokens';
+import { Touchable, type ControlProps } from './touchable';
+
+interface ListRowProps extends ControlProps {
+  title: ReactNode;
+  subtitle?: ReactNode;
+  icon?: IconComponent;
+  leading?: ReactNode;
+  /** Text or badges at the end of the pressable area. */
+  trailing?: ReactNode;
+  /** Controls beside the pressable area. They replace the chevron. */
+  actions?: ReactNode;
+  onPress?: () => void;
+  /** Draws a bottom line, for rows outside a divided `Card`. */
+  bordered?: boolean;
+  accessibilityLabel?: string;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  leading,
+  trailing,
+  actions,
+  onPress,
+  bordered,
+  accessibilityLabel,
+  testID,
+  ...props
+}: ListRowProps): ReactNode {
+  const styles = useStyles();
+  const content = (
+    <>
+      {icon && <Icon icon={icon} size={18} />}
+      {leading}
+      <Column fill gap={2}>
+        {typeof title === 'string' ? <Text weight="medium">{title}</Text> : title}
+        {typeof subtitle === 'string' ? (
+          <Text variant="base" color="secondary">
+            {subtitle}
+          </Text>
+        ) : (
+          subtitle
+        )}
+      </Column>
+      {typeof trailing === 'string' ? (
+        <Text variant="base" color="secondary">
+          {trailing}
+        </Text>
+      ) : (
+        trailing
+      )}
+      {onPress && !actions && <Icon icon={ChevronRight} />}
+    </>
+  );
+  return (
+    <View testID={testID} style={[styles.row, bordered && styles.bordered]}>
+      {onPress ? (
+        <Touchable
+          {...props}
+          aria-label={accessibilityLabel}
+          onPress={() => onPress()}
+          style={styles.content}
+        >
+          {content}
+        </Touchable>
+      ) : (
+        <View style={styles.content}>{content}</View>
+      )}
+      {actions ? <View style={styles.actions}>{actions}</View> : null}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, isDesktop }) => ({
+  row: { flexDirection: 'row' },
+  bordered: { borderBottomWidth: 1, borderColor: colors.border },
+  content: {
+    flex: 1,
+    minHeight: isDesktop ? 40 : 52,
+    paddingHorizontal: gutter,
+    paddingVertical: isDesktop ? 8 : 10,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+  },
+  actions: { paddingRight: 8, flexDirection: 'row', alignItems: 'center', gap: 4 },
+}));

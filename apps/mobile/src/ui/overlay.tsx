@@ -1,0 +1,112 @@
+import type { ReactNode } from 'react';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type LayoutRectangle,
+  type ViewStyle,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStyles, useTheme } from './theme';
+import { radii } from './tokens';
+import { TopLayerOutlet } from './top-layer';
+
+interface OverlayProps {
+  label: string;
+  onClose: () => void;
+  /** Desktop width. */
+  width: number;
+  /** Window coordinates of a trigger. On a desktop the panel opens beside it, as a popover. */
+  anchor?: LayoutRectangle;
+  children: ReactNode;
+}
+
+const popoverMargin = 8;
+const popoverMaxHeight = 440;
+
+function getPopoverPosition(
+  anchor: LayoutRectangle,
+  width: number,
+  window: { width: number; height: number },
+): ViewStyle {
+  const fitsLeftAligned = anchor.x + width + popoverMargin <= window.width;
+  const left = Math.max(
+    popoverMargin,
+    fitsLeftAligned ? anchor.x : anchor.x + anchor.width - width,
+  );
+  const top = anchor.y + anchor.height + 4;
+  const spaceBelow = window.height - top - popoverMargin;
+  const spaceAbove = anchor.y - 4 - popoverMargin;
+  return spaceBelow >= Math.min(spaceAbove, 280)
+    ? { left, top, maxHeight: Math.min(spaceBelow, popoverMaxHeight) }
+    : {
+        left,
+        bottom: window.height - anchor.y + 4,
+        maxHeight: Math.min(spaceAbove, popoverMaxHeight),
+      };
+}
+
+/** A modal panel: a bottom sheet on a phone, a dialog or popover on a desktop. */
+export function Overlay({ label, onClose, width, anchor, children }: OverlayProps): ReactNode {
+  const styles = useStyles();
+  const { isDesktop } = useTheme();
+  const insets = useSafeAreaInsets();
+  const window = useWindowDimensions();
+  const isPopover = isDesktop && anchor !== undefined;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      animationType={isDesktop ? 'none' : 'fade'}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.container, !isPopover && [styles.backdrop, { paddingTop: insets.top + 24 }]]}
+      >
+        <View
+          onAccessibilityEscape={onClose}
+          style={[
+            styles.panel,
+            isDesktop ? { width } : { paddingBottom: insets.bottom },
+            isPopover && [styles.popover, getPopoverPosition(anchor, width, window)],
+          ]}
+        >
+          {children}
+        </View>
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.dismissArea} />
+      </KeyboardAvoidingView>
+      <TopLayerOutlet />
+    </Modal>
+  );
+}
+
+const useStyles = createStyles(({ colors, isDesktop }) => ({
+  container: isDesktop
+    ? { flex: 1, alignItems: 'center', justifyContent: 'center' }
+    : { flex: 1, justifyContent: 'flex-end' },
+  backdrop: { backgroundColor: colors.backdrop },
+  dismissArea: { ...StyleSheet.absoluteFill, cursor: 'auto' },
+  panel: {
+    zIndex: 1,
+    flexShrink: 1,
+    overflow: 'hidden',
+    backgroundColor: colors.surface,
+    ...(isDesktop
+      ? {
+          maxWidth: '94%',
+          marginBottom: 24,
+          borderWidth: 1,
+          borderColor: colors.border,
+          borderRadius: radii.card,
+          boxShadow: '0 8px 32px rgba(0, 0, 0, 0.16)',
+        }
+      : { borderTopLeftRadius: 16, borderTopRightRadius: 16 }),
+  },
+  popover: { position: 'absolute', marginBottom: 0 },
+}));

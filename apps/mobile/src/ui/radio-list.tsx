@@ -1,0 +1,90 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Card } from './card';
+import { Field, type FieldProps } from './field';
+import { Column } from './layout';
+import { getSpaceKeyProps } from './space-key-props';
+import { Text } from './text';
+import { createStyles } from './theme';
+import { Touchable, type ControlProps } from './touchable';
+
+interface RadioOption<Value> {
+  value: Value;
+  label: string;
+  description?: string;
+  trailing?: ReactNode;
+  disabled?: boolean;
+}
+
+export interface RadioListProps<Value> extends FieldProps, ControlProps {
+  options: readonly RadioOption<Value>[];
+  value: Value | null | undefined;
+  onChange: (value: Value) => void;
+}
+
+export function RadioList<Value>({
+  options,
+  value,
+  onChange,
+  disabled,
+  requiresNetwork,
+  testID,
+  ...fieldProps
+}: RadioListProps<Value>): ReactNode {
+  const styles = useStyles();
+  return (
+    <Field {...fieldProps}>
+      <Card divided role="radiogroup" aria-label={fieldProps.label} testID={testID}>
+        {options.map((option) => {
+          const isSelected = option.value === value;
+          const selectOption = (): void => onChange(option.value);
+          return (
+            <Touchable
+              key={String(option.value)}
+              {...getSpaceKeyProps(selectOption)}
+              role="radio"
+              aria-checked={isSelected}
+              disabled={disabled || option.disabled}
+              requiresNetwork={requiresNetwork}
+              feedback={isSelected ? 'opacity' : 'highlight'}
+              onPress={selectOption}
+              style={[styles.option, isSelected && styles.selectedOption]}
+            >
+              <View style={[styles.indicator, isSelected && styles.selectedIndicator]} />
+              <Column fill gap={2}>
+                <Text weight="medium">{option.label}</Text>
+                {option.description !== undefined && (
+                  <Text variant="base" color="secondary">
+                    {option.description}
+                  </Text>
+                )}
+              </Column>
+              {option.trailing}
+            </Touchable>
+          );
+        })}
+      </Card>
+    </Field>
+  );
+}
+
+const useStyles = createStyles(({ colors, sizes, isDesktop }) => ({
+  option: {
+    minHeight: sizes.control,
+    paddingHorizontal: 12,
+    paddingVertical: 10,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+  },
+  selectedOption: { backgroundColor: colors.accentTint },
+  indicator: {
+    width: isDesktop ? 16 : 20,
+    height: isDesktop ? 16 : 20,
+    borderRadius: 10,
+    borderWidth: 1,
+    borderColor: colors.control,
+    backgroundColor: colors.surface,
+  },
+  selectedIndicator: { borderWidth: isDesktop ? 5 : 6, borderColor: colors.accent },
+}));

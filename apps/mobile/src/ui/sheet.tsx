@@ -1,0 +1,87 @@
+import X from 'lucide-react-native/icons/x';
+import { useState, type ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { DiscardDialog } from './confirm-dialog';
+import { IconButton } from './icon-button';
+import { Overlay } from './overlay';
+import { Text } from './text';
+import { createStyles } from './theme';
+import { gutter } from './tokens';
+
+export interface SheetProps {
+  title: string;
+  onClose: () => void;
+  /** Defaults to true, so a sheet can be mounted conditionally, which also resets its state. */
+  visible?: boolean;
+  /** Asks for confirmation before closing. */
+  hasUnsavedChanges?: boolean;
+  /** Stays visible above the keyboard. */
+  footer?: ReactNode;
+  /** Set to false when `children` is a virtualised list: the body gets a fixed height and no padding. */
+  scroll?: boolean;
+  wide?: boolean;
+  children: ReactNode;
+}
+
+/** A bottom sheet on a phone and a dialog on a desktop. */
+export function Sheet({
+  title,
+  onClose,
+  visible = true,
+  hasUnsavedChanges,
+  footer,
+  scroll = true,
+  wide,
+  children,
+}: SheetProps): ReactNode {
+  const styles = useStyles();
+  const [isConfirming, setIsConfirming] = useState(false);
+  if (!visible) return null;
+  const requestClose = (): void => (hasUnsavedChanges ? setIsConfirming(true) : onClose());
+  return (
+    <Overlay label={title} onClose={requestClose} width={wide ? 680 : 460}>
+      <SheetHeader title={title} onClose={requestClose} />
+      {scroll ? (
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={styles.fixedBody}>{children}</View>
+      )}
+      {footer ? <View style={styles.footer}>{footer}</View> : null}
+      {isConfirming && <DiscardDialog onDiscard={onClose} onClose={() => setIsConfirming(false)} />}
+    </Overlay>
+  );
+}
+
+export function SheetHeader({ title, onClose }: Pick<SheetProps, 'title' | 'onClose'>): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.header}>
+      <Text role="heading" aria-level={2} variant="heading" numberOfLines={2}>
+        {title}
+      </Text>
+      <IconButton icon={X} label="Close" color="secondary" onPress={onClose} />
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  header: {
+    minHeight: 56,
+    paddingLeft: gutter,
+    paddingRight: 8,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+  content: { padding: gutter, paddingTop: 4, gap: 16 },
+  fixedBody: { height: 520, flexShrink: 1 },
+  footer: {
+    paddingHorizontal: gutter,
+    paddingVertical: 12,
+    gap: 8,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+  },
+}));

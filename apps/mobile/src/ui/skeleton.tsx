@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { createStyles } from './theme';
+import { gutter, radii } from './tokens';
+
+const lineWidths = ['46%', '62%', '38%', '54%'] as const;
+
+/** Placeholder rows while data loads. */
+export function Skeleton({ rowCount = 5 }: { rowCount?: number }): ReactNode {
+  const styles = useStyles();
+  return (
+    <View accessible role="progressbar" aria-label="Loading" style={styles.container}>
+      {Array.from({ length: rowCount }, (_, index) => (
+        <View key={index} style={styles.row}>
+          <View style={[styles.line, { width: lineWidths[index % lineWidths.length] }]} />
+          <View style={styles.line} />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, sizes }) => ({
+  container: { flexShrink: 1, overflow: 'hidden' },
+  row: {
+    height: sizes.row,
+    paddingHorizontal: gutter,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+  line: { width: 56, height: 12, borderRadius: radii.small, backgroundColor: colors.muted },
+}));

@@ -1,0 +1,97 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Text } from './text';
+import { createStyles, useTheme } from './theme';
+import { radii, type ColorName } from './tokens';
+import { Touchable } from './touchable';
+
+interface StatTile {
+  label: string;
+  value: string;
+  detail?: string;
+  color?: ColorName;
+  selected?: boolean;
+  onPress?: () => void;
+}
+
+/** Figures side by side. More than three wrap into two columns on a phone. */
+export function StatTiles({ tiles }: { tiles: readonly StatTile[] }): ReactNode {
+  const styles = useStyles();
+  const isWrapped = !useTheme().isDesktop && tiles.length > 3;
+  return (
+    <View style={styles.frame}>
+      <View style={styles.grid}>
+        {tiles.map(({ label, value, detail, color, selected, onPress }) => {
+          const style = [
+            styles.tile,
+            isWrapped && styles.wrappedTile,
+            selected && styles.selectedTile,
+          ];
+          const content = (
+            <>
+              <Text
+                variant="title"
+                color={color ?? (selected ? 'accent' : 'text')}
+                numberOfLines={1}
+                adjustsFontSizeToFit
+              >
+                {value}
+              </Text>
+              <Text variant="base" color="secondary">
+                {label}
+              </Text>
+              {detail !== undefined && (
+                <Text variant="caption" color="secondary">
+                  {detail}
+                </Text>
+              )}
+            </>
+          );
+          return onPress ? (
+            <Touchable
+              key={label}
+              aria-label={`${value} ${label}`}
+              aria-pressed={selected}
+              feedback={selected ? 'opacity' : 'highlight'}
+              onPress={onPress}
+              style={style}
+            >
+              {content}
+            </Touchable>
+          ) : (
+            <View
+              key={label}
+              accessible
+              role="group"
+              aria-label={`${value} ${label}`}
+              style={style}
+            >
+              {content}
+            </View>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, isDesktop }) => ({
+  frame: {
+    overflow: 'hidden',
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radii.card,
+  },
+  // The negative margins clip the outer borders of the first row and column.
+  grid: { marginLeft: -1, marginTop: -1, flexDirection: 'row', flexWrap: 'wrap' },
+  tile: {
+    flexGrow: 1,
+    flexBasis: 0,
+    padding: isDesktop ? 16 : 12,
+    borderLeftWidth: 1,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+  },
+  wrappedTile: { flexBasis: '50%' },
+  selectedTile: { backgroundColor: colors.accentTint },
+}));

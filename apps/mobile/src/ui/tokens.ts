@@ -1,0 +1,75 @@
+export const lightColors = {
+  canvas: '#F6F7F9',
+  surface: '#FFFFFF',
+  muted: '#EEF0F3',
+  border: '#E1E4E9',
+  control: '#848B98',
+  text: '#14171F',
+  secondary: '#5B6372',
+  accent: '#2650D4',
+  accentTint: '#ECF1FE',
+  onAccent: '#FFFFFF',
+  success: '#14713F',
+  successTint: '#E7F5EC',
+  warning: '#935400',
+  warningTint: '#FDF3DF',
+  danger: '#BC2530',
+  dangerTint: '#FDECEC',
+  backdrop: 'rgba(13, 15, 19, 0.4)',
+};
+
+export type Colors = typeof lightColors;
+export type ColorName = keyof Colors;
+
+export const darkColors: Colors = {
+  canvas: '#0D0F13',
+  surface: '#15181E',
+  muted: '#20242C',
+  border: '#2A2F39',
+  control: '#6C7585',
+  text: '#EDEFF3',
+  secondary: '#9CA5B4',
+  accent: '#8CA8FF',
+  accentTint: '#1B2545',
+  onAccent: '#0D0F13',
+  success: '#5FCB8E',
+  successTint: '#142B20',
+  warning: '#EBB253',
+  warningTint: '#302512',
+  danger: '#FF8D8D',
+  dangerTint: '#371B1E',
+  backdrop: 'rgba(0, 0, 0, 0.6)',
+};
+
+export type Tone = 'neutral' | 'accent' | 'success' | 'warning' | 'danger';
+
+export const toneColors: Record<Tone, { foreground: ColorName; background: ColorName }> = {
+  neutral: { foreground: 'secondary', background: 'muted' },
+  accent: { foreground: 'accent', background: 'accentTint' },
+  success: { foreground: 'success', background: 'successTint' },
+  warning: { foreground: 'warning', background: 'warningTint' },
+  danger: { foreground: 'danger', background: 'dangerTint' },
+};
+
+export type Spacing = 0 | 2 | 4 | 6 | 8 | 12 | 16 | 24 | 32;
+export const gutter = 16;
+export const radii = { small: 4, control: 8, card: 12 };
+export const breakpoints = { desktop: 768, wide: 1440 };
+
+export const phoneSizes = { row: 60, tableHeader: 36, header: 48, control: 44, icon: 18 };
+export const desktopSizes = { row: 36, tableHeader: 32, header: 56, control: 32, icon: 16 };
+
+export const phoneTypography = {
+  display: { fontSize: 32, lineHeight: 38, fontWeight: '600', letterSpacing: -0.6 },
+  title: { fontSize: 24, lineHeight: 30, fontWeight: '600', letterSpacing: -0.4 },
+  heading: { fontSize: 17, lineHeight: 22, fontWeight: '600', letterSpacing: -0.2 },
+  body: { fontSize: 15, lineHeight: 20, fontWeight: '400' },
+  base: { fontSize: 13, lineHeight: 18, fontWeight: '400' },
+  caption: { fontSize: 12, lineHeight: 16, fontWeight: '400' },
+  badge: { fontSize: 11, lineHeight: 14, fontWeight: '500' },
+  mono: { fontSize: 12, lineHeight: 18, fontWeight: '400' },
+} as const;
+
+export const desktopTypography = { ...phoneTypography, body: phoneTypography.base };
+
+export type TextVariant = keyof typeof phoneTypography;

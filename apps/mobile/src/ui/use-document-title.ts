@@ -1,0 +1,2 @@
+/** Phones have no document title. */
+export const useDocumentTitle: (title: string) => void = () => undefined;
