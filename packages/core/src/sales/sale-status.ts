@@ -1,0 +1,40 @@
+export const SALE_STATUSES = [
+  'pending',
+  'paid',
+  'leasing',
+  'completed',
+  'cancelled',
+  'refunded',
+  'charged_back',
+  'defaulted',
+] as const;
+
+export type SaleStatus = (typeof SALE_STATUSES)[number];
+
+/** `pending` reserves the name until the payment is captured. `paid` awaits delivery. */
+export const SALE_TRANSITIONS: Record<SaleStatus, readonly SaleStatus[]> = {
+  pending: ['paid', 'cancelled'],
+  paid: ['completed', 'leasing', 'cancelled'],
+  leasing: ['completed', 'defaulted', 'refunded', 'charged_back'],
+  completed: ['refunded', 'charged_back'],
+  cancelled: [],
+  refunded: [],
+  charged_back: [],
+  defaulted: [],
+};
+
+export const SALE_STATUS_LABELS: Record<SaleStatus, string> = {
+  pending: 'Confirming payment',
+  paid: 'Delivering',
+  leasing: 'Leasing',
+  completed: 'Sold',
+  cancelled: 'Cancelled',
+  refunded: 'Refunded',
+  charged_back: 'Dispute lost',
+  defaulted: 'Lease ended',
+};
+
+/** Whether the name has moved to the buyer, or awaits the buyer's claim. */
+export function isDelivered(status: SaleStatus): boolean {
+  return status === 'completed' || status === 'leasing';
+}
