@@ -43,3 +43,14 @@ CREATE TABLE outgoing_mail (
 );
 CALL enable_system_policy('outgoing_mail');
 CREATE POLICY any_scope_inserts ON outgoing_mail FOR INSERT WITH CHECK (true);
+
+-- Changes when the data is restored or copied: recovery and promotion start a new WAL timeline,
+-- and a dump is loaded into another cluster or table.
+CREATE FUNCTION get_database_identity() RETURNS text LANGUAGE plpgsql AS $$
+BEGIN
+  RETURN concat_ws('/', (pg_control_system()).system_identifier,
+    left(pg_walfile_name(pg_current_wal_lsn()), 8), 'reconciled_database'::regclass::oid);
+END $$;
+
+CREATE TABLE reconciled_database (identity text NOT NULL);
+INSERT INTO reconciled_database VALUES (get_database_identity());

@@ -9,6 +9,8 @@ import {
   type ZodTypeProvider,
 } from 'fastify-type-provider-zod';
 import type { Context } from '../context';
+import { createMetrics } from '../metrics';
+import { refuseWritesDuringHold } from '../restore-hold';
 import type { Api } from './api';
 import { routeByHost } from './customer-hosts';
 import { convertToProblem, sendProblem } from './error-handler';
@@ -45,6 +47,14 @@ export async function createApi(context: Context): Promise<Api> {
   });
   await api.register(compress, { threshold: 8192, globalDecompression: false });
   await api.register(websocket, { options: { maxPayload: 8192 } });
+  refuseWritesDuringHold(api, context);
+  const { requestDuration } = context.getService(createMetrics);
+  api.addHook('onResponse', async ({ method, routeOptions }, { statusCode, elapsedTime }) => {
+    requestDuration.observe(
+      { method, route: routeOptions.url ?? '', status: statusCode },
+      elapsedTime / 1000,
+    );
+  });
   await registerOpenApi(api);
   return api;
 }

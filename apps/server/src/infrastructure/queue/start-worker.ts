@@ -2,6 +2,8 @@ import { EventEmitter } from 'node:events';
 import { Logger, parseCronItems, run, type TaskList, type WorkerEvents } from 'graphile-worker';
 import type { Context } from '../context';
 import { createPool } from '../database/pool';
+import { createMetrics } from '../metrics';
+import { waitForHoldRelease } from '../restore-hold';
 import type { StopFunction } from '../server-module';
 import { startCrashRecovery } from './crash-recovery';
 import type { Schedule, TaskHandler } from './tasks';
@@ -9,13 +11,18 @@ import type { Schedule, TaskHandler } from './tasks';
 const QUEUE_POOL_SIZE = 4;
 
 function createTaskList(context: Context, handlers: TaskHandler[]): TaskList {
+  const { taskDuration } = context.getService(createMetrics);
   const taskList: TaskList = {};
   for (const handler of handlers) {
     if (handler.name in taskList) throw new Error(`Task "${handler.name}" has two handlers`);
-    taskList[handler.name] = async (payload) => {
+    taskList[handler.name] = async (payload, { abortSignal }) => {
+      await waitForHoldRelease(context, abortSignal);
+      const stopTimer = taskDuration.startTimer({ task: handler.name });
       try {
         await handler.run(context, payload);
+        stopTimer({ outcome: 'succeeded' });
       } catch (error) {
+        stopTimer({ outcome: 'failed' });
         context.reportError(error, { task: handler.name });
         throw error;
       }
