@@ -1,4 +1,5 @@
 import type { IncomingHttpHeaders } from 'node:http';
+import type { PostalAddress } from '@domain-manager/core/contacts/contact';
 import type { Money } from '@domain-manager/core/money/currency';
 
 /**
@@ -35,14 +36,7 @@ export interface SavedCard extends CardRef {
 
 export interface GatewayBillingDetails {
   name: string;
-  /** `countryCode` is ISO 3166-1 alpha-2. Unknown fields are empty strings. */
-  address: {
-    street: string;
-    city: string;
-    region: string;
-    postalCode: string;
-    countryCode: string;
-  };
+  address: PostalAddress;
 }
 
 export interface SaveProfileRequest extends IdempotentRequest, ReturnUrls {
@@ -118,11 +112,6 @@ export interface PayoutRequest extends IdempotentRequest, Money {
   description: string;
 }
 
-export interface PayoutReversalRequest extends IdempotentRequest {
-  payoutRef: string;
-  amountMinor: number;
-}
-
 /**
  * Announces that an object changed, without its state. Consumers read the current state from the
  * gateway, which makes duplicated and reordered events harmless.
@@ -173,11 +162,11 @@ export interface PaymentGateway {
   }): Promise<{ url: string }>;
   getPayoutAccount(accountRef: string): Promise<{ payoutsEnabled: boolean }>;
   createPayout(request: PayoutRequest): Promise<{ payoutRef: string }>;
-  findPayout(query: IdempotentRequest): Promise<{ payoutRef: string } | null>;
-  reversePayout(request: PayoutReversalRequest): Promise<{ reversalRef: string }>;
-  findPayoutReversal(
-    query: IdempotentRequest & { payoutRef: string },
-  ): Promise<{ reversalRef: string } | null>;
+  findPayout(
+    query: IdempotentRequest & { accountRef: string },
+  ): Promise<{ payoutRef: string } | null>;
+  /** Reverses the whole payout. Succeeds if it is already reversed. */
+  reversePayout(payoutRef: string): Promise<void>;
 
   /**
    * Verifies the signature of a confirmation request. Returns null for an irrelevant event type.
