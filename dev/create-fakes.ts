@@ -7,6 +7,10 @@ import {
   type FakeDnsResolver,
 } from './fakes/dns-resolver/create-fake-dns-resolver';
 import {
+  createFakePaymentGateway,
+  type FakePaymentGateway,
+} from './fakes/payment-gateway/create-fake-payment-gateway';
+import {
   createFakePushSender,
   type FakePushSender,
 } from './fakes/push-sender/create-fake-push-sender';
@@ -21,6 +25,7 @@ interface FakeHooks {
 export interface Fakes extends FakeHooks {
   clock: FakeClock;
   dnsResolver: FakeDnsResolver;
+  paymentGateway: FakePaymentGateway;
   pushSender: FakePushSender;
 }
 
@@ -31,6 +36,7 @@ export async function createFakes({ databaseUrl, publicUrl }: Configuration): Pr
   const environment = { pool, clock, publicUrl };
   const providers = {
     dnsResolver: await createFakeDnsResolver(environment),
+    paymentGateway: await createFakePaymentGateway(environment),
     pushSender: await createFakePushSender(environment),
   };
   const providerHooks = Object.values<Partial<FakeHooks>>(providers);
