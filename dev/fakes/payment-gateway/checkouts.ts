@@ -39,10 +39,8 @@ export async function submitCheckout(
   const { status } = await getCheckout(state, checkoutRef);
   if (status !== 'open') return status;
 
-  const { amountMinor, currency, method, saveCard, successUrl } = await state.store.get(
-    'checkout',
-    checkoutRef,
-  );
+  const { amountMinor, currency, method, saveCard, successUrl, idempotencyKey } =
+    await state.store.get('checkout', checkoutRef);
   const { behavior = 'approve' } = options;
   if (method === 'card' && DECLINE_CODES[behavior]) return 'declined';
 
@@ -56,7 +54,7 @@ export async function submitCheckout(
       status: method === 'card' ? 'authorized' : 'pending',
       behavior: method === 'card' ? behavior : method,
     },
-    checkoutRef,
+    idempotencyKey,
   );
   const card = saveCard ? await createCard(state, options) : undefined;
   const patch = { status: 'completed', paymentRef: payment.ref, card } as const;

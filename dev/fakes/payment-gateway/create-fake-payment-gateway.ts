@@ -1,5 +1,9 @@
 import type { Money } from '@domain-manager/core/money/currency';
-import type { PaymentGateway, SavedCard } from '@domain-manager/server/interfaces/payment-gateway';
+import type {
+  GatewayMovement,
+  PaymentGateway,
+  SavedCard,
+} from '@domain-manager/server/interfaces/payment-gateway';
 import type { FastifyInstance } from 'fastify';
 import type { CardBehavior } from '../../fixtures/cards';
 import type { FakeEnvironment } from '../fake-environment';
@@ -41,6 +45,19 @@ export interface FakePaymentGateway extends PaymentGateway, FaultControls {
   setEventDelivery(delivery: EventDelivery): void;
   getRecord(): Promise<GatewayRecord>;
   registerRoutes(app: FastifyInstance): void;
+}
+
+function convertToMovements(
+  type: GatewayMovement['type'],
+  objects: Omit<GatewayMovement, 'type'>[],
+): GatewayMovement[] {
+  return objects.map(({ ref, idempotencyKey, amountMinor, currency }) => ({
+    type,
+    ref,
+    idempotencyKey,
+    amountMinor,
+    currency,
+  }));
 }
 
 function createRemoteMethods(state: GatewayState, { clock }: FakeEnvironment): RemoteMethods {
@@ -89,6 +106,17 @@ function createRemoteMethods(state: GatewayState, { clock }: FakeEnvironment): R
       return { disputeRef, paymentRef, status, amountMinor, currency };
     },
     listEvents: (since) => events.list(since),
+    async listMovements(since) {
+      return [
+        ...convertToMovements(
+          'charge',
+          await store.list('payment', { status: 'succeeded' }, since),
+        ),
+        ...convertToMovements('refund', await store.list('refund', { status: 'succeeded' }, since)),
+        ...convertToMovements('refund', await store.list('refund', { status: 'pending' }, since)),
+        ...convertToMovements('payout', await store.list('payout', {}, since)),
+      ];
+    },
     checkCredentials: () => Promise.resolve(),
   };
 }

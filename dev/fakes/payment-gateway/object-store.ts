@@ -42,6 +42,7 @@ interface ObjectData {
 type ObjectType = keyof ObjectData;
 export type StoredObject<Type extends ObjectType> = ObjectData[Type] & {
   ref: string;
+  idempotencyKey: string | null;
   createdAt: Date;
 };
 
@@ -137,9 +138,15 @@ export class ObjectStore {
   ): Promise<StoredObject<Type>[]> {
     const { rows } = await this.environment.pool.query<{
       ref: string;
+      idempotency_key: string | null;
       data: ObjectData[Type];
       created_at: Date;
     }>(text, values);
-    return rows.map((row) => ({ ...row.data, ref: row.ref, createdAt: new Date(row.created_at) }));
+    return rows.map((row) => ({
+      ...row.data,
+      ref: row.ref,
+      idempotencyKey: row.idempotency_key,
+      createdAt: new Date(row.created_at),
+    }));
   }
 }

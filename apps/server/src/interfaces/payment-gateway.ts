@@ -112,6 +112,13 @@ export interface PayoutRequest extends IdempotentRequest, Money {
   description: string;
 }
 
+export interface GatewayMovement extends Money {
+  type: 'charge' | 'refund' | 'payout';
+  ref: string;
+  /** Null for an object that was created outside this service. */
+  idempotencyKey: string | null;
+}
+
 /**
  * Announces that an object changed, without its state. Consumers read the current state from the
  * gateway, which makes duplicated and reordered events harmless.
@@ -175,6 +182,8 @@ export interface PaymentGateway {
   parseEvent(rawBody: Buffer, headers: IncomingHttpHeaders): GatewayEvent | null;
   /** Lists the events created at or after `since`, to recover those that were not delivered. */
   listEvents(since: Date): Promise<GatewayEvent[]>;
+  /** Lists the captured charges, refunds and payouts created at or after `since`. */
+  listMovements(since: Date): Promise<GatewayMovement[]>;
 
   /** Throws unless the gateway is reachable and accepts the configured credentials. */
   checkCredentials(): Promise<void>;

@@ -1,0 +1,47 @@
+import type { Money } from '@domain-manager/core/money/currency';
+import type { Selectable } from 'kysely';
+import type { Context } from '../../infrastructure/context';
+import type { Transaction } from '../../infrastructure/database/database';
+import type { Payments } from '../../infrastructure/database/schema.generated';
+import type { SavedCard } from '../../interfaces/payment-gateway';
+import { paymentListeners } from './tasks';
+
+export type Payment = Omit<Selectable<Payments>, 'card'> & { card: SavedCard | null };
+
+export interface PaymentRequest extends Money {
+  /** Selects the `paymentListeners` that are notified. */
+  purpose: string;
+  /** The id of the caller's row, such as an order. */
+  referenceId: string;
+  /** Shown to the payer. */
+  description: string;
+}
+
+export function getPayment(transaction: Transaction, paymentId: string): Promise<Payment> {
+  return transaction
+    .selectFrom('payments')
+    .selectAll()
+    .where('id', '=', paymentId)
+    .$castTo<Payment>()
+    .executeTakeFirstOrThrow();
+}
+
+export function lockPayment(transaction: Transaction, paymentId: string): Promise<Payment> {
+  return transaction
+    .selectFrom('payments')
+    .selectAll()
+    .where('id', '=', paymentId)
+    .forNoKeyUpdate()
+    .$castTo<Payment>()
+    .executeTakeFirstOrThrow();
+}
+
+export async function notifyPaymentListeners(
+  context: Context,
+  transaction: Transaction,
+  payment: Payment,
+): Promise<void> {
+  for (const { purpose, task } of context.getExtensions(paymentListeners)) {
+    if (purpose === payment.purpose) await task.enqueue(transaction, { paymentId: payment.id });
+  }
+}

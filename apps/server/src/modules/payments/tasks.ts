@@ -1,0 +1,24 @@
+import { clamp } from 'es-toolkit';
+import { defineExtensionPoint } from '../../infrastructure/extensions';
+import { defineTask, type Task } from '../../infrastructure/queue/tasks';
+import type { CardRef, GatewayEvent } from '../../interfaces/payment-gateway';
+
+export const syncPaymentTask = defineTask<{ paymentId: string }>('sync-payment');
+export const syncRefundTask = defineTask<{ refundId: string }>('sync-refund');
+export const syncPayoutTask = defineTask<{ payoutId: string }>('sync-payout');
+export const handleGatewayEventTask = defineTask<GatewayEvent>('handle-gateway-event');
+export const deleteGatewayCardTask = defineTask<CardRef>('delete-gateway-card');
+
+/** `task` is enqueued whenever `status` or `disputeStatus` of a payment with `purpose` changes. */
+export const paymentListeners = defineExtensionPoint<{
+  purpose: string;
+  task: Task<{ paymentId: string }>;
+}>();
+
+const MIN_POLL_DELAY_MS = 2000;
+const MAX_POLL_DELAY_MS = 60 * 60 * 1000;
+
+/** Exponential backoff without a counter: the delay is half the operation's age. */
+export function getPollDelayMs(startedAt: Date, now: Date): number {
+  return clamp((now.getTime() - startedAt.getTime()) / 2, MIN_POLL_DELAY_MS, MAX_POLL_DELAY_MS);
+}
