@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { FORWARDING_TYPES } from './forwarding';
+import { FORWARDING_TYPES } from '../domains/domain-row';
 
 const MAX_URL_LENGTH = 2000;
 

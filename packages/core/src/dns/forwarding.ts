@@ -1,6 +1,4 @@
-export const FORWARDING_TYPES = ['301', '302', 'masked'] as const;
-
-export type ForwardingType = (typeof FORWARDING_TYPES)[number];
+import type { ForwardingType } from '../domains/domain-row';
 
 export const FORWARDING_TYPE_LABELS: Record<ForwardingType, string> = {
   '301': 'Permanent (301)',

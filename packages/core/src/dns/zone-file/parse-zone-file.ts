@@ -77,14 +77,14 @@ function shiftTtlAndClass(tokens: ZoneToken[]): { ttl?: number; recordClass?: st
 /** Pasted text is often indented as a whole, so indentation alone does not omit the owner. */
 function hasOwnerName({ isIndented, tokens }: ZoneEntry): boolean {
   if (!isIndented) return true;
-  const [first = '', second = ''] = tokens.map((token) => token.text.toUpperCase());
+  const first = tokens[0]?.text.toUpperCase() ?? '';
   if (parseTtl(first) !== undefined || RECORD_CLASS.test(first) || isDnsRecordType(first)) {
     return false;
   }
   const remainder = tokens.slice(1);
-  shiftTtlAndClass(remainder);
+  const { recordClass } = shiftTtlAndClass(remainder);
   const type = remainder[0]?.text.toUpperCase() ?? '';
-  return RECORD_CLASS.test(second) || type === 'SOA' || isDnsRecordType(type);
+  return recordClass !== undefined || type === 'SOA' || isDnsRecordType(type);
 }
 
 function appendRecord(state: ParserState, entry: ZoneEntry): Rejection | null {

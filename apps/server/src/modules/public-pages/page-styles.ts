@@ -1,0 +1,126 @@
+import {
+  LANDING_THEME_COLORS,
+  type LandingTheme,
+} from '@domain-manager/core/listings/landing-themes';
+import { kebabCase } from 'es-toolkit';
+
+/** A template tag that removes insignificant whitespace, since every page inlines its styles. */
+export function css(strings: TemplateStringsArray): string {
+  return strings
+    .join('')
+    .replace(/\s*([{};,])\s*/g, '$1')
+    .replace(/\s+/g, ' ');
+}
+
+const BASE_STYLES = css`
+  * {
+    box-sizing: border-box;
+    margin: 0;
+  }
+  body {
+    background: var(--page);
+    color: var(--text);
+    font: 16px/1.4 var(--font);
+    overflow-wrap: anywhere;
+  }
+  a {
+    color: var(--accent);
+  }
+  :focus-visible {
+    outline: 2px solid var(--accent);
+    outline-offset: 2px;
+  }
+  .secondary {
+    color: var(--secondary);
+  }
+  .eyebrow {
+    color: var(--accent);
+    font-size: 15px;
+    font-weight: 600;
+  }
+  .button {
+    display: inline-flex;
+    align-items: center;
+    justify-content: center;
+    min-height: 44px;
+    padding: 0 16px;
+    border: 1px solid var(--control);
+    border-radius: var(--radius);
+    background: none;
+    color: inherit;
+    font: 600 15px var(--font);
+    text-decoration: none;
+    cursor: pointer;
+  }
+  .button.primary {
+    border-color: var(--accent);
+    background: var(--accent);
+    color: var(--on-accent);
+  }
+  .button:hover,
+  .button:active {
+    opacity: 0.85;
+  }
+  .field {
+    display: grid;
+    gap: 4px;
+    color: var(--secondary);
+    font-size: 13px;
+    text-align: left;
+  }
+  .field input,
+  .field textarea {
+    width: 100%;
+    min-height: 44px;
+    padding: 10px 12px;
+    border: 1px solid var(--control);
+    border-radius: var(--radius);
+    background: var(--surface);
+    color: var(--text);
+    font: 16px var(--font);
+  }
+  ::placeholder {
+    color: var(--secondary);
+  }
+`;
+
+const THEME_STYLES: Record<LandingTheme, string> = {
+  plain: css`
+    :root {
+      --font: -apple-system, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif;
+      --radius: 8px;
+    }
+  `,
+  editorial: css`
+    :root {
+      --font: 'Iowan Old Style', 'Palatino Linotype', Palatino, P052, Georgia, serif;
+      --radius: 0;
+    }
+    .eyebrow {
+      font-size: 13px;
+      font-weight: 400;
+      letter-spacing: 0.12em;
+      text-transform: uppercase;
+    }
+  `,
+  console: css`
+    :root {
+      --font: ui-monospace, Menlo, Consolas, 'DejaVu Sans Mono', monospace;
+      --radius: 0;
+      color-scheme: dark;
+    }
+    .eyebrow {
+      font-size: 14px;
+      font-weight: 400;
+      letter-spacing: 0.08em;
+      text-transform: uppercase;
+    }
+  `,
+};
+
+export function getPageStyles(theme: LandingTheme): string {
+  const colorVariables = Object.entries(LANDING_THEME_COLORS[theme])
+    .map(([name, color]) => `--${kebabCase(name)}:${color}`)
+    .join(';');
+  return `:root{${colorVariables}}${BASE_STYLES}${THEME_STYLES[theme]}`;
+}
