@@ -55,6 +55,7 @@ export type Spacing = 0 | 2 | 4 | 6 | 8 | 12 | 16 | 24 | 32;
 export const gutter = 16;
 export const radii = { small: 4, control: 8, card: 12 };
 export const breakpoints = { desktop: 768, wide: 1440 };
+export const paneWidths = { sidebar: 224, detail: 360 };
 
 export const phoneSizes = { row: 60, tableHeader: 36, header: 48, control: 44, icon: 18 };
 export const desktopSizes = { row: 36, tableHeader: 32, header: 56, control: 32, icon: 16 };

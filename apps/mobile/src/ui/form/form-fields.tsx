@@ -26,7 +26,8 @@ function isPathInField(path: string, name: string): boolean {
   return path === name || path.startsWith(`${name}[`) || path.startsWith(`${name}.`);
 }
 
-function useFieldBinding<Values, Value>(
+/** Registers a field, for a control that the components below do not cover. */
+export function useFieldBinding<Values, Value>(
   form: SchemaForm<Values>,
   name: DeepKeys<Values>,
 ): FieldBinding<Value> {

@@ -1,0 +1,54 @@
+import type { DomainStatus } from '@domain-manager/core/domains/domain-status';
+import type { ReactNode } from 'react';
+import { Notice } from '@/ui/notice';
+import type { Tone } from '@/ui/tokens';
+import type { DomainViewProps } from './use-domain-detail';
+
+const STATUS_NOTICES: Partial<Record<DomainStatus, { tone: Tone; message: string }>> = {
+  pending: {
+    tone: 'warning',
+    message: 'The registry has not confirmed this name yet. We keep checking.',
+  },
+  transfer_in: {
+    tone: 'accent',
+    message: 'This name is on its way from another registrar. That can take up to five days.',
+  },
+  leased: {
+    tone: 'accent',
+    message: 'You are leasing this name. It becomes yours with the last payment.',
+  },
+  expired: {
+    tone: 'danger',
+    message: 'This name has expired. Renew it now to keep it at the usual price.',
+  },
+  redemption: {
+    tone: 'danger',
+    message: 'This name is about to be released. You can still restore it, for a fee.',
+  },
+  sold: { tone: 'success', message: 'You sold this name. This is your record of it.' },
+  transferred_out: {
+    tone: 'neutral',
+    message: 'This name has left your account. This is your record of it.',
+  },
+  released: { tone: 'neutral', message: 'This name was not renewed and has been released.' },
+};
+
+/** Explains any state other than an active name that is registered here. */
+export function DomainNotice({ row, domain }: DomainViewProps): ReactNode {
+  if (domain?.pendingOperation)
+    return (
+      <Notice
+        tone="warning"
+        message="A change to this name is waiting for the registry. We keep checking."
+      />
+    );
+  if (row.registrar !== null && row.status !== 'sold') {
+    return (
+      <Notice
+        message={`Registered at ${row.registrar}. Renew it and change its settings there, or transfer it in.`}
+      />
+    );
+  }
+  const notice = STATUS_NOTICES[row.status];
+  return notice && <Notice {...notice} />;
+}

@@ -1,0 +1,96 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { useState, type ReactNode } from 'react';
+import type { ApiResponse } from '@/api/api-response';
+import { api } from '@/api/client';
+import { useIsOffline } from '@/query/connectivity';
+import { ErrorBanner, QueryBoundary } from '@/query/query-boundary';
+import { Button } from '@/ui/button';
+import { formatDateTime } from '@/ui/format-date';
+import { Column, Row } from '@/ui/layout';
+import { Section } from '@/ui/section';
+import { Sheet } from '@/ui/sheet';
+import { Skeleton } from '@/ui/skeleton';
+import { Text } from '@/ui/text';
+
+const RECENT_ENTRY_COUNT = 3;
+
+type HistoryEntry = ApiResponse<'get', '/v1/domains/{name}/history'>['items'][number];
+
+export function HistorySection({ name }: { name: string }): ReactNode {
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const isOffline = useIsOffline();
+  const query = useInfiniteQuery({
+    queryKey: ['domains', 'history', name],
+    queryFn: ({ pageParam, signal }) =>
+      api.get('/v1/domains/{name}/history', {
+        params: { path: { name }, query: { limit: 50, cursor: pageParam } },
+        signal,
+      }),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: (page) => page.nextCursor,
+    select: ({ pages }) => pages.flatMap((page) => page.items),
+  });
+  const entries = query.data ?? [];
+  return (
+    <Section
+      title="Recent activity"
+      gap={12}
+      action={
+        entries.length > 0 && (
+          <Button variant="link" label="See all" onPress={() => setIsSheetOpen(true)} />
+        )
+      }
+    >
+      {isOffline && !query.data ? (
+        <Text color="secondary">History loads when you are connected again.</Text>
+      ) : (
+        <QueryBoundary query={query} skeleton={<Skeleton rowCount={2} />}>
+          {() =>
+            entries.length === 0 ? (
+              <Text color="secondary">Changes to this name will appear here.</Text>
+            ) : (
+              entries
+                .slice(0, RECENT_ENTRY_COUNT)
+                .map((entry) => <HistoryRow key={entry.id} entry={entry} lineCount={2} />)
+            )
+          }
+        </QueryBoundary>
+      )}
+      <Sheet visible={isSheetOpen} title="History" onClose={() => setIsSheetOpen(false)}>
+        {entries.map((entry) => (
+          <HistoryRow key={entry.id} entry={entry} />
+        ))}
+        <ErrorBanner query={query} />
+        {query.hasNextPage && (
+          <Button
+            label="Show older changes"
+            requiresNetwork
+            loading={query.isFetchingNextPage}
+            onPress={() => void query.fetchNextPage()}
+          />
+        )}
+      </Sheet>
+    </Section>
+  );
+}
+
+function HistoryRow({ entry, lineCount }: { entry: HistoryEntry; lineCount?: number }): ReactNode {
+  const change = [entry.before, entry.after].filter(Boolean).join(' → ');
+  return (
+    <Column gap={2}>
+      <Row justify="space-between" align="baseline">
+        <Text>{entry.title}</Text>
+        <Text
+          variant="caption"
+          color="secondary"
+          align="right"
+        >{`${entry.actor} · ${formatDateTime(entry.createdAt)}`}</Text>
+      </Row>
+      {change !== '' && (
+        <Text variant="base" color="secondary" numberOfLines={lineCount} selectable>
+          {change}
+        </Text>
+      )}
+    </Column>
+  );
+}

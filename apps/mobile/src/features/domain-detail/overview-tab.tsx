@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Divider } from '@/ui/layout';
+import { Section } from '@/ui/section';
+import { gutter } from '@/ui/tokens';
+import { DomainNotice } from './domain-notice';
+import { HistorySection } from './history-section';
+import { OrganiseSection } from './organise-section';
+import { RegistrationSection } from './registration-section';
+import { SettingSwitchRow } from './setting-switch-row';
+import type { DomainViewProps } from './use-domain-detail';
+
+export function OverviewTab({ row, domain }: DomainViewProps): ReactNode {
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      <DomainNotice row={row} domain={domain} />
+      <RegistrationSection row={row} domain={domain} />
+      <Divider />
+      <Section title="Security" gap={0}>
+        <SettingSwitchRow row={row} domain={domain} field="locked" />
+      </Section>
+      <Divider />
+      <OrganiseSection row={row} domain={domain} />
+      <Divider />
+      <HistorySection name={row.name} />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({ content: { padding: gutter, gap: 16 } });

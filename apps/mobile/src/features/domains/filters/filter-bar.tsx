@@ -1,0 +1,93 @@
+import type { DomainRow } from '@domain-manager/core/domains/domain-row';
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import { lazy, Suspense, useMemo, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { Chip, ChipBar } from '@/ui/chip';
+import { createStyles, useTheme } from '@/ui/theme';
+import { useDebouncedValue } from '@/ui/use-debounced-value';
+import { useShallow } from 'zustand/react/shallow';
+import { areFiltersEqual } from '../list/list-params';
+import { useListActions, useListState } from '../list/list-store';
+import { ActiveFilterChips, SuggestedFilterChips } from './filter-chips';
+import { FilterSheet } from './filter-sheet';
+import { useSavedFilters } from './saved-filter-queries';
+
+const SavedFiltersSheet = lazy(() => import('./saved-filters-sheet'));
+
+/** The chips' counts take several passes over the replica, so they wait for a pause in typing. */
+const COUNT_DEBOUNCE_MS = 200;
+
+export function FilterBar({ rows }: { rows: readonly DomainRow[] | undefined }): ReactNode {
+  const styles = useStyles();
+  const { isDesktop } = useTheme();
+  const { updateFilter, updateView } = useListActions();
+  const [openSheet, setOpenSheet] = useState<'filters' | 'saved-filters'>();
+  const savedFilters = useSavedFilters().data;
+  const fields = useListState(
+    useShallow((state) => ({ ...state.filter, nameContains: undefined })),
+  );
+  const nameContains = useDebouncedValue(
+    useListState((state) => state.filter.nameContains),
+    COUNT_DEBOUNCE_MS,
+  );
+  const filter = useMemo(() => ({ ...fields, nameContains }), [fields, nameContains]);
+  const closeSheet = (): void => setOpenSheet(undefined);
+
+  return (
+    <View style={styles.bar}>
+      <ChipBar>
+        <Chip
+          label={isDesktop ? 'All filters' : 'Filters'}
+          icon={SlidersHorizontal}
+          onPress={() => setOpenSheet('filters')}
+        />
+        <ActiveFilterChips filter={fields} onChangeFields={updateFilter} />
+        {!areFiltersEqual(filter, {}) && (
+          <Chip
+            label="Save filter"
+            icon={BookmarkPlus}
+            requiresNetwork
+            onPress={() => setOpenSheet('saved-filters')}
+          />
+        )}
+        {savedFilters?.map((saved) => {
+          const isSelected = areFiltersEqual(saved.filter, filter);
+          return (
+            <Chip
+              key={saved.id}
+              label={saved.name}
+              icon={Bookmark}
+              selected={isSelected}
+              onPress={() =>
+                updateView(isSelected ? { filter: {} } : { filter: saved.filter, sort: saved.sort })
+              }
+            />
+          );
+        })}
+        <SuggestedFilterChips rows={rows} filter={filter} onChangeFields={updateFilter} />
+      </ChipBar>
+      {openSheet === 'filters' && <ListFilterSheet onClose={closeSheet} />}
+      <Suspense>
+        {openSheet === 'saved-filters' && <SavedFiltersSheet onClose={closeSheet} />}
+      </Suspense>
+    </View>
+  );
+}
+
+function ListFilterSheet({ onClose }: { onClose: () => void }): ReactNode {
+  const { updateView } = useListActions();
+  const currentFilter = useListState((state) => state.filter);
+  return (
+    <FilterSheet
+      filter={currentFilter}
+      onChange={(filter) => updateView({ filter })}
+      onClose={onClose}
+    />
+  );
+}
+
+const useStyles = createStyles(({ isDesktop }) => ({
+  bar: { paddingVertical: isDesktop ? 8 : 0 },
+}));

@@ -1,0 +1,77 @@
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { openBulkUpdate } from '@/features/bulk/open-bulk-update';
+import { Button } from '@/ui/button';
+import { formatCount } from '@/ui/format-count';
+import { Text } from '@/ui/text';
+import { createStyles, useTheme } from '@/ui/theme';
+import { gutter } from '@/ui/tokens';
+import { useListActions, useListState } from './list-store';
+import { SortMenu } from './sort-menu';
+import type { DomainMatches } from './use-domain-list';
+
+/** Actions for the selection. On a desktop it is always visible, and acts on all matches until a row is selected. */
+export function SelectionBar({ matchCount }: DomainMatches): ReactNode {
+  const styles = useStyles();
+  const { isDesktop } = useTheme();
+  const actions = useListActions();
+  const filter = useListState((state) => state.filter);
+  const isSelecting = useListState((state) => state.isSelecting);
+  const isAllSelected = useListState((state) => state.isAllSelected);
+  const selectedNames = useListState((state) => state.selectedNames);
+  if (!isDesktop && !isSelecting) return null;
+
+  const selectedCount = isAllSelected ? matchCount : selectedNames.size;
+  const isFilterTarget = isAllSelected || (isDesktop && selectedCount === 0);
+  const targetCount = isFilterTarget ? matchCount : selectedCount;
+  return (
+    <View style={styles.bar}>
+      <View style={styles.summary}>
+        <Text role="status" weight={isDesktop ? 'regular' : 'semibold'} numberOfLines={1}>
+          {isDesktop && selectedCount === 0
+            ? formatCount(matchCount, 'name matches', 'names match')
+            : `${formatCount(selectedCount)} selected`}
+        </Text>
+        <View style={styles.links}>
+          {!isAllSelected && matchCount > 0 && (
+            <Button
+              variant="link"
+              label={`Select all ${formatCount(matchCount)}`}
+              onPress={actions.selectAll}
+            />
+          )}
+          {(isDesktop ? selectedCount > 0 : isAllSelected) && (
+            <Button variant="link" label="Clear selection" onPress={actions.clearSelection} />
+          )}
+        </View>
+      </View>
+      {isDesktop && selectedCount === 0 && <SortMenu />}
+      <Button
+        variant={isDesktop && selectedCount === 0 ? 'secondary' : 'primary'}
+        label={isDesktop ? `Bulk update ${formatCount(targetCount)}` : 'Bulk update'}
+        icon={isDesktop ? ListChecks : undefined}
+        requiresNetwork
+        disabled={targetCount === 0}
+        onPress={() => openBulkUpdate(isFilterTarget ? { filter } : { names: [...selectedNames] })}
+      />
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, isDesktop }) => ({
+  bar: {
+    paddingHorizontal: gutter,
+    paddingVertical: isDesktop ? 6 : 12,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.canvas,
+  },
+  summary: isDesktop
+    ? { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 16 }
+    : { flex: 1 },
+  links: { flexDirection: 'row', gap: 16, marginVertical: isDesktop ? 0 : -12 },
+}));

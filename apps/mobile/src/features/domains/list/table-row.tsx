@@ -1,0 +1,89 @@
+import type { DomainRow } from '@domain-manager/core/domains/domain-row';
+import { memo, type ReactNode } from 'react';
+import { Pressable, View, type GestureResponderEvent } from 'react-native';
+import { CheckboxIndicator } from '@/ui/checkbox';
+import { getSpaceKeyProps } from '@/ui/space-key-props';
+import { createStyles } from '@/ui/theme';
+import { gutter } from '@/ui/tokens';
+import { Touchable } from '@/ui/touchable';
+import { isRowSelected, useListActions, useListState } from './list-store';
+import type { RowHandlers } from './phone-row';
+import { cellStyles, type TableColumn } from './table-columns';
+
+interface TableRowProps {
+  row: DomainRow;
+  index: number;
+  columns: readonly TableColumn[];
+  collectionNames: ReadonlyMap<string | null, string>;
+  handlers: RowHandlers;
+}
+
+function hasShiftKey({ nativeEvent }: GestureResponderEvent): boolean {
+  // In a browser a press is a click, or a key event that has no nativeEvent.
+  return (nativeEvent as { shiftKey?: boolean } | undefined)?.shiftKey === true;
+}
+
+export const TableRow = memo(function TableRow({
+  row,
+  index,
+  columns,
+  collectionNames,
+  handlers,
+}: TableRowProps): ReactNode {
+  const styles = useStyles();
+  const { name } = row;
+  const { setActiveName } = useListActions();
+  const isSelected = useListState((state) => isRowSelected(state, name));
+  const isOpen = useListState((state) => state.openName === name);
+  const isActive = useListState((state) => state.activeName === name);
+  const isHighlighted = isSelected || isOpen;
+  return (
+    <Touchable
+      testID="domain-row"
+      role="row"
+      aria-rowindex={index + 2}
+      aria-current={isActive}
+      tabIndex={-1}
+      feedback={isHighlighted ? 'opacity' : 'highlight'}
+      onPress={(event) =>
+        hasShiftKey(event) ? handlers.toggleRow(name, true) : handlers.openRow(name)
+      }
+      style={[styles.row, isHighlighted && styles.highlightedRow, isActive && styles.activeRow]}
+    >
+      <View role="cell" style={cellStyles.selection}>
+        <Pressable
+          {...getSpaceKeyProps(() => handlers.toggleRow(name))}
+          role="checkbox"
+          aria-label={`Select ${row.unicodeName ?? name}`}
+          aria-checked={isSelected}
+          onFocus={() => setActiveName(name)}
+          onPress={(event) => handlers.toggleRow(name, hasShiftKey(event))}
+          style={styles.checkbox}
+        >
+          <CheckboxIndicator value={isSelected} />
+        </Pressable>
+      </View>
+      {columns.map((column) => (
+        <View key={column.field} role="cell" style={cellStyles[column.field]}>
+          {column.renderCell(row, collectionNames)}
+        </View>
+      ))}
+    </Touchable>
+  );
+});
+
+const useStyles = createStyles(({ colors, sizes }) => ({
+  row: {
+    minHeight: sizes.row,
+    paddingRight: gutter,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+    userSelect: 'none',
+    outlineWidth: 0,
+  },
+  highlightedRow: { backgroundColor: colors.accentTint },
+  activeRow: { boxShadow: `inset 3px 0 0 ${colors.accent}` },
+  checkbox: { width: 48, height: sizes.row - 1, alignItems: 'center', justifyContent: 'center' },
+}));

@@ -1,0 +1,120 @@
+import { toFilterQuery, type DomainFilter } from '@domain-manager/core/domains/domain-filter';
+import type { DomainRow } from '@domain-manager/core/domains/domain-row';
+import {
+  parseDomainSort,
+  sortDomainRows,
+  type DomainSort,
+} from '@domain-manager/core/domains/domain-sort';
+import { filterDomainRows } from '@domain-manager/core/domains/filter-domain-rows';
+import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
+import { useEffect, useEffectEvent, useMemo } from 'react';
+import { api } from '@/api/client';
+import { useCollections } from '@/features/collections/collection-queries';
+import { useDebouncedValue } from '@/ui/use-debounced-value';
+import { useReplica } from '../replica/use-replica';
+
+const PAGE_SIZE = 100;
+const FETCH_DEBOUNCE_MS = 100;
+const CONFIRMATION_DEBOUNCE_MS = 400;
+
+export interface DomainMatches {
+  /** Every match once the replica is complete; before that, the pages loaded so far. */
+  rows: readonly DomainRow[];
+  matchCount: number;
+}
+
+export interface DomainList {
+  data: DomainMatches | undefined;
+  replicaRows: readonly DomainRow[] | undefined;
+  isRestoring: boolean;
+  error: Error | null;
+  isFetching: boolean;
+  refetch: () => Promise<unknown>;
+  loadNextPage: () => void;
+}
+
+function useSortedRows(
+  rows: readonly DomainRow[] | undefined,
+  sort: DomainSort,
+): DomainRow[] | undefined {
+  const { field } = parseDomainSort(sort);
+  const groups = useCollections('groups').data;
+  const portfolios = useCollections('portfolios').data;
+  const collections =
+    field === 'groupId' ? groups : field === 'portfolioId' ? portfolios : undefined;
+  return useMemo(
+    () =>
+      rows &&
+      sortDomainRows(
+        rows,
+        sort,
+        collections?.map(({ id }) => id),
+      ),
+    [rows, sort, collections],
+  );
+}
+
+/**
+ * Returns the matching rows from the replica, or from the API until the replica is complete.
+ * The API's first page and count confirm the replica's result, and a difference triggers a sync.
+ */
+export function useDomainList(filter: DomainFilter, sort: DomainSort): DomainList {
+  const { rows: replicaRows, isRestoring } = useReplica({ isSyncEnabled: false });
+  const requestedFilter = useDebouncedValue(
+    filter,
+    replicaRows ? CONFIRMATION_DEBOUNCE_MS : FETCH_DEBOUNCE_MS,
+  );
+  const query = { ...toFilterQuery(requestedFilter), sort, limit: PAGE_SIZE };
+  const pagesQuery = useInfiniteQuery({
+    queryKey: ['domains', 'pages', query],
+    queryFn: ({ pageParam, signal }) =>
+      api.get('/v1/domains', { params: { query: { ...query, cursor: pageParam } }, signal }),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: (page) => page.nextCursor,
+    placeholderData: keepPreviousData,
+    gcTime: 0,
+  });
+  const pages = pagesQuery.data?.pages;
+  const firstPage = pages?.[0];
+  // The first download waits for the first page, which is all that the first paint needs.
+  const { syncQuery } = useReplica({
+    isSyncEnabled: replicaRows !== undefined || !pagesQuery.isPending,
+  });
+
+  const sortedRows = useSortedRows(replicaRows, sort);
+  const localRows = useMemo(
+    () => sortedRows && filterDomainRows(sortedRows, filter),
+    [sortedRows, filter],
+  );
+  const pagedRows = useMemo(() => pages?.flatMap((page) => page.items), [pages]);
+  const rows = localRows ?? pagedRows;
+  const matchCount = localRows?.length ?? firstPage?.totalCount ?? 0;
+  const data = useMemo(() => rows && { rows, matchCount }, [rows, matchCount]);
+
+  const confirmReplica = useEffectEvent(() => {
+    if (!localRows || !firstPage || pagesQuery.isPlaceholderData || requestedFilter !== filter)
+      return;
+    const isConfirmed =
+      firstPage.totalCount === localRows.length &&
+      firstPage.items.every(
+        ({ name, updatedAt }, index) =>
+          name === localRows[index]?.name && updatedAt === localRows[index].updatedAt,
+      );
+    if (!isConfirmed) void syncQuery.refetch({ cancelRefetch: false });
+  });
+  useEffect(() => confirmReplica(), [pagesQuery.dataUpdatedAt]);
+
+  const error = pagesQuery.error ?? syncQuery.error;
+  return {
+    data,
+    replicaRows,
+    isRestoring,
+    error,
+    isFetching: error !== null && (pagesQuery.isFetching || syncQuery.isFetching),
+    refetch: () => Promise.all([pagesQuery.refetch(), syncQuery.refetch()]),
+    loadNextPage() {
+      if (!replicaRows && pagesQuery.hasNextPage)
+        void pagesQuery.fetchNextPage({ cancelRefetch: false });
+    },
+  };
+}

@@ -1,0 +1,53 @@
+import { useGlobalSearchParams } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import { lazy, Suspense, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import {
+  COLLECTION_TYPES,
+  useCollections,
+  type CollectionKind,
+} from '@/features/collections/collection-queries';
+import { IconButton } from '@/ui/icon-button';
+import { Row } from '@/ui/layout';
+import { Text } from '@/ui/text';
+import { SidebarItem } from './sidebar-item';
+import { useOpenDestination } from './use-open-destination';
+
+const CollectionSheet = lazy(() => import('@/features/collections/collection-sheet'));
+
+export function SidebarCollections({ kind }: { kind: CollectionKind }): ReactNode {
+  const { field, noun, title, icon } = COLLECTION_TYPES[kind];
+  const collections = useCollections(kind).data;
+  const selectedId = useGlobalSearchParams()[field];
+  const openDestination = useOpenDestination();
+  const [isCreating, setIsCreating] = useState(false);
+  return (
+    <View role="group" aria-label={title}>
+      <Row justify="space-between" style={{ paddingLeft: 8 }}>
+        <Text variant="caption" weight="medium" color="secondary">
+          {title}
+        </Text>
+        <IconButton
+          icon={Plus}
+          label={`Add a ${noun}`}
+          color="secondary"
+          requiresNetwork
+          onPress={() => setIsCreating(true)}
+        />
+      </Row>
+      {collections?.map(({ id, name, domainCount }) => (
+        <SidebarItem
+          key={id}
+          label={name}
+          icon={icon}
+          count={domainCount}
+          selected={id === selectedId}
+          onPress={() => openDestination({ pathname: '/domains', params: { [field]: id } })}
+        />
+      ))}
+      <Suspense>
+        {isCreating && <CollectionSheet kind={kind} onClose={() => setIsCreating(false)} />}
+      </Suspense>
+    </View>
+  );
+}
