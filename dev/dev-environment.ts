@@ -10,6 +10,7 @@ export function createDevEnvironment(databaseUrl: string, port: number): Environ
     INBOUND_SMTP_PORT: String(port + 3),
     MAIL_FROM: 'Domain Manager <notifications@domain-manager.example>',
     ENCRYPTION_KEYS: Buffer.alloc(32, 'development').toString('base64'),
+    NAMESERVERS: 'ns1.domain-manager.example,ns2.domain-manager.example',
     LOG_LEVEL: 'warn',
   };
 }
