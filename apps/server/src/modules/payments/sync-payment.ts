@@ -1,6 +1,7 @@
 import type { Context } from '../../infrastructure/context';
 import type { Transaction } from '../../infrastructure/database/database';
 import { GatewayRejectionError, type SavedCard } from '../../interfaces/payment-gateway';
+import { callGateway } from './call-gateway';
 import { postLedgerEntries } from './ledger';
 import { getPayment, lockPayment, notifyPaymentListeners, type Payment } from './payment-rows';
 import { refundRemainder } from './request-refund';
@@ -169,4 +170,15 @@ export async function syncPayment(context: Context, paymentId: string): Promise<
     }
     return payment;
   });
+}
+
+/** Voids a charge that awaits authentication. Unlike `cancelPayments`, it never refunds. */
+export async function voidUnconfirmedCharge(context: Context, paymentId: string): Promise<Payment> {
+  const { status, paymentRef } = await context.database.runAsSystem((transaction) =>
+    getPayment(transaction, paymentId),
+  );
+  if (status === 'requires_action' && paymentRef) {
+    await callGateway(context, (gateway) => gateway.voidPayment(paymentRef));
+  }
+  return syncPayment(context, paymentId);
 }

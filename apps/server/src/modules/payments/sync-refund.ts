@@ -7,7 +7,7 @@ import { publishUserEvent } from '../../infrastructure/events';
 import { GatewayRejectionError } from '../../interfaces/payment-gateway';
 import { createNotifications } from '../notifications/create-notifications';
 import { postLedgerEntries, reverseLedgerEntry, type LedgerEntry } from './ledger';
-import type { Payment } from './payment-rows';
+import { getPayment, notifyPaymentListeners, type Payment } from './payment-rows';
 import { getPollDelayMs, syncRefundTask } from './tasks';
 
 type Refund = Selectable<Refunds> & Pick<Payment, 'currency'> & { paymentRef: string };
@@ -89,6 +89,7 @@ async function recordTransition(
   if (refund.status === 'succeeded')
     await postLedgerEntries(context, transaction, [reverseLedgerEntry(entry)]);
   if (status === 'failed') await reportFailure(context, transaction, refund);
+  await notifyPaymentListeners(context, transaction, await getPayment(transaction, paymentId));
   if (userId) await publishUserEvent(transaction, userId, { type: 'orders' });
 }
 

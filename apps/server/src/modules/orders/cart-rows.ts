@@ -1,0 +1,65 @@
+import { sql, type Selectable } from 'kysely';
+import type { Transaction } from '../../infrastructure/database/database';
+import type { CartItems } from '../../infrastructure/database/schema.generated';
+import { publishUserEvent } from '../../infrastructure/events';
+import type { Order } from './order-rows';
+
+export type CartItem = Selectable<CartItems>;
+
+/** Serializes changes to the cart of `userId` with its checkout, and announces the change. */
+export async function beginCartChange(transaction: Transaction, userId: string): Promise<void> {
+  await sql`SELECT pg_advisory_xact_lock(hashtextextended(${`cart:${userId}`}, 0))`.execute(
+    transaction,
+  );
+  await publishUserEvent(transaction, userId, { type: 'cart' });
+}
+
+export function listCartItems(transaction: Transaction, userId: string): Promise<CartItem[]> {
+  return transaction
+    .selectFrom('cartItems')
+    .selectAll()
+    .where('userId', '=', userId)
+    .where('orderId', 'is', null)
+    .orderBy('sequenceNumber')
+    .execute();
+}
+
+export function isPayable(item: CartItem): boolean {
+  return item.unavailableReason === null;
+}
+
+/** Removes the item with `itemId`, or every item without it. Returns the number removed. */
+export async function deleteCartItems(
+  transaction: Transaction,
+  userId: string,
+  itemId?: string,
+): Promise<number> {
+  await beginCartChange(transaction, userId);
+  let query = transaction.deleteFrom('cartItems').where('userId', '=', userId);
+  if (itemId) query = query.where('id', '=', itemId);
+  return Number((await query.executeTakeFirstOrThrow()).numDeletedRows);
+}
+
+export async function deleteOrderedCartItems(
+  transaction: Transaction,
+  order: Order,
+): Promise<void> {
+  await transaction
+    .deleteFrom('cartItems')
+    .where('userId', '=', order.userId)
+    .where('orderId', '=', order.id)
+    .execute();
+}
+
+export async function restoreOrderedCartItems(
+  transaction: Transaction,
+  order: Order,
+): Promise<void> {
+  await transaction
+    .updateTable('cartItems')
+    .set({ orderId: null })
+    .where('userId', '=', order.userId)
+    .where('orderId', '=', order.id)
+    .execute();
+  await publishUserEvent(transaction, order.userId, { type: 'cart' });
+}
