@@ -1,3 +1,4 @@
 import type { ServerModule } from '../../infrastructure/server-module';
+import { registerContactRoutes } from './routes';
 
-export const contactsModule: ServerModule = {};
+export const contactsModule: ServerModule = { routes: [registerContactRoutes] };

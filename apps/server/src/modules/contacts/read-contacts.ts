@@ -40,3 +40,17 @@ export async function getDefaultContact(
 ): Promise<ContactProfile | undefined> {
   return (await listContacts(transaction, userId))[0];
 }
+
+export async function countDomainsByContact(
+  transaction: Transaction,
+  userId: string,
+): Promise<Map<string | null, number>> {
+  const rows = await transaction
+    .selectFrom('domains')
+    .select((builder) => ['contactId', builder.fn.countAll<number>().as('domainCount')])
+    .where('userId', '=', userId)
+    .where('leftAt', 'is', null)
+    .groupBy('contactId')
+    .execute();
+  return new Map(rows.map((row) => [row.contactId, row.domainCount]));
+}

@@ -5,7 +5,12 @@ import type { Context } from '../../infrastructure/context';
 import type { Transaction } from '../../infrastructure/database/database';
 import { publishUserEvent } from '../../infrastructure/events';
 import { ProblemError } from '../../infrastructure/http/problem';
-import { getContact, listContacts, type ContactProfile } from './read-contacts';
+import {
+  countDomainsByContact,
+  getContact,
+  listContacts,
+  type ContactProfile,
+} from './read-contacts';
 import { publishContactTask } from './tasks';
 
 const MAX_CONTACT_COUNT = 100;
@@ -77,4 +82,25 @@ export async function setDefaultContact(
   await contacts.set({ isDefault: false }).where('isDefault', '=', true).execute();
   await contacts.set({ isDefault: true }).where('id', '=', contactId).execute();
   return { ...contact, isDefault: true };
+}
+
+/** When the default is deleted, the oldest remaining contact replaces it. */
+export async function deleteContact(
+  transaction: Transaction,
+  userId: string,
+  contactId: string,
+): Promise<void> {
+  await beginContactChange(transaction, userId);
+  const { id } = await getContact(transaction, userId, contactId);
+  if ((await countDomainsByContact(transaction, userId)).has(id)) {
+    throw new ProblemError(
+      409,
+      'contact_in_use',
+      "Give this contact's names another owner before you delete it.",
+    );
+  }
+  await transaction.deleteFrom('contacts').where('id', '=', id).execute();
+  const [firstContact] = await listContacts(transaction, userId);
+  if (firstContact?.isDefault === false)
+    await setDefaultContact(transaction, userId, firstContact.id);
 }

@@ -1,0 +1,75 @@
+import type { PostalAddress } from '@domain-manager/core/contacts/contact';
+import { COUNTRY_NAMES } from '@domain-manager/core/contacts/countries';
+import type { DeepKeys } from '@tanstack/react-form';
+import type { ReactNode } from 'react';
+import { FormSelect, FormTextField } from '@/ui/form/form-fields';
+import type { SchemaForm } from '@/ui/form/use-schema-form';
+import { Row } from '@/ui/layout';
+
+export const EMPTY_ADDRESS: PostalAddress = {
+  line1: '',
+  line2: null,
+  city: '',
+  region: null,
+  postalCode: null,
+  countryCode: '',
+};
+
+const countryOptions = [...COUNTRY_NAMES].map(([value, label]) => ({ value, label }));
+
+interface AddressFieldsProps<Values> {
+  form: SchemaForm<Values>;
+  /** The path of a `PostalAddress` in the form's values. */
+  name: DeepKeys<Values>;
+}
+
+export function AddressFields<Values>({ form, name }: AddressFieldsProps<Values>): ReactNode {
+  const getPath = (key: keyof PostalAddress): DeepKeys<Values> =>
+    `${name}.${key}` as DeepKeys<Values>;
+  return (
+    <>
+      <FormSelect
+        form={form}
+        name={getPath('countryCode')}
+        label="Country"
+        placeholder="Choose a country"
+        options={countryOptions}
+      />
+      <FormTextField
+        form={form}
+        name={getPath('line1')}
+        label="Street address"
+        autoComplete="address-line1"
+      />
+      <FormTextField
+        form={form}
+        name={getPath('line2')}
+        label="Flat, suite or floor (optional)"
+        autoComplete="address-line2"
+      />
+      <FormTextField
+        form={form}
+        name={getPath('city')}
+        label="City"
+        textContentType="addressCity"
+      />
+      <Row align="flex-start" gap={12}>
+        <FormTextField
+          fill
+          form={form}
+          name={getPath('region')}
+          label="State or region"
+          textContentType="addressState"
+        />
+        <FormTextField
+          fill
+          form={form}
+          name={getPath('postalCode')}
+          label="Postal code"
+          autoComplete="postal-code"
+          autoCapitalize="characters"
+        />
+      </Row>
+    </>
+  );
+}

@@ -1,0 +1,93 @@
+import { contactSchema } from '@domain-manager/core/contacts/contact-schema';
+import { z } from 'zod';
+import type { Context } from '../../infrastructure/context';
+import type { Api } from '../../infrastructure/http/api';
+import { createPageSchema } from '../../infrastructure/http/pagination';
+import { countDomainsByContact, listContacts } from './read-contacts';
+import { createContact, deleteContact, setDefaultContact, updateContact } from './write-contacts';
+
+const tags = ['Contacts'];
+const params = z.object({ id: z.uuid() });
+const contactProfileSchema = z.object({
+  id: z.uuid(),
+  isDefault: z.boolean(),
+  ...contactSchema.shape,
+});
+
+export function registerContactRoutes(api: Api, context: Context): void {
+  const { runAsUser } = context.database;
+
+  api.get(
+    '/v1/contacts',
+    {
+      schema: {
+        summary: 'List contacts, the default first',
+        tags,
+        response: {
+          200: createPageSchema(contactProfileSchema.extend({ domainCount: z.number() })),
+        },
+      },
+    },
+    ({ userId }) =>
+      runAsUser(userId, async (transaction) => {
+        const domainCounts = await countDomainsByContact(transaction, userId);
+        const items = (await listContacts(transaction, userId)).map((contact) => ({
+          ...contact,
+          domainCount: domainCounts.get(contact.id) ?? 0,
+        }));
+        return { items, totalCount: items.length, nextCursor: null };
+      }),
+  );
+
+  api.post(
+    '/v1/contacts',
+    {
+      schema: {
+        summary: 'Create a contact',
+        tags,
+        body: contactSchema,
+        response: { 200: contactProfileSchema },
+      },
+    },
+    ({ userId, body }) =>
+      runAsUser(userId, (transaction) => createContact(context, transaction, userId, body)),
+  );
+
+  api.put(
+    '/v1/contacts/:id',
+    {
+      schema: {
+        summary: 'Edit a contact, which changes the registrant of its domains',
+        tags,
+        params,
+        body: contactSchema,
+        response: { 200: contactProfileSchema },
+      },
+    },
+    ({ userId, params: { id }, body }) =>
+      runAsUser(userId, (transaction) => updateContact(transaction, userId, id, body)),
+  );
+
+  api.post(
+    '/v1/contacts/:id/default',
+    {
+      schema: {
+        summary: 'Make a contact the registrant of new names',
+        tags,
+        params,
+        response: { 200: contactProfileSchema },
+      },
+    },
+    ({ userId, params: { id } }) =>
+      runAsUser(userId, (transaction) => setDefaultContact(transaction, userId, id)),
+  );
+
+  api.delete(
+    '/v1/contacts/:id',
+    { schema: { summary: 'Delete a contact that no domain uses', tags, params } },
+    async ({ userId, params: { id } }, reply) => {
+      await runAsUser(userId, (transaction) => deleteContact(transaction, userId, id));
+      return reply.code(204).send();
+    },
+  );
+}
