@@ -11,6 +11,7 @@ export function createDevEnvironment(databaseUrl: string, port: number): Environ
     MAIL_FROM: 'Domain Manager <notifications@domain-manager.example>',
     ENCRYPTION_KEYS: Buffer.alloc(32, 'development').toString('base64'),
     NAMESERVERS: 'ns1.domain-manager.example,ns2.domain-manager.example',
+    WEB_ADDRESSES: '127.0.0.1',
     LOG_LEVEL: 'warn',
   };
 }
