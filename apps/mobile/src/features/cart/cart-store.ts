@@ -1,0 +1,42 @@
+import { create } from 'zustand';
+import { useSession } from '@/api/session';
+
+/** The cart's items live on the server. This is the state of a checkout on this device. */
+interface CartState {
+  /** Null selects the default profile. */
+  selectedProfileId: string | null;
+  /** Terms that the server has not priced yet, by name. */
+  draftYears: Partial<Record<string, number>>;
+  /** What the last request could not add. */
+  rejectedItems: { name: string; message: string }[];
+  /** Kept until an order is returned, so that a retry after a lost response charges once. */
+  idempotencyKey: string | null;
+}
+
+export const useCartStore = create<CartState>(() => ({
+  selectedProfileId: null,
+  draftYears: {},
+  rejectedItems: [],
+  idempotencyKey: null,
+}));
+
+export function resetCartStore(): void {
+  useCartStore.setState(useCartStore.getInitialState());
+}
+
+export function setDraftYears(name: string, years: number | undefined): void {
+  useCartStore.setState(({ draftYears }) => ({ draftYears: { ...draftYears, [name]: years } }));
+}
+
+export function getIdempotencyKey(): string {
+  // Keys are scoped to the account and are not secrets.
+  const idempotencyKey =
+    useCartStore.getState().idempotencyKey ??
+    `${Date.now()}-${Math.random().toString(36).slice(2)}`;
+  useCartStore.setState({ idempotencyKey });
+  return idempotencyKey;
+}
+
+useSession.subscribe((session, previousSession) => {
+  if (session.user?.id !== previousSession.user?.id) resetCartStore();
+});
