@@ -3,7 +3,7 @@ import { formatContactName } from '@domain-manager/core/contacts/format-contact-
 import type { PostalAddress } from '@domain-manager/core/contacts/contact';
 import { router } from 'expo-router';
 import UserPlus from 'lucide-react-native/icons/user-plus';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { QueryBoundary } from '@/query/query-boundary';
 import { Card } from '@/ui/card';
 import { ListRow } from '@/ui/list-row';
@@ -12,19 +12,23 @@ import { EMPTY_ADDRESS } from './address-fields';
 import { useContactsQuery } from './contact-queries';
 import { ContactSheet } from './contact-sheet';
 
-/** The billing details that prefill the first contact. */
 interface RegistrantSectionProps {
+  /** Whether the sheet for the first contact is open. */
+  isAdding: boolean;
+  onAddingChange: (isAdding: boolean) => void;
+  /** Billing details prefill the first contact. */
   billingName?: string | null;
   billingAddress?: PostalAddress | null;
 }
 
 /** Shows the contact to which new names are registered, or asks for one. */
 export function RegistrantSection({
+  isAdding,
+  onAddingChange,
   billingName,
   billingAddress,
 }: RegistrantSectionProps): ReactNode {
   const query = useContactsQuery();
-  const [isAdding, setIsAdding] = useState(false);
   const [firstName = '', ...otherNames] = billingName?.split(' ') ?? [];
 
   return (
@@ -44,7 +48,7 @@ export function RegistrantSection({
                 title="Add owner details"
                 subtitle="Every name needs a legal owner. We ask only once."
                 requiresNetwork
-                onPress={() => setIsAdding(true)}
+                onPress={() => onAddingChange(true)}
               />
             )}
           </Card>
@@ -57,7 +61,7 @@ export function RegistrantSection({
             lastName: otherNames.join(' '),
             address: billingAddress ?? EMPTY_ADDRESS,
           }}
-          onClose={() => setIsAdding(false)}
+          onClose={() => onAddingChange(false)}
         />
       )}
     </Section>
