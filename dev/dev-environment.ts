@@ -12,6 +12,7 @@ export function createDevEnvironment(databaseUrl: string, port: number): Environ
     ENCRYPTION_KEYS: Buffer.alloc(32, 'development').toString('base64'),
     NAMESERVERS: 'ns1.domain-manager.example,ns2.domain-manager.example',
     WEB_ADDRESSES: '127.0.0.1',
+    AUTH_REQUEST_LIMIT_PER_ADDRESS: '100000',
     LOG_LEVEL: 'warn',
   };
 }
