@@ -1,5 +1,8 @@
 import type { Context } from '@domain-manager/server/infrastructure/context';
 import type { Fakes } from '../create-fakes';
+import { seedContact } from './seed-contact';
+import { seedDomains } from './seed-domains';
+import { seedPaymentProfile } from './seed-payment-profile';
 import { seedSession, seedUser } from './seed-user';
 
 export interface AccountSeed {
@@ -21,5 +24,8 @@ export async function seedAccount(
   seed: AccountSeed,
 ): Promise<SeededAccount> {
   const userId = await seedUser(context, seed);
+  const contactId = await seedContact(context, userId);
+  await seedPaymentProfile(context, fakes, userId);
+  await seedDomains(context, fakes, userId, { ...seed, getFields: () => ({ contactId }) });
   return { userId, accessToken: await seedSession(context, userId) };
 }

@@ -1,3 +1,37 @@
 import type { ServerModule } from '../../infrastructure/server-module';
+import { assignGroupAction, assignPortfolioAction } from './actions/assign-collection';
+import { setAutoRenewAction } from './actions/set-auto-renew';
+import { setLockAction } from './actions/set-lock';
+import { setNameserversAction } from './actions/set-nameservers';
+import { setNotesAction } from './actions/set-notes';
+import { domainActions } from './changes/domain-action';
+import { resumeSingleChange } from './changes/run-single-change';
+import { registerCollectionRoutes } from './collection-routes';
+import { registerDomainRoutes } from './domain-routes';
+import { registerNameserverSetRoutes } from './nameserver-set-routes';
+import { publishMovedDomains } from './publish-moved-domains';
+import { registerSavedFilterRoutes } from './saved-filter-routes';
+import { domainSettings } from './settings';
+import { publishMovedDomainsTask, resumeChangeTask } from './tasks';
 
-export const domainsModule: ServerModule = {};
+export const domainsModule: ServerModule = {
+  settings: [domainSettings],
+  routes: [
+    registerDomainRoutes,
+    registerCollectionRoutes,
+    registerSavedFilterRoutes,
+    registerNameserverSetRoutes,
+  ],
+  tasks: [
+    resumeChangeTask.createHandler(resumeSingleChange),
+    publishMovedDomainsTask.createHandler(publishMovedDomains),
+  ],
+  extensions: [
+    setNameserversAction,
+    setAutoRenewAction,
+    setLockAction,
+    assignGroupAction,
+    assignPortfolioAction,
+    setNotesAction,
+  ].map((action) => domainActions.provide(action)),
+};

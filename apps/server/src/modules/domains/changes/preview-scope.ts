@@ -1,0 +1,12 @@
+import type { FastifyRequest } from 'fastify';
+import type { Context } from '../../../infrastructure/context';
+import type { Transaction } from '../../../infrastructure/database/database';
+import type { ChangeScope } from './domain-action';
+
+export function createPreviewScope(
+  context: Context,
+  transaction: Transaction,
+  request: FastifyRequest,
+): ChangeScope {
+  return { context, transaction, userId: request.userId, actor: 'user', jobId: null };
+}

@@ -1,0 +1,12 @@
+import type { Selectable } from 'kysely';
+import type { Domains } from '../../infrastructure/database/schema.generated';
+
+export type Domain = Omit<Selectable<Domains>, 'changeXid'>;
+
+/** The fields that can change during a row's life. */
+export type DomainFields = Omit<
+  Domain,
+  'id' | 'userId' | 'name' | 'unicodeName' | 'tld' | 'dnsZoneId' | 'updatedAt'
+>;
+
+export type DomainUpdate = { id: string } & Partial<DomainFields>;

@@ -1,0 +1,40 @@
+import { sql } from 'kysely';
+import type { Context } from '../../infrastructure/context';
+import type { Transaction } from '../../infrastructure/database/database';
+
+export const CHANGE_ACTORS = ['user', 'api_token', 'system'] as const;
+export type ChangeActor = (typeof CHANGE_ACTORS)[number];
+
+/** The fields whose changes by the system appear in a domain's history. */
+export const HISTORY_FIELDS = [
+  'status',
+  'expiresAt',
+  'nameservers',
+  'locked',
+  'autoRenew',
+  'registrar',
+  'frozen',
+  'suspended',
+] as const;
+
+export interface HistoryEntry {
+  userId: string;
+  domainId: string;
+  /** The name of a domain action, or one of HISTORY_FIELDS. */
+  action: string;
+  before: unknown;
+  after: unknown;
+}
+
+export async function recordHistory(
+  scope: { context: Context; transaction: Transaction; actor: ChangeActor; jobId?: string | null },
+  entries: readonly HistoryEntry[],
+): Promise<void> {
+  if (entries.length === 0) return;
+  await sql`
+    INSERT INTO domain_changes (user_id, domain_id, action, before, after, actor, job_id, created_at)
+    SELECT entry.*, ${scope.actor}, ${scope.jobId ?? null}, ${scope.context.clock.now()}
+    FROM jsonb_to_recordset(${JSON.stringify(entries)})
+      AS entry("userId" uuid, "domainId" uuid, action text, before jsonb, after jsonb)
+  `.execute(scope.transaction);
+}

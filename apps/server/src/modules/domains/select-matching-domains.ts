@@ -1,0 +1,41 @@
+import {
+  toFilterConditions,
+  type DomainFilter,
+  type FilterCondition,
+} from '@domain-manager/core/domains/domain-filter';
+import { sql, type RawBuilder } from 'kysely';
+import type { Transaction } from '../../infrastructure/database/database';
+import { selectListedDomains, type DomainQuery } from './read-domains';
+
+function compileCondition(condition: FilterCondition): RawBuilder<boolean> {
+  const { operator, value } = condition;
+  if (operator === 'nameContains') {
+    return sql`(strpos(domains.name, ${value}) > 0 OR strpos(domains.unicode_name, ${value}) > 0)`;
+  }
+  if (operator === 'hasNameserver') return sql`${value} = ANY(domains.nameservers)`;
+
+  const column = sql.ref(`domains.${condition.field}`);
+  switch (operator) {
+    case 'equals':
+      return sql`${column} = ${value}`;
+    case 'isNull':
+      return value ? sql`${column} IS NULL` : sql`${column} IS NOT NULL`;
+    case 'oneOf':
+      return sql`${column} = ANY(${value}::text[])`;
+    case 'atLeast':
+      return sql`${column} >= ${value}`;
+    case 'atMost':
+      return sql`${column} <= ${value}`;
+  }
+}
+
+/** Starts a query over the user's domains that match `filter`: for lists, selections and exports. */
+export function selectMatchingDomains(
+  transaction: Transaction,
+  userId: string,
+  filter: DomainFilter,
+): DomainQuery {
+  return selectListedDomains(transaction, userId).where((builder) =>
+    builder.and(toFilterConditions(filter).map(compileCondition)),
+  );
+}
