@@ -18,9 +18,9 @@ export interface ZoneChange {
   added: ZoneRecord[];
 }
 
-export interface ZoneRefusal {
+interface ZoneRefusal {
   ok: false;
-  code: 'validation_failed' | 'dns_conflict' | 'limit_exceeded';
+  code: 'validation_failed' | 'dns_conflict' | 'limit_exceeded' | 'not_found';
   message: string;
 }
 
@@ -30,6 +30,15 @@ export const ZONE_LIMIT_MESSAGE = 'A domain can have at most 2,000 DNS records.'
 
 function getRecordSignature(record: ZoneRecord): string {
   return `${record.ttl} ${record.managedBy ?? ''} ${getRecordKey(record)}`;
+}
+
+export function isEmptyChange({ removed, added }: ZoneChange): boolean {
+  return removed.length === 0 && added.length === 0;
+}
+
+export function applyZoneChange(zone: Zone, { removed, added }: ZoneChange): ZoneRecord[] {
+  const removedKeys = new Set(removed.map(getRecordKey));
+  return [...zone.records.filter((record) => !removedKeys.has(getRecordKey(record))), ...added];
 }
 
 /**
@@ -49,8 +58,7 @@ export function planZoneChange(zone: Zone, request: ZoneChange): ZonePlan {
   const removed = request.removed.filter(
     (record) => !requestedSignatures.has(getRecordSignature(record)),
   );
-  const removedKeys = new Set(removed.map(getRecordKey));
-  const records = zone.records.filter((record) => !removedKeys.has(getRecordKey(record)));
+  const records = applyZoneChange(zone, { removed, added: [] });
   const recordsByKey = new Map(records.map((record) => [getRecordKey(record), record]));
 
   const added: ZoneRecord[] = [];

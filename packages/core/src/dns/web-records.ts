@@ -5,6 +5,7 @@ import {
   type RecordManager,
   type ZoneRecord,
 } from './dns-record';
+import { planZoneChange, type Zone, type ZonePlan } from './plan-zone-change';
 
 const WEB_HOSTS = [APEX_HOST, 'www'];
 
@@ -30,6 +31,19 @@ export function selectReplacedWebRecords<Item extends ZoneRecord>(
       WEB_HOSTS.includes(record.host) &&
       (isAddressRecord(record) || record.type === 'CNAME'),
   );
+}
+
+/** Replaces the records of `manager` with `records`, whose addresses replace the owner's own. */
+export function planManagedRecords(
+  zone: Zone,
+  manager: RecordManager,
+  records: ZoneRecord[],
+): ZonePlan {
+  const removed = zone.records.filter((record) => record.managedBy === manager);
+  if (records.some((record) => record.managedBy && isAddressRecord(record))) {
+    removed.push(...selectReplacedWebRecords(zone.records));
+  }
+  return planZoneChange(zone, { removed, added: records });
 }
 
 /** Returns the domain whose forward or landing page answers requests for `hostname`. */

@@ -63,7 +63,12 @@ export type PriceEntry = z.infer<typeof priceEntrySchema>;
 
 export const importPricesParamsSchema = z.object({
   /** Keyed by punycode name. */
-  prices: z.record(z.string().regex(/^[a-z\d.-]{3,253}$/), priceEntrySchema),
+  prices: z
+    .record(z.string().regex(/^[a-z\d.-]{3,253}$/), priceEntrySchema)
+    .refine(
+      (prices) => Object.keys(prices).length > 0,
+      'Choose a file or paste at least one price.',
+    ),
   /** Also lists, with the seller's defaults, names that are not for sale. */
   listsUnlisted: z.boolean().default(false),
 });

@@ -34,8 +34,14 @@ export function applyPrice<Terms extends ListingTerms>(terms: Terms, priceMinor:
   };
 }
 
-function getLowestPrice(terms: ListingTerms): number | null {
-  return terms.autoAccept ? terms.floorPriceMinor : terms.priceMinor;
+type PriceTerms = Partial<Pick<ListingTerms, 'priceMinor' | 'floorPriceMinor' | 'autoAccept'>>;
+
+function getAskingPrice(terms: PriceTerms): number | null {
+  return terms.priceMinor ?? null;
+}
+
+function getLowestPrice(terms: PriceTerms): number | null {
+  return (terms.autoAccept ? terms.floorPriceMinor : terms.priceMinor) ?? null;
 }
 
 /**
@@ -44,11 +50,11 @@ function getLowestPrice(terms: ListingTerms): number | null {
  * which is close enough for USD, EUR and GBP to detect a misplaced digit.
  */
 export function findPriceWarning(
-  before: ListingTerms | null,
-  after: ListingTerms,
+  before: PriceTerms | null,
+  after: PriceTerms,
   cost: Money | null,
 ): string | null {
-  for (const getPrice of [(terms: ListingTerms) => terms.priceMinor, getLowestPrice]) {
+  for (const getPrice of [getAskingPrice, getLowestPrice]) {
     const beforeMinor = before && getPrice(before);
     const afterMinor = getPrice(after);
     if (afterMinor === null || afterMinor === beforeMinor) continue;

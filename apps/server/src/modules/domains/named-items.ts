@@ -11,7 +11,7 @@ const MAX_ITEM_COUNT = 1000;
 
 /** A kind of item that a user creates under a unique name. */
 export interface NamedItemKind {
-  table: 'groups' | 'portfolios' | 'savedFilters' | 'nameserverSets';
+  table: 'groups' | 'portfolios' | 'savedFilters' | 'nameserverSets' | 'dnsTemplates';
   noun: string;
   path: string;
   eventType: string;

@@ -1,0 +1,1 @@
+export { SaleDefaultsScreen as default } from '@/features/listings/sale-defaults-screen';

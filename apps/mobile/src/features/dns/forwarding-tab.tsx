@@ -1,0 +1,93 @@
+import { forwardingParamsSchema } from '@domain-manager/core/dns/forwarding-schema';
+import { selectReplacedWebRecords } from '@domain-manager/core/dns/web-records';
+import type { ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+import type { z } from 'zod';
+import { api } from '@/api/client';
+import { QueryBoundary } from '@/query/query-boundary';
+import { useApiMutation } from '@/query/use-api-mutation';
+import { Button } from '@/ui/button';
+import { FormError, SubmitButton } from '@/ui/form/form-fields';
+import { useSchemaForm } from '@/ui/form/use-schema-form';
+import { Column } from '@/ui/layout';
+import { Notice } from '@/ui/notice';
+import { Text } from '@/ui/text';
+import { UnsavedChangesGuard } from '@/ui/unsaved-changes-guard';
+import { DOMAIN_QUERY_KEYS, useZoneQuery, type DomainZone } from './dns-queries';
+import { ForwardingFields, getForwardingFormValues } from './forwarding-fields';
+import { RecordPreview } from './record-preview';
+import { ZoneNotice } from './zone-notice';
+
+function ForwardingForm({ zone }: { zone: DomainZone }): ReactNode {
+  const { forwarding } = zone;
+  const saveForwarding = useApiMutation({
+    mutationFn: (body: z.output<typeof forwardingParamsSchema>) =>
+      api.patch('/v1/domains/{name}', { params: { path: { name: zone.origin } }, body }),
+    invalidates: DOMAIN_QUERY_KEYS,
+    successMessage: (_domain, { forwardingUrl }) =>
+      forwardingUrl ? 'Forwarding saved' : 'Forwarding turned off',
+  });
+  const form = useSchemaForm({
+    schema: forwardingParamsSchema,
+    defaultValues: getForwardingFormValues(forwarding),
+    onSubmit: (body) => saveForwarding.mutateAsync(body),
+  });
+
+  return (
+    <>
+      {!forwarding && (
+        <Text color="secondary">Send visitors of this name to another web address.</Text>
+      )}
+      {forwarding && zone.isServed && (
+        <Notice
+          tone="success"
+          title="Forwarding is on"
+          message={`Visitors go to ${forwarding.url}`}
+        />
+      )}
+      <ForwardingFields form={form} />
+      <RecordPreview verb="Replaces" records={selectReplacedWebRecords(zone.records)} />
+      <FormError form={form} />
+      <Column gap={8}>
+        <SubmitButton
+          form={form}
+          label={forwarding ? 'Save changes' : 'Turn on forwarding'}
+          disabled={forwarding !== null && !form.isDirty}
+        />
+        {forwarding && (
+          <Button
+            variant="danger"
+            label="Turn off forwarding"
+            requiresNetwork
+            disabled={saveForwarding.isPending}
+            onPress={() => saveForwarding.mutate({ forwardingUrl: null })}
+          />
+        )}
+      </Column>
+      <UnsavedChangesGuard enabled={form.isDirty} />
+    </>
+  );
+}
+
+export function ForwardingTab({ domain }: { domain: { name: string } }): ReactNode {
+  const query = useZoneQuery(domain.name);
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled">
+      <Column padding={16} gap={16}>
+        <QueryBoundary query={query}>
+          {(zone) => (
+            <>
+              <ZoneNotice
+                zone={zone}
+                consequence="Forwarding has no effect until the domain uses our nameservers."
+              />
+              {zone.readOnlyReason === null && (
+                <ForwardingForm key={JSON.stringify([zone.origin, zone.forwarding])} zone={zone} />
+              )}
+            </>
+          )}
+        </QueryBoundary>
+      </Column>
+    </ScrollView>
+  );
+}

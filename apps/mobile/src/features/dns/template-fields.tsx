@@ -1,0 +1,37 @@
+import { formatRecordCount } from '@domain-manager/core/dns/describe-records';
+import type { ReactNode } from 'react';
+import { ErrorBanner } from '@/query/query-boundary';
+import { FormRadioList, FormSelect, FormTextField } from '@/ui/form/form-fields';
+import type { SchemaForm } from '@/ui/form/use-schema-form';
+import { useDnsTemplates } from './dns-queries';
+import { VERBATIM_INPUT } from './record-fields';
+
+export function TemplateFields({
+  form,
+}: {
+  form: SchemaForm<{ templateId: string; parameter: string }>;
+}): ReactNode {
+  const { templates, query } = useDnsTemplates();
+  const selectedTemplate = templates.find(({ id }) => id === form.values.templateId);
+  const options = templates.map(({ id, name, description, records }) => ({
+    value: id,
+    label: name,
+    description: description ?? `Your template with ${formatRecordCount(records.length)}.`,
+  }));
+  // The list collapses after a choice, which leaves room for the preview.
+  const TemplateChoice = selectedTemplate ? FormSelect : FormRadioList;
+  return (
+    <>
+      <ErrorBanner query={query} />
+      <TemplateChoice form={form} name="templateId" label="Template" options={options} />
+      {selectedTemplate?.parameter && (
+        <FormTextField
+          form={form}
+          name="parameter"
+          {...selectedTemplate.parameter}
+          {...VERBATIM_INPUT}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,135 @@
+import { isEmptyChange } from '@domain-manager/core/dns/plan-zone-change';
+import {
+  planZoneImport,
+  type ZoneImport,
+} from '@domain-manager/core/dns/zone-file/plan-zone-import';
+import { getImportedRecords } from '@domain-manager/core/dns/zone-file/zone-preview';
+import { MAX_UPLOAD_BYTE_COUNT } from '@domain-manager/core/text/upload-limits';
+import FileUp from 'lucide-react-native/icons/file-up';
+import { useState, type ReactNode } from 'react';
+import { api } from '@/api/client';
+import { usePlatform } from '@/platform/platform-context';
+import { useApiMutation } from '@/query/use-api-mutation';
+import { Button } from '@/ui/button';
+import { Checkbox } from '@/ui/checkbox';
+import { Notice } from '@/ui/notice';
+import { Sheet } from '@/ui/sheet';
+import { Text } from '@/ui/text';
+import { TextField } from '@/ui/text-field';
+import { DOMAIN_QUERY_KEYS, type DomainZone } from './dns-queries';
+import { VERBATIM_INPUT } from './record-fields';
+import { ZonePlanPreview } from './record-preview';
+import { ZoneImportReview } from './zone-import-review';
+
+export function ZoneImportSheet({
+  zone,
+  onClose,
+}: {
+  zone: DomainZone;
+  onClose: () => void;
+}): ReactNode {
+  const { files, toasts } = usePlatform();
+  const [zoneText, setZoneText] = useState('');
+  const [replacesExisting, setReplacesExisting] = useState(false);
+  const previewZone = useApiMutation({
+    mutationFn: (body: Uint8Array) =>
+      api.post('/v1/imports/preview', {
+        params: { query: { kind: 'zone', origin: zone.origin } },
+        headers: { 'Content-Type': 'application/octet-stream' },
+        body,
+      }),
+  });
+  const importZone = useApiMutation({
+    mutationFn: (body: ZoneImport) =>
+      api.post('/v1/domains/{name}/zone/import', { params: { path: { name: zone.origin } }, body }),
+    invalidates: DOMAIN_QUERY_KEYS,
+    successMessage: 'Zone imported',
+    onSuccess: onClose,
+  });
+
+  async function previewFile(): Promise<void> {
+    const file = await files.pickFile();
+    if (!file) return;
+    if (file.byteCount > MAX_UPLOAD_BYTE_COUNT) toasts.showError('A file can be at most 50 MB.');
+    else previewZone.mutate(await file.readBytes());
+  }
+
+  const sheetProps = {
+    title: 'Import zone file',
+    wide: true,
+    hasUnsavedChanges: zoneText !== '',
+    onClose,
+  };
+  if (previewZone.data?.kind !== 'zone') {
+    return (
+      <Sheet
+        {...sheetProps}
+        footer={
+          <Button
+            variant="primary"
+            label="Preview"
+            requiresNetwork
+            disabled={zoneText.trim() === ''}
+            loading={previewZone.isPending}
+            onPress={() => previewZone.mutate(new TextEncoder().encode(zoneText))}
+          />
+        }
+      >
+        <Text color="secondary">
+          Export the zone file at your previous DNS provider. You will see every change before it is
+          made.
+        </Text>
+        <Button
+          icon={FileUp}
+          label="Choose a file"
+          requiresNetwork
+          onPress={() => void previewFile()}
+        />
+        <TextField
+          label="Or paste its text"
+          placeholder="www 3600 IN A 192.0.2.1"
+          value={zoneText}
+          onChangeText={setZoneText}
+          multiline
+          monospace
+          {...VERBATIM_INPUT}
+        />
+      </Sheet>
+    );
+  }
+
+  const zoneImport = { records: getImportedRecords(previewZone.data.rows), replacesExisting };
+  const plan = zoneImport.records.length > 0 ? planZoneImport(zone, zoneImport) : null;
+  return (
+    <Sheet
+      {...sheetProps}
+      footer={
+        <>
+          <Button
+            variant="primary"
+            label="Import records"
+            requiresNetwork
+            disabled={!plan?.ok || isEmptyChange(plan)}
+            loading={importZone.isPending}
+            onPress={() => importZone.mutate(zoneImport)}
+          />
+          <Button label="Back" onPress={previewZone.reset} />
+        </>
+      }
+    >
+      <ZoneImportReview preview={previewZone.data} />
+      {plan && zone.records.some((record) => !record.managedBy) && (
+        <Checkbox
+          label="Remove records that are not in the file"
+          value={replacesExisting}
+          onChange={setReplacesExisting}
+        />
+      )}
+      {plan ? (
+        <ZonePlanPreview plan={plan} />
+      ) : (
+        <Notice message="The file has no records for this domain." />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,96 @@
+import { importPricesParamsSchema } from '@domain-manager/core/listings/listing-schemas';
+import { parsePriceList } from '@domain-manager/core/listings/parse-price-list';
+import {
+  MAX_UPLOAD_BYTE_COUNT,
+  UPLOAD_LIMIT_MESSAGE,
+} from '@domain-manager/core/text/upload-limits';
+import FileUp from 'lucide-react-native/icons/file-up';
+import { useState, type ReactNode } from 'react';
+import type { z } from 'zod';
+import { ActionForm } from '@/features/bulk/action-form';
+import type { BulkActionFormProps } from '@/features/bulk/bulk-action';
+import { usePlatform } from '@/platform/platform-context';
+import { Button } from '@/ui/button';
+import { FormCheckbox } from '@/ui/form/form-fields';
+import { useSchemaForm } from '@/ui/form/use-schema-form';
+import { formatCount } from '@/ui/format-count';
+import { Notice } from '@/ui/notice';
+import { TextField } from '@/ui/text-field';
+
+const MAX_LISTED_ROW_COUNT = 50;
+
+type PriceListResult = ReturnType<typeof parsePriceList>;
+
+function PriceListSummary({ result }: { result: PriceListResult }): ReactNode {
+  if (!result.ok) return <Notice tone="danger" message={result.message} />;
+  const { prices, rejectedRows } = result;
+  return (
+    <>
+      <Notice message={`${formatCount(Object.keys(prices).length, 'price')} found.`} />
+      {rejectedRows.length > 0 && (
+        <Notice
+          tone="warning"
+          title={`${formatCount(rejectedRows.length, 'row')} skipped`}
+          message={rejectedRows
+            .slice(0, MAX_LISTED_ROW_COUNT)
+            .map(({ line, reason }) => `Line ${line}: ${reason}`)
+            .join('\n')}
+        />
+      )}
+    </>
+  );
+}
+
+export function ImportPricesForm({
+  initialParams,
+  onSubmit,
+}: BulkActionFormProps<z.output<typeof importPricesParamsSchema>>): ReactNode {
+  const { files } = usePlatform();
+  const [pastedText, setPastedText] = useState('');
+  const [result, setResult] = useState<PriceListResult | undefined>(
+    initialParams && { ok: true, prices: initialParams.prices, rejectedRows: [] },
+  );
+  const form = useSchemaForm({
+    schema: importPricesParamsSchema,
+    defaultValues: initialParams ?? { prices: {}, listsUnlisted: false },
+    onSubmit,
+  });
+
+  function showResult(newResult: PriceListResult | undefined, text: string): void {
+    setResult(newResult);
+    setPastedText(text);
+    form.api.setFieldValue('prices', newResult?.ok ? newResult.prices : {});
+  }
+
+  async function readFile(): Promise<void> {
+    const file = await files.pickFile();
+    if (!file) return;
+    if (file.byteCount > MAX_UPLOAD_BYTE_COUNT)
+      showResult({ ok: false, message: UPLOAD_LIMIT_MESSAGE }, '');
+    else showResult(parsePriceList(new TextDecoder().decode(await file.readBytes())), '');
+  }
+
+  return (
+    <ActionForm form={form}>
+      <Button icon={FileUp} label="Choose a CSV file" onPress={() => void readFile()} />
+      <TextField
+        label="Or paste names and prices"
+        hint="Exports from Afternic, Dan and Sedo work as they are."
+        placeholder={'example.com, 2400\nexample.net, 350'}
+        value={pastedText}
+        onChangeText={(text) => showResult(text.trim() ? parsePriceList(text) : undefined, text)}
+        autoCapitalize="none"
+        autoCorrect={false}
+        multiline
+        monospace
+      />
+      {result && <PriceListSummary result={result} />}
+      <FormCheckbox
+        form={form}
+        name="listsUnlisted"
+        label="Also list names that are not for sale"
+        description="They get your sale defaults, and their DNS stays as it is."
+      />
+    </ActionForm>
+  );
+}

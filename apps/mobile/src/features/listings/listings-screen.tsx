@@ -1,0 +1,183 @@
+import type { SaleMethod } from '@domain-manager/core/listings/listing';
+import { router } from 'expo-router';
+import FileUp from 'lucide-react-native/icons/file-up';
+import Percent from 'lucide-react-native/icons/percent';
+import Plus from 'lucide-react-native/icons/plus';
+import Receipt from 'lucide-react-native/icons/receipt';
+import SearchX from 'lucide-react-native/icons/search-x';
+import Settings2 from 'lucide-react-native/icons/settings-2';
+import Tag from 'lucide-react-native/icons/tag';
+import { useState, type ReactNode } from 'react';
+import { api } from '@/api/client';
+import { openBulkUpdate } from '@/features/bulk/open-bulk-update';
+import { PagedList } from '@/query/paged-list';
+import { usePagedQuery } from '@/query/use-paged-query';
+import { Button } from '@/ui/button';
+import { EmptyState } from '@/ui/empty-state';
+import { formatCount } from '@/ui/format-count';
+import { Column, Row } from '@/ui/layout';
+import { Menu, type MenuItem } from '@/ui/menu';
+import { Screen } from '@/ui/screen';
+import { SearchField } from '@/ui/search-field';
+import { Select } from '@/ui/select';
+import { createStyles, useTheme } from '@/ui/theme';
+import { gutter } from '@/ui/tokens';
+import { useDebouncedValue } from '@/ui/use-debounced-value';
+import { METHOD_OPTIONS } from './listing-options';
+import { ListingRow, ListingTableHeader } from './listing-row';
+import { ListingRowEditor } from './listing-row-editor';
+
+const FILTER_DELAY_MS = 150;
+
+const SORT_OPTIONS = [
+  { value: 'name', label: 'Name A–Z' },
+  { value: '-viewCount', label: 'Most viewed' },
+  { value: '-priceMinor', label: 'Highest price' },
+  { value: 'priceMinor', label: 'Lowest price' },
+  { value: '-updatedAt', label: 'Recently changed' },
+] as const;
+
+const MENU_ITEMS: MenuItem[] = [
+  {
+    icon: Percent,
+    label: 'Change all prices',
+    requiresNetwork: true,
+    onPress: () => openBulkUpdate({ filter: { forSale: true } }, 'adjust_price'),
+  },
+  {
+    icon: FileUp,
+    label: 'Import prices',
+    requiresNetwork: true,
+    onPress: () => openBulkUpdate(undefined, 'import_prices'),
+  },
+  { icon: Settings2, label: 'Sale defaults', onPress: () => router.push('/sale-defaults') },
+  { icon: Receipt, label: 'Sales and payouts', onPress: () => router.push('/sales') },
+];
+
+function ListNamesButton(): ReactNode {
+  return (
+    <Button
+      variant="primary"
+      icon={Plus}
+      label="List names"
+      requiresNetwork
+      onPress={() => openBulkUpdate(undefined, 'list_for_sale')}
+    />
+  );
+}
+
+export function ListingsScreen(): ReactNode {
+  const styles = useStyles();
+  const { isDesktop } = useTheme();
+  const [filterText, setFilterText] = useState('');
+  const [method, setMethod] = useState<SaleMethod>();
+  const [sort, setSort] = useState<(typeof SORT_OPTIONS)[number]['value']>('name');
+  const [editedIds, setEditedIds] = useState<string[]>([]);
+  const nameContains = useDebouncedValue(filterText.trim(), FILTER_DELAY_MS);
+  const isFiltered = nameContains !== '' || method !== undefined;
+  const query = usePagedQuery({
+    queryKey: ['domains', 'listings', { nameContains, method, sort }],
+    fetchPage: (cursor, signal) =>
+      api.get('/v1/listings', {
+        params: { query: { nameContains, method, sort, cursor } },
+        signal,
+      }),
+    meta: { persist: !isFiltered, refetchOn: ['inquiries'] },
+  });
+  const totalCount = query.data?.totalCount;
+  const hasNoListings = totalCount === 0 && !isFiltered;
+
+  return (
+    <Screen
+      title="Listings"
+      subtitle={totalCount ? formatCount(totalCount) : undefined}
+      scroll={false}
+      width="full"
+      actions={
+        <>
+          <Menu label="More selling actions" items={MENU_ITEMS} />
+          {!hasNoListings && <ListNamesButton />}
+        </>
+      }
+      toolbar={
+        !hasNoListings && (
+          <>
+            <Column gap={8} style={styles.toolbar}>
+              <Column style={styles.search}>
+                <SearchField
+                  label="Filter listings"
+                  placeholder="Filter by name"
+                  value={filterText}
+                  onChangeText={setFilterText}
+                />
+              </Column>
+              <Row>
+                <Select
+                  variant="chip"
+                  label="Method"
+                  options={[{ value: undefined, label: 'Any method' }, ...METHOD_OPTIONS]}
+                  value={method}
+                  onChange={setMethod}
+                />
+                <Select
+                  variant="chip"
+                  label="Sort"
+                  options={SORT_OPTIONS}
+                  value={sort}
+                  onChange={setSort}
+                />
+              </Row>
+            </Column>
+            {isDesktop && <ListingTableHeader />}
+          </>
+        )
+      }
+    >
+      <PagedList
+        query={query}
+        renderItem={(listing) =>
+          editedIds.includes(listing.id) ? (
+            <ListingRowEditor
+              key={listing.id}
+              listing={listing}
+              onClose={() => setEditedIds((ids) => ids.filter((id) => id !== listing.id))}
+            />
+          ) : (
+            <ListingRow
+              listing={listing}
+              onEdit={() => setEditedIds((ids) => [...ids, listing.id])}
+            />
+          )
+        }
+        emptyState={
+          isFiltered ? (
+            <EmptyState
+              icon={SearchX}
+              title="No listings match"
+              message="Change the filter to see more."
+            />
+          ) : (
+            <EmptyState
+              icon={Tag}
+              title="Nothing for sale yet"
+              message="Each name that you list gets a sale page where buyers can pay or make an offer."
+            >
+              <ListNamesButton />
+            </EmptyState>
+          )
+        }
+      />
+    </Screen>
+  );
+}
+
+const useStyles = createStyles(({ colors, isDesktop }) => ({
+  toolbar: {
+    flexDirection: isDesktop ? 'row' : 'column',
+    paddingHorizontal: gutter,
+    paddingBottom: 8,
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+  },
+  search: isDesktop ? { width: 280 } : {},
+}));

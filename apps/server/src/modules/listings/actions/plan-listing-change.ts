@@ -1,0 +1,89 @@
+import type { ZoneRecord } from '@domain-manager/core/dns/dns-record';
+import { findListingIssues } from '@domain-manager/core/listings/find-listing-issues';
+import { findPriceWarning } from '@domain-manager/core/listings/price-rules';
+import { pick } from 'es-toolkit';
+import { convertZonePlan } from '../../dns/actions/create-record-action';
+import type { ChangePlan } from '../../domains/changes/domain-action';
+import type { Domain } from '../../domains/domain';
+import { LISTING_FIELD_NAMES, type ListingFields } from '../listing';
+import { planListingRecords } from '../plan-listing-records';
+import type { ListingState } from './listing-state';
+
+const SUMMARY_FIELD_NAMES = ['active', 'method', 'currency', 'priceMinor'] as const;
+
+/** One side of a change: the summary fields, any other field that differs, and the owner's records. */
+export type ListingValue = Pick<ListingFields, (typeof SUMMARY_FIELD_NAMES)[number]> &
+  Partial<ListingFields> & { ownRecords?: ZoneRecord[] };
+
+/** Tells whether the change could let the name sell at all, or for less than before. */
+function isEasierToBuy(previous: ListingFields, listing: ListingFields): boolean {
+  if (!listing.active) return false;
+  return (
+    !previous.active ||
+    previous.currency !== listing.currency ||
+    (previous.method !== listing.method && listing.method !== 'make_offer') ||
+    (listing.autoAccept && !previous.autoAccept) ||
+    (['priceMinor', 'floorPriceMinor', 'autoCounterMinor'] as const).some(
+      (name) => (listing[name] ?? Infinity) < (previous[name] ?? Infinity),
+    )
+  );
+}
+
+function findWarning(
+  state: ListingState,
+  domain: Domain,
+  listing: ListingFields,
+): string | undefined {
+  if (!listing.active) return undefined;
+  const previous = state.getListing(domain);
+  const cost = state.getCost(domain);
+  // Relisting at an unchanged price still puts that price on the market.
+  const relistingWarning = previous.active ? null : findPriceWarning(null, listing, cost);
+  return findPriceWarning(previous, listing, cost) ?? relistingWarning ?? undefined;
+}
+
+function createValue(
+  listing: ListingFields,
+  changedNames: (keyof ListingFields)[],
+  records: ZoneRecord[] = [],
+): ListingValue {
+  const ownRecords = records.filter(({ managedBy }) => !managedBy);
+  return {
+    ...pick(listing, [...SUMMARY_FIELD_NAMES, ...changedNames]),
+    ...(ownRecords.length > 0 && { ownRecords }),
+  };
+}
+
+/** Validates `listing` as the next state of the domain's listing. */
+export function planListingChange(
+  state: ListingState,
+  domain: Domain,
+  listing: ListingFields,
+  restoredRecords?: ZoneRecord[],
+): ChangePlan<ListingValue> {
+  const { context } = state;
+  const previous = state.getListing(domain);
+  const changedNames = LISTING_FIELD_NAMES.filter((name) => previous[name] !== listing[name]);
+  if (changedNames.length === 0) return { outcome: 'unchanged' };
+
+  if (listing.active && !previous.active && !state.mayList) {
+    const message = 'Verify your e-mail address before you list a name.';
+    return { outcome: 'refused', code: 'email_unverified', message };
+  }
+  const [issue] = listing.active ? findListingIssues(listing) : [];
+  if (issue) return { outcome: 'refused', code: 'validation_failed', message: issue.message };
+
+  const zonePlan = planListingRecords(context, state.getZone(domain), listing, restoredRecords);
+  const recordPlan = convertZonePlan(context, domain, zonePlan);
+  if (recordPlan.outcome === 'refused') return recordPlan;
+  const recordChange = recordPlan.outcome === 'change' ? recordPlan : undefined;
+
+  return {
+    outcome: 'change',
+    before: createValue(previous, changedNames, recordChange?.before),
+    after: createValue(listing, changedNames, recordChange?.after),
+    warning: findWarning(state, domain, listing),
+    cutsOff: recordChange?.cutsOff,
+    requiresRecentAuthentication: isEasierToBuy(previous, listing),
+  };
+}

@@ -1,0 +1,65 @@
+import {
+  DEFAULT_LEASE_MONTH_COUNT,
+  type ListingTerms,
+} from '@domain-manager/core/listings/listing';
+import { DEFAULT_CURRENCY } from '@domain-manager/core/money/currency';
+import { sql } from 'kysely';
+import type { Context } from '../../infrastructure/context';
+import type { Transaction } from '../../infrastructure/database/database';
+import type { Domain } from '../domains/domain';
+
+/** The columns that the seller controls. */
+export interface ListingFields extends ListingTerms {
+  active: boolean;
+  showsLandingPage: boolean;
+  publishesForSaleRecord: boolean;
+}
+
+export interface StoredListing extends ListingFields {
+  /** Null for a domain that has never been listed. */
+  id: string | null;
+  purchasableAt: Date | null;
+}
+
+export const DELISTED_FIELDS = {
+  active: false,
+  showsLandingPage: false,
+  publishesForSaleRecord: false,
+};
+
+const INITIAL_FIELDS: ListingFields = {
+  ...DELISTED_FIELDS,
+  method: 'make_offer',
+  currency: DEFAULT_CURRENCY,
+  priceMinor: null,
+  minOfferMinor: null,
+  leaseMonthCount: DEFAULT_LEASE_MONTH_COUNT,
+  headline: null,
+  theme: null,
+  floorPriceMinor: null,
+  autoAccept: false,
+  autoCounterMinor: null,
+};
+
+export const LISTING_FIELD_NAMES = Object.keys(INITIAL_FIELDS) as (keyof ListingFields)[];
+
+const NEVER_LISTED: StoredListing = { ...INITIAL_FIELDS, id: null, purchasableAt: null };
+
+export function getListingPageUrl(context: Context, name: string): string {
+  return `${context.configuration.publicUrl}/market/${name}`;
+}
+
+/** Reads the listings of `domains`, active or not, and returns a lookup by domain. */
+export async function readStoredListings(
+  transaction: Transaction,
+  domains: readonly Domain[],
+): Promise<(domain: Domain) => StoredListing> {
+  const { rows } = await sql<StoredListing & { domainId: string }>`
+    SELECT domain_id, id, purchasable_at, ${sql.join(LISTING_FIELD_NAMES.map((name) => sql.ref(name)))}
+    FROM unnest(${domains.map(({ userId }) => userId)}::uuid[], ${domains.map(({ id }) => id)}::uuid[])
+      AS keys(user_id, domain_id)
+    JOIN listings USING (user_id, domain_id)
+  `.execute(transaction);
+  const listingByDomainId = new Map(rows.map((row) => [row.domainId, row]));
+  return ({ id }) => listingByDomainId.get(id) ?? NEVER_LISTED;
+}

@@ -1,0 +1,83 @@
+import { partition, snakeCase } from 'es-toolkit';
+import { sql, type RawBuilder } from 'kysely';
+import type { Context } from '../../infrastructure/context';
+import type { Transaction } from '../../infrastructure/database/database';
+import { defineExtensionPoint } from '../../infrastructure/extensions';
+import { writeZones, type ZoneWrite } from '../dns/write-zones';
+import type { ChangeScope } from '../domains/changes/domain-action';
+import { LISTING_FIELD_NAMES, type StoredListing } from './listing';
+
+/** A hook runs in the transaction that deactivates the listings, in the seller's or the system scope. */
+export const delistingHooks =
+  defineExtensionPoint<
+    (context: Context, transaction: Transaction, event: { listingIds: string[] }) => Promise<void>
+  >();
+
+export interface ListingWrite extends ZoneWrite {
+  previous: StoredListing;
+  listing: StoredListing;
+}
+
+type FieldName = keyof StoredListing;
+
+const WRITTEN_FIELD_NAMES: FieldName[] = [...LISTING_FIELD_NAMES, 'purchasableAt'];
+
+function createRelation(writes: ListingWrite[], fieldNames: FieldName[]): RawBuilder<unknown> {
+  const columns = fieldNames.map((fieldName) => [snakeCase(fieldName), fieldName] as const);
+  const rows = writes.map(({ domain, listing }) => {
+    const row: Record<string, unknown> = listing.id
+      ? { id: listing.id }
+      : { user_id: domain.userId, domain_id: domain.id, name: domain.name, tld: domain.tld };
+    for (const [column, fieldName] of columns) row[column] = listing[fieldName];
+    return row;
+  });
+  return sql`json_populate_recordset(NULL::listings, ${JSON.stringify(rows)}) AS source`;
+}
+
+/** Writes listings, their DNS records and their copy on the domain, in a constant number of statements. */
+export async function writeListings(
+  scope: Pick<ChangeScope, 'context' | 'transaction'>,
+  writes: ListingWrite[],
+): Promise<void> {
+  const { context, transaction } = scope;
+  const now = context.clock.now();
+  const [inserts, updates] = partition(writes, ({ listing }) => listing.id === null);
+
+  if (inserts.length > 0) {
+    const columns = sql`user_id, domain_id, name, tld, ${sql.join(WRITTEN_FIELD_NAMES.map((name) => sql.ref(name)))}`;
+    await sql`
+      INSERT INTO listings (created_at, updated_at, ${columns})
+      SELECT ${now}, ${now}, ${columns} FROM ${createRelation(inserts, WRITTEN_FIELD_NAMES)}
+    `.execute(transaction);
+  }
+  if (updates.length > 0) {
+    const changedNames = WRITTEN_FIELD_NAMES.filter((name) =>
+      updates.some(({ previous, listing }) => previous[name] !== listing[name]),
+    );
+    const assignments = changedNames.map(
+      (name) => sql`${sql.ref(name)} = ${sql.ref(`source.${name}`)}`,
+    );
+    await sql`
+      UPDATE listings SET ${sql.join([sql`updated_at = ${now}`, ...assignments])}
+      FROM ${createRelation(updates, changedNames)} WHERE listings.id = source.id
+    `.execute(transaction);
+  }
+
+  await writeZones(
+    scope,
+    writes.map((write) => {
+      const { active, priceMinor, currency } = write.listing;
+      const domainFields = active
+        ? { forSale: true, priceMinor, currency }
+        : { forSale: false, priceMinor: null, currency: null };
+      return { ...write, domainFields };
+    }),
+  );
+
+  const listingIds = updates
+    .filter(({ previous, listing }) => previous.active && !listing.active)
+    .flatMap(({ listing }) => listing.id ?? []);
+  if (listingIds.length === 0) return;
+  for (const runHook of context.getExtensions(delistingHooks))
+    await runHook(context, transaction, { listingIds });
+}

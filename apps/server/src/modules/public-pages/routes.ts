@@ -1,0 +1,95 @@
+import type { IncomingMessage, ServerResponse } from 'node:http';
+import { MAX_DNS_NAME_LENGTH } from '@domain-manager/core/dns/dns-names';
+import { getWebDomainName } from '@domain-manager/core/dns/web-records';
+import { normalizeNameSyntax } from '@domain-manager/core/names/normalize-name';
+import { z } from 'zod';
+import type { Context } from '../../infrastructure/context';
+import type { Api } from '../../infrastructure/http/api';
+import { createNotFoundError } from '../../infrastructure/http/problem';
+import { createPageCaches } from './page-caches';
+import { sendForward } from './send-forward';
+import { sendNoticePage } from './send-notice-page';
+import { createViewCounter } from './view-counter';
+
+/** Browsers and scanners request files such as /favicon.ico and /wp-login.php by themselves. */
+const FILE_PATH = /^[^?]*\.(?!html?(?:\?|$))\w+(?:\?|$)/;
+
+const askQuerySchema = z.object({
+  domain: z
+    .string()
+    .max(MAX_DNS_NAME_LENGTH)
+    .regex(/^[\w.-]+$/),
+});
+
+async function sendLandingPage(
+  context: Context,
+  name: string,
+  request: IncomingMessage,
+  response: ServerResponse,
+): Promise<boolean> {
+  const { gzipPages, identityPages } = context.getService(createPageCaches);
+  const acceptsGzip = /\bgzip\b(?!\s*;\s*q=0(?!\.\d*[1-9]))/.test(
+    request.headers['accept-encoding'] ?? '',
+  );
+  const page = await (acceptsGzip ? gzipPages : identityPages).getValue(name);
+  if (!page) return false;
+  if (request.method === 'GET') {
+    context.getService(createViewCounter).countView(page.listingId, request.headers['user-agent']);
+  }
+  response.writeHead(200, page.headers).end(page.body);
+  return true;
+}
+
+/** Answers with the domain's forward or, if it has none, its landing page. */
+export async function handleCustomerRequest(
+  context: Context,
+  hostname: string,
+  request: IncomingMessage,
+  response: ServerResponse,
+): Promise<void> {
+  if (hostname.length > MAX_DNS_NAME_LENGTH) return sendNoticePage(response, 'noWebsite');
+  const name = getWebDomainName(hostname);
+  const forwarding = await context.getService(createPageCaches).forwardings.getValue(name);
+  if (forwarding) return sendForward(name, forwarding, request, response);
+
+  const { method, url = '/' } = request;
+  const isPageRequest = (method === 'GET' || method === 'HEAD') && !FILE_PATH.test(url);
+  const isSent = isPageRequest && (await sendLandingPage(context, name, request, response));
+  if (!isSent) sendNoticePage(response, 'noWebsite');
+}
+
+export function registerPublicPageRoutes(api: Api, context: Context): void {
+  const options = { config: { public: true }, logLevel: 'warn' } as const;
+
+  api.get(
+    '/market/:name',
+    {
+      ...options,
+      schema: {
+        summary: 'Get a landing page',
+        tags: ['Market'],
+        params: z.object({ name: z.string() }),
+      },
+    },
+    async (request, reply) => {
+      const result = normalizeNameSyntax(request.params.name);
+      const isSent =
+        result.ok && (await sendLandingPage(context, result.name, request.raw, reply.raw));
+      if (!isSent) sendNoticePage(reply.raw, 'notForSale');
+      reply.hijack();
+    },
+  );
+
+  // Caddy's on-demand TLS asks this before it orders a certificate.
+  api.get(
+    '/tls/ask',
+    { ...options, schema: { hide: true, querystring: askQuerySchema } },
+    async ({ query }, reply) => {
+      const { forwardings, gzipPages } = context.getService(createPageCaches);
+      const name = getWebDomainName(query.domain);
+      if (!((await forwardings.getValue(name)) ?? (await gzipPages.getValue(name))))
+        throw createNotFoundError('domain');
+      return reply.send();
+    },
+  );
+}
