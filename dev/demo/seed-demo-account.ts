@@ -1,6 +1,9 @@
 import type { Context } from '@domain-manager/server/infrastructure/context';
 import type { Fakes } from '../create-fakes';
+import { seedContact } from '../seed/seed-contact';
+import { seedPaymentProfile } from '../seed/seed-payment-profile';
 import { seedUser } from '../seed/seed-user';
+import { seedDemoDomains } from './domains';
 
 export const DEMO_CREDENTIALS = { email: 'demo@example.com', password: 'ten-thousand-names' };
 
@@ -16,4 +19,7 @@ export async function seedDemoAccount(context: Context, fakes: Fakes): Promise<v
   if (existingUser) return;
   console.log('Creating the demo account...');
   const userId = await seedUser(context, DEMO_CREDENTIALS);
+  const contactId = await seedContact(context, userId);
+  await seedPaymentProfile(context, fakes, userId);
+  await seedDemoDomains(context, fakes, userId, contactId);
 }

@@ -9,7 +9,7 @@ import type { ResumeChangePayload } from '../tasks';
 import { authorizeChanges } from './authorize-changes';
 import { BUSY_REFUSAL, type ChangeResult } from './change-request';
 import type { DomainAction } from './domain-action';
-import { planChanges } from './plan-changes';
+import { planChanges, requiresRecentAuthentication } from './plan-changes';
 import { getPlanRefusal } from './prepare-changes';
 import { createPreviewScope } from './preview-scope';
 import { runSingleChange } from './run-single-change';
@@ -66,9 +66,7 @@ export async function applyDomainEdits(
     for (const { action, params, protectInUse } of edits) {
       const target = { domainId: domain.id, allowsCutOff: !protectInUse };
       const { plans } = await planChanges(scope, action, params, [{ domain, ...target }]);
-      const isProtected = plans.some(
-        (plan) => plan.outcome === 'change' && plan.requiresRecentAuthentication,
-      );
+      const isProtected = requiresRecentAuthentication(plans);
       const request = {
         ...authorizeChanges(context, httpRequest, action, isProtected),
         actionName: action.name,

@@ -96,16 +96,12 @@ export function getDomainAction(context: Context, name: string): DomainAction {
   throw createValidationError('action', `action must be one of: ${names}.`);
 }
 
-/** Throws a validation problem whose field paths start with `pathPrefix`. */
-export function parseActionParams(
-  action: DomainAction,
-  params: unknown,
-  pathPrefix: string[] = [],
-): unknown {
+/** Throws a validation problem whose field paths are relative to `params`. */
+export function parseActionParams(action: DomainAction, params: unknown): unknown {
   const result = action.paramsSchema.safeParse(params);
   if (result.success) return result.data;
   const errors = result.error.issues
     .slice(0, 100)
-    .map(({ path, message }) => ({ path: [...pathPrefix, ...path].join('.'), message }));
+    .map(({ path, message }) => ({ path: path.join('.'), message }));
   throw new ProblemError(400, 'validation_failed', errors[0]?.message ?? '', { errors });
 }

@@ -83,3 +83,7 @@ export async function planChanges(
   }
   return { plans, state };
 }
+
+export function requiresRecentAuthentication(plans: readonly ChangePlan[]): boolean {
+  return plans.some((plan) => plan.outcome === 'change' && plan.requiresRecentAuthentication);
+}

@@ -1,0 +1,105 @@
+import { chunk } from 'es-toolkit';
+import { sql } from 'kysely';
+import type { Transaction } from '../../infrastructure/database/database';
+import type { ChangeResult, ChangeTarget } from '../domains/changes/change-request';
+import type { JobKey } from './job';
+
+const BATCH_SIZE = 100;
+
+export interface Batch {
+  id: number;
+  attemptCount: number;
+  targets: ChangeTarget[];
+}
+
+export function getOwnerKey({ id }: JobKey): string {
+  return `job:${id}`;
+}
+
+export async function insertBatches(
+  transaction: Transaction,
+  job: JobKey,
+  targets: ChangeTarget[],
+  attempt = { attemptCount: 1, pendingCount: 0 },
+): Promise<void> {
+  if (targets.length === 0) return;
+  const rows = chunk(targets, BATCH_SIZE).map((batchTargets) => ({
+    userId: job.userId,
+    jobId: job.id,
+    targets: JSON.stringify(batchTargets),
+    ...attempt,
+  }));
+  await transaction.insertInto('bulkJobBatches').values(rows).execute();
+}
+
+export function listBatches(transaction: Transaction, job: JobKey): Promise<Batch[]> {
+  return transaction
+    .selectFrom('bulkJobBatches')
+    .select(['id', 'attemptCount', 'targets'])
+    .where('userId', '=', job.userId)
+    .where('jobId', '=', job.id)
+    .orderBy('id')
+    .$castTo<Batch>()
+    .execute();
+}
+
+/** Keeps only the batches that hold a reservation: the registry may have acted on those. */
+export async function deleteUnstartedBatches(transaction: Transaction, job: JobKey): Promise<void> {
+  await sql`
+    DELETE FROM bulk_job_batches
+    WHERE user_id = ${job.userId} AND job_id = ${job.id} AND NOT EXISTS (
+      SELECT FROM json_to_recordset(targets) AS target("domainId" uuid)
+      JOIN domain_reservations ON domain_id = "domainId" AND owner_key = ${getOwnerKey(job)})
+  `.execute(transaction);
+}
+
+/**
+ * Replaces a batch with its items, and with a new batch for the targets that need another attempt.
+ * Throws if another worker completed the batch first, which rolls its changes back.
+ */
+export async function completeBatch(
+  transaction: Transaction,
+  job: JobKey,
+  batch: Batch,
+  results: ChangeResult[],
+): Promise<{ isCancelRequested: boolean }> {
+  const resultById = new Map(results.map((result) => [result.domainId, result]));
+  const items: object[] = [];
+  const deferredTargets: ChangeTarget[] = [];
+  for (const target of batch.targets) {
+    const { domainId } = target;
+    const result = resultById.get(domainId);
+    if (result?.outcome === 'changed' || result?.outcome === 'unchanged') {
+      items.push({ domainId, result: 'ok' });
+    } else if (result?.outcome === 'refused') {
+      items.push({ domainId, result: 'failed', code: result.code, error: result.message, target });
+    } else {
+      deferredTargets.push(target);
+    }
+  }
+  await insertBatches(transaction, job, deferredTargets, {
+    attemptCount: batch.attemptCount + 1,
+    pendingCount: results.filter(({ outcome }) => outcome === 'pending').length,
+  });
+
+  const { rows } = await sql<{ isCancelRequested: boolean }>`
+    WITH batch AS (
+      DELETE FROM bulk_job_batches
+      WHERE user_id = ${job.userId} AND job_id = ${job.id} AND id = ${batch.id}
+      RETURNING user_id, job_id
+    ), items AS (
+      INSERT INTO bulk_job_items (user_id, job_id, domain_id, result, error_code, error, target)
+      SELECT * FROM batch, json_to_recordset(${JSON.stringify(items)})
+        AS item("domainId" uuid, result text, code text, error text, target json)
+      RETURNING result
+    )
+    UPDATE bulk_jobs SET
+      succeeded_count = succeeded_count + (SELECT count(*) FROM items WHERE result = 'ok'),
+      failed_count = failed_count + (SELECT count(*) FROM items WHERE result = 'failed')
+    WHERE user_id = ${job.userId} AND id = ${job.id} AND EXISTS (SELECT FROM batch)
+    RETURNING is_cancel_requested
+  `.execute(transaction);
+  const [state] = rows;
+  if (!state) throw new Error(`Batch ${batch.id} of job ${job.id} was already completed`);
+  return state;
+}

@@ -1,0 +1,141 @@
+import { MAX_BULK_DOMAIN_COUNT } from '@domain-manager/core/bulk/bulk-limit';
+import { formatCsv } from '@domain-manager/core/text/format-csv';
+import { z } from 'zod';
+import type { Context } from '../../infrastructure/context';
+import type { Transaction } from '../../infrastructure/database/database';
+import type { Api } from '../../infrastructure/http/api';
+import { createPageSchema, pageQuerySchema } from '../../infrastructure/http/pagination';
+import { cancelJob } from './cancel-job';
+import { confirmPlan } from './confirm-plan';
+import type { JobKey } from './job';
+import { jobItemSchema, listJobItems } from './list-job-items';
+import { getJobResponse, jobSchema, listJobs, type JobResponse } from './read-jobs';
+import { retryJob } from './retry-job';
+import { revertJob } from './revert-job';
+
+const tags = ['Bulk updates'];
+const params = z.object({ id: z.uuid() });
+const response = { 200: jobSchema };
+
+export function registerJobRoutes(api: Api, context: Context): void {
+  const { database } = context;
+
+  function respondWithJob(
+    userId: string,
+    operation: (transaction: Transaction) => Promise<JobKey>,
+  ): Promise<JobResponse> {
+    return database.runAsUser(userId, async (transaction) =>
+      getJobResponse(context, transaction, await operation(transaction)),
+    );
+  }
+
+  api.post(
+    '/v1/bulk-jobs',
+    {
+      schema: {
+        summary: 'Confirm a plan',
+        description: 'A repeated request returns the same job.',
+        tags,
+        body: z.object({ planId: z.uuid() }),
+        response,
+      },
+    },
+    (request) =>
+      respondWithJob(request.userId, (transaction) =>
+        confirmPlan(context, transaction, request, request.body.planId),
+      ),
+  );
+
+  api.get(
+    '/v1/bulk-jobs',
+    {
+      schema: {
+        summary: 'List jobs, newest first',
+        tags,
+        querystring: pageQuerySchema,
+        response: { 200: createPageSchema(jobSchema) },
+      },
+    },
+    ({ userId, query }) =>
+      database.runAsUser(userId, (transaction) => listJobs(context, transaction, userId, query)),
+  );
+
+  api.get(
+    '/v1/bulk-jobs/:id',
+    { schema: { summary: "Get a job's progress", tags, params, response } },
+    ({ userId, params: { id } }) =>
+      database.runAsUser(userId, (transaction) =>
+        getJobResponse(context, transaction, { userId, id }),
+      ),
+  );
+
+  api.post(
+    '/v1/bulk-jobs/:id/cancel',
+    { schema: { summary: 'Stop a job', tags, params, response } },
+    ({ userId, params: { id } }) =>
+      respondWithJob(userId, (transaction) => cancelJob(transaction, { userId, id })),
+  );
+
+  api.post(
+    '/v1/bulk-jobs/:id/retry',
+    { schema: { summary: "Retry a job's failures, as a new job", tags, params, response } },
+    (request) =>
+      respondWithJob(request.userId, (transaction) =>
+        retryJob(context, transaction, request, request.params.id),
+      ),
+  );
+
+  api.post(
+    '/v1/bulk-jobs/:id/revert',
+    { schema: { summary: 'Undo a job, as a new job', tags, params, response } },
+    (request) =>
+      respondWithJob(request.userId, (transaction) =>
+        revertJob(context, transaction, request, request.params.id),
+      ),
+  );
+
+  api.get(
+    '/v1/bulk-jobs/:id/items',
+    {
+      schema: {
+        summary: "List a job's results",
+        tags,
+        params,
+        querystring: pageQuerySchema.extend({ result: jobItemSchema.shape.result.optional() }),
+        response: { 200: createPageSchema(jobItemSchema) },
+      },
+    },
+    ({ userId, params: { id }, query }) =>
+      database.runAsUser(userId, (transaction) => listJobItems(transaction, { userId, id }, query)),
+  );
+
+  api.get(
+    '/v1/bulk-jobs/:id/failures.csv',
+    {
+      schema: {
+        summary: "Export a job's failures",
+        tags,
+        params,
+        response: { 200: { description: 'CSV', content: { 'text/csv': { schema: z.string() } } } },
+      },
+    },
+    async ({ userId, params: { id } }, reply) => {
+      const { items } = await database.runAsUser(userId, (transaction) =>
+        listJobItems(
+          transaction,
+          { userId, id },
+          { result: 'failed', limit: MAX_BULK_DOMAIN_COUNT },
+        ),
+      );
+      return reply
+        .type('text/csv; charset=utf-8')
+        .header('content-disposition', 'attachment; filename="failures.csv"')
+        .send(
+          formatCsv(
+            ['Domain', 'Reason', 'Code'],
+            items.map(({ name, error, errorCode }) => [name, error, errorCode]),
+          ),
+        );
+    },
+  );
+}
