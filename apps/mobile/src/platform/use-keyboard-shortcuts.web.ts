@@ -3,7 +3,8 @@ import { useEffect, useEffectEvent } from 'react';
 import type { KeyboardShortcuts } from './keyboard-shortcuts';
 
 function isHandledByTarget({ key, target }: KeyboardEvent): boolean {
-  if (!(target instanceof Element)) return false;
+  // Table rows are recycled, so focus inside a cell does not identify a row.
+  if (!(target instanceof Element) || target.closest('[role="cell"]')) return false;
   const isActivationKey = key === 'Enter' || key === ' ';
   return target.matches(
     isActivationKey ? 'input, textarea, button, a, [tabindex="0"]' : 'input, textarea',

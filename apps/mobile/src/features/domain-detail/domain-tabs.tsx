@@ -1,5 +1,8 @@
 import SearchX from 'lucide-react-native/icons/search-x';
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
+import { DnsTab } from '@/features/dns/dns-tab';
+import { ForwardingTab } from '@/features/dns/forwarding-tab';
+import { SaleTab } from '@/features/listings/sale-tab';
 import { QueryBoundary } from '@/query/query-boundary';
 import { EmptyState } from '@/ui/empty-state';
 import { Tabs } from '@/ui/tabs';
@@ -10,6 +13,9 @@ import type { DomainDetail } from './use-domain-detail';
 export const DOMAIN_TABS = [
   { value: 'overview', label: 'Overview' },
   { value: 'nameservers', label: 'Nameservers' },
+  { value: 'dns', label: 'DNS' },
+  { value: 'forwarding', label: 'Forwarding' },
+  { value: 'sale', label: 'Sale' },
 ] as const;
 
 export type DomainTab = (typeof DOMAIN_TABS)[number]['value'];
@@ -35,11 +41,21 @@ export function DomainTabs({ detail, tab, onChangeTab }: DomainTabsProps): React
     <>
       <Tabs tabs={DOMAIN_TABS} value={tab} onChange={onChangeTab} />
       <QueryBoundary inset query={{ ...query, data: detail.row }}>
-        {(row) => {
-          if (tab === 'overview')
-            return <OverviewTab key={row.name} row={row} domain={query.data} />;
-          return <NameserversTab key={row.name} row={row} domain={query.data} />;
-        }}
+        {(row) => (
+          <Fragment key={row.name}>
+            {tab === 'overview' && (
+              <OverviewTab
+                row={row}
+                domain={query.data}
+                onOpenSaleTab={() => onChangeTab('sale')}
+              />
+            )}
+            {tab === 'nameservers' && <NameserversTab row={row} domain={query.data} />}
+            {tab === 'dns' && <DnsTab domain={row} />}
+            {tab === 'forwarding' && <ForwardingTab domain={row} />}
+            {tab === 'sale' && <SaleTab domain={row} />}
+          </Fragment>
+        )}
       </QueryBoundary>
     </>
   );

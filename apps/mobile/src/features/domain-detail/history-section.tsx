@@ -1,9 +1,9 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import type { ApiResponse } from '@/api/api-response';
 import { api } from '@/api/client';
 import { useIsOffline } from '@/query/connectivity';
 import { ErrorBanner, QueryBoundary } from '@/query/query-boundary';
+import { usePagedQuery } from '@/query/use-paged-query';
 import { Button } from '@/ui/button';
 import { formatDateTime } from '@/ui/format-date';
 import { Column, Row } from '@/ui/layout';
@@ -19,18 +19,15 @@ type HistoryEntry = ApiResponse<'get', '/v1/domains/{name}/history'>['items'][nu
 export function HistorySection({ name }: { name: string }): ReactNode {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const isOffline = useIsOffline();
-  const query = useInfiniteQuery({
+  const query = usePagedQuery({
     queryKey: ['domains', 'history', name],
-    queryFn: ({ pageParam, signal }) =>
+    fetchPage: (cursor, signal) =>
       api.get('/v1/domains/{name}/history', {
-        params: { path: { name }, query: { limit: 50, cursor: pageParam } },
+        params: { path: { name }, query: { limit: 50, cursor } },
         signal,
       }),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
-    select: ({ pages }) => pages.flatMap((page) => page.items),
   });
-  const entries = query.data ?? [];
+  const entries = query.data?.items ?? [];
   return (
     <Section
       title="Recent activity"

@@ -3,6 +3,7 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { api } from '@/api/client';
+import { DsRecordsSection } from '@/features/dns/ds-records-section';
 import { ErrorBanner } from '@/query/query-boundary';
 import { useApiMutation } from '@/query/use-api-mutation';
 import { Badge } from '@/ui/badge';
@@ -104,6 +105,7 @@ export function NameserversTab({ row, domain }: DomainViewProps): ReactNode {
             </Card>
           )}
         </Section>
+        {row.registrar === null && <DsRecordsSection domain={row} />}
       </Column>
       {draftNameservers && (
         <NameserversSheet

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { SaleSummarySection } from '@/features/listings/sale-summary-section';
 import { Divider } from '@/ui/layout';
 import { Section } from '@/ui/section';
 import { gutter } from '@/ui/tokens';
@@ -10,7 +11,11 @@ import { RegistrationSection } from './registration-section';
 import { SettingSwitchRow } from './setting-switch-row';
 import type { DomainViewProps } from './use-domain-detail';
 
-export function OverviewTab({ row, domain }: DomainViewProps): ReactNode {
+export function OverviewTab({
+  row,
+  domain,
+  onOpenSaleTab,
+}: DomainViewProps & { onOpenSaleTab: () => void }): ReactNode {
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
       <DomainNotice row={row} domain={domain} />
@@ -21,6 +26,8 @@ export function OverviewTab({ row, domain }: DomainViewProps): ReactNode {
       </Section>
       <Divider />
       <OrganiseSection row={row} domain={domain} />
+      <Divider />
+      <SaleSummarySection domain={row} onOpenSaleTab={onOpenSaleTab} />
       <Divider />
       <HistorySection name={row.name} />
     </ScrollView>

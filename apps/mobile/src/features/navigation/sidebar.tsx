@@ -6,12 +6,16 @@ import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { signOut, useSession } from '@/api/session';
+import { COLLECTION_KINDS } from '@/features/collections/collection-queries';
+import { useReplicaSummary } from '@/features/domains/replica/use-replica-summary';
 import { Column, Row } from '@/ui/layout';
 import { Logo } from '@/ui/logo';
 import { Menu } from '@/ui/menu';
 import { Text } from '@/ui/text';
 import { createStyles } from '@/ui/theme';
+import { paneWidths } from '@/ui/tokens';
 import { ACCOUNT_SECTIONS, SIDEBAR_DESTINATIONS } from './destinations';
+import { SidebarCollections } from './sidebar-collections';
 import { SidebarItem } from './sidebar-item';
 import { useOpenDestination } from './use-open-destination';
 import { useUnreadCounts } from './use-unread-counts';
@@ -26,6 +30,11 @@ export function Sidebar(): ReactNode {
   const pathname = usePathname();
   const email = useSession((session) => session.user?.email ?? '');
   const unreadCounts = useUnreadCounts();
+  const summary = useReplicaSummary();
+  const counts: Partial<Record<string, number>> = {
+    '/domains': summary?.domainCount,
+    '/sell': summary?.forSaleCount,
+  };
   const openDestination = useOpenDestination();
   return (
     <View
@@ -47,11 +56,15 @@ export function Sidebar(): ReactNode {
               label={label}
               icon={icon}
               selected={`${pathname}/`.startsWith(`${href}/`)}
+              count={counts[href] || undefined}
               unreadCount={unreadCounts[href]}
               onPress={() => openDestination(href)}
             />
           ))}
         </View>
+        {COLLECTION_KINDS.map((kind) => (
+          <SidebarCollections key={kind} kind={kind} />
+        ))}
       </ScrollView>
       <Column padding={8}>
         <Menu
@@ -82,7 +95,7 @@ export function Sidebar(): ReactNode {
 
 const useStyles = createStyles(({ colors }) => ({
   sidebar: {
-    width: 224,
+    width: paneWidths.sidebar,
     borderRightWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.canvas,

@@ -2,6 +2,7 @@ import { Redirect, useGlobalSearchParams, usePathname, useSegments, type Href } 
 import { useEffect, useState, type ReactNode } from 'react';
 import { connectEventChannel } from '@/api/event-channel';
 import { useSession } from '@/api/session';
+import { usePushNotifications } from '@/features/notifications/use-push-notifications';
 import { AccountQueryProvider } from '@/query/account-query-provider';
 import { Column, Row } from '@/ui/layout';
 import { useTheme } from '@/ui/theme';
@@ -27,6 +28,7 @@ export function SignedInLayout(): ReactNode {
 function AccountFrame(): ReactNode {
   const { isDesktop } = useTheme();
   useEffect(() => connectEventChannel(), []);
+  usePushNotifications();
   return (
     <TopLayer content={null}>
       <Row fill gap={0} align="stretch">

@@ -1,4 +1,7 @@
+import { useUnreadNotificationCount } from '@/features/notifications/use-unread-notification-count';
+
 /** Unread counts by the `href` of their destination. */
 export function useUnreadCounts(): Partial<Record<string, number>> {
-  return {};
+  const notificationCount = useUnreadNotificationCount();
+  return { '/notifications': notificationCount, '/account': notificationCount };
 }

@@ -64,7 +64,15 @@ export function useDomainList(filter: DomainFilter, sort: DomainSort): DomainLis
     filter,
     replicaRows ? CONFIRMATION_DEBOUNCE_MS : FETCH_DEBOUNCE_MS,
   );
-  const query = { ...toFilterQuery(requestedFilter), sort, limit: PAGE_SIZE };
+  const { autoRenew, forSale, locked } = requestedFilter;
+  const query = {
+    ...toFilterQuery(requestedFilter),
+    autoRenew,
+    forSale,
+    locked,
+    sort,
+    limit: PAGE_SIZE,
+  };
   const pagesQuery = useInfiniteQuery({
     queryKey: ['domains', 'pages', query],
     queryFn: ({ pageParam, signal }) =>

@@ -1,0 +1,1 @@
+export { DomainDetailScreen as default } from '@/features/domain-detail/domain-detail-screen';

@@ -1,0 +1,160 @@
+import AxeBuilder from '@axe-core/playwright';
+import { DESKTOP_VIEWPORT, expect, openAs, test } from '../support/browser-test';
+
+const getButton = (scope, name) => scope.getByRole('button', { name, exact: true });
+
+async function expectNoAccessibilityViolations(page) {
+  const { violations } = await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze();
+  expect(violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`)).toEqual([]);
+}
+
+test('acceptance check 1: a new account sees the empty state', async ({ page }) => {
+  await page.goto('/sign-up');
+  await page.getByLabel('E-mail').fill('first-visit@example.com');
+  await page.getByLabel('Password', { exact: true }).fill('violet-kettle-orbit-93');
+  await page.keyboard.press('Enter');
+  await expect(page.getByText('No domains yet')).toBeVisible();
+  await expect(getButton(page, 'Transfer in')).toBeVisible();
+  await getButton(page, 'Search a name').click();
+  await expect(page).toHaveURL('/search');
+});
+
+test('acceptance check 12: a group and an extension filter the list and its count', async ({
+  page,
+  server,
+}) => {
+  const namesByGroup = { A: ['alder.net', 'aspen.net', 'ash.com'], B: ['beech.net', 'birch.com'] };
+  const account = await server.createAccount({ names: Object.values(namesByGroup).flat() });
+  for (const [name, names] of Object.entries(namesByGroup)) {
+    const groupId = (await account.post('/v1/groups', { name })).body.id;
+    for (const domainName of names) await account.patch(`/v1/domains/${domainName}`, { groupId });
+  }
+  await openAs(page, account);
+  const rows = page.getByTestId('domain-row');
+  await expect(rows).toHaveCount(5);
+  await expectNoAccessibilityViolations(page);
+
+  await getButton(page, 'Filters').click();
+  await getButton(page, 'A 3').click();
+  await getButton(page, '.net 2').click();
+  await getButton(page, 'Show 2 names').click();
+  await expect(rows).toHaveText([/^alder\.net/, /^aspen\.net/]);
+  await expect(page.getByText('2 of 5')).toBeVisible();
+
+  await getButton(page, 'Save filter').click();
+  await page.getByLabel('Filter name').fill('Networks');
+  await page.keyboard.press('Enter');
+  await getButton(page, 'Remove filter Group: A').click();
+  await expect(rows).toHaveCount(3);
+  await expect(page).toHaveURL('/domains?tld=net');
+  await page.reload();
+  await expect(rows).toHaveCount(3);
+  await getButton(page, 'Networks').click();
+  await expect(rows).toHaveCount(2);
+});
+
+test('Domain Detail changes settings, and a second device follows without a refresh', async ({
+  page,
+  server,
+  browser,
+}) => {
+  const account = await server.createAccount({ names: ['xn--mwenkrug-n4a.org', 'quillon.org'] });
+  const otherPage = await browser.newPage({ viewport: DESKTOP_VIEWPORT });
+  await openAs(otherPage, account, '/domains?autoRenew=false');
+  await expect(otherPage.getByText('No names match')).toBeVisible();
+
+  await openAs(page, account);
+  await page.getByLabel('Filter by name').fill('MÖWEN');
+  await expect(page.getByTestId('domain-row')).toHaveCount(1);
+  await page.getByTestId('domain-row').click();
+  await page.getByRole('switch', { name: 'Auto-renew' }).click();
+  await expect(otherPage.getByTestId('domain-row')).toContainText('möwenkrug.org');
+
+  await getButton(page, 'Group: None').click();
+  await page.getByRole('menuitem', { name: 'New group' }).click();
+  await page.getByLabel('Group name').fill('Coast');
+  await page.keyboard.press('Enter');
+  await expect(otherPage.getByRole('link', { name: 'Coast 1' })).toBeVisible();
+  await otherPage.close();
+
+  await page.getByRole('tab', { name: 'Nameservers' }).click();
+  await getButton(page, 'New set').click();
+  await page.getByLabel('Set name').fill('Host');
+  await page.getByLabel('Nameserver 1').fill('NS1.host.example, ns2.host.example');
+  await getButton(page, 'Save').click();
+  await getButton(page, 'Use Host').click();
+  await getButton(page, 'Save').click();
+  await expect(page.getByText('ns2.host.example', { exact: true })).toBeVisible();
+
+  await page.getByRole('tab', { name: 'Overview' }).click();
+  await expect(page.getByText(/→ ns1\.host\.example/)).toBeVisible();
+  await expect(page.getByText('On → Off')).toBeVisible();
+  await getButton(page, 'Back').click();
+  await expect(page.getByLabel('Filter by name')).toHaveValue('MÖWEN');
+});
+
+test('Groups & Portfolios renames, opens and deletes a group', async ({ page, server }) => {
+  const account = await server.createAccount({ names: ['cedarlot.com', 'larchlot.com'] });
+  const groupId = (await account.post('/v1/groups', { name: 'Old' })).body.id;
+  await account.patch('/v1/domains/cedarlot.com', { groupId });
+  await openAs(page, account);
+  async function chooseGroupAction(name, action) {
+    await page.getByRole('tab', { name: 'Account' }).click();
+    await getButton(page, 'Groups & Portfolios').click();
+    await getButton(page, `Actions for ${name}`).click();
+    await page.getByRole('menuitem', { name: action }).click();
+  }
+
+  await chooseGroupAction('Old', 'Rename');
+  await page.getByLabel('Group name').fill('Parked');
+  await page.keyboard.press('Enter');
+  await getButton(page, 'Parked 1 domain').click();
+  await expect(page.getByTestId('domain-row')).toHaveText([/^cedarlot\.com/]);
+  await getButton(page, 'Remove filter Group: Parked').click();
+  await expect(page).toHaveURL('/domains');
+
+  await chooseGroupAction('Parked', 'Delete');
+  await getButton(page, 'Delete group').click();
+  await expect(page.getByText('No groups yet')).toBeVisible();
+  expect((await account.get('/v1/domains?groupId=none')).body.totalCount).toBe(2);
+});
+
+test('the desktop table sorts, selects ranges and follows the keyboard', async ({
+  page,
+  server,
+}) => {
+  const account = await server.createAccount({ domainCount: 300 });
+  const names = (await account.get('/v1/domains?sort=-name&limit=300')).body.items.map(
+    ({ name, unicodeName }) => unicodeName ?? name,
+  );
+  await page.setViewportSize(DESKTOP_VIEWPORT);
+  await openAs(page, account);
+  await expect(page.getByRole('link', { name: 'Domains 300' })).toBeVisible();
+  await getButton(page, 'Sort by Name').click();
+  await expect(page).toHaveURL('/domains?sort=-name');
+
+  const getCheckbox = (index) =>
+    page.getByRole('checkbox', { name: `Select ${names[index]}`, exact: true });
+  await getCheckbox(1).click();
+  await getCheckbox(5).click({ modifiers: ['Shift'] });
+  await expect(page.getByText('5 selected')).toBeVisible();
+  await page.keyboard.press('Shift+ArrowDown');
+  await expect(page.getByText('6 selected')).toBeVisible();
+
+  const pane = page.getByRole('region', { name: 'Domain details' });
+  await page.keyboard.press('Enter');
+  await expect(pane.getByRole('heading', { name: names[6] })).toBeVisible();
+  await expectNoAccessibilityViolations(page);
+  await page.keyboard.press('End');
+  await expect(pane.getByRole('heading', { name: names[299] })).toBeVisible();
+  await expect(getCheckbox(299)).toBeInViewport();
+  await page.keyboard.press('Escape');
+  await expect(pane).toBeHidden();
+
+  await page.keyboard.press('ControlOrMeta+a');
+  await expect(page.getByText('300 selected')).toBeVisible();
+  await page.keyboard.press('/');
+  await page.keyboard.type(names[0]);
+  await expect(getCheckbox(0)).toBeInViewport();
+  await expect(getCheckbox(0)).not.toBeChecked();
+});
