@@ -1,15 +1,10 @@
 import {
   GatewayRejectionError,
-  type PaymentGateway,
+  type PayoutGateway,
 } from '@domain-manager/server/interfaces/payment-gateway';
 import type { GatewayState } from './gateway-state';
 
-type PayoutMethods = Pick<
-  PaymentGateway,
-  Extract<keyof PaymentGateway, `${string}Payout${string}`> | 'createOnboardingLink'
->;
-
-export function createPayoutMethods({ store, pageUrl }: GatewayState): PayoutMethods {
+export function createPayoutMethods({ store, pageUrl }: GatewayState): PayoutGateway {
   return {
     async createPayoutAccount({ idempotencyKey }) {
       const account = await store.insert(

@@ -99,13 +99,13 @@ export interface GatewayDispute extends Money {
   status: 'open' | 'won' | 'lost';
 }
 
-export interface PayoutAccountRequest extends IdempotentRequest {
+interface PayoutAccountRequest extends IdempotentRequest {
   email: string;
   /** ISO 3166-1 alpha-2. */
   countryCode: string;
 }
 
-export interface PayoutRequest extends IdempotentRequest, Money {
+interface PayoutRequest extends IdempotentRequest, Money {
   accountRef: string;
   /** The buyer's payment that funds the payout. */
   sourcePaymentRef: string;
@@ -129,8 +129,24 @@ export interface GatewayEvent {
   objectRef: string;
 }
 
+export interface PayoutGateway {
+  createPayoutAccount(request: PayoutAccountRequest): Promise<{ accountRef: string }>;
+  /** Returns a single-use URL where the seller enters identity and bank details. */
+  createOnboardingLink(request: {
+    accountRef: string;
+    returnUrl: string;
+  }): Promise<{ url: string }>;
+  getPayoutAccount(accountRef: string): Promise<{ payoutsEnabled: boolean }>;
+  createPayout(request: PayoutRequest): Promise<{ payoutRef: string }>;
+  findPayout(
+    query: IdempotentRequest & { accountRef: string },
+  ): Promise<{ payoutRef: string } | null>;
+  /** Reverses the whole payout. Succeeds if it is already reversed. */
+  reversePayout(payoutRef: string): Promise<void>;
+}
+
 /** Card numbers are entered on the gateway's hosted pages only. A decline is a result, not an error. */
-export interface PaymentGateway {
+export interface PaymentGateway extends PayoutGateway {
   /** Inclusive bounds of one charge or checkout. */
   readonly limits: { minChargeMinor: number; maxChargeMinor: number };
 
@@ -160,20 +176,6 @@ export interface PaymentGateway {
   expireCheckout(checkoutRef: string): Promise<GatewayCheckout>;
 
   getDispute(disputeRef: string): Promise<GatewayDispute>;
-
-  createPayoutAccount(request: PayoutAccountRequest): Promise<{ accountRef: string }>;
-  /** Returns a single-use URL where the seller enters identity and bank details. */
-  createOnboardingLink(request: {
-    accountRef: string;
-    returnUrl: string;
-  }): Promise<{ url: string }>;
-  getPayoutAccount(accountRef: string): Promise<{ payoutsEnabled: boolean }>;
-  createPayout(request: PayoutRequest): Promise<{ payoutRef: string }>;
-  findPayout(
-    query: IdempotentRequest & { accountRef: string },
-  ): Promise<{ payoutRef: string } | null>;
-  /** Reverses the whole payout. Succeeds if it is already reversed. */
-  reversePayout(payoutRef: string): Promise<void>;
 
   /**
    * Verifies the signature of a confirmation request. Returns null for an irrelevant event type.

@@ -1,0 +1,20 @@
+import { formatCardExpiry } from '@domain-manager/core/payments/card-expiry';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { ApiResponse } from '@/api/api-response';
+import { api } from '@/api/client';
+
+export type PaymentProfile = ApiResponse<'get', '/v1/payment-profiles'>['items'][number];
+
+/** The default profile is first. */
+export function usePaymentProfilesQuery(): UseQueryResult<PaymentProfile[]> {
+  return useQuery({
+    queryKey: ['payment-profiles'],
+    queryFn: async ({ signal }) => (await api.get('/v1/payment-profiles', { signal })).items,
+    meta: { persist: true },
+  });
+}
+
+export function describeCard(profile: PaymentProfile): string {
+  const verb = profile.cardExpiryState === 'expired' ? 'expired' : 'expires';
+  return `Card ending ${profile.cardLast4} · ${verb} ${formatCardExpiry(profile)}`;
+}
