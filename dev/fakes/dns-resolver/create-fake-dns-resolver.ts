@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import type { DnsResolver } from '@domain-manager/server/interfaces/dns-resolver';
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
@@ -25,12 +26,26 @@ export async function createFakeDnsResolver({ pool }: FakeEnvironment): Promise<
     'CREATE TABLE IF NOT EXISTS fakes.dns_answers (name text PRIMARY KEY, answers jsonb NOT NULL)',
   );
 
-  async function getAnswers(name: string): Promise<Answers> {
-    const { rows } = await pool.query<{ answers: Answers }>(
-      'SELECT answers FROM fakes.dns_answers WHERE name = $1',
-      [name],
+  // The queries of one event loop turn share a statement, since a job makes hundreds at once.
+  const queuedNames = new Set<string>();
+  let queuedRead: Promise<Map<string, Answers>> | undefined;
+
+  async function readQueuedAnswers(): Promise<Map<string, Answers>> {
+    await setImmediate();
+    const names = [...queuedNames];
+    queuedNames.clear();
+    queuedRead = undefined;
+    const { rows } = await pool.query<{ name: string; answers: Answers }>(
+      'SELECT name, answers FROM fakes.dns_answers WHERE name = ANY($1)',
+      [names],
     );
-    const answers = rows[0]?.answers ?? {};
+    return new Map(rows.map(({ name, answers }) => [name, answers]));
+  }
+
+  async function getAnswers(name: string): Promise<Answers> {
+    queuedNames.add(name);
+    queuedRead ??= readQueuedAnswers();
+    const answers = (await queuedRead).get(name) ?? {};
     if (answers.fails) throw new Error(`DNS query for ${name} failed with SERVFAIL`);
     return answers;
   }

@@ -149,7 +149,19 @@ function ZoneEditor({ zone }: { zone: DomainZone }): ReactNode {
       {typeof sheet === 'object' && <RecordSheet name={name} record={sheet} onClose={closeSheet} />}
       {sheet === 'template' && <ApplyTemplateSheet zone={zone} onClose={closeSheet} />}
       {sheet === 'save-template' && <SaveTemplateSheet zone={zone} onClose={closeSheet} />}
-      {sheet === 'import' && <ZoneImportSheet zone={zone} onClose={closeSheet} />}
+      {sheet === 'import' && (
+        <ZoneImportSheet
+          origin={name}
+          existingRecords={records}
+          onImport={(importedRecords, replacesExisting) =>
+            api.post('/v1/domains/{name}/zone/import', {
+              params: { path: { name } },
+              body: { records: importedRecords, replacesExisting },
+            })
+          }
+          onClose={closeSheet}
+        />
+      )}
     </Column>
   );
 }

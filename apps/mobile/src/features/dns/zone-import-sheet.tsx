@@ -1,3 +1,4 @@
+import type { DnsRecord, ZoneRecord } from '@domain-manager/core/dns/dns-record';
 import { isEmptyChange } from '@domain-manager/core/dns/plan-zone-change';
 import {
   planZoneImport,
@@ -16,32 +17,38 @@ import { Notice } from '@/ui/notice';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import { TextField } from '@/ui/text-field';
-import { DOMAIN_QUERY_KEYS, type DomainZone } from './dns-queries';
+import { DOMAIN_QUERY_KEYS } from './dns-queries';
 import { VERBATIM_INPUT } from './record-fields';
 import { ZonePlanPreview } from './record-preview';
 import { ZoneImportReview } from './zone-import-review';
 
-export function ZoneImportSheet({
-  zone,
-  onClose,
-}: {
-  zone: DomainZone;
+interface ZoneImportSheetProps {
+  origin: string;
+  existingRecords?: readonly ZoneRecord[];
+  /** The sheet closes when this resolves. */
+  onImport: (records: DnsRecord[], replacesExisting: boolean) => Promise<unknown>;
   onClose: () => void;
-}): ReactNode {
+}
+
+export function ZoneImportSheet({
+  origin,
+  existingRecords = [],
+  onImport,
+  onClose,
+}: ZoneImportSheetProps): ReactNode {
   const { files, toasts } = usePlatform();
   const [zoneText, setZoneText] = useState('');
   const [replacesExisting, setReplacesExisting] = useState(false);
   const previewZone = useApiMutation({
     mutationFn: (body: Uint8Array) =>
       api.post('/v1/imports/preview', {
-        params: { query: { kind: 'zone', origin: zone.origin } },
+        params: { query: { kind: 'zone', origin } },
         headers: { 'Content-Type': 'application/octet-stream' },
         body,
       }),
   });
   const importZone = useApiMutation({
-    mutationFn: (body: ZoneImport) =>
-      api.post('/v1/domains/{name}/zone/import', { params: { path: { name: zone.origin } }, body }),
+    mutationFn: ({ records, replacesExisting }: ZoneImport) => onImport(records, replacesExisting),
     invalidates: DOMAIN_QUERY_KEYS,
     successMessage: 'Zone imported',
     onSuccess: onClose,
@@ -99,7 +106,10 @@ export function ZoneImportSheet({
   }
 
   const zoneImport = { records: getImportedRecords(previewZone.data.rows), replacesExisting };
-  const plan = zoneImport.records.length > 0 ? planZoneImport(zone, zoneImport) : null;
+  const plan =
+    zoneImport.records.length > 0
+      ? planZoneImport({ origin, records: existingRecords }, zoneImport)
+      : null;
   return (
     <Sheet
       {...sheetProps}
@@ -118,7 +128,7 @@ export function ZoneImportSheet({
       }
     >
       <ZoneImportReview preview={previewZone.data} />
-      {plan && zone.records.some((record) => !record.managedBy) && (
+      {plan && existingRecords.some((record) => !record.managedBy) && (
         <Checkbox
           label="Remove records that are not in the file"
           value={replacesExisting}
