@@ -1,22 +1,29 @@
 import type { Context } from '@domain-manager/server/infrastructure/context';
-import { signAccessToken } from '@domain-manager/server/modules/accounts/authentication';
+import { generateToken } from '@domain-manager/server/infrastructure/secret-tokens';
+import { createUser } from '@domain-manager/server/modules/accounts/create-user';
+import { hashPassword } from '@domain-manager/server/modules/accounts/credentials/password-hash';
+import { createSession } from '@domain-manager/server/modules/accounts/sessions/create-session';
 
 /** Creates a verified user in mode `none` and returns its id. */
 export async function seedUser(
   context: Context,
-  { email }: { email: string; password: string },
+  { email, password }: { email: string; password: string },
 ): Promise<string> {
-  const user = await context.database.runAsSystem((transaction) =>
-    transaction
-      .insertInto('users')
-      .values({ email, createdAt: context.clock.now() })
-      .returning('id')
-      .executeTakeFirstOrThrow(),
+  const passwordHash = await hashPassword(password);
+  return context.database.runAsSystem((transaction) =>
+    createUser(context, transaction, { email, passwordHash, emailVerifiedAt: context.clock.now() }),
   );
-  return user.id;
 }
 
 /** Starts a session as a completed sign-in does, and returns its access token. */
-export function seedSession(context: Context, userId: string): Promise<string> {
-  return signAccessToken(context, userId);
+export async function seedSession(context: Context, userId: string): Promise<string> {
+  const { tokens } = await context.database.runAsUser(userId, (transaction) =>
+    createSession(context, transaction, userId, {
+      deviceToken: generateToken(),
+      deviceName: 'Development script',
+      address: '127.0.0.1',
+      refreshTokenTransport: 'body',
+    }),
+  );
+  return tokens.accessToken;
 }

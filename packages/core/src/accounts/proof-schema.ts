@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { passwordSchema } from './credential-schemas';
 
 const base64UrlSchema = z.string().max(16_384);
 
@@ -38,23 +39,23 @@ const biometricProofSchema = z.discriminatedUnion('kind', [
 ]);
 
 /** Codes are displayed in groups, so separators and letter case are not significant. */
-export function normalizeCode(code: string): string {
-  return code.replace(/[\s-]/g, '').toUpperCase();
-}
-
-const codeSchema = z.string().overwrite(normalizeCode);
+const codeSchema = z.string().overwrite((code) => code.replace(/[\s-]/g, '').toUpperCase());
 
 export const totpCodeSchema = codeSchema.regex(/^\d{6}$/, 'Enter the 6-digit code.');
 
+const recoveryCodeSchema = codeSchema.regex(
+  /^[A-Z\d]{24}$/,
+  'Enter all 24 characters of one recovery code.',
+);
+
 /** Evidence of identity. The account's second-factor mode determines the required fields. */
 export const proofSchema = z.object({
-  password: z.string().min(1, 'Enter your password.').max(1024).optional(),
+  password: passwordSchema.optional(),
   totpCode: totpCodeSchema.optional(),
   biometric: biometricProofSchema.optional(),
   signInCode: codeSchema.regex(/^\d{8}$/, 'Enter the 8-digit sign-in code.').optional(),
-  recoveryCode: codeSchema
-    .regex(/^[A-Z\d]{24}$/, 'Enter all 24 characters of one recovery code.')
-    .optional(),
+  recoveryCode: recoveryCodeSchema.optional(),
+  secondRecoveryCode: recoveryCodeSchema.optional(),
 });
 
 export type BiometricEnrollment = z.infer<typeof biometricEnrollmentSchema>;

@@ -1,41 +1,26 @@
-import { hkdfSync } from 'node:crypto';
-import { jwtVerify, SignJWT } from 'jose';
+import cookie from '@fastify/cookie';
 import type { Context } from '../../infrastructure/context';
 import type { Api } from '../../infrastructure/http/api';
-import { ProblemError } from '../../infrastructure/http/problem';
+import { API_TOKEN_PREFIX, authenticateApiToken } from './api-tokens/authenticate-api-token';
+import { requireApiScope } from './guards';
+import { registerSecurityHeaders } from './security-headers';
+import { authenticateAccessToken } from './sessions/access-tokens';
 
-function deriveSigningKey({ configuration }: Context): Uint8Array {
-  return new Uint8Array(
-    hkdfSync('sha256', configuration.encryptionKeys.join(), '', 'access-token', 32),
-  );
-}
+export { authenticateAccessToken as authenticateToken };
 
-export function signAccessToken(context: Context, userId: string): Promise<string> {
-  return new SignJWT({ sub: userId })
-    .setProtectedHeader({ alg: 'HS256' })
-    .setExpirationTime('15m')
-    .sign(context.getService(deriveSigningKey));
-}
-
-export async function authenticateToken(
-  context: Context,
-  accessToken: string,
-): Promise<{ userId: string }> {
-  try {
-    const { payload } = await jwtVerify<{ sub: string }>(
-      accessToken,
-      context.getService(deriveSigningKey),
-    );
-    return { userId: payload.sub };
-  } catch {
-    throw new ProblemError(401, 'invalid_credentials', 'Sign in again.');
-  }
-}
-
+/** Requires a bearer token on every route that is not declared public. */
 export async function registerAuthentication(api: Api, context: Context): Promise<void> {
+  await registerSecurityHeaders(api, context);
+  await api.register(cookie);
+  api.decorateRequest('principal');
   api.addHook('onRequest', async (request) => {
-    if (request.is404 || request.routeOptions.config.public) return;
-    const accessToken = request.headers.authorization?.replace(/^Bearer /i, '') ?? '';
-    request.userId = (await authenticateToken(context, accessToken)).userId;
+    const { config } = request.routeOptions;
+    if (request.is404 || config.public) return;
+    const token = request.headers.authorization?.replace(/^Bearer /i, '') ?? '';
+    request.principal = token.startsWith(API_TOKEN_PREFIX)
+      ? await authenticateApiToken(context, token)
+      : await authenticateAccessToken(context, token);
+    request.userId = request.principal.userId;
+    requireApiScope(request, ...(config.apiScopes ?? []));
   });
 }

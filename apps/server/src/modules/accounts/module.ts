@@ -1,3 +1,4 @@
 import type { ServerModule } from '../../infrastructure/server-module';
+import { accountSettings } from './settings';
 
-export const accountsModule: ServerModule = {};
+export const accountsModule: ServerModule = { settings: [accountSettings] };

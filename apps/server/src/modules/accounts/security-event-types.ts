@@ -1,0 +1,33 @@
+/** `title` is the log entry and the mail subject. */
+export const SECURITY_EVENT_TYPES = {
+  account_created: { title: 'Account created', sendsMail: false },
+  account_suspended: { title: 'Account suspended', sendsMail: false },
+  account_reinstated: { title: 'Account reinstated', sendsMail: false },
+  signed_in: { title: 'Signed in', sendsMail: false },
+  signed_out: { title: 'Signed out', sendsMail: false },
+  new_device: { title: 'Signed in on a new device', sendsMail: true },
+  device_revoked: { title: 'Device removed', sendsMail: false },
+  refresh_token_reused: { title: 'A copied sign-in was detected and ended', sendsMail: true },
+  wrong_code: { title: 'Wrong code or biometrics', sendsMail: false },
+  sign_in_locked: { title: 'Sign-in locked after five wrong codes', sendsMail: true },
+  sign_in_code_created: { title: 'Sign-in code shown', sendsMail: false },
+  password_changed: { title: 'Password changed', sendsMail: true },
+  password_reset: { title: 'Password reset', sendsMail: true },
+  email_verified: { title: 'E-mail address confirmed', sendsMail: false },
+  email_change_requested: { title: 'E-mail address change requested', sendsMail: true },
+  email_changed: { title: 'E-mail address changed', sendsMail: true },
+  mode_changed: { title: 'Sign-in protection changed', sendsMail: true },
+  totp_replaced: { title: 'Authenticator app replaced', sendsMail: true },
+  biometrics_enrolled: { title: 'Biometrics set up', sendsMail: true },
+  biometrics_removed: { title: 'Biometrics removed', sendsMail: true },
+  recovery_codes_replaced: { title: 'New recovery codes created', sendsMail: true },
+  recovery_code_used: { title: 'Recovery code used', sendsMail: true },
+  api_token_created: { title: 'API token created', sendsMail: true },
+  api_token_revoked: { title: 'API token revoked', sendsMail: false },
+  data_exported: { title: 'Account data exported', sendsMail: false },
+  domain_unlocked: { title: 'Domain unlocked', sendsMail: true },
+  auth_code_revealed: { title: 'Auth code revealed', sendsMail: true },
+  auth_code_regenerated: { title: 'Auth code regenerated', sendsMail: true },
+} as const;
+
+export type SecurityEventType = keyof typeof SECURITY_EVENT_TYPES;
