@@ -1,0 +1,75 @@
+import type { Selectable } from 'kysely';
+import type { Context } from '../../infrastructure/context';
+import type { Transaction } from '../../infrastructure/database/database';
+import type { Listings } from '../../infrastructure/database/schema.generated';
+import { ProblemError } from '../../infrastructure/http/problem';
+import { findDepartureRestrictions } from '../domains/find-departure-restrictions';
+import { findDomains } from '../domains/read-domains';
+import type { Refusal } from '../domains/restrictions';
+
+/** Includes the private floor price, so it must not be passed to a buyer's page or response. */
+export type Listing = Selectable<Listings>;
+
+const NOT_FOR_SALE: Refusal = { code: 'not_for_sale', message: 'This name is no longer for sale.' };
+
+export function getListing(transaction: Transaction, listingId: string): Promise<Listing> {
+  return transaction
+    .selectFrom('listings')
+    .selectAll()
+    .where('id', '=', listingId)
+    .executeTakeFirstOrThrow();
+}
+
+export function findActiveListing(
+  transaction: Transaction,
+  name: string,
+): Promise<Listing | undefined> {
+  return transaction
+    .selectFrom('listings')
+    .selectAll()
+    .where('name', '=', name)
+    .where('active', '=', true)
+    .executeTakeFirst();
+}
+
+export async function getActiveListing(transaction: Transaction, name: string): Promise<Listing> {
+  const listing = await findActiveListing(transaction, name);
+  if (!listing) throw new ProblemError(404, 'not_found', "This name isn't for sale.");
+  return listing;
+}
+
+/** Returns why the name cannot be sold now. The message can describe the seller's account. */
+export async function findSaleRestriction(
+  context: Context,
+  transaction: Transaction,
+  listing: Listing,
+): Promise<Refusal | undefined> {
+  if (!listing.active) return NOT_FOR_SALE;
+  const { suspendedAt } = await transaction
+    .selectFrom('users')
+    .select('suspendedAt')
+    .where('id', '=', listing.userId)
+    .executeTakeFirstOrThrow();
+  if (suspendedAt) return NOT_FOR_SALE;
+  const domains = await findDomains(transaction, [listing.domainId]);
+  const restrictions = await findDepartureRestrictions(context, transaction, domains, 'account');
+  return restrictions.get(listing.domainId);
+}
+
+/** `findSaleRestriction` with a message that a buyer may read. */
+export async function findPurchaseRestriction(
+  context: Context,
+  transaction: Transaction,
+  listing: Listing,
+): Promise<Refusal | undefined> {
+  const restriction = await findSaleRestriction(context, transaction, listing);
+  if (!restriction || restriction === NOT_FOR_SALE) return restriction;
+  return {
+    code: 'not_purchasable',
+    message: "This name can't be bought right now. Try again later.",
+  };
+}
+
+export function throwIfRefused(refusal: Refusal | undefined): void {
+  if (refusal) throw new ProblemError(409, refusal.code, refusal.message);
+}

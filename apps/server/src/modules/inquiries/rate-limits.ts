@@ -1,0 +1,33 @@
+import { secondsInDay, secondsInHour } from 'date-fns/constants';
+import type { Context } from '../../infrastructure/context';
+import { consumeRateLimit, getAddressKey, type RateLimit } from '../../infrastructure/rate-limit';
+
+function defineLimit(name: string, maxCount: number, windowSeconds: number): RateLimit {
+  return { name: `inquiries-${name}`, maxCount, windowSeconds };
+}
+
+const ADDRESS_AND_NAME_LIMIT = defineLimit('address-and-name', 25, secondsInHour);
+const ADDRESS_LIMIT = defineLimit('address', 100, secondsInHour);
+const MAILBOX_AND_NAME_LIMIT = defineLimit('mailbox-and-name', 5, secondsInDay);
+const MAILBOX_LIMIT = defineLimit('mailbox', 20, secondsInDay);
+const NAME_LIMIT = defineLimit('name', 100, secondsInHour);
+
+/** Keyed by inquiry. */
+export const BUYER_ACTION_LIMIT = defineLimit('buyer-actions', 20, secondsInHour);
+export const SELLER_MESSAGE_LIMIT = defineLimit('seller-messages', 40, secondsInDay);
+
+/** Limits new inquiries by client address, by the mailbox that we would write to, and by name. */
+export async function consumeInquiryLimits(
+  context: Context,
+  { address, email, name }: { address: string; email: string; name: string },
+): Promise<void> {
+  const addressKey = getAddressKey(address);
+  // Most providers deliver "a.b+tag@" and "ab@" to one mailbox.
+  const mailbox = email.replace(/\+.*@/, '@').replaceAll('.', '');
+  // A request that one limit refuses does not count towards the later, shared ones.
+  await consumeRateLimit(context, ADDRESS_AND_NAME_LIMIT, `${addressKey} ${name}`);
+  await consumeRateLimit(context, ADDRESS_LIMIT, addressKey);
+  await consumeRateLimit(context, MAILBOX_AND_NAME_LIMIT, `${mailbox} ${name}`);
+  await consumeRateLimit(context, MAILBOX_LIMIT, mailbox);
+  await consumeRateLimit(context, NAME_LIMIT, name);
+}
