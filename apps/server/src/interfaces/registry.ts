@@ -1,3 +1,5 @@
+import type { Contact } from '@domain-manager/core/contacts/contact';
+
 /**
  * The registry back end: an EPP registry, a reseller API, or a router over several of them.
  *
@@ -185,25 +187,9 @@ export interface DomainInfo {
   transferPending: boolean;
 }
 
-export interface RegistryContact {
-  firstName: string;
-  lastName: string;
-  organization?: string | null;
-  email: string;
-  /** RFC 5733 format: `+1.3035550100`. */
-  phone: string;
-  addressLine1: string;
-  addressLine2?: string | null;
-  city: string;
-  region?: string | null;
-  postalCode?: string | null;
-  /** ISO 3166-1 alpha-2. */
-  countryCode: string;
-}
-
 export interface DomainContacts {
   /** Also serves as the administrative, technical and billing contact. */
-  registrant: RegistryContact;
+  registrant: Contact;
   /** Ignored where the extension has no contact privacy. */
   privacy: boolean;
 }
