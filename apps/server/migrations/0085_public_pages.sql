@@ -6,9 +6,10 @@ BEGIN
   RETURN NULL;
 END $$;
 
+-- The trigger's argument names the column that holds the seller's id.
 CREATE FUNCTION invalidate_seller_pages() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
-  PERFORM pg_notify('messages', json_build_array('seller-pages', NEW.user_id)::text);
+  PERFORM pg_notify('messages', json_build_array('seller-pages', to_jsonb(NEW) ->> TG_ARGV[0])::text);
   RETURN NULL;
 END $$;
 
@@ -22,4 +23,7 @@ CREATE TRIGGER invalidate_public_page AFTER INSERT OR UPDATE OF updated_at ON li
   FOR EACH ROW EXECUTE FUNCTION invalidate_public_page();
 
 CREATE TRIGGER invalidate_seller_pages AFTER INSERT OR UPDATE ON sale_defaults
-  FOR EACH ROW EXECUTE FUNCTION invalidate_seller_pages();
+  FOR EACH ROW EXECUTE FUNCTION invalidate_seller_pages('user_id');
+
+CREATE TRIGGER invalidate_seller_pages AFTER UPDATE OF suspended_at ON users
+  FOR EACH ROW EXECUTE FUNCTION invalidate_seller_pages('id');

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { createOptionalLineSchema } from '../contacts/text-line-schema';
+import { DEFAULT_CURRENCY } from '../money/currency';
 import { amountMinorSchema, currencySchema } from '../money/money-schemas';
 import { MAX_LEASE_MONTH_COUNT, MIN_LEASE_MONTH_COUNT } from '../sales/lease-schedule';
 import { findListingIssues } from './find-listing-issues';
@@ -82,3 +83,11 @@ export const saleDefaultsSchema = z.object({
 });
 
 export type SaleDefaults = z.infer<typeof saleDefaultsSchema>;
+
+export const INITIAL_SALE_DEFAULTS: SaleDefaults = {
+  method: 'buy_now',
+  currency: DEFAULT_CURRENCY,
+  minOfferMinor: null,
+  theme: 'plain',
+  headline: null,
+};

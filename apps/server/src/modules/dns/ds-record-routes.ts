@@ -29,6 +29,7 @@ export function registerDsRecordRoutes(api: Api, context: Context): void {
   api.get(
     '/v1/domains/:name/ds-records',
     {
+      config: { apiScopes: ['read'] },
       schema: {
         summary: 'Get DS records',
         tags,
@@ -56,6 +57,7 @@ export function registerDsRecordRoutes(api: Api, context: Context): void {
   api.put(
     '/v1/domains/:name/ds-records',
     {
+      config: { apiScopes: ['nameservers'] },
       schema: {
         summary: 'Replace all DS records',
         tags,

@@ -29,6 +29,7 @@ export function registerRecordRoutes(api: Api, context: Context): void {
   api.get(
     '/v1/domains/:name/dns-records',
     {
+      config: { apiScopes: ['read'] },
       schema: {
         summary: 'List DNS records',
         tags,
@@ -56,6 +57,7 @@ export function registerRecordRoutes(api: Api, context: Context): void {
   api.post(
     '/v1/domains/:name/dns-records',
     {
+      config: { apiScopes: ['dns'] },
       schema: {
         summary: 'Add a DNS record',
         tags,
@@ -74,6 +76,7 @@ export function registerRecordRoutes(api: Api, context: Context): void {
   api.put(
     '/v1/domains/:name/dns-records/:id',
     {
+      config: { apiScopes: ['dns'] },
       schema: {
         summary: 'Replace a DNS record',
         tags,
@@ -89,6 +92,7 @@ export function registerRecordRoutes(api: Api, context: Context): void {
   api.delete(
     '/v1/domains/:name/dns-records/:id',
     {
+      config: { apiScopes: ['dns'] },
       schema: {
         summary: 'Delete a DNS record',
         tags,

@@ -64,6 +64,7 @@ export function registerTemplateRoutes(api: Api, context: Context): void {
   api.get(
     kind.path,
     {
+      config: { apiScopes: ['read'] },
       schema: {
         summary: 'List saved DNS templates',
         tags,
@@ -86,6 +87,7 @@ export function registerTemplateRoutes(api: Api, context: Context): void {
   api.post(
     kind.path,
     {
+      config: { apiScopes: ['dns'] },
       schema: {
         summary: "Save a domain's records as a template",
         tags,

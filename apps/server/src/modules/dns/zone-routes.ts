@@ -54,6 +54,7 @@ export function registerZoneRoutes(api: Api, context: Context): void {
   api.get(
     '/v1/domains/:name/zone',
     {
+      config: { apiScopes: ['read'] },
       schema: {
         summary: "Get a domain's records and forwarding",
         tags,
@@ -77,6 +78,7 @@ export function registerZoneRoutes(api: Api, context: Context): void {
   api.get(
     '/v1/domains/:name/zone/export',
     {
+      config: { apiScopes: ['read'] },
       schema: {
         summary: 'Export a zone file',
         tags,
@@ -105,6 +107,7 @@ export function registerZoneRoutes(api: Api, context: Context): void {
   api.post(
     '/v1/domains/:name/zone/import',
     {
+      config: { apiScopes: ['dns'] },
       bodyLimit: MAX_IMPORT_BYTE_COUNT,
       schema: {
         summary: 'Add previewed records, all or none',
@@ -126,6 +129,7 @@ export function registerZoneRoutes(api: Api, context: Context): void {
   api.post(
     '/v1/domains/:name/zone/template',
     {
+      config: { apiScopes: ['dns'] },
       schema: {
         summary: 'Apply a DNS template',
         tags,

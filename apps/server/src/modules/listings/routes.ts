@@ -47,6 +47,7 @@ export function registerListingRoutes(api: Api, context: Context): void {
   api.get(
     '/v1/listings',
     {
+      config: { apiScopes: ['read'] },
       schema: {
         summary: 'List the names for sale',
         tags,
@@ -62,13 +63,17 @@ export function registerListingRoutes(api: Api, context: Context): void {
 
   api.get(
     '/v1/domains/:name/listing',
-    { schema: { summary: 'Get a listing', tags, params, response: { 200: listingSchema } } },
+    {
+      config: { apiScopes: ['read'] },
+      schema: { summary: 'Get a listing', tags, params, response: { 200: listingSchema } },
+    },
     (request) => getListing(request.userId, request.params.name),
   );
 
   api.put(
     '/v1/domains/:name/listing',
     {
+      config: { apiScopes: ['listings'] },
       schema: {
         summary: 'List a name or change its listing',
         description:
@@ -91,7 +96,10 @@ export function registerListingRoutes(api: Api, context: Context): void {
 
   api.delete(
     '/v1/domains/:name/listing',
-    { schema: { summary: 'Delist a name', tags, params, response: { 204: z.null() } } },
+    {
+      config: { apiScopes: ['listings'] },
+      schema: { summary: 'Delist a name', tags, params, response: { 204: z.null() } },
+    },
     async (request, reply) => {
       await changeDomain(context, request, request.params.name, {
         action: delistAction,
@@ -104,6 +112,7 @@ export function registerListingRoutes(api: Api, context: Context): void {
   api.get(
     '/v1/domains/:name/sale',
     {
+      config: { apiScopes: ['read'] },
       schema: {
         summary: 'Get a listing together with what its form needs',
         tags,

@@ -1,20 +1,12 @@
 import {
+  INITIAL_SALE_DEFAULTS,
   saleDefaultsSchema,
   type SaleDefaults,
 } from '@domain-manager/core/listings/listing-schemas';
-import { DEFAULT_CURRENCY } from '@domain-manager/core/money/currency';
 import type { Context } from '../../infrastructure/context';
 import type { Transaction } from '../../infrastructure/database/database';
 import { publishUserEvent } from '../../infrastructure/events';
 import type { Api } from '../../infrastructure/http/api';
-
-export const INITIAL_SALE_DEFAULTS: SaleDefaults = {
-  method: 'buy_now',
-  currency: DEFAULT_CURRENCY,
-  minOfferMinor: null,
-  theme: 'plain',
-  headline: null,
-};
 
 export async function getSaleDefaults(
   transaction: Transaction,
@@ -33,14 +25,20 @@ export function registerSaleDefaultsRoutes(api: Api, context: Context): void {
 
   api.get(
     '/v1/sale-defaults',
-    { schema: { ...schema, summary: 'Get sale defaults' } },
+    {
+      config: { apiScopes: ['read'] },
+      schema: { ...schema, summary: 'Get sale defaults' },
+    },
     ({ userId }) =>
       context.database.runAsUser(userId, (transaction) => getSaleDefaults(transaction, userId)),
   );
 
   api.put(
     '/v1/sale-defaults',
-    { schema: { ...schema, summary: 'Set sale defaults', body: saleDefaultsSchema } },
+    {
+      config: { apiScopes: ['listings'] },
+      schema: { ...schema, summary: 'Set sale defaults', body: saleDefaultsSchema },
+    },
     ({ userId, body }) =>
       context.database.runAsUser(userId, async (transaction) => {
         await transaction

@@ -82,7 +82,7 @@ export function subscribeToInvalidations(context: Context): () => void {
   });
   const unsubscribeFromSellers = context.messageBus.subscribe<string>('seller-pages', (userId) => {
     for (const cache of [gzipPages, identityPages])
-      cache.invalidateMatching((page) => page?.sellerId === userId);
+      cache.invalidateMatching((page) => !page || page.sellerId === userId);
   });
   return () => {
     unsubscribeFromNames();

@@ -1,9 +1,9 @@
 import type { Forwarding } from '@domain-manager/core/dns/forwarding';
 import type { LandingTheme } from '@domain-manager/core/listings/landing-themes';
 import type { ListingTerms } from '@domain-manager/core/listings/listing';
+import { INITIAL_SALE_DEFAULTS } from '@domain-manager/core/listings/listing-schemas';
 import type { Transaction } from '../../infrastructure/database/database';
 import { getForwarding, readForwardingChain } from '../dns/forwarding';
-import { INITIAL_SALE_DEFAULTS } from '../listings/sale-defaults';
 
 /** What a buyer may see of a listing, with the seller's defaults applied. */
 export interface PublicListing extends Omit<
@@ -25,6 +25,7 @@ export async function readPublicListing(
 ): Promise<(PublicListing & { id: string; userId: string }) | undefined> {
   return transaction
     .selectFrom('listings')
+    .innerJoin('users', 'users.id', 'listings.userId')
     .leftJoin('saleDefaults', 'saleDefaults.userId', 'listings.userId')
     .select(({ fn, val }) => [
       'listings.id',
@@ -42,6 +43,7 @@ export async function readPublicListing(
     ])
     .where('listings.name', '=', name)
     .where('listings.active', '=', true)
+    .where('users.suspendedAt', 'is', null)
     .executeTakeFirst();
 }
 

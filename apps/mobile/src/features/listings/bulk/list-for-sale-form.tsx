@@ -1,25 +1,23 @@
 import { DEFAULT_LEASE_MONTH_COUNT } from '@domain-manager/core/listings/listing';
 import {
   listingParamsSchema,
-  type SaleDefaults,
+  INITIAL_SALE_DEFAULTS,
 } from '@domain-manager/core/listings/listing-schemas';
 import type { ReactNode } from 'react';
 import { ActionForm } from '@/features/bulk/action-form';
 import type { BulkActionFormProps } from '@/features/bulk/bulk-action';
-import { QueryBoundary } from '@/query/query-boundary';
 import { FormCheckbox } from '@/ui/form/form-fields';
 import { useSchemaForm } from '@/ui/form/use-schema-form';
 import { FOR_SALE_RECORD_FIELD } from '../listing-options';
 import { useSaleDefaultsQuery, type ListingParams } from '../listing-queries';
 import { SaleTermsFields, type ListingFormValues } from '../sale-terms-fields';
 
-type FormProps = BulkActionFormProps<ListingParams>;
-
-function TermsForm({
+export function ListForSaleForm({
   initialParams,
   onSubmit,
-  defaults,
-}: FormProps & { defaults: SaleDefaults }): ReactNode {
+}: BulkActionFormProps<ListingParams>): ReactNode {
+  // An untouched form adopts the seller's defaults when they have loaded.
+  const defaults = useSaleDefaultsQuery().data ?? INITIAL_SALE_DEFAULTS;
   const { method, currency, minOfferMinor } = initialParams ?? defaults;
   const defaultValues: ListingFormValues = {
     method,
@@ -55,13 +53,5 @@ function TermsForm({
       />
       <FormCheckbox form={form} name="publishesForSaleRecord" {...FOR_SALE_RECORD_FIELD} />
     </ActionForm>
-  );
-}
-
-export function ListForSaleForm(props: FormProps): ReactNode {
-  return (
-    <QueryBoundary inset query={useSaleDefaultsQuery()}>
-      {(defaults) => <TermsForm {...props} defaults={defaults} />}
-    </QueryBoundary>
   );
 }

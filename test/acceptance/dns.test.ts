@@ -1,0 +1,71 @@
+import { readFile } from 'node:fs/promises';
+import { expect, openAs, test } from '../support/browser-test';
+import { requestHost } from '../support/request-host';
+
+const getButton = (page, name) => page.getByRole('button', { name, exact: true });
+const getTextbox = (page, name) => page.getByRole('textbox', { name, exact: true });
+
+async function chooseMenuItem(page, buttonName, itemName) {
+  await page.getByRole('button', { name: buttonName }).click();
+  await page.getByRole('menu').getByText(itemName, { exact: true }).click();
+}
+
+test('acceptance check 6: an A record beside a CNAME is refused with a conflict message', async ({
+  page,
+  server,
+}) => {
+  const owner = await server.createAccount({ names: ['dns-conflict.com'] });
+  await openAs(page, owner, '/domains/dns-conflict.com?tab=dns');
+  await getButton(page, 'Add record').click();
+  await chooseMenuItem(page, 'Type: A', 'CNAME');
+  await getTextbox(page, 'Host').fill('www');
+  await getTextbox(page, 'Target').fill('sites.example.org');
+  await getButton(page, 'Save').click();
+  await expect(getButton(page, 'CNAME www sites.example.org')).toBeVisible();
+
+  await getButton(page, 'Add record').click();
+  await getTextbox(page, 'Host').fill('www');
+  await getTextbox(page, 'IPv4 address').fill('192.0.2');
+  await getButton(page, 'Save').click();
+  await expect(page.getByText('Enter an IPv4 address')).toBeVisible();
+  await getTextbox(page, 'IPv4 address').fill('192.0.2.1');
+  await getButton(page, 'Save').click();
+
+  await expect(page.getByText('This conflicts with the CNAME record on www')).toBeVisible();
+  expect((await owner.get('/v1/domains/dns-conflict.com/dns-records')).body.totalCount).toBe(1);
+});
+
+test('a zone is imported, given a mail template, forwarded and exported', async ({
+  page,
+  server,
+}) => {
+  const owner = await server.createAccount({ names: ['fennlatch.com'] });
+  await openAs(page, owner, '/domains/fennlatch.com?tab=dns');
+  await getButton(page, 'Import zone file').click();
+  const fileChooser = page.waitForEvent('filechooser');
+  await getButton(page, 'Choose a file').click();
+  await (await fileChooser).setFiles('test/samples/route53-cli53.zone');
+  await expect(page.getByText('Line 5: Route 53 alias')).toBeVisible();
+  await expect(page.getByText('Brings the TTL of 1 record')).toBeVisible();
+  await getButton(page, 'Import records').click();
+  await expect(page.getByText('4 records', { exact: true })).toBeVisible();
+
+  await chooseMenuItem(page, 'More DNS actions', 'Use a template');
+  await page.getByRole('radio', { name: 'Google Workspace' }).click();
+  await getButton(page, 'Apply template').click();
+  await expect(page.getByText('This name receives mail through 1 MX record.')).toBeVisible();
+
+  await page.getByRole('tab', { name: 'Forwarding' }).click();
+  await expect(page.getByText('Replaces 1 record')).toBeVisible();
+  await getTextbox(page, 'Forward to').fill('example.org/shop');
+  await getButton(page, 'Turn on forwarding').click();
+  await expect(page.getByText('Forwarding is on')).toBeVisible();
+  expect((await requestHost(server, 'www.fennlatch.com')).headers.location).toBe(
+    'https://example.org/shop',
+  );
+
+  await page.getByRole('tab', { name: 'DNS' }).click();
+  const download = page.waitForEvent('download');
+  await chooseMenuItem(page, 'More DNS actions', 'Export zone file');
+  expect(await readFile(await (await download).path(), 'utf8')).toContain('MX\t1 smtp.google.com.');
+});
