@@ -1,5 +1,5 @@
-import type { LucideIcon } from 'lucide-react-native';
 import type { ComponentType } from 'react';
+import type { IconComponent } from '@/ui/icon';
 
 export interface BulkActionFormProps<Params> {
   /** The params that were submitted before, when the user returns from the review. */
@@ -15,7 +15,7 @@ export interface BulkAction<Params = unknown> {
   /** The name of the server action. */
   name: string;
   category: (typeof BULK_ACTION_CATEGORIES)[number];
-  icon: LucideIcon;
+  icon: IconComponent;
   /** An imperative, such as "Set nameservers". */
   title: string;
   description: string;
@@ -23,6 +23,10 @@ export interface BulkAction<Params = unknown> {
   Form: ComponentType<BulkActionFormProps<Params>>;
   /** Returns one line for the review and the job. */
   describeParams: (params: Params) => string;
+  /** For params that name their domains. Opened without a selection, the action then needs none. */
+  selectNames?: (params: Params) => string[];
+  /** Shortens a before or after value of the review. */
+  summarizeValue?: (text: string) => string;
   /** Shows values in the monospace face, as for DNS. */
   isMonospace?: boolean;
 }

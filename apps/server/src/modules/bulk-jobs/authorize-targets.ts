@@ -1,7 +1,7 @@
 import type { FastifyRequest } from 'fastify';
 import type { Context } from '../../infrastructure/context';
 import type { Transaction } from '../../infrastructure/database/database';
-import { authorizeChanges } from '../domains/changes/authorize-changes';
+import { authorizeChanges, type ChangeAuthorization } from '../domains/changes/authorize-changes';
 import type { ChangeTarget } from '../domains/changes/change-request';
 import { getDomainAction } from '../domains/changes/domain-action';
 import { planChanges, requiresRecentAuthentication } from '../domains/changes/plan-changes';
@@ -16,9 +16,9 @@ export async function authorizeTargets(
   request: FastifyRequest,
   source: Job,
   targets: ChangeTarget[],
-): Promise<ReturnType<typeof authorizeChanges>> {
+): Promise<ChangeAuthorization> {
   const action = getDomainAction(context, source.action);
-  const authorization = authorizeChanges(context, request, action, false);
+  const authorization = authorizeChanges(request, action, false);
   if (authorization.isRecentlyAuthenticated) return authorization;
 
   const targetById = new Map(targets.map((target) => [target.domainId, target]));
@@ -30,5 +30,5 @@ export async function authorizeTargets(
     domains.map((domain) => ({ ...targetById.get(domain.id), domain, allowsCutOff: true })),
   );
   const isProtected = requiresRecentAuthentication(plans);
-  return authorizeChanges(context, request, action, isProtected);
+  return authorizeChanges(request, action, isProtected);
 }

@@ -23,7 +23,7 @@ export async function confirmPlan(
       domainId ? [{ domainId, allowsCutOff: plan.includesAllInUse || included }] : [],
     );
   const fields = {
-    ...authorizeChanges(context, request, action, plan.requiresRecentAuthentication),
+    ...authorizeChanges(request, action, plan.requiresRecentAuthentication),
     ...pick(plan, ['action', 'params', 'rateLimits']),
     kind: 'update',
     sourceId: plan.id,

@@ -16,7 +16,7 @@ import {
 import { createPreviewScope } from '../domains/changes/preview-scope';
 import { findReservations } from '../domains/reservations';
 import type { Plan, PlanItem } from './plan';
-import { resolveSelection, type Selection } from './resolve-selection';
+import { resolveSelection, type Selection } from '../domains/resolve-selection';
 
 const MAX_TEXT_LENGTH = 300;
 /** Bounds the storage that one user's previews can take. */

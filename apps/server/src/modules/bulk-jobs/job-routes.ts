@@ -1,10 +1,12 @@
 import { MAX_BULK_DOMAIN_COUNT } from '@domain-manager/core/bulk/bulk-limit';
 import { formatCsv } from '@domain-manager/core/text/format-csv';
+import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import type { Context } from '../../infrastructure/context';
 import type { Transaction } from '../../infrastructure/database/database';
 import type { Api } from '../../infrastructure/http/api';
 import { createPageSchema, pageQuerySchema } from '../../infrastructure/http/pagination';
+import { CHANGE_ROUTE_CONFIG } from '../domains/changes/authorize-changes';
 import { cancelJob } from './cancel-job';
 import { confirmPlan } from './confirm-plan';
 import type { JobKey } from './job';
@@ -13,6 +15,13 @@ import { getJobResponse, jobSchema, listJobs, type JobResponse } from './read-jo
 import { retryJob } from './retry-job';
 import { revertJob } from './revert-job';
 
+type JobOperation = (
+  context: Context,
+  transaction: Transaction,
+  request: FastifyRequest,
+  id: string,
+) => Promise<JobKey>;
+
 const tags = ['Bulk updates'];
 const params = z.object({ id: z.uuid() });
 const response = { 200: jobSchema };
@@ -20,18 +29,20 @@ const response = { 200: jobSchema };
 export function registerJobRoutes(api: Api, context: Context): void {
   const { database } = context;
 
-  function respondWithJob(
-    userId: string,
-    operation: (transaction: Transaction) => Promise<JobKey>,
+  function runOperation(
+    operation: JobOperation,
+    request: FastifyRequest,
+    id: string,
   ): Promise<JobResponse> {
-    return database.runAsUser(userId, async (transaction) =>
-      getJobResponse(context, transaction, await operation(transaction)),
+    return database.runAsUser(request.userId, async (transaction) =>
+      getJobResponse(context, transaction, await operation(context, transaction, request, id)),
     );
   }
 
   api.post(
     '/v1/bulk-jobs',
     {
+      config: CHANGE_ROUTE_CONFIG,
       schema: {
         summary: 'Confirm a plan',
         description: 'A repeated request returns the same job.',
@@ -40,15 +51,13 @@ export function registerJobRoutes(api: Api, context: Context): void {
         response,
       },
     },
-    (request) =>
-      respondWithJob(request.userId, (transaction) =>
-        confirmPlan(context, transaction, request, request.body.planId),
-      ),
+    (request) => runOperation(confirmPlan, request, request.body.planId),
   );
 
   api.get(
     '/v1/bulk-jobs',
     {
+      config: { apiScopes: ['read'] },
       schema: {
         summary: 'List jobs, newest first',
         tags,
@@ -62,7 +71,10 @@ export function registerJobRoutes(api: Api, context: Context): void {
 
   api.get(
     '/v1/bulk-jobs/:id',
-    { schema: { summary: "Get a job's progress", tags, params, response } },
+    {
+      config: { apiScopes: ['read'] },
+      schema: { summary: "Get a job's progress", tags, params, response },
+    },
     ({ userId, params: { id } }) =>
       database.runAsUser(userId, (transaction) =>
         getJobResponse(context, transaction, { userId, id }),
@@ -71,32 +83,32 @@ export function registerJobRoutes(api: Api, context: Context): void {
 
   api.post(
     '/v1/bulk-jobs/:id/cancel',
-    { schema: { summary: 'Stop a job', tags, params, response } },
-    ({ userId, params: { id } }) =>
-      respondWithJob(userId, (transaction) => cancelJob(transaction, { userId, id })),
+    { config: CHANGE_ROUTE_CONFIG, schema: { summary: 'Stop a job', tags, params, response } },
+    (request) => runOperation(cancelJob, request, request.params.id),
   );
 
   api.post(
     '/v1/bulk-jobs/:id/retry',
-    { schema: { summary: "Retry a job's failures, as a new job", tags, params, response } },
-    (request) =>
-      respondWithJob(request.userId, (transaction) =>
-        retryJob(context, transaction, request, request.params.id),
-      ),
+    {
+      config: CHANGE_ROUTE_CONFIG,
+      schema: { summary: "Retry a job's failures, as a new job", tags, params, response },
+    },
+    (request) => runOperation(retryJob, request, request.params.id),
   );
 
   api.post(
     '/v1/bulk-jobs/:id/revert',
-    { schema: { summary: 'Undo a job, as a new job', tags, params, response } },
-    (request) =>
-      respondWithJob(request.userId, (transaction) =>
-        revertJob(context, transaction, request, request.params.id),
-      ),
+    {
+      config: CHANGE_ROUTE_CONFIG,
+      schema: { summary: 'Undo a job, as a new job', tags, params, response },
+    },
+    (request) => runOperation(revertJob, request, request.params.id),
   );
 
   api.get(
     '/v1/bulk-jobs/:id/items',
     {
+      config: { apiScopes: ['read'] },
       schema: {
         summary: "List a job's results",
         tags,
@@ -112,6 +124,7 @@ export function registerJobRoutes(api: Api, context: Context): void {
   api.get(
     '/v1/bulk-jobs/:id/failures.csv',
     {
+      config: { apiScopes: ['read'] },
       schema: {
         summary: "Export a job's failures",
         tags,

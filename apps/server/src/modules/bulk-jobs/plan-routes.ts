@@ -9,6 +9,7 @@ import {
   encodeCursor,
   pageQuerySchema,
 } from '../../infrastructure/http/pagination';
+import { CHANGE_ROUTE_CONFIG } from '../domains/changes/authorize-changes';
 import { createPlan } from './create-plan';
 import { includeInUseDomains } from './include-in-use-domains';
 import {
@@ -19,7 +20,7 @@ import {
   planSummarySchema,
   summarizePlan,
 } from './plan';
-import { selectionSchema } from './resolve-selection';
+import { selectionSchema } from '../domains/resolve-selection';
 
 const tags = ['Bulk updates'];
 const params = z.object({ id: z.uuid() });
@@ -32,6 +33,7 @@ export function registerPlanRoutes(api: Api, context: Context): void {
     '/v1/bulk-plans',
     {
       bodyLimit,
+      config: CHANGE_ROUTE_CONFIG,
       schema: {
         summary: 'Preview an action on up to 10,000 domains',
         tags,
@@ -51,6 +53,7 @@ export function registerPlanRoutes(api: Api, context: Context): void {
     '/v1/bulk-plans/:id',
     {
       bodyLimit,
+      config: CHANGE_ROUTE_CONFIG,
       schema: {
         summary: 'Include domains that are in use',
         tags,
@@ -70,6 +73,7 @@ export function registerPlanRoutes(api: Api, context: Context): void {
   api.get(
     '/v1/bulk-plans/:id/items',
     {
+      config: { apiScopes: ['read'] },
       schema: {
         summary: "List a plan's domains with their before and after values",
         tags,

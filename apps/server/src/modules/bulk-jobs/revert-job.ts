@@ -18,7 +18,7 @@ export async function revertJob(
   request: FastifyRequest,
   id: string,
 ): Promise<JobKey> {
-  const source = await cancelJob(transaction, { userId: request.userId, id });
+  const source = await cancelJob(context, transaction, request, id);
   const targets = await listUndoTargets(transaction, source);
   const fields = {
     ...(await authorizeTargets(context, transaction, request, source, targets)),

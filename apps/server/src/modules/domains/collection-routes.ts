@@ -36,6 +36,7 @@ function registerRoutesOfKind(
   api.get(
     kind.path,
     {
+      config: { apiScopes: ['read'] },
       schema: {
         summary: `List ${table}`,
         tags,
@@ -64,6 +65,7 @@ function registerRoutesOfKind(
   api.post(
     kind.path,
     {
+      config: { apiScopes: ['domains'] },
       schema: {
         summary: `Create a ${noun}`,
         tags,
@@ -86,6 +88,7 @@ function registerRoutesOfKind(
   api.patch(
     `${kind.path}/:id`,
     {
+      config: { apiScopes: ['domains'] },
       schema: {
         summary: `Rename a ${noun}`,
         tags,

@@ -10,6 +10,7 @@ import { z } from 'zod';
 import type { Context } from '../../infrastructure/context';
 import type { Api } from '../../infrastructure/http/api';
 import { createPageSchema, pageQuerySchema } from '../../infrastructure/http/pagination';
+import { CHANGE_ROUTE_CONFIG } from './changes/authorize-changes';
 import { domainDetailSchema, domainSummarySchema } from './domain-schemas';
 import { getDomainDetail } from './get-domain-detail';
 import { listDomains } from './list-domains';
@@ -41,6 +42,7 @@ export function registerDomainRoutes(api: Api, context: Context): void {
   api.get(
     '/v1/domains',
     {
+      config: { apiScopes: ['read'] },
       schema: {
         summary: 'List domains',
         tags,
@@ -58,6 +60,7 @@ export function registerDomainRoutes(api: Api, context: Context): void {
   api.get(
     '/v1/domain-replica',
     {
+      config: { apiScopes: ['read'] },
       schema: {
         summary: 'Get every list row, or the changes since a cursor',
         tags,
@@ -77,6 +80,7 @@ export function registerDomainRoutes(api: Api, context: Context): void {
   api.get(
     '/v1/domains/:name',
     {
+      config: { apiScopes: ['read'] },
       schema: {
         summary: 'Get a domain',
         tags,
@@ -90,6 +94,7 @@ export function registerDomainRoutes(api: Api, context: Context): void {
   api.patch(
     '/v1/domains/:name',
     {
+      config: CHANGE_ROUTE_CONFIG,
       schema: {
         summary: 'Change the settings of a domain',
         description:
@@ -109,6 +114,7 @@ export function registerDomainRoutes(api: Api, context: Context): void {
   api.get(
     '/v1/domains/:name/history',
     {
+      config: { apiScopes: ['read'] },
       schema: {
         summary: 'List the changes to a domain',
         tags,

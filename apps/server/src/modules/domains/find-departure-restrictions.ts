@@ -1,5 +1,8 @@
+import { uniq } from 'es-toolkit';
+import { sql } from 'kysely';
 import type { Context } from '../../infrastructure/context';
 import type { Transaction } from '../../infrastructure/database/database';
+import { formatUtcTime } from '../accounts/format-utc-time';
 import type { Domain } from './domain';
 import { formatUtcDate } from './format-utc-date';
 import { getOwnershipRestriction, getRegistrarRestriction, type Refusal } from './restrictions';
@@ -25,17 +28,46 @@ function getDomainRestriction(
   return undefined;
 }
 
+/** Returns, by user id, why no name may leave that account now. */
+export async function findAccountRestrictions(
+  context: Context,
+  transaction: Transaction,
+  userIds: readonly string[],
+): Promise<Map<string, Refusal>> {
+  const users = await transaction
+    .selectFrom('users')
+    .select(['id', 'transferHoldUntil', 'suspendedAt'])
+    .where(sql<boolean>`id = ANY(${uniq(userIds)}::uuid[])`)
+    .execute();
+  const refusalByUserId = new Map<string, Refusal>();
+  for (const { id, transferHoldUntil, suspendedAt } of users) {
+    if (suspendedAt) {
+      refusalByUserId.set(id, { code: 'account_suspended', message: 'This account is suspended.' });
+    } else if (transferHoldUntil && transferHoldUntil > context.clock.now()) {
+      const message = `After an account recovery, names can't leave until ${formatUtcTime(transferHoldUntil)}.`;
+      refusalByUserId.set(id, { code: 'transfer_hold', message });
+    }
+  }
+  return refusalByUserId;
+}
+
 /** Returns, by domain id, why each name may not leave its account. The others may. */
 export async function findDepartureRestrictions(
   context: Context,
-  _transaction: Transaction,
+  transaction: Transaction,
   domains: readonly Domain[],
   destination: Destination,
 ): Promise<Map<string, Refusal>> {
   const now = context.clock.now();
+  const refusalByUserId = await findAccountRestrictions(
+    context,
+    transaction,
+    domains.map(({ userId }) => userId),
+  );
   const refusalById = new Map<string, Refusal>();
   for (const domain of domains) {
-    const refusal = getDomainRestriction(domain, destination, now);
+    const refusal =
+      getDomainRestriction(domain, destination, now) ?? refusalByUserId.get(domain.userId);
     if (refusal) refusalById.set(domain.id, refusal);
   }
   return refusalById;

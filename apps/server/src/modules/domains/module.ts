@@ -1,4 +1,5 @@
 import type { ServerModule } from '../../infrastructure/server-module';
+import { accountDeletionHooks } from '../accounts/delete-account';
 import { assignGroupAction, assignPortfolioAction } from './actions/assign-collection';
 import { setAutoRenewAction } from './actions/set-auto-renew';
 import { setLockAction } from './actions/set-lock';
@@ -8,6 +9,7 @@ import { domainActions } from './changes/domain-action';
 import { resumeSingleChange } from './changes/run-single-change';
 import { registerCollectionRoutes } from './collection-routes';
 import { registerDomainRoutes } from './domain-routes';
+import { findDeletionBlocker } from './find-deletion-blocker';
 import { registerNameserverSetRoutes } from './nameserver-set-routes';
 import { publishMovedDomains } from './publish-moved-domains';
 import { registerSavedFilterRoutes } from './saved-filter-routes';
@@ -27,11 +29,12 @@ export const domainsModule: ServerModule = {
     publishMovedDomainsTask.createHandler(publishMovedDomains),
   ],
   extensions: [
-    setNameserversAction,
-    setAutoRenewAction,
-    setLockAction,
-    assignGroupAction,
-    assignPortfolioAction,
-    setNotesAction,
-  ].map((action) => domainActions.provide(action)),
+    domainActions.provide(setNameserversAction),
+    domainActions.provide(setAutoRenewAction),
+    domainActions.provide(setLockAction),
+    domainActions.provide(assignGroupAction),
+    domainActions.provide(assignPortfolioAction),
+    domainActions.provide(setNotesAction),
+    accountDeletionHooks.provide({ findBlocker: findDeletionBlocker }),
+  ],
 };

@@ -53,6 +53,7 @@ export function registerDeleteRoute(api: Api, context: Context, kind: NamedItemK
   api.delete(
     `${kind.path}/:id`,
     {
+      config: { apiScopes: ['domains'] },
       schema: {
         summary: `Delete a ${kind.noun}`,
         tags: kind.tags,

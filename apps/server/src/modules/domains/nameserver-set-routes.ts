@@ -30,6 +30,7 @@ export function registerNameserverSetRoutes(api: Api, context: Context): void {
   api.get(
     path,
     {
+      config: { apiScopes: ['read'] },
       schema: {
         summary: 'List saved nameserver sets',
         tags,
@@ -54,6 +55,7 @@ export function registerNameserverSetRoutes(api: Api, context: Context): void {
   api.post(
     path,
     {
+      config: { apiScopes: ['domains'] },
       schema: {
         summary: 'Save a nameserver set',
         tags,

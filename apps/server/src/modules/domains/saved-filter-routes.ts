@@ -45,6 +45,7 @@ export function registerSavedFilterRoutes(api: Api, context: Context): void {
   api.get(
     path,
     {
+      config: { apiScopes: ['read'] },
       schema: {
         summary: 'List saved filters',
         tags,
@@ -66,6 +67,7 @@ export function registerSavedFilterRoutes(api: Api, context: Context): void {
   api.post(
     path,
     {
+      config: { apiScopes: ['domains'] },
       schema: {
         summary: 'Save a filter',
         tags,

@@ -5,7 +5,7 @@ import { GROUPS, PORTFOLIOS, type CollectionKind } from '../collection-kinds';
 import { writeDomainFields } from '../write-domain-fields';
 import { createValuePlanner } from './create-value-planner';
 
-type Params = Record<string, string | null>;
+type Params = Record<string, string | null | undefined>;
 /** Includes the name, so that the history stays readable after a deletion. */
 type Collection = { id: string; name: string } | null;
 type CollectionById = Map<string | null | undefined, Collection>;
@@ -19,7 +19,12 @@ function createAssignAction({
   return {
     name: `assign_${noun}`,
     title,
-    paramsSchema: z.object({ [field]: z.uuid().toLowerCase().nullable() }),
+    paramsSchema: z.object({
+      [field]: z.uuid().toLowerCase().nullable(),
+      // Names the collection in the list of jobs, also after its deletion.
+      label: z.string().max(100).optional(),
+    }),
+    apiTokenScope: 'domains',
     ignoresReservations: true,
     async loadState({ transaction, userId }) {
       const collections = await transaction

@@ -9,6 +9,7 @@ export const setAutoRenewAction: DomainAction<{ autoRenew: boolean }, boolean> =
   name: 'set_auto_renew',
   title: 'Auto-renew',
   paramsSchema: z.object({ autoRenew: z.boolean() }),
+  apiTokenScope: 'domains',
   ignoresReservations: true,
   getRestriction: (domain) => getRegistrarRestriction(domain, CURRENT_DOMAIN_STATUSES),
   ...createValuePlanner<{ autoRenew: boolean }, boolean, unknown>({

@@ -1,34 +1,17 @@
 import { toDisplayName } from '@domain-manager/core/names/display-name';
 import { z } from 'zod';
-import { createNotifications } from '../../notifications/create-notifications';
-import type { ChangeScope, DomainAction } from '../changes/domain-action';
+import { recordDomainUnlocks } from '../../accounts/record-domain-unlocks';
+import type { DomainAction } from '../changes/domain-action';
+import { findAccountRestrictions } from '../find-departure-restrictions';
 import { getOwnershipRestriction, getRegistrarRestriction } from '../restrictions';
 import { writeDomainFields } from '../write-domain-fields';
 import { createValuePlanner } from './create-value-planner';
 
-async function reportUnlocks(
-  { context, transaction, userId }: ChangeScope,
-  names: string[],
-): Promise<void> {
-  await createNotifications(
-    context,
-    transaction,
-    names.map((name) => ({
-      userId,
-      category: 'security',
-      title: `${toDisplayName(name)} was unlocked`,
-      body: "An unlocked name can be transferred away. If this wasn't you, lock it again and change your password.",
-      link: `/domains/${name}`,
-      domainName: name,
-      digest: { title: '{count} names were unlocked', link: '/domains?locked=false' },
-    })),
-  );
-}
-
-export const setLockAction: DomainAction<{ locked: boolean }, boolean> = {
+export const setLockAction: DomainAction<{ locked: boolean }, boolean, Refusal | undefined> = {
   name: 'set_lock',
   title: 'Registrar lock',
   paramsSchema: z.object({ locked: z.boolean() }),
+  apiTokenScope: 'domains',
   getRestriction(domain, { registry }) {
     const restriction = getRegistrarRestriction(domain, ['active', 'leased', 'expired']);
     if (restriction || registry.getCapabilities(domain.tld).supportsLock) return restriction;
@@ -37,12 +20,14 @@ export const setLockAction: DomainAction<{ locked: boolean }, boolean> = {
       message: `.${toDisplayName(domain.tld)} names have no registrar lock.`,
     };
   },
-  ...createValuePlanner<{ locked: boolean }, boolean, unknown>({
+  loadState: async ({ context, transaction, userId }) =>
+    (await findAccountRestrictions(context, transaction, [userId])).get(userId),
+  ...createValuePlanner<{ locked: boolean }, boolean, Refusal | undefined>({
     getCurrentValue: (domain) => domain.locked,
     getRequestedValue: (params) => params.locked,
-    checkChange(change, domain) {
+    checkChange(change, domain, accountRestriction) {
       if (change.after) return change;
-      const refusal = getOwnershipRestriction(domain);
+      const refusal = getOwnershipRestriction(domain) ?? accountRestriction;
       return refusal
         ? { outcome: 'refused', ...refusal }
         : { ...change, requiresRecentAuthentication: true };
@@ -59,7 +44,7 @@ export const setLockAction: DomainAction<{ locked: boolean }, boolean> = {
       changes.map(({ domain, after }) => ({ id: domain.id, locked: after })),
     );
     const unlockedNames = changes.filter(({ after }) => !after).map(({ domain }) => domain.name);
-    if (unlockedNames.length > 0) await reportUnlocks(scope, unlockedNames);
+    await recordDomainUnlocks(scope.context, scope.transaction, scope.userId, unlockedNames);
   },
   describeValue: (locked) => (locked ? 'Locked' : 'Unlocked'),
 };

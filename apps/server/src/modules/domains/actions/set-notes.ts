@@ -7,6 +7,7 @@ export const setNotesAction: DomainAction<{ notes: string }, string> = {
   name: 'set_notes',
   title: 'Notes',
   paramsSchema: notesSchema,
+  apiTokenScope: 'domains',
   ignoresReservations: true,
   ...createValuePlanner<{ notes: string }, string, unknown>({
     getCurrentValue: (domain) => domain.notes,

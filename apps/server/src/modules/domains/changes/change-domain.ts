@@ -21,7 +21,7 @@ const STATUS_BY_CODE: Record<string, number> = {
   validation_failed: 400,
   limit_exceeded: 400,
   reauthentication_required: 403,
-  email_unverified: 403,
+  email_not_verified: 403,
   not_found: 404,
   registry_unavailable: 503,
 };
@@ -68,7 +68,7 @@ export async function applyDomainEdits(
       const { plans } = await planChanges(scope, action, params, [{ domain, ...target }]);
       const isProtected = requiresRecentAuthentication(plans);
       const request = {
-        ...authorizeChanges(context, httpRequest, action, isProtected),
+        ...authorizeChanges(httpRequest, action, isProtected),
         actionName: action.name,
         params,
         jobId: null,

@@ -54,8 +54,11 @@ export interface DomainAction<Params = unknown, Value = unknown, State = unknown
   title: string;
   /** Its output is stored as JSON. */
   paramsSchema: z.ZodType<Params>;
-  /** The API token scope that replaces recent authentication. */
-  apiTokenScope?: 'nameservers' | 'listings';
+  /**
+   * The scope that an API token needs; without one, tokens are refused. `nameservers` and
+   * `listings` also replace recent authentication.
+   */
+  apiTokenScope?: 'domains' | 'dns' | 'nameservers' | 'listings';
   /** True if the change cannot interfere with a sale, renewal or transfer in progress. */
   ignoresReservations?: boolean;
   /** True if a transfer in progress prevents the change only when it needs a registry call. */

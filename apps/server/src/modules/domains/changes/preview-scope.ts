@@ -1,6 +1,7 @@
 import type { FastifyRequest } from 'fastify';
 import type { Context } from '../../../infrastructure/context';
 import type { Transaction } from '../../../infrastructure/database/database';
+import { getChangeActor } from './authorize-changes';
 import type { ChangeScope } from './domain-action';
 
 export function createPreviewScope(
@@ -8,5 +9,11 @@ export function createPreviewScope(
   transaction: Transaction,
   request: FastifyRequest,
 ): ChangeScope {
-  return { context, transaction, userId: request.userId, actor: 'user', jobId: null };
+  return {
+    context,
+    transaction,
+    userId: request.userId,
+    actor: getChangeActor(request),
+    jobId: null,
+  };
 }

@@ -5,10 +5,10 @@ import { MAX_UPLOAD_ROW_COUNT } from '@domain-manager/core/text/upload-limits';
 import { z } from 'zod';
 import type { Transaction } from '../../infrastructure/database/database';
 import { ProblemError } from '../../infrastructure/http/problem';
-import { NOT_OWNED_REFUSAL } from '../domains/changes/prepare-changes';
-import type { Domain } from '../domains/domain';
-import { findDomainsByName } from '../domains/read-domains';
-import { selectMatchingDomains } from '../domains/select-matching-domains';
+import { NOT_OWNED_REFUSAL } from './changes/prepare-changes';
+import type { Domain } from './domain';
+import { findDomainsByName } from './read-domains';
+import { selectMatchingDomains } from './select-matching-domains';
 
 // The filter is strict: a misspelled field would otherwise select every domain.
 export const selectionSchema = z

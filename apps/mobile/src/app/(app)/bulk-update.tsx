@@ -1,0 +1,1 @@
+export { BulkUpdateScreen as default } from '@/features/bulk/bulk-update-screen';

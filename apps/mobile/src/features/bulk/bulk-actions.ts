@@ -1,0 +1,18 @@
+import { dnsBulkActions } from '@/features/dns/bulk/dns-bulk-actions';
+import { saleBulkActions } from '@/features/listings/bulk/sale-bulk-actions';
+import { collectionBulkActions } from './actions/collection-actions';
+import { nameserversBulkAction } from './actions/nameservers-action';
+import { toggleBulkActions } from './actions/toggle-actions';
+import type { BulkAction } from './bulk-action';
+
+export const BULK_ACTIONS: BulkAction[] = [
+  nameserversBulkAction,
+  ...toggleBulkActions,
+  ...dnsBulkActions,
+  ...collectionBulkActions,
+  ...saleBulkActions,
+];
+
+export function findBulkAction(name: string | undefined): BulkAction | undefined {
+  return BULK_ACTIONS.find((action) => action.name === name);
+}

@@ -1,0 +1,73 @@
+import { BULK_LIMIT_MESSAGE, MAX_BULK_DOMAIN_COUNT } from '@domain-manager/core/bulk/bulk-limit';
+import type { ReactNode } from 'react';
+import { Button } from '@/ui/button';
+import { formatCount } from '@/ui/format-count';
+import { Notice } from '@/ui/notice';
+import { Screen } from '@/ui/screen';
+import { Tabs } from '@/ui/tabs';
+import { StepLabel } from '../step-label';
+import { FilterInput } from './filter-input';
+import { NameListInput } from './name-list-input';
+import { NameSample } from './name-sample';
+import type { ResolvedSelection, SelectionDraft } from './selection-draft';
+
+const SOURCE_TABS = [
+  { value: 'selected', label: 'Selected' },
+  { value: 'list', label: 'Paste or import' },
+  { value: 'filter', label: 'Filter' },
+] as const;
+
+interface SelectionStepProps extends Pick<ResolvedSelection, 'domainCount' | 'list'> {
+  draft: SelectionDraft;
+  onChange: (fields: Partial<SelectionDraft>) => void;
+  onConfirm: () => void;
+}
+
+export function SelectionStep({
+  draft,
+  list,
+  domainCount = 0,
+  onChange,
+  onConfirm,
+}: SelectionStepProps): ReactNode {
+  const excessCount = domainCount - MAX_BULK_DOMAIN_COUNT;
+  const tabs = SOURCE_TABS.filter(
+    ({ value }) => value !== 'selected' || draft.selectedNames.length > 0,
+  );
+  return (
+    <Screen
+      title="Bulk update"
+      backHref="/domains"
+      actions={<StepLabel stepNumber={1} />}
+      toolbar={
+        <Tabs tabs={tabs} value={draft.source} onChange={(source) => onChange({ source })} />
+      }
+      footer={
+        <>
+          {excessCount > 0 && (
+            <Notice
+              tone="danger"
+              message={`${BULK_LIMIT_MESSAGE} Remove ${formatCount(excessCount, 'name')} to continue.`}
+            />
+          )}
+          <Button
+            variant="primary"
+            label={
+              domainCount > 0
+                ? `Confirm selection of ${formatCount(domainCount)}`
+                : 'Confirm selection'
+            }
+            disabled={domainCount === 0 || excessCount > 0}
+            onPress={onConfirm}
+          />
+        </>
+      }
+    >
+      {draft.source === 'selected' && <NameSample names={draft.selectedNames} />}
+      {draft.source === 'list' && <NameListInput draft={draft} list={list} onChange={onChange} />}
+      {draft.source === 'filter' && (
+        <FilterInput filter={draft.filter} onChange={(filter) => onChange({ filter })} />
+      )}
+    </Screen>
+  );
+}

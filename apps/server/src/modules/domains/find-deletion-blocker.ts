@@ -1,0 +1,14 @@
+import { FILTER_NONE } from '@domain-manager/core/domains/domain-filter';
+import type { Transaction } from '../../infrastructure/database/database';
+import { selectMatchingDomains } from './select-matching-domains';
+
+export async function findDeletionBlocker(
+  transaction: Transaction,
+  userId: string,
+): Promise<string | undefined> {
+  const heldDomain = await selectMatchingDomains(transaction, userId, { registrar: FILTER_NONE })
+    .select('id')
+    .limit(1)
+    .executeTakeFirst();
+  return heldDomain && 'You still hold domains. Transfer or sell them, or let them expire.';
+}
