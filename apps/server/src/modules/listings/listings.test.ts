@@ -59,7 +59,7 @@ describe('listings', () => {
     await server.queryRows('UPDATE users SET email_verified_at = NULL WHERE id = $1', [
       seller.userId,
     ]);
-    expect((await seller.saveListing()).body.code).toBe('email_unverified');
+    expect((await seller.saveListing()).body.code).toBe('email_not_verified');
   });
 
   test('publish _for-sale records that follow the price and end when the name expires', async () => {

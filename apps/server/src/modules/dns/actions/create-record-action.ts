@@ -85,6 +85,7 @@ export function createRecordAction<Params>({
     name,
     title: 'DNS records',
     paramsSchema,
+    apiTokenScope: 'dns',
     ignoresTransfers: true,
     getRestriction: getZoneRestriction,
     loadState: async (scope, domains, params) => ({

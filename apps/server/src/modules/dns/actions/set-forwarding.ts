@@ -80,6 +80,7 @@ export const setForwardingAction: DomainAction<
   name: 'set_forwarding',
   title: 'Forwarding',
   paramsSchema: forwardingParamsSchema,
+  apiTokenScope: 'dns',
   ignoresTransfers: true,
   getRestriction: getZoneRestriction,
   loadState: async ({ context, transaction }, domains, { forwardingUrl }) => ({

@@ -68,7 +68,7 @@ export function planListingChange(
 
   if (listing.active && !previous.active && !state.mayList) {
     const message = 'Verify your e-mail address before you list a name.';
-    return { outcome: 'refused', code: 'email_unverified', message };
+    return { outcome: 'refused', code: 'email_not_verified', message };
   }
   const [issue] = listing.active ? findListingIssues(listing) : [];
   if (issue) return { outcome: 'refused', code: 'validation_failed', message: issue.message };
