@@ -2,6 +2,7 @@ import cookie from '@fastify/cookie';
 import type { Context } from '../../infrastructure/context';
 import type { Api } from '../../infrastructure/http/api';
 import { API_TOKEN_PREFIX, authenticateApiToken } from './api-tokens/authenticate-api-token';
+import { describeApiScopes } from './api-tokens/describe-api-scopes';
 import { requireApiScope } from './guards';
 import { registerSecurityHeaders } from './security-headers';
 import { authenticateAccessToken } from './sessions/access-tokens';
@@ -13,6 +14,7 @@ export async function registerAuthentication(api: Api, context: Context): Promis
   await registerSecurityHeaders(api, context);
   await api.register(cookie);
   api.decorateRequest('principal');
+  api.addHook('onRoute', describeApiScopes);
   api.addHook('onRequest', async (request) => {
     const { config } = request.routeOptions;
     if (request.is404 || config.public) return;

@@ -15,6 +15,18 @@ interface AccountDeletionHook {
 
 export const accountDeletionHooks = defineExtensionPoint<AccountDeletionHook>();
 
+export async function findDeletionBlockers(
+  context: Context,
+  transaction: Transaction,
+  userId: string,
+): Promise<string[]> {
+  const blockers = [];
+  for (const hook of context.getExtensions(accountDeletionHooks)) {
+    blockers.push(await hook.findBlocker?.(transaction, userId));
+  }
+  return blockers.filter((blocker) => blocker !== undefined);
+}
+
 export function deleteAccount(context: Context, userId: string): Promise<void> {
   const hooks = context.getExtensions(accountDeletionHooks);
   return context.database.runAsSystem(async (transaction) => {
@@ -26,9 +38,7 @@ export function deleteAccount(context: Context, userId: string): Promise<void> {
       .forUpdate()
       .executeTakeFirstOrThrow();
 
-    const blockers = [];
-    for (const hook of hooks) blockers.push(await hook.findBlocker?.(transaction, userId));
-    const detail = blockers.filter(Boolean).join(' ');
+    const detail = (await findDeletionBlockers(context, transaction, userId)).join(' ');
     if (detail) throw new ProblemError(409, 'account_not_empty', detail);
 
     for (const hook of hooks) await hook.eraseData?.(context, transaction, userId);

@@ -9,3 +9,7 @@ export function createInvalidTokenError(detail = 'Sign in to continue.'): Proble
 export function createWrongCredentialError(path: string, message: string): ProblemError {
   return new ProblemError(401, 'invalid_credentials', message, { errors: [{ path, message }] });
 }
+
+export function createExpiredLinkError(): ProblemError {
+  return new ProblemError(410, 'link_expired', 'This link has expired or was already used.');
+}

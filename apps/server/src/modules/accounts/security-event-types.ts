@@ -19,7 +19,7 @@ export const SECURITY_EVENT_TYPES = {
   mode_changed: { title: 'Sign-in protection changed', sendsMail: true },
   totp_replaced: { title: 'Authenticator app replaced', sendsMail: true },
   biometrics_enrolled: { title: 'Biometrics set up', sendsMail: true },
-  biometrics_removed: { title: 'Biometrics removed', sendsMail: true },
+  biometric_device_revoked: { title: 'Device with biometrics removed', sendsMail: true },
   recovery_codes_replaced: { title: 'New recovery codes created', sendsMail: true },
   recovery_code_used: { title: 'Recovery code used', sendsMail: true },
   api_token_created: { title: 'API token created', sendsMail: true },

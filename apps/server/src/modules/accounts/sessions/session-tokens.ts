@@ -6,7 +6,7 @@ import { createInvalidTokenError } from '../errors';
 import { signAccessToken, type SessionGrant } from './access-tokens';
 
 export const SESSION_IDLE_TIMEOUT_DAYS = 30;
-export const SESSION_MAX_AGE_DAYS = 180;
+const SESSION_MAX_AGE_DAYS = 180;
 
 export interface SessionTokens {
   user: { id: string; email: string };
