@@ -14,6 +14,7 @@ import {
   createFakePushSender,
   type FakePushSender,
 } from './fakes/push-sender/create-fake-push-sender';
+import { createFakeRegistry, type FakeRegistry } from './fakes/registry/create-fake-registry';
 
 const POOL_SIZE = 6;
 
@@ -27,6 +28,7 @@ export interface Fakes extends FakeHooks {
   dnsResolver: FakeDnsResolver;
   paymentGateway: FakePaymentGateway;
   pushSender: FakePushSender;
+  registry: FakeRegistry;
 }
 
 export async function createFakes({ databaseUrl, publicUrl }: Configuration): Promise<Fakes> {
@@ -38,6 +40,7 @@ export async function createFakes({ databaseUrl, publicUrl }: Configuration): Pr
     dnsResolver: await createFakeDnsResolver(environment),
     paymentGateway: await createFakePaymentGateway(environment),
     pushSender: await createFakePushSender(environment),
+    registry: await createFakeRegistry(environment),
   };
   const providerHooks = Object.values<Partial<FakeHooks>>(providers);
   return {

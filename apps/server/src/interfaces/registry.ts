@@ -151,6 +151,8 @@ export interface PurchaseOptions extends CallOptions {
 
 export interface RegisterOptions extends PurchaseOptions, DomainContacts {
   nameservers: readonly string[];
+  /** Defaults to true. Pass false for an extension that has no lock. */
+  locked?: boolean;
 }
 
 export interface RenewOptions extends PurchaseOptions {
