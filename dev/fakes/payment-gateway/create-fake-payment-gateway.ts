@@ -4,6 +4,7 @@ import type {
   PaymentGateway,
   SavedCard,
 } from '@domain-manager/server/interfaces/payment-gateway';
+import formbody from '@fastify/formbody';
 import type { FastifyInstance } from 'fastify';
 import type { CardBehavior } from '../../fixtures/cards';
 import type { FakeEnvironment } from '../fake-environment';
@@ -44,7 +45,7 @@ export interface FakePaymentGateway extends PaymentGateway, FaultControls {
   completeOnboarding(accountRef: string): Promise<void>;
   setEventDelivery(delivery: EventDelivery): void;
   getRecord(): Promise<GatewayRecord>;
-  registerRoutes(app: FastifyInstance): void;
+  registerRoutes(app: FastifyInstance): Promise<void>;
 }
 
 function convertToMovements(
@@ -181,7 +182,8 @@ export async function createFakePaymentGateway(
       events.delivery = delivery;
     },
     getRecord: () => getRecord(store),
-    registerRoutes(app) {
+    async registerRoutes(app) {
+      await app.register(formbody);
       app.get(HOSTED_PAGE_PATH, () => getRecord(store));
       registerHostedPageRoutes(app, state);
     },

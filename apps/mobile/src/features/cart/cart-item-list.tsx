@@ -27,7 +27,11 @@ export function CartItemList({ cart: { items, currency } }: { cart: Cart }): Rea
   return (
     <Column gap={8}>
       {(items.length > PAGE_SIZE || filterText !== '') && (
-        <SearchField label="Find a name in the cart" value={filterText} onChange={setFilterText} />
+        <SearchField
+          label="Find a name in the cart"
+          value={filterText}
+          onChangeText={setFilterText}
+        />
       )}
       {matches.length === 0 ? (
         <Text color="secondary">No name in your cart matches.</Text>

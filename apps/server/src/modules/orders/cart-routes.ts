@@ -30,7 +30,10 @@ export function registerCartRoutes(api: Api, context: Context): void {
 
   api.get(
     '/v1/cart',
-    { schema: { summary: 'Get the cart', tags, response: { 200: cartSchema } } },
+    {
+      config: { apiScopes: ['read', 'orders'] },
+      schema: { summary: 'Get the cart', tags, response: { 200: cartSchema } },
+    },
     async ({ userId }) =>
       formatCart(
         context,
@@ -43,6 +46,7 @@ export function registerCartRoutes(api: Api, context: Context): void {
   api.post(
     '/v1/cart/items',
     {
+      config: { apiScopes: ['orders'] },
       bodyLimit: BODY_LIMIT_BYTES,
       schema: {
         summary: 'Add names to the cart, or change their term',
@@ -65,6 +69,7 @@ export function registerCartRoutes(api: Api, context: Context): void {
   api.delete(
     '/v1/cart/items/:id',
     {
+      config: { apiScopes: ['orders'] },
       schema: {
         summary: 'Remove an item',
         tags,
@@ -77,7 +82,10 @@ export function registerCartRoutes(api: Api, context: Context): void {
 
   api.delete(
     '/v1/cart/items',
-    { schema: { summary: 'Empty the cart', tags, response: { 200: cartSchema } } },
+    {
+      config: { apiScopes: ['orders'] },
+      schema: { summary: 'Empty the cart', tags, response: { 200: cartSchema } },
+    },
     ({ userId }) => removeItems(userId),
   );
 }

@@ -1,22 +1,30 @@
 import type { ServerModule } from '../../infrastructure/server-module';
 import { paymentListeners, refundOrderItemsTask } from '../payments/tasks';
+import { ordersDeletionHook } from './account-deletion';
+import { registerCartRoutes } from './cart-routes';
 import { fulfilBatch } from './fulfil-batch';
 import { handleOrderPayment } from './handle-order-payment';
+import { itemKinds } from './item-kind';
+import { registerItemKind } from './item-kinds/register';
 import { notifyOrderResult } from './notify-order-result';
+import { registerOrderRoutes } from './order-routes';
 import { ORDER_PAYMENT_PURPOSE } from './order-rows';
-import { registerReceiptRoutes } from './receipt-routes';
+import { receiptSettings, registerReceiptRoutes } from './receipt-routes';
 import { refundOrderItems } from './refund-order-items';
 import { orderListeners } from './settle-order';
 import { fulfilBatchTask, handleOrderPaymentTask } from './tasks';
 
 export const ordersModule: ServerModule = {
-  routes: [registerReceiptRoutes],
+  settings: [receiptSettings],
+  routes: [registerCartRoutes, registerOrderRoutes, registerReceiptRoutes],
   tasks: [
     handleOrderPaymentTask.createHandler(handleOrderPayment),
     fulfilBatchTask.createHandler(fulfilBatch),
     refundOrderItemsTask.createHandler(refundOrderItems),
   ],
   extensions: [
+    ordersDeletionHook,
+    itemKinds.provide(registerItemKind),
     paymentListeners.provide({ purpose: ORDER_PAYMENT_PURPOSE, task: handleOrderPaymentTask }),
     orderListeners.provide(notifyOrderResult),
   ],

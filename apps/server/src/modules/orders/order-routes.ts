@@ -25,6 +25,7 @@ export function registerOrderRoutes(api: Api, context: Context): void {
   api.post(
     '/v1/orders',
     {
+      config: { apiScopes: ['orders'] },
       schema: {
         summary: 'Order and pay for the cart',
         description:
@@ -53,6 +54,7 @@ export function registerOrderRoutes(api: Api, context: Context): void {
   api.get(
     '/v1/orders',
     {
+      config: { apiScopes: ['read', 'orders'] },
       schema: {
         summary: 'List orders, newest first',
         tags,
@@ -67,6 +69,7 @@ export function registerOrderRoutes(api: Api, context: Context): void {
   api.get(
     '/v1/orders/:id',
     {
+      config: { apiScopes: ['read', 'orders'] },
       schema: {
         summary: 'Get an order with its items and refunds',
         tags,
@@ -90,6 +93,7 @@ export function registerOrderRoutes(api: Api, context: Context): void {
   api.post(
     '/v1/orders/:id/cancel',
     {
+      config: { apiScopes: ['orders'] },
       schema: {
         summary: 'Cancel an order whose charge awaits confirmation at `actionUrl`',
         tags,

@@ -19,7 +19,8 @@ export interface RejectedItem {
 }
 
 function checkTerm(quote: ItemQuote): ItemQuote {
-  if (!quote.ok) return quote;
+  if (!quote.ok)
+    return quote.code === 'invalid_years' ? { ...quote, code: 'validation_failed' } : quote;
   const { years, minYears, maxYears } = quote;
   if (years >= minYears && years <= maxYears) return quote;
   if (maxYears < minYears) {

@@ -1,6 +1,6 @@
 import { toDisplayName } from '@domain-manager/core/names/display-name';
 import { normalizeName } from '@domain-manager/core/names/normalize-name';
-import { TLD_CODES } from '@domain-manager/core/tlds/tld-codes';
+import { SUPPORTED_TLDS } from '@domain-manager/core/tlds/tld-codes';
 import { subMinutes } from 'date-fns';
 import { sql } from 'kysely';
 import type { Context } from '../../infrastructure/context';
@@ -9,8 +9,6 @@ import { ProblemError } from '../../infrastructure/http/problem';
 import { beginCartChange, isPayable, listCartItems } from './cart-rows';
 import { quoteItems, type CartItemInput, type QuotedItem, type RejectedItem } from './quote-items';
 import { assertCartLimits, assertItemCount, formatCart, type Cart } from './read-cart';
-
-const SUPPORTED_TLDS = new Set<string>(TLD_CODES);
 
 // Checking a name costs as many registry commands as registering it, so a large cart keeps its
 // recent registration quotes. The registry still refuses any price above the amount paid.

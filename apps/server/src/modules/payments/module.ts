@@ -1,4 +1,5 @@
 import type { ServerModule } from '../../infrastructure/server-module';
+import { paymentsDeletionHook } from './account-deletion';
 import { handleGatewayEvent, pollGatewayEvents } from './gateway-events';
 import { registerGatewayRoutes } from './gateway-routes';
 import { registerProfileRoutes } from './profile-routes';
@@ -25,6 +26,7 @@ export const paymentsModule: ServerModule = {
       context.paymentGateway.deleteProfile(card),
     ),
   ],
+  extensions: [paymentsDeletionHook],
   schedules: [
     { name: 'poll-gateway-events', cron: '*/10 * * * *', run: pollGatewayEvents },
     { name: 'send-card-expiry-warnings', cron: '10 9 * * *', run: sendCardExpiryWarnings },

@@ -30,6 +30,7 @@ export function registerProfileRoutes(api: Api, context: Context): void {
   api.get(
     '/v1/payment-profiles',
     {
+      config: { apiScopes: ['read', 'orders'] },
       schema: {
         summary: 'List payment profiles, the default first',
         tags,

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { PaymentProfileDetails } from '@domain-manager/core/payments/payment-profile-schema';
 import type { Context } from '../../infrastructure/context';
 import { ProblemError } from '../../infrastructure/http/problem';
+import { consumeRateLimit } from '../../infrastructure/rate-limit';
 import { callGateway } from './call-gateway';
 import { listPaymentProfiles } from './read-profiles';
 import { resolveReturnUrl } from './return-urls';
@@ -9,12 +10,16 @@ import { insertPaymentProfile } from './write-profiles';
 
 const MAX_PROFILE_COUNT = 20;
 
+/** Limits the use of hosted card entry for testing stolen cards. */
+const SETUP_RATE_LIMIT = { name: 'payment-profile-setup', maxCount: 20, windowSeconds: 3600 };
+
 /** Starts hosted card entry. On success the browser returns to `returnUrl` with `setupId` added. */
 export async function startProfileSetup(
   context: Context,
   userId: string,
   { returnUrl, ...details }: PaymentProfileDetails & { returnUrl: string },
 ): Promise<{ id: string; url: string }> {
+  await consumeRateLimit(context, SETUP_RATE_LIMIT, userId);
   const id = randomUUID();
   const cancelUrl = resolveReturnUrl(context, returnUrl);
   const successUrl = new URL(returnUrl);

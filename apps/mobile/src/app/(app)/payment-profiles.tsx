@@ -1,0 +1,1 @@
+export { PaymentProfilesScreen as default } from '@/features/payment-profiles/payment-profiles-screen';
