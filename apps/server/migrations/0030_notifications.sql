@@ -48,9 +48,12 @@ CREATE TABLE notification_preferences (
 );
 CALL enable_user_policy('notification_preferences');
 
+-- A token ends with its session, so a device that was signed out or revoked gets no more messages.
 CREATE TABLE push_tokens (
   token text PRIMARY KEY,
-  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE
+  user_id uuid NOT NULL,
+  session_id uuid NOT NULL,
+  FOREIGN KEY (user_id, session_id) REFERENCES sessions ON DELETE CASCADE
 );
 CREATE INDEX push_tokens_by_user ON push_tokens (user_id);
 CALL enable_user_policy('push_tokens');

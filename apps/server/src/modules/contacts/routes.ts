@@ -3,6 +3,7 @@ import { z } from 'zod';
 import type { Context } from '../../infrastructure/context';
 import type { Api } from '../../infrastructure/http/api';
 import { createPageSchema } from '../../infrastructure/http/pagination';
+import { requireRecentAuthentication } from '../accounts/guards';
 import { countDomainsByContact, listContacts } from './read-contacts';
 import { createContact, deleteContact, setDefaultContact, updateContact } from './write-contacts';
 
@@ -64,8 +65,13 @@ export function registerContactRoutes(api: Api, context: Context): void {
         response: { 200: contactProfileSchema },
       },
     },
-    ({ userId, params: { id }, body }) =>
-      runAsUser(userId, (transaction) => updateContact(transaction, userId, id, body)),
+    (request) => {
+      requireRecentAuthentication(request);
+      const { userId, body } = request;
+      return runAsUser(userId, (transaction) =>
+        updateContact(transaction, userId, request.params.id, body),
+      );
+    },
   );
 
   api.post(

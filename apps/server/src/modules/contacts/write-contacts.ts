@@ -11,7 +11,7 @@ import {
   listContacts,
   type ContactProfile,
 } from './read-contacts';
-import { publishContactTask } from './tasks';
+import { enqueueRegistrantUpdates } from './tasks';
 
 const MAX_CONTACT_COUNT = 100;
 
@@ -23,7 +23,24 @@ async function beginContactChange(transaction: Transaction, userId: string): Pro
   await publishUserEvent(transaction, userId, { type: 'contacts' });
 }
 
-/** The user's first contact becomes the default. */
+/** Updates the registry for the user's domains that have `contactId`, or no contact if it is null. */
+async function updateRegistrants(
+  transaction: Transaction,
+  userId: string,
+  contactId: string | null,
+): Promise<void> {
+  const domains = await transaction
+    .selectFrom('domains')
+    .select('id')
+    .where((builder) => builder.and({ userId, contactId, registrar: null, leftAt: null }))
+    .execute();
+  await enqueueRegistrantUpdates(
+    transaction,
+    domains.map(({ id }) => id),
+  );
+}
+
+/** The user's first contact becomes the default, and the registrant of the names they hold. */
 export async function createContact(
   context: Context,
   transaction: Transaction,
@@ -49,6 +66,7 @@ export async function createContact(
     })
     .returning(['id', 'isDefault'])
     .executeTakeFirstOrThrow();
+  if (row.isDefault) await updateRegistrants(transaction, userId, null);
   return { ...contact, ...row };
 }
 
@@ -66,7 +84,7 @@ export async function updateContact(
       .set({ details: JSON.stringify(contact) })
       .where('id', '=', id)
       .execute();
-    await publishContactTask.enqueue(transaction, { userId, contactId, afterName: '' });
+    await updateRegistrants(transaction, userId, id);
   }
   return { ...contact, id, isDefault };
 }

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import type { Context } from '../../infrastructure/context';
 import type { Api } from '../../infrastructure/http/api';
 import { createPageSchema } from '../../infrastructure/http/pagination';
+import { createNotFoundError } from '../../infrastructure/http/problem';
 import { listPreferences, preferenceSchema, savePreference } from './preferences';
 
 const tags = ['Notifications'];
@@ -50,13 +51,15 @@ export function registerPreferenceRoutes(api: Api, { database }: Context): void 
         body: z.object({ token: z.string().regex(/^Expo(nent)?PushToken\[[\w-]{1,200}\]$/) }),
       },
     },
-    async ({ userId, body }, reply) => {
+    async ({ principal, body }, reply) => {
+      if (principal.kind !== 'session') throw createNotFoundError('device');
+      const { userId, sessionId } = principal;
       // The system scope lets a device move from the account that it was signed in to before.
       await database.runAsSystem((transaction) =>
         transaction
           .insertInto('pushTokens')
-          .values({ token: body.token, userId })
-          .onConflict((conflict) => conflict.column('token').doUpdateSet({ userId }))
+          .values({ token: body.token, userId, sessionId })
+          .onConflict((conflict) => conflict.column('token').doUpdateSet({ userId, sessionId }))
           .execute(),
       );
       return reply.code(204).send();

@@ -6,6 +6,7 @@ import { fulfilBatch } from './fulfil-batch';
 import { handleOrderPayment } from './handle-order-payment';
 import { itemKinds } from './item-kind';
 import { registerItemKind } from './item-kinds/register';
+import { transferItemKind } from './item-kinds/transfer';
 import { notifyOrderResult } from './notify-order-result';
 import { registerOrderRoutes } from './order-routes';
 import { ORDER_PAYMENT_PURPOSE } from './order-rows';
@@ -25,6 +26,7 @@ export const ordersModule: ServerModule = {
   extensions: [
     ordersDeletionHook,
     itemKinds.provide(registerItemKind),
+    itemKinds.provide(transferItemKind),
     paymentListeners.provide({ purpose: ORDER_PAYMENT_PURPOSE, task: handleOrderPaymentTask }),
     orderListeners.provide(notifyOrderResult),
   ],

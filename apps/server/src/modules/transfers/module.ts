@@ -1,3 +1,52 @@
 import type { ServerModule } from '../../infrastructure/server-module';
+import { accountDeletionHooks } from '../accounts/delete-account';
+import { publishRegistrantsTask } from '../contacts/tasks';
+import { domainActions } from '../domains/changes/domain-action';
+import { domainTransitionHooks } from '../domains/domain-transitions';
+import { configureDomains } from './incoming/complete-transfers';
+import { registerTransferInRoutes } from './incoming/routes';
+import { enqueueTransferSyncs, syncTransfersIn } from './incoming/sync-transfers-in';
+import { transferPreviewer } from './incoming/transfer-previewer';
+import { summarizeTransfers } from './list-transfers';
+import { completeTransfersOut } from './outgoing/close-transfers-out';
+import { registerTransferOutRoutes } from './outgoing/routes';
+import { expirePushes } from './pushes/close-push';
+import { registerPushRoutes } from './pushes/routes';
+import { publishRegistrants, replaceRegistrants } from './registrant/publish-registrants';
+import { registerRegistrantRoutes } from './registrant/routes';
+import { setRegistrantAction } from './registrant/set-registrant';
+import { transferSettings } from './settings';
+import { configureDomainsTask, syncTransfersInTask } from './tasks';
+import { registerTransferRoutes } from './transfer-routes';
 
-export const transfersModule: ServerModule = {};
+export const transfersModule: ServerModule = {
+  settings: [transferSettings],
+  routes: [
+    registerTransferRoutes,
+    registerTransferInRoutes,
+    registerTransferOutRoutes,
+    registerPushRoutes,
+    registerRegistrantRoutes,
+  ],
+  tasks: [
+    syncTransfersInTask.createHandler(syncTransfersIn),
+    configureDomainsTask.createHandler(configureDomains),
+    publishRegistrantsTask.createHandler(publishRegistrants),
+  ],
+  schedules: [
+    { name: 'enqueue-transfer-syncs', cron: '20 * * * *', run: enqueueTransferSyncs },
+    { name: 'expire-domain-pushes', cron: '25 * * * *', run: expirePushes },
+  ],
+  extensions: [
+    transferPreviewer,
+    domainActions.provide(setRegistrantAction),
+    domainTransitionHooks.provide(completeTransfersOut),
+    domainTransitionHooks.provide(replaceRegistrants),
+    accountDeletionHooks.provide({
+      async findBlocker(transaction, userId) {
+        const { incomingCount } = await summarizeTransfers(transaction, userId);
+        return incomingCount > 0 ? 'A transfer to your account is still in progress.' : undefined;
+      },
+    }),
+  ],
+};

@@ -1,0 +1,124 @@
+import { addUtcDays } from '@domain-manager/core/lifecycle/lifecycle-dates';
+import { sql } from 'kysely';
+import type { Context } from '../../../infrastructure/context';
+import type { Transaction } from '../../../infrastructure/database/database';
+import type { Domain } from '../../domains/domain';
+import type { DomainQuery } from '../../domains/read-domains';
+import { syncTransfersInTask } from '../../transfers/tasks';
+import { reconcileAccountTask, reconcileNamesTask } from '../tasks';
+import { reconcileDomains } from './reconcile-domains';
+
+const BATCH_SIZE = 100;
+const RETRY_DELAY_MS = 60_000;
+
+function selectHeldDomains(transaction: Transaction): DomainQuery<Domain> {
+  return transaction
+    .selectFrom('domains')
+    .selectAll()
+    .where('registrar', 'is', null)
+    .where('status', 'in', ['active', 'leased', 'expired', 'redemption']);
+}
+
+/** One serial queue keeps the daily pass to one batch of registry calls at a time. */
+function enqueueBatches(
+  transaction: Transaction,
+  payloads: { userId: string; afterName: string }[],
+): Promise<void> {
+  return reconcileAccountTask.enqueueMany(
+    transaction,
+    payloads.map((payload) => ({
+      payload,
+      key: `reconcile:${payload.userId}:${payload.afterName}`,
+      queueName: 'reconciliation',
+      priority: 1,
+    })),
+  );
+}
+
+/** Starts a pass for each account whose last one, or whose creation, was a day ago. */
+export function enqueueDueReconciliations(context: Context): Promise<void> {
+  const now = context.clock.now();
+  return context.database.runAsSystem(async (transaction) => {
+    const { rows } = await sql<{ userId: string }>`
+      INSERT INTO reconciliations (user_id, started_at)
+      SELECT users.id, ${now} FROM users LEFT JOIN reconciliations ON user_id = users.id
+      WHERE coalesce(started_at, users.created_at) <= ${addUtcDays(now, -1)}
+      ON CONFLICT (user_id) DO UPDATE SET started_at = excluded.started_at
+      RETURNING user_id
+    `.execute(transaction);
+    await enqueueBatches(
+      transaction,
+      rows.map(({ userId }) => ({ userId, afterName: '' })),
+    );
+  });
+}
+
+export async function reconcileAccount(
+  context: Context,
+  { userId, afterName }: { userId: string; afterName: string },
+): Promise<void> {
+  const domains = await context.database.runAsUser(userId, (transaction) =>
+    selectHeldDomains(transaction)
+      .where('userId', '=', userId)
+      .where(sql<boolean>`NOT hidden`)
+      .where('name', '>', afterName)
+      .orderBy('name')
+      .limit(BATCH_SIZE)
+      .execute(),
+  );
+  if (domains.length === 0) return;
+  await reconcileDomains(context, domains);
+  const lastName = domains[BATCH_SIZE - 1]?.name;
+  if (!lastName) return;
+  await context.database.runAsSystem((transaction) =>
+    enqueueBatches(transaction, [{ userId, afterName: lastName }]),
+  );
+}
+
+/** Repeats until every name has been reconciled. */
+export async function reconcileNames(
+  context: Context,
+  { names }: { names: string[] },
+): Promise<void> {
+  const domains = await context.database.runAsSystem((transaction) =>
+    selectHeldDomains(transaction)
+      .where(sql<boolean>`name = ANY(${names}::text[])`)
+      .execute(),
+  );
+  if (domains.length === 0) return;
+  const skippedNames = await reconcileDomains(context, domains);
+  if (skippedNames.length === 0) return;
+  await context.database.runAsSystem((transaction) =>
+    reconcileNamesTask.enqueue(transaction, { names: skippedNames }, { delayMs: RETRY_DELAY_MS }),
+  );
+}
+
+/** A message only says which name to read again, so duplicated or reordered ones do no harm. */
+export async function pollRegistryMessages({ registry, database, logger }: Context): Promise<void> {
+  const options = { priority: 'background' } as const;
+  for (;;) {
+    const result = await registry.pollMessages(options);
+    if (!result.ok) return logger.warn({ code: result.error.code }, 'pollMessages failed');
+    if (result.messages.length === 0) return;
+
+    const incomingNames = new Set<string>();
+    const heldNames = new Set<string>();
+    for (const message of result.messages) {
+      if (message.kind === 'notice')
+        logger.warn({ text: message.text }, 'Notice from the registry');
+      else if (message.kind === 'transfer' && message.transfer.direction === 'in')
+        incomingNames.add(message.name);
+      else heldNames.add(message.name);
+    }
+    await database.runAsSystem(async (transaction) => {
+      if (incomingNames.size > 0)
+        await syncTransfersInTask.enqueue(transaction, { names: [...incomingNames] });
+      if (heldNames.size > 0)
+        await reconcileNamesTask.enqueue(transaction, { names: [...heldNames] });
+    });
+    const acknowledgements = await Promise.all(
+      result.messages.map(({ id }) => registry.acknowledgeMessage(id, options)),
+    );
+    if (acknowledgements.some(({ ok }) => !ok)) return;
+  }
+}

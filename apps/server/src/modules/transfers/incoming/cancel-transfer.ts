@@ -1,0 +1,31 @@
+import type { Context } from '../../../infrastructure/context';
+import { createRegistryProblem } from '../create-registry-problem';
+import { lockTransfer, requireTransferStatus, updateTransfers } from '../transfer-rows';
+import { failTransfers } from './fail-transfers';
+import { syncTransfersIn } from './sync-transfers-in';
+
+const CANCELLATION = { status: 'cancelled', reason: 'You cancelled the transfer.' } as const;
+
+export async function cancelTransfer(context: Context, userId: string, id: string): Promise<void> {
+  const { status, domainName } = await context.database.runAsUser(userId, async (transaction) => {
+    const transfer = await lockTransfer(transaction, userId, id);
+    requireTransferStatus(transfer, 'in', ['awaiting_payment', 'pending_approval']);
+    if (transfer.status === 'awaiting_payment') {
+      await updateTransfers(context, transaction, [{ transfer, ...CANCELLATION }]);
+    }
+    return transfer;
+  });
+  if (status === 'awaiting_payment') return;
+
+  const result = await context.registry.cancelTransfer(domainName);
+  if (!result.ok) {
+    await syncTransfersIn(context, { names: [domainName] });
+    throw createRegistryProblem(result);
+  }
+  await context.database.runAsSystem(async (transaction) => {
+    const transfer = await lockTransfer(transaction, userId, id);
+    if (transfer.status === 'pending_approval') {
+      await failTransfers(context, transaction, [{ transfer, ...CANCELLATION }]);
+    }
+  });
+}

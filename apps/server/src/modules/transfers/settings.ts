@@ -1,0 +1,15 @@
+import { contactSchema } from '@domain-manager/core/contacts/contact-schema';
+import { attempt } from 'es-toolkit';
+import { z } from 'zod';
+
+export const transferSettings = z.object({
+  /** A contact in JSON: the registrant of a name whose holder has none, such as an unclaimed one. */
+  OPERATOR_CONTACT: z
+    .string()
+    .transform((text) => attempt((): unknown => JSON.parse(text))[1] ?? text)
+    .pipe(contactSchema),
+  /** Days after a registration or transfer during which a name cannot change registrar. */
+  TRANSFER_LOCK_DAYS: z.coerce.number().int().min(0).default(60),
+  /** Days for which a recipient can accept a push. */
+  DOMAIN_PUSH_EXPIRY_DAYS: z.coerce.number().int().min(1).default(7),
+});
