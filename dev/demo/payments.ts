@@ -8,7 +8,7 @@ import { seedPaymentProfile } from '../seed/seed-payment-profile';
 const ORDERS = [
   { names: ['quillandember.com', 'quillandember.net', 'quillandember.io'], years: 2 },
   { names: ['saltmarshpress.org', 'fail-safe-press.com'], years: 1 },
-  { names: ['café-lumière.fr'], years: 1 },
+  { names: ['café-lumière.com'], years: 1 },
 ];
 
 /** Adds profiles and places orders, which the worker then fulfils. The user must have a contact. */

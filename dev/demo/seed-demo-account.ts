@@ -4,6 +4,7 @@ import { seedContact } from '../seed/seed-contact';
 import { seedPaymentProfile } from '../seed/seed-payment-profile';
 import { seedUser } from '../seed/seed-user';
 import { seedDemoDomains } from './domains';
+import { seedDemoPayments } from './payments';
 import { seedDemoZonesAndListings } from './zones-and-listings';
 
 export const DEMO_CREDENTIALS = { email: 'demo@example.com', password: 'ten-thousand-names' };
@@ -22,6 +23,7 @@ export async function seedDemoAccount(context: Context, fakes: Fakes): Promise<v
   const userId = await seedUser(context, DEMO_CREDENTIALS);
   const contactId = await seedContact(context, userId);
   await seedPaymentProfile(context, fakes, userId);
+  await seedDemoPayments(context, fakes, userId);
   await seedDemoDomains(context, fakes, userId, contactId);
   await seedDemoZonesAndListings(context, userId);
 }

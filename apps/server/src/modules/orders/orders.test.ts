@@ -301,7 +301,7 @@ describe('fulfilment', () => {
   });
 
   test('concurrent runs of one batch deliver it once', async () => {
-    registry.injectFault({ method: 'register', kind: 'unavailable' });
+    registry.injectFault({ method: 'register', kind: 'unavailable', count: 1 });
     const order = await orderNames(server, owner, ['concurrent.com']);
     await Promise.all(
       range(4).map(() =>

@@ -64,11 +64,15 @@ async function fulfilItems(
   context: Context,
   batch: PaidItemBatch<RegistrationData>,
 ): Promise<RecordResults> {
-  const { domains, contacts } = await context.database.runAsUser(
+  const { domains, contacts, tlds } = await context.database.runAsUser(
     batch.userId,
     async (transaction) => ({
       domains: await findPendingDomains(transaction, batch),
       contacts: await listContacts(transaction, batch.userId),
+      tlds: await findTlds(
+        transaction,
+        batch.items.map((item) => item.tld),
+      ),
     }),
   );
   const results = await Promise.all(
@@ -81,6 +85,7 @@ async function fulfilItems(
       const registration = await registerName(context, batch, item, {
         nameservers,
         privacy,
+        locked: tlds.get(item.tld)?.supportsLock ?? false,
         registrant: contact,
       });
       return { item, domain, registration };
