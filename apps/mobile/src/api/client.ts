@@ -1,14 +1,14 @@
 import { ApiError, hasErrorCode } from './api-error';
 import { createApi, type Api, type HttpMethod, type RequestOptions } from './create-api';
 import { requestProof } from './proof-request';
-import { getAccessToken, replaceAccessToken } from './session';
+import { getAccessToken, replaceAccessToken, saveSessionTokens } from './session';
 import { sendRequest } from './transport';
 
 let pendingReauthentication: Promise<unknown> | undefined;
 
-/** `invalid_credentials` refuses a proof in the body; repeating it would count a second attempt. */
+/** A 401 with field errors refuses a proof in the body; a retry would count as another attempt. */
 function isAccessTokenRefusal(error: unknown): boolean {
-  return error instanceof ApiError && error.status === 401 && error.code !== 'invalid_credentials';
+  return error instanceof ApiError && error.status === 401 && !error.problem.errors;
 }
 
 async function sendWithAccessToken(
@@ -30,11 +30,16 @@ async function sendWithAccessToken(
   }
 }
 
+/** Client for a request that carries a proof, and so is sent while the sheet is already open. */
+export const proofApi = createApi(sendWithAccessToken);
+
 /** Concurrent requests share one prompt. */
 function reauthenticateSession(): Promise<unknown> {
   pendingReauthentication ??= requestProof({
     description: 'For your security, confirm your identity to continue.',
-    submitProof: (proof) => api.post('/v1/auth/reauthenticate', { body: proof }),
+    async submitProof(proof) {
+      await saveSessionTokens(await proofApi.post('/v1/auth/reauthenticate', { body: proof }));
+    },
   }).finally(() => {
     pendingReauthentication = undefined;
   });

@@ -5,6 +5,8 @@ import { ApiError } from './api-error';
 interface ProofRequestOptions<Result> {
   /** Tells the user why the proof is needed. */
   description: string;
+  /** Defaults to true. */
+  acceptsRecoveryCode?: boolean;
   /** A rejection is shown in the sheet, which stays open for another attempt. */
   submitProof(proof: Proof): Promise<Result>;
 }
@@ -33,7 +35,7 @@ export function requestProof<Result>(options: ProofRequestOptions<Result>): Prom
     }
 
     const request: ProofRequest = {
-      description: options.description,
+      ...options,
       async submitProof(proof) {
         resolve(await options.submitProof(proof));
         closeSheet();

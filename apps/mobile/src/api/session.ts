@@ -64,7 +64,7 @@ async function exchangeRefreshToken(): Promise<string> {
     const { refreshToken } = (await keychain.loadSession()) ?? {};
     const tokens = await publicApi.post('/v1/auth/refresh', { body: { refreshToken } });
     if (version !== sessionVersion) throw createSignedOutError();
-    await saveSessionTokens(tokens);
+    await saveSessionTokens({ refreshToken, ...tokens });
     return tokens.accessToken;
   } catch (error) {
     if (version === sessionVersion && error instanceof ApiError && error.status === 401) {
@@ -125,7 +125,7 @@ export async function restoreSession(platform: { keychain: Keychain }): Promise<
       setUser(null);
       await revokeStoredSession(storedSession);
     } else if (!storedSession && keychain.refreshTokenTransport === 'cookie') {
-      // A server-rendered page, such as a claim link, sets the cookie without a stored session.
+      // A browser can evict its storage and keep the cookie.
       await getAccessToken();
     } else {
       setUser(storedSession?.user ?? null);
@@ -134,4 +134,16 @@ export async function restoreSession(platform: { keychain: Keychain }): Promise<
     if (useSession.getState().status === 'restoring') setUser(null);
     ignoreApiError(error);
   }
+}
+
+/** Returns the fields that describe this device in a sign-up or sign-in request. */
+export function getClientOptions(): Pick<Keychain, 'refreshTokenTransport' | 'deviceName'> {
+  const { refreshTokenTransport, deviceName } = keychain;
+  return { refreshTokenTransport, deviceName };
+}
+
+/** Updates `user`, if there is a session, after its e-mail address changed. */
+export async function reloadSessionUser(): Promise<void> {
+  useSession.setState({ accessToken: null });
+  await getAccessToken().catch(ignoreApiError);
 }

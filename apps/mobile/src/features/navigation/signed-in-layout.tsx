@@ -2,6 +2,7 @@ import { Redirect, useGlobalSearchParams, usePathname, useSegments, type Href } 
 import { useEffect, useState, type ReactNode } from 'react';
 import { connectEventChannel } from '@/api/event-channel';
 import { useSession } from '@/api/session';
+import { ReauthenticationSheet } from '@/features/proof/reauthentication-sheet';
 import { usePushNotifications } from '@/features/notifications/use-push-notifications';
 import { AccountQueryProvider } from '@/query/account-query-provider';
 import { Column, Row } from '@/ui/layout';
@@ -30,7 +31,7 @@ function AccountFrame(): ReactNode {
   useEffect(() => connectEventChannel(), []);
   usePushNotifications();
   return (
-    <TopLayer content={null}>
+    <TopLayer content={<ReauthenticationSheet />}>
       <Row fill gap={0} align="stretch">
         {isDesktop && <Sidebar />}
         <Column fill role="main">

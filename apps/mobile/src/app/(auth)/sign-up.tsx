@@ -1,0 +1,1 @@
+export { SignUpScreen as default } from '@/features/sign-in/sign-up-screen';

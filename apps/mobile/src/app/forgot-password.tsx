@@ -1,0 +1,1 @@
+export { ForgotPasswordScreen as default } from '@/features/sign-in/forgot-password-screen';
