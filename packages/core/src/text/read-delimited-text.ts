@@ -11,8 +11,9 @@ const DELIMITERS = ['\t', ';', ',', '|'];
 const SAMPLE_LENGTH = 64_000;
 const SAMPLE_ROW_COUNT = 100;
 const SEPARATOR_DIRECTIVE = /^"?sep=(.)"?[^\w\n]*$/im;
-const CODE_FENCE = /^```\w*[ \t]*$/gm;
-const FORMULA_ESCAPE = /^'(?='*[=+\-@])/;
+/** A code fence, or the rule below a table's header. */
+const MARKDOWN_LINE = /^(?:```\w*[ \t]*|\|[-:| ]+)$/gm;
+const FORMULA_ESCAPE = /^'(?=[' ]*[=+\-@])/;
 
 /** Chooses the delimiter that gives the most rows one width, so title rows do not decide it. */
 function detectDelimiter(text: string): string {
@@ -45,14 +46,14 @@ function splitMalformedLine(text: string, delimiter: string): string[] {
 
 /**
  * Reads CSV, TSV or pasted text into rows of trimmed cells. It accepts any line ending, a byte
- * order mark, Excel's "sep=" line and a Markdown code fence, and omits rows without content.
+ * order mark, Excel's "sep=" line and Markdown, and omits rows without content.
  * A stray quote affects only its own line. Reading stops after `maxRowCount` rows.
  */
 export function readDelimitedText(input: string, maxRowCount = Infinity): DelimitedRow[] {
   let text = input
     .replace(/^\uFEFF+/, '')
     .replace(/\r\n?/g, '\n')
-    .replace(CODE_FENCE, '');
+    .replace(MARKDOWN_LINE, '');
   const directive = SEPARATOR_DIRECTIVE.exec(text.slice(0, SAMPLE_LENGTH));
   const declaredDelimiter = directive?.index === 0 ? directive[1] : undefined;
   if (declaredDelimiter !== undefined) text = text.replace(SEPARATOR_DIRECTIVE, '');

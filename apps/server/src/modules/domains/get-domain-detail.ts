@@ -1,14 +1,14 @@
 import { DEFAULT_CURRENCY } from '@domain-manager/core/money/currency';
 import type { Context } from '../../infrastructure/context';
+import { findTlds } from '../tlds/read-tlds';
 import { setAutoRenewAction } from './actions/set-auto-renew';
 import { setLockAction } from './actions/set-lock';
 import { setNameserversAction } from './actions/set-nameservers';
 import type { DomainAction } from './changes/domain-action';
-import { getActionRestriction } from './changes/plan-changes';
+import { getActionRestriction, planChanges } from './changes/plan-changes';
 import type { DomainDetail } from './domain-schemas';
 import { getDomain } from './read-domains';
 import { findReservations } from './reservations';
-import { getOwnershipRestriction } from './restrictions';
 import { usesOurNameservers } from './settings';
 
 export function getDomainDetail(
@@ -21,17 +21,26 @@ export function getDomainDetail(
     const reservation = (await findReservations(transaction, [domain.id])).get(domain.id);
     const getReason = (action: DomainAction): string | null =>
       getActionRestriction(context, action, { domain, reservation })?.message ?? null;
-    const unlockRestriction = domain.locked ? getOwnershipRestriction(domain) : undefined;
+    const scope = { context, transaction, userId, actor: 'user', jobId: null } as const;
+    const {
+      plans: [lockPlan],
+    } = await planChanges(scope, setLockAction, { locked: !domain.locked }, [
+      { domain, reservation },
+    ]);
+    const tld = domain.registrar
+      ? undefined
+      : (await findTlds(transaction, [domain.tld])).get(domain.tld);
 
     return {
       ...domain,
-      renewalCurrency: DEFAULT_CURRENCY,
+      renewalPriceMinor: domain.renewalPriceMinor ?? tld?.renewPriceMinor ?? null,
+      renewalCurrency: tld?.currency ?? DEFAULT_CURRENCY,
       usesOurNameservers: usesOurNameservers(context, domain),
       pendingOperation: reservation?.kind ?? null,
       restrictions: {
         nameservers: getReason(setNameserversAction),
         autoRenew: getReason(setAutoRenewAction),
-        locked: getReason(setLockAction) ?? unlockRestriction?.message ?? null,
+        locked: lockPlan?.outcome === 'refused' ? lockPlan.message : null,
       },
     };
   });

@@ -3,6 +3,7 @@ import type { Context } from '../../infrastructure/context';
 import type { Transaction } from '../../infrastructure/database/database';
 import type { Domain, DomainFields } from './domain';
 import { runTransitionHooks } from './domain-transitions';
+import { findLockableTlds } from './find-lockable-tlds';
 import { insertDomains, type NewDomain } from './insert-domains';
 import { publishMovedDomainsTask } from './tasks';
 import { applyDomainUpdates } from './update-domains';
@@ -20,7 +21,12 @@ interface DomainMove {
   fields?: Partial<DomainFields>;
 }
 
-function createSuccessor(context: Context, domain: Domain, move: DomainMove): NewDomain {
+function createSuccessor(
+  domain: Domain,
+  move: DomainMove,
+  locked: boolean,
+  acquiredAt: Date,
+): NewDomain {
   const hasLapsed = domain.status === 'expired' || domain.status === 'redemption';
   const status = move.fields?.status ?? 'active';
   return {
@@ -35,8 +41,8 @@ function createSuccessor(context: Context, domain: Domain, move: DomainMove): Ne
     ...(move.keepSettings &&
       pick(domain, ['nameservers', 'forwardingUrl', 'forwardingType', 'forwardingKeepsPath'])),
     userId: move.toUserId,
-    locked: context.registry.getCapabilities(domain.tld).supportsLock,
-    acquiredAt: context.clock.now(),
+    locked,
+    acquiredAt,
     underLease: status === 'leased',
     ...move.fields,
     status: hasLapsed ? domain.status : status,
@@ -58,12 +64,16 @@ export async function moveDomains(
     transaction,
     move.domainIds.map((id) => ({ id, status, hidden: move.previousRecord === 'remove' })),
   );
+  const heldDomains = transitions
+    .map(({ domain }) => domain)
+    .filter((domain) => domain.registrar === null && domain.status !== 'transfer_in');
+  const lockableTlds = await findLockableTlds(context, transaction, heldDomains);
   const successors = await insertDomains(
     context,
     transaction,
-    transitions
-      .filter(({ domain }) => domain.registrar === null && domain.status !== 'transfer_in')
-      .map(({ domain }) => createSuccessor(context, domain, move)),
+    heldDomains.map((domain) =>
+      createSuccessor(domain, move, lockableTlds.has(domain.tld), context.clock.now()),
+    ),
   );
   if (successors.length !== move.domainIds.length) {
     throw new Error(

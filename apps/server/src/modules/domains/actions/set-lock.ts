@@ -3,31 +3,36 @@ import { z } from 'zod';
 import { recordDomainUnlocks } from '../../accounts/record-domain-unlocks';
 import type { DomainAction } from '../changes/domain-action';
 import { findAccountRestrictions } from '../find-departure-restrictions';
-import { getOwnershipRestriction, getRegistrarRestriction } from '../restrictions';
+import { findLockableTlds } from '../find-lockable-tlds';
+import { getOwnershipRestriction, getRegistrarRestriction, type Refusal } from '../restrictions';
 import { writeDomainFields } from '../write-domain-fields';
 import { createValuePlanner } from './create-value-planner';
 
-export const setLockAction: DomainAction<{ locked: boolean }, boolean, Refusal | undefined> = {
+interface LockState {
+  lockableTlds: Set<string>;
+  refusalByUserId: Map<string, Refusal>;
+}
+
+export const setLockAction: DomainAction<{ locked: boolean }, boolean, LockState> = {
   name: 'set_lock',
   title: 'Registrar lock',
   paramsSchema: z.object({ locked: z.boolean() }),
   apiTokenScope: 'domains',
-  getRestriction(domain, { registry }) {
-    const restriction = getRegistrarRestriction(domain, ['active', 'leased', 'expired']);
-    if (restriction || registry.getCapabilities(domain.tld).supportsLock) return restriction;
-    return {
-      code: 'unsupported',
-      message: `.${toDisplayName(domain.tld)} names have no registrar lock.`,
-    };
-  },
-  loadState: async ({ context, transaction, userId }) =>
-    (await findAccountRestrictions(context, transaction, [userId])).get(userId),
-  ...createValuePlanner<{ locked: boolean }, boolean, Refusal | undefined>({
+  getRestriction: (domain) => getRegistrarRestriction(domain, ['active', 'leased', 'expired']),
+  loadState: async ({ context, transaction, userId }, domains) => ({
+    lockableTlds: await findLockableTlds(context, transaction, domains),
+    refusalByUserId: await findAccountRestrictions(context, transaction, [userId]),
+  }),
+  ...createValuePlanner<{ locked: boolean }, boolean, LockState>({
     getCurrentValue: (domain) => domain.locked,
     getRequestedValue: (params) => params.locked,
-    checkChange(change, domain, accountRestriction) {
+    checkChange(change, domain, { lockableTlds, refusalByUserId }) {
+      if (!lockableTlds.has(domain.tld)) {
+        const message = `.${toDisplayName(domain.tld)} names have no registrar lock.`;
+        return { outcome: 'refused', code: 'unsupported', message };
+      }
       if (change.after) return change;
-      const refusal = getOwnershipRestriction(domain) ?? accountRestriction;
+      const refusal = getOwnershipRestriction(domain) ?? refusalByUserId.get(domain.userId);
       return refusal
         ? { outcome: 'refused', ...refusal }
         : { ...change, requiresRecentAuthentication: true };
