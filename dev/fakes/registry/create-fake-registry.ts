@@ -4,6 +4,7 @@ import type {
   Registry,
   RegistryCapabilities,
 } from '@domain-manager/server/interfaces/registry';
+import { createRegistryFailure } from '@domain-manager/server/interfaces/registry-results';
 import type { FakeEnvironment } from '../fake-environment';
 import { createCommandRunner, type RecordedCall, type RegistryFault } from './command-runner';
 import type { ConnectionSettings } from './connection-simulator';
@@ -86,10 +87,9 @@ export async function createFakeRegistry({ pool, clock }: FakeEnvironment): Prom
         }),
       );
     },
-    getTldPrices: () =>
-      runCommand({ method: 'getTldPrices', name: '' }, async () => ({ prices: [] })),
-    listDomains: () =>
-      runCommand({ method: 'listDomains', name: '' }, async () => 'unsupported' as const),
+    // The stand-in sells at the default prices of the `tlds` table.
+    getTldPrices: async () => ({ ok: true, registryId: 'FAKE', prices: [] }),
+    listDomains: async () => createRegistryFailure('unsupported'),
     verifyCredentials: () =>
       runCommand({ method: 'verifyCredentials', name: '' }, async () => ({})),
 

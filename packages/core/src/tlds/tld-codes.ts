@@ -1,4 +1,4 @@
-import tldCodes from './tld-codes.json';
+import tldCodes from './tld-codes.json' with { type: 'json' };
 
 /** The supported extensions in punycode: the popular ones first, then the rest alphabetically. */
 export const TLD_CODES: readonly string[] = tldCodes;

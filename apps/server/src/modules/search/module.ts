@@ -1,3 +1,4 @@
 import type { ServerModule } from '../../infrastructure/server-module';
+import { registerSearchRoutes } from './routes';
 
-export const searchModule: ServerModule = {};
+export const searchModule: ServerModule = { routes: [registerSearchRoutes] };
