@@ -1,4 +1,4 @@
-import countryNames from './country-names.json';
+import countryNames from './country-names.json' with { type: 'json' };
 
 /**
  * English names by ISO 3166-1 alpha-2 code, in display order. The names come from Unicode CLDR and
