@@ -20,7 +20,7 @@ import {
   type Listing,
 } from './listing-rows';
 import { mailBuyer } from './mail-buyer';
-import { BUYER_ACTION_LIMIT, consumeInquiryLimits } from './rate-limits';
+import { BUYER_ACTION_LIMIT, consumeOfferLimits } from './rate-limits';
 import { setUnread } from './read-state';
 import { respondAutomatically } from './respond-automatically';
 
@@ -101,7 +101,7 @@ export async function submitOffer(
   context: Context,
   request: Offer & { name: string; address: string },
 ): Promise<Inquiry> {
-  await consumeInquiryLimits(context, request);
+  await consumeOfferLimits(context, request);
   return context.database.runAsSystem(async (transaction) => {
     const listing = await getActiveListing(transaction, request.name);
     const inquiry = await createInquiry(context, transaction, listing, {

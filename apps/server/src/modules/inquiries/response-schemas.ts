@@ -35,6 +35,8 @@ export const checkoutLinkSchema = z.object({
   paid: z.boolean(),
 });
 
+export const feePolicySchema = z.object({ feePercent: z.number(), minFeeMinor: z.number() });
+
 const messageSchema = z.object({
   id: z.number(),
   from: z.enum(MESSAGE_SENDERS),
@@ -72,7 +74,7 @@ export const inquiryThreadSchema = inquirySchema.extend({
     .number()
     .nullable()
     .describe("What the name cost, if known in the inquiry's currency"),
-  feePolicy: z.object({ feePercent: z.number(), minFeeMinor: z.number() }),
+  feePolicy: feePolicySchema,
   checkoutLinkDays: z.number(),
 });
 

@@ -2,11 +2,13 @@ import type { ServerModule } from '../../infrastructure/server-module';
 import { paymentListeners, refundOrderItemsTask } from '../payments/tasks';
 import { ordersDeletionHook } from './account-deletion';
 import { registerCartRoutes } from './cart-routes';
+import { handleSaleDisputeTask } from '../sales/tasks';
 import { fulfilBatch } from './fulfil-batch';
 import { handleOrderPayment } from './handle-order-payment';
 import { itemKinds } from './item-kind';
 import { registerItemKind } from './item-kinds/register';
 import { transferItemKind } from './item-kinds/transfer';
+import { marketBuyKind } from './item-kinds/market-buy';
 import { notifyOrderResult } from './notify-order-result';
 import { registerOrderRoutes } from './order-routes';
 import { ORDER_PAYMENT_PURPOSE } from './order-rows';
@@ -28,6 +30,8 @@ export const ordersModule: ServerModule = {
     itemKinds.provide(registerItemKind),
     itemKinds.provide(transferItemKind),
     paymentListeners.provide({ purpose: ORDER_PAYMENT_PURPOSE, task: handleOrderPaymentTask }),
+    itemKinds.provide(marketBuyKind),
+    paymentListeners.provide({ purpose: ORDER_PAYMENT_PURPOSE, task: handleSaleDisputeTask }),
     orderListeners.provide(notifyOrderResult),
   ],
 };

@@ -1,0 +1,58 @@
+import { pick } from 'es-toolkit';
+import type { Context } from '../../infrastructure/context';
+import type { Transaction } from '../../infrastructure/database/database';
+import { ESCROW_USER_ID } from '../accounts/escrow-user';
+import { moveDomains } from '../domains/move-domains';
+import { findDomains } from '../domains/read-domains';
+import { assertUnreserved, lockDeliveredDomain, updateSale, type Sale } from './sale-rows';
+
+/** Moves the name from the seller or from escrow. Without `buyerUserId`, it goes into escrow. */
+export async function moveToBuyer(
+  context: Context,
+  transaction: Transaction,
+  sale: Sale,
+  {
+    buyerUserId,
+    transferHoldUntil,
+  }: { buyerUserId: string | null; transferHoldUntil: Date | null },
+): Promise<Sale> {
+  const [domain] = await moveDomains(context, transaction, {
+    domainIds: [sale.deliveredDomainId ?? sale.domainId],
+    toUserId: buyerUserId ?? ESCROW_USER_ID,
+    previousRecord: sale.deliveredDomainId ? 'remove' : 'sold',
+    fields: {
+      status: sale.status === 'leasing' ? 'leased' : 'active',
+      autoRenew: buyerUserId !== null,
+      frozen: sale.disputed,
+      transferHoldUntil,
+      acquisitionPriceMinor: sale.priceMinor,
+      acquisitionCurrency: sale.currency,
+    },
+  });
+  return updateSale(transaction, sale, {
+    buyerUserId,
+    deliveredDomainId: domain?.id,
+    claimedAt: buyerUserId ? context.clock.now() : null,
+  });
+}
+
+/** Gives the name back to the seller. Returns false if the buyer no longer holds it. */
+export async function moveToSeller(
+  context: Context,
+  transaction: Transaction,
+  sale: Sale,
+): Promise<boolean> {
+  const domain = await lockDeliveredDomain(transaction, sale);
+  if (!domain) return false;
+  await assertUnreserved(transaction, domain);
+  const [soldRecord] = await findDomains(transaction, [sale.domainId]);
+  await moveDomains(context, transaction, {
+    domainIds: [domain.id],
+    toUserId: sale.userId,
+    previousRecord: 'remove',
+    fields:
+      soldRecord &&
+      pick(soldRecord, ['notes', 'acquiredAt', 'acquisitionPriceMinor', 'acquisitionCurrency']),
+  });
+  return true;
+}

@@ -1,0 +1,128 @@
+import type { Money } from '@domain-manager/core/money/currency';
+import { formatMoney } from '@domain-manager/core/money/format-money';
+import { toDisplayName } from '@domain-manager/core/names/display-name';
+import { isDelivered } from '@domain-manager/core/sales/sale-status';
+import { sumBy } from 'es-toolkit';
+import type { Context } from '../../infrastructure/context';
+import type { Transaction } from '../../infrastructure/database/database';
+import { createNotFoundError, ProblemError } from '../../infrastructure/http/problem';
+import { cancelPayments } from '../payments/request-payment';
+import { refundOrderItemsTask } from '../payments/tasks';
+import { moveToSeller } from './move-sold-name';
+import { addThreadNotice, notifyBuyer, notifySeller } from './sale-messages';
+import {
+  hasUnresolvedDispute,
+  listSalePayments,
+  reverseSalePayment,
+  type SalePayment,
+} from './sale-payments';
+import { lockSale, updateSale, type Sale } from './sale-rows';
+
+function createRefusal(detail: string): ProblemError {
+  return new ProblemError(409, 'not_refundable', detail);
+}
+
+/** Buyer and seller can undo a sale themselves only while we still hold all of its money. */
+export function isRefundableByAgreement(sale: Sale, salePayments: SalePayment[]): boolean {
+  return (
+    isDelivered(sale.status) &&
+    !sale.disputed &&
+    salePayments.every(({ status }) => status === 'held')
+  );
+}
+
+/** Returns the name to the seller and every payment, with our fee, to the buyer. */
+async function refundSale(context: Context, transaction: Transaction, sale: Sale): Promise<Money> {
+  const salePayments = await listSalePayments(transaction, sale);
+  if (salePayments.some(hasUnresolvedDispute))
+    throw createRefusal("A disputed sale can't be refunded.");
+  if (!(await moveToSeller(context, transaction, sale)))
+    throw createRefusal('The buyer no longer has the name.');
+
+  for (const salePayment of salePayments) {
+    await reverseSalePayment(context, transaction, sale, salePayment, 'customer_prepayments');
+  }
+  const notice = 'The sale was refunded, and the name went back to the seller.';
+  if (sale.orderItemId) {
+    await refundOrderItemsTask.enqueue(transaction, {
+      orderItemIds: [sale.orderItemId],
+      reason: notice,
+    });
+  } else {
+    await cancelPayments(
+      context,
+      transaction,
+      salePayments.map(({ paymentId }) => paymentId),
+    );
+  }
+  await updateSale(transaction, sale, { status: 'refunded', refundRequestedAt: null });
+
+  const amountMinor = sumBy(salePayments, (salePayment) => salePayment.amountMinor);
+  const title = `The sale of ${toDisplayName(sale.name)} was refunded`;
+  await addThreadNotice(context, transaction, sale, 'add_notice', notice);
+  await notifySeller(context, transaction, sale, {
+    title,
+    body: 'The name is back in your account.',
+  });
+  await notifyBuyer(context, transaction, sale, {
+    title,
+    body: `We are returning ${formatMoney(amountMinor, sale.currency)} the way you paid. The name went back to the seller.`,
+  });
+  return { amountMinor, currency: sale.currency };
+}
+
+/** Records or withdraws the buyer's consent to give the name back. */
+export async function setRefundRequested(
+  context: Context,
+  transaction: Transaction,
+  saleId: string,
+  isRequested: boolean,
+): Promise<void> {
+  const sale = await lockSale(transaction, saleId);
+  if (isRequested === (sale.refundRequestedAt !== null)) return;
+  if (isRequested && !isRefundableByAgreement(sale, await listSalePayments(transaction, sale))) {
+    throw createRefusal('This purchase can no longer be refunded here.');
+  }
+  await updateSale(transaction, sale, {
+    refundRequestedAt: isRequested ? context.clock.now() : null,
+  });
+  const notice = isRequested
+    ? 'The buyer asked for a refund.'
+    : 'The buyer withdrew the refund request.';
+  await addThreadNotice(context, transaction, sale, 'add_notice', notice);
+  if (!isRequested) return;
+  await notifySeller(context, transaction, sale, {
+    title: `The buyer of ${toDisplayName(sale.name)} asked for a refund`,
+    body: 'If you agree before the payout, you get the name back. Otherwise the sale stands.',
+  });
+}
+
+/** Needs the buyer's request, so that a seller cannot take a sold name back. */
+export function approveRefund(context: Context, userId: string, saleId: string): Promise<Money> {
+  return context.database.runAsSystem(async (transaction) => {
+    const sale = await lockSale(transaction, saleId);
+    if (sale.userId !== userId) throw createNotFoundError('sale');
+    if (!sale.refundRequestedAt) throw createRefusal("The buyer hasn't asked for a refund.");
+    if (!isRefundableByAgreement(sale, await listSalePayments(transaction, sale))) {
+      throw createRefusal(
+        'This sale is disputed or has been paid out. Contact support to refund it.',
+      );
+    }
+    return refundSale(context, transaction, sale);
+  });
+}
+
+/** For an operator: refunds the latest sale of `name`, in punycode, and reverses its payouts. */
+export function refundSaleByName(context: Context, name: string): Promise<Money> {
+  return context.database.runAsSystem(async (transaction) => {
+    const sale = await transaction
+      .selectFrom('sales')
+      .selectAll()
+      .where('name', '=', name)
+      .where('status', 'in', ['completed', 'leasing'])
+      .orderBy('createdAt', 'desc')
+      .forNoKeyUpdate()
+      .executeTakeFirstOrThrow(() => createNotFoundError('sale'));
+    return refundSale(context, transaction, sale);
+  });
+}

@@ -1,0 +1,114 @@
+import { utc } from '@date-fns/utc';
+import { calculateFeeShare } from '@domain-manager/core/sales/sale-fee';
+import { addDays } from 'date-fns';
+import { sumBy } from 'es-toolkit';
+import type { Selectable } from 'kysely';
+import type { Context } from '../../infrastructure/context';
+import type { Transaction } from '../../infrastructure/database/database';
+import type { SalePayments } from '../../infrastructure/database/schema.generated';
+import { marketSettings } from '../inquiries/settings';
+import { postLedgerEntries, reverseLedgerEntry, type LedgerEntry } from '../payments/ledger';
+import type { Payment } from '../payments/payment-rows';
+import { requestPayoutReversal } from '../payments/request-payout';
+import { publishSaleEvent, type Sale } from './sale-rows';
+
+type SalePaymentRow = Selectable<SalePayments>;
+export type SalePayment = SalePaymentRow & Pick<Payment, 'method' | 'card' | 'disputeStatus'>;
+
+/** Returns the oldest payment first. Requires the system scope. */
+export function listSalePayments(transaction: Transaction, sale: Sale): Promise<SalePayment[]> {
+  return transaction
+    .selectFrom('salePayments')
+    .innerJoin('payments', 'payments.id', 'salePayments.paymentId')
+    .selectAll('salePayments')
+    .select(['method', 'card', 'disputeStatus'])
+    .where('salePayments.userId', '=', sale.userId)
+    .where('saleId', '=', sale.id)
+    .orderBy('paidAt')
+    .$castTo<SalePayment>()
+    .execute();
+}
+
+function createEarningEntries(
+  sale: Sale,
+  { id, paymentId, amountMinor, feeMinor }: SalePaymentRow,
+): LedgerEntry[] {
+  const { userId, currency } = sale;
+  const source = { debitAccount: 'customer_prepayments', paymentId, userId, currency } as const;
+  return [
+    {
+      ...source,
+      key: `sale-proceeds:${id}`,
+      creditAccount: 'seller_payable',
+      amountMinor: amountMinor - feeMinor,
+    },
+    { ...source, key: `sale-fee:${id}`, creditAccount: 'marketplace_fees', amountMinor: feeMinor },
+  ];
+}
+
+/** Splits `amountMinor` of a captured payment between the seller and us, and dates its payout. */
+export async function recordSalePayment(
+  context: Context,
+  transaction: Transaction,
+  sale: Sale,
+  { paymentId, amountMinor }: { paymentId: string; amountMinor: number },
+): Promise<void> {
+  const now = context.clock.now();
+  const paidMinor = sumBy(
+    await listSalePayments(transaction, sale),
+    (earlier) => earlier.amountMinor,
+  );
+  const salePayment = await transaction
+    .insertInto('salePayments')
+    .values({
+      userId: sale.userId,
+      saleId: sale.id,
+      paymentId,
+      amountMinor,
+      feeMinor: calculateFeeShare(sale, paidMinor, amountMinor),
+      paidAt: now,
+      payoutDueAt: addDays(now, context.getSettings(marketSettings).payoutDelayDays, { in: utc }),
+    })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  await postLedgerEntries(context, transaction, createEarningEntries(sale, salePayment));
+  await publishSaleEvent(transaction, sale);
+}
+
+/** Moves the proceeds and the fee to `creditAccount`, and cancels or reverses the payout. */
+export async function reverseSalePayment(
+  context: Context,
+  transaction: Transaction,
+  sale: Sale,
+  salePayment: SalePayment,
+  creditAccount: 'customer_prepayments' | 'dispute_losses',
+): Promise<void> {
+  await transaction
+    .updateTable('salePayments')
+    .set({ status: 'reversed' })
+    .where('id', '=', salePayment.id)
+    .execute();
+  await postLedgerEntries(
+    context,
+    transaction,
+    createEarningEntries(sale, salePayment).map((entry) => ({
+      ...reverseLedgerEntry(entry),
+      creditAccount,
+    })),
+  );
+  await requestPayoutReversal(transaction, salePayment.id);
+  await publishSaleEvent(transaction, sale);
+}
+
+/** Returns until when a name that was just paid for by `method` cannot leave the buyer's account. */
+export function getTransferHoldEnd(context: Context, method: Payment['method']): Date | null {
+  if (method === 'bank_transfer') return null;
+  return addDays(context.clock.now(), context.getSettings(marketSettings).cardTransferHoldDays, {
+    in: utc,
+  });
+}
+
+/** True while a dispute is open, and from its loss until the payment has been reversed. */
+export function hasUnresolvedDispute({ status, disputeStatus }: SalePayment): boolean {
+  return status !== 'reversed' && (disputeStatus === 'open' || disputeStatus === 'lost');
+}

@@ -1,0 +1,102 @@
+import { z } from 'zod';
+import type { Context } from '../../infrastructure/context';
+import type { Api } from '../../infrastructure/http/api';
+import { createPageSchema, fetchPage, pageQuerySchema } from '../../infrastructure/http/pagination';
+import { createNotFoundError } from '../../infrastructure/http/problem';
+import { requireRecentAuthentication } from '../accounts/guards';
+import { feePolicySchema } from '../inquiries/response-schemas';
+import { marketSettings } from '../inquiries/settings';
+import { formatSalesCsv, selectPayouts, selectSales } from './read-sales';
+import { approveRefund } from './refund-sale';
+import { payoutSchema, saleSchema } from './response-schemas';
+
+const tags = ['Sales'];
+const params = z.object({ id: z.uuid() });
+const readConfig = { apiScopes: ['read'] } as const;
+
+export function registerSaleRoutes(api: Api, context: Context): void {
+  const { runAsUser } = context.database;
+
+  api.get(
+    '/v1/sale-fee',
+    {
+      config: readConfig,
+      schema: { summary: "Get the marketplace's fee", tags, response: { 200: feePolicySchema } },
+    },
+    () => context.getSettings(marketSettings).feePolicy,
+  );
+
+  api.get(
+    '/v1/sales',
+    {
+      config: readConfig,
+      schema: {
+        summary: 'List sales',
+        tags,
+        querystring: pageQuerySchema,
+        response: { 200: createPageSchema(saleSchema) },
+      },
+    },
+    ({ userId, query }) =>
+      runAsUser(userId, (transaction) =>
+        fetchPage(transaction, selectSales(transaction, userId), query),
+      ),
+  );
+
+  api.get(
+    '/v1/sales/:id',
+    {
+      config: readConfig,
+      schema: {
+        summary: 'Get a sale',
+        tags,
+        params,
+        response: { 200: saleSchema.extend({ payouts: z.array(payoutSchema) }) },
+      },
+    },
+    ({ userId, params }) =>
+      runAsUser(userId, async (transaction) => ({
+        ...(await selectSales(transaction, userId)
+          .where('id', '=', params.id)
+          .executeTakeFirstOrThrow(() => createNotFoundError('sale'))),
+        payouts: await selectPayouts(transaction, userId).where('saleId', '=', params.id).execute(),
+      })),
+  );
+
+  api.post(
+    '/v1/sales/:id/refund',
+    {
+      schema: {
+        summary: "Agree to the buyer's refund request and take the name back",
+        tags,
+        params,
+      },
+    },
+    async (request, reply) => {
+      requireRecentAuthentication(request);
+      await approveRefund(context, request.userId, request.params.id);
+      return reply.status(204).send();
+    },
+  );
+
+  api.get(
+    '/v1/exports/sales.csv',
+    {
+      config: readConfig,
+      schema: {
+        summary: 'Export sales',
+        tags,
+        response: { 200: { description: 'CSV', content: { 'text/csv': { schema: z.string() } } } },
+      },
+    },
+    async ({ userId }, reply) => {
+      const sales = await runAsUser(userId, (transaction) =>
+        selectSales(transaction, userId).execute(),
+      );
+      return reply
+        .type('text/csv; charset=utf-8')
+        .header('content-disposition', 'attachment; filename="sales.csv"')
+        .send(formatSalesCsv(sales));
+    },
+  );
+}
