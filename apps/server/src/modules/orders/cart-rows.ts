@@ -40,15 +40,17 @@ export async function deleteCartItems(
   return Number((await query.executeTakeFirstOrThrow()).numDeletedRows);
 }
 
+/** Also deletes a renewal that auto-renewal has just paid for, so that it is not bought twice. */
 export async function deleteOrderedCartItems(
   transaction: Transaction,
-  order: Order,
+  { id, userId }: Order,
 ): Promise<void> {
-  await transaction
-    .deleteFrom('cartItems')
-    .where('userId', '=', order.userId)
-    .where('orderId', '=', order.id)
-    .execute();
+  await sql`
+    DELETE FROM cart_items AS cart USING order_items AS item
+    WHERE cart.user_id = ${userId} AND item.user_id = ${userId} AND item.order_id = ${id}
+      AND item.name = cart.name AND item.kind = cart.kind AND item.years >= cart.years
+  `.execute(transaction);
+  await publishUserEvent(transaction, userId, { type: 'cart' });
 }
 
 export async function restoreOrderedCartItems(

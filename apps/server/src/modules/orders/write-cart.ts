@@ -10,6 +10,11 @@ import { beginCartChange, isPayable, listCartItems } from './cart-rows';
 import { quoteItems, type CartItemInput, type QuotedItem, type RejectedItem } from './quote-items';
 import { assertCartLimits, assertItemCount, formatCart, type Cart } from './read-cart';
 
+const REJECTION_STATUSES: Partial<Record<string, number>> = {
+  validation_failed: 400,
+  not_found: 404,
+};
+
 // Checking a name costs as many registry commands as registering it, so a large cart keeps its
 // recent registration quotes. The registry still refuses any price above the amount paid.
 const LARGE_CART_ITEM_COUNT = 50;
@@ -60,7 +65,7 @@ export async function addCartItems(
   if (rejectedItems[0] && quotes.quotedItems.length === 0) {
     const { name, code, message } = rejectedItems[0];
     throw new ProblemError(
-      code === 'validation_failed' ? 400 : 409,
+      REJECTION_STATUSES[code] ?? 409,
       code,
       `${toDisplayName(name)}: ${message}`,
       { rejectedItems },
