@@ -93,7 +93,7 @@ const config: ExpoConfig = {
   experiments: { reactCompiler: true },
   extra: { eas: { projectId: EAS_PROJECT_ID } },
   plugins: [
-    ['expo-router', { asyncRoutes: { web: 'production', default: false }, sitemap: false }],
+    ['expo-router', { sitemap: false }],
     [
       'expo-font',
       {

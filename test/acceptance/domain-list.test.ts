@@ -158,3 +158,29 @@ test('the desktop table sorts, selects ranges and follows the keyboard', async (
   await expect(getCheckbox(0)).toBeInViewport();
   await expect(getCheckbox(0)).not.toBeChecked();
 });
+
+test('a covered list stays virtualised and keeps its scroll position', async ({ page, server }) => {
+  await openAs(page, await server.createAccount({ domainCount: 1000 }));
+  await expect(page.getByRole('button', { name: /^Unlocked \d/ })).toBeVisible();
+  const list = page.getByTestId('domain-list');
+  const rows = page.getByTestId('domain-row');
+  await list.evaluate((element) => (element.scrollTop = 30_000));
+  await expect(rows.nth(8)).toBeInViewport();
+  await rows.nth(8).click();
+  await page.getByRole('switch', { name: 'Auto-renew' }).click();
+  await expect(page.getByText(/On → Off|Off → On/)).toBeVisible();
+  expect(await rows.count()).toBeLessThan(50);
+  await page.goBack();
+  await expect(rows.nth(8)).toBeInViewport();
+  await expect(list).toHaveJSProperty('scrollTop', 30_000);
+});
+
+test('the first load omits zod', async ({ request }) => {
+  const html = await (await request.get('/')).text();
+  const scriptPaths = [...html.matchAll(/<script src="([^"]+)"/g)].map((match) => match[1]);
+  expect(scriptPaths).not.toHaveLength(0);
+  for (const path of scriptPaths) {
+    const hasZod = (await (await request.get(path)).text()).includes('ZodError');
+    expect(hasZod, `${path} contains zod; load screens and forms with deferComponent`).toBe(false);
+  }
+});

@@ -1,1 +1,3 @@
-export { ForgotPasswordScreen as default } from '@/features/sign-in/forgot-password-screen';
+import { deferComponent } from '@/features/navigation/defer-component';
+
+export default deferComponent('ForgotPasswordScreen');

@@ -1,1 +1,3 @@
-export { ResetPasswordScreen as default } from '@/features/sign-in/reset-password-screen';
+import { deferComponent } from '@/features/navigation/defer-component';
+
+export default deferComponent('ResetPasswordScreen');

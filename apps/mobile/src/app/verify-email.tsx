@@ -1,1 +1,3 @@
-export { VerifyEmailScreen as default } from '@/features/sign-in/verify-email-screen';
+import { deferComponent } from '@/features/navigation/defer-component';
+
+export default deferComponent('VerifyEmailScreen');

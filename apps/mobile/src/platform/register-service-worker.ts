@@ -1,2 +1,2 @@
 /** A phone app contains its own code, so it starts offline without a cache. */
-export const registerServiceWorker: () => void = () => undefined;
+export async function registerServiceWorker(): Promise<void> {}

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { OfflineBanner } from '@/query/offline-banner';
 import { IconButton } from './icon-button';
 import { Row } from './layout';
+import { PauseWhenHidden } from './pause-when-hidden';
 import { Text } from './text';
 import { createStyles, useTheme } from './theme';
 import { gutter } from './tokens';
@@ -109,7 +110,9 @@ export function Screen({
             {children}
           </ScrollView>
         ) : (
-          <View style={[columnStyle, styles.fill]}>{children}</View>
+          <View style={[columnStyle, styles.fill]}>
+            <PauseWhenHidden>{children}</PauseWhenHidden>
+          </View>
         )}
         {footer ? (
           <View style={styles.footerBar}>

@@ -1,1 +1,3 @@
-export { BulkUpdateScreen as default } from '@/features/bulk/bulk-update-screen';
+import { deferComponent } from '@/features/navigation/defer-component';
+
+export default deferComponent('BulkUpdateScreen');

@@ -1,1 +1,3 @@
-export { CartScreen as default } from '@/features/cart/cart-screen';
+import { deferComponent } from '@/features/navigation/defer-component';
+
+export default deferComponent('CartScreen');

@@ -1,1 +1,3 @@
-export { ContactsScreen as default } from '@/features/contacts/contacts-screen';
+import { deferComponent } from '@/features/navigation/defer-component';
+
+export default deferComponent('ContactsScreen');

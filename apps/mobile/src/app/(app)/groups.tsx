@@ -1,1 +1,3 @@
-export { CollectionsScreen as default } from '@/features/collections/collections-screen';
+import { deferComponent } from '@/features/navigation/defer-component';
+
+export default deferComponent('CollectionsScreen');

@@ -1,1 +1,3 @@
-export { PaymentProfilesScreen as default } from '@/features/payment-profiles/payment-profiles-screen';
+import { deferComponent } from '@/features/navigation/defer-component';
+
+export default deferComponent('PaymentProfilesScreen');

@@ -1,1 +1,3 @@
-export { SaleDefaultsScreen as default } from '@/features/listings/sale-defaults-screen';
+import { deferComponent } from '@/features/navigation/defer-component';
+
+export default deferComponent('SaleDefaultsScreen');

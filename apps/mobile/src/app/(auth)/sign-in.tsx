@@ -1,1 +1,3 @@
-export { SignInScreen as default } from '@/features/sign-in/sign-in-screen';
+import { deferComponent } from '@/features/navigation/defer-component';
+
+export default deferComponent('SignInScreen');

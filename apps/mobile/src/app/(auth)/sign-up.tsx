@@ -1,1 +1,3 @@
-export { SignUpScreen as default } from '@/features/sign-in/sign-up-screen';
+import { deferComponent } from '@/features/navigation/defer-component';
+
+export default deferComponent('SignUpScreen');

@@ -15,7 +15,7 @@ interface CollectionSheetProps {
   onClose: () => void;
 }
 
-export default function CollectionSheet({
+export function CollectionSheet({
   kind,
   collection,
   onSaved,

@@ -21,7 +21,7 @@ import {
   type Collection,
   type CollectionKind,
 } from './collection-queries';
-import CollectionSheet from './collection-sheet';
+import { CollectionSheet } from './collection-sheet';
 
 const EMPTY_MESSAGES = {
   groups: 'No groups yet. Use them for how you handle names, such as Parked or Watch closely.',

@@ -13,7 +13,7 @@ import { DomainTabs, type DomainTab } from './domain-tabs';
 import { useDomainDetail } from './use-domain-detail';
 
 /** Domain Detail beside the desktop table. The tab stays selected from one name to the next. */
-export default function DomainDetailPane({
+export function DomainDetailPane({
   name,
   onClose,
 }: {

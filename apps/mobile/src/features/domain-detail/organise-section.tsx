@@ -6,7 +6,7 @@ import {
   useCollections,
   type CollectionKind,
 } from '@/features/collections/collection-queries';
-import CollectionSheet from '@/features/collections/collection-sheet';
+import { CollectionSheet } from '@/features/collections/collection-sheet';
 import { useUpdateDomain, type Domain } from '@/features/domains/domain-queries';
 import { Button } from '@/ui/button';
 import { FormTextField } from '@/ui/form/form-fields';

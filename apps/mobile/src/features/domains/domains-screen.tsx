@@ -2,9 +2,10 @@ import { router } from 'expo-router';
 import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { lazy, Suspense, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { deferComponent } from '@/features/navigation/defer-component';
 import { QueryBoundary } from '@/query/query-boundary';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
@@ -28,7 +29,7 @@ import { useRouteListStore } from './list/use-route-list-store';
 import { NoDomains } from './no-domains';
 import { useReplicaSummary } from './replica/use-replica-summary';
 
-const DomainDetailPane = lazy(() => import('@/features/domain-detail/domain-detail-pane'));
+const DomainDetailPane = deferComponent('DomainDetailPane');
 
 export function DomainsScreen(): ReactNode {
   return (
@@ -194,9 +195,7 @@ function DetailPane(): ReactNode {
         { paddingTop: top, paddingBottom: bottom },
       ]}
     >
-      <Suspense fallback={<Skeleton />}>
-        <DomainDetailPane name={openName} onClose={() => updateView({ openName: undefined })} />
-      </Suspense>
+      <DomainDetailPane name={openName} onClose={() => updateView({ openName: undefined })} />
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import { useGlobalSearchParams } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
-import { lazy, Suspense, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import {
   COLLECTION_TYPES,
@@ -10,10 +10,11 @@ import {
 import { IconButton } from '@/ui/icon-button';
 import { Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
+import { deferComponent } from './defer-component';
 import { SidebarItem } from './sidebar-item';
 import { useOpenDestination } from './use-open-destination';
 
-const CollectionSheet = lazy(() => import('@/features/collections/collection-sheet'));
+const CollectionSheet = deferComponent('CollectionSheet');
 
 export function SidebarCollections({ kind }: { kind: CollectionKind }): ReactNode {
   const { field, noun, title, icon } = COLLECTION_TYPES[kind];
@@ -45,9 +46,8 @@ export function SidebarCollections({ kind }: { kind: CollectionKind }): ReactNod
           onPress={() => openDestination({ pathname: '/domains', params: { [field]: id } })}
         />
       ))}
-      <Suspense>
-        {isCreating && <CollectionSheet kind={kind} onClose={() => setIsCreating(false)} />}
-      </Suspense>
+
+      {isCreating && <CollectionSheet kind={kind} onClose={() => setIsCreating(false)} />}
     </View>
   );
 }

@@ -1,1 +1,3 @@
-export { ListingsScreen as default } from '@/features/listings/listings-screen';
+import { deferComponent } from '@/features/navigation/defer-component';
+
+export default deferComponent('ListingsScreen');

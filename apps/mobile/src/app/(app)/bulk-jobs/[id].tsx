@@ -1,1 +1,3 @@
-export { JobScreen as default } from '@/features/bulk-jobs/job-screen';
+import { deferComponent } from '@/features/navigation/defer-component';
+
+export default deferComponent('JobScreen');

@@ -1,1 +1,3 @@
-export { JobsScreen as default } from '@/features/bulk-jobs/jobs-screen';
+import { deferComponent } from '@/features/navigation/defer-component';
+
+export default deferComponent('JobsScreen');

@@ -1,1 +1,3 @@
-export { DigestScreen as default } from '@/features/notifications/digest-screen';
+import { deferComponent } from '@/features/navigation/defer-component';
+
+export default deferComponent('DigestScreen');

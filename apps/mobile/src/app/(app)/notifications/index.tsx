@@ -1,1 +1,3 @@
-export { NotificationsScreen as default } from '@/features/notifications/notifications-screen';
+import { deferComponent } from '@/features/navigation/defer-component';
+
+export default deferComponent('NotificationsScreen');

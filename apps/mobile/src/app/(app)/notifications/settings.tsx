@@ -1,1 +1,3 @@
-export { NotificationSettingsScreen as default } from '@/features/notifications/notification-settings-screen';
+import { deferComponent } from '@/features/navigation/defer-component';
+
+export default deferComponent('NotificationSettingsScreen');

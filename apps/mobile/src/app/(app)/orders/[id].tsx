@@ -1,1 +1,3 @@
-export { OrderScreen as default } from '@/features/orders/order-screen';
+import { deferComponent } from '@/features/navigation/defer-component';
+
+export default deferComponent('OrderScreen');

@@ -1,1 +1,3 @@
-export { OrdersScreen as default } from '@/features/orders/orders-screen';
+import { deferComponent } from '@/features/navigation/defer-component';
+
+export default deferComponent('OrdersScreen');

@@ -6,7 +6,7 @@ import {
   useCollections,
   type CollectionKind,
 } from '@/features/collections/collection-queries';
-import CollectionSheet from '@/features/collections/collection-sheet';
+import { CollectionSheet } from '@/features/collections/collection-sheet';
 import { QueryBoundary } from '@/query/query-boundary';
 import { Button } from '@/ui/button';
 import { FormRadioList } from '@/ui/form/form-fields';

@@ -2,8 +2,9 @@ import type { DomainRow } from '@domain-manager/core/domains/domain-row';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import { lazy, Suspense, useMemo, useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { deferComponent } from '@/features/navigation/defer-component';
 import { Chip, ChipBar } from '@/ui/chip';
 import { createStyles, useTheme } from '@/ui/theme';
 import { useDebouncedValue } from '@/ui/use-debounced-value';
@@ -14,7 +15,7 @@ import { ActiveFilterChips, SuggestedFilterChips } from './filter-chips';
 import { FilterSheet } from './filter-sheet';
 import { useSavedFilters } from './saved-filter-queries';
 
-const SavedFiltersSheet = lazy(() => import('./saved-filters-sheet'));
+const SavedFiltersSheet = deferComponent('SavedFiltersSheet');
 
 /** The chips' counts take several passes over the replica, so they wait for a pause in typing. */
 const COUNT_DEBOUNCE_MS = 200;
@@ -69,9 +70,8 @@ export function FilterBar({ rows }: { rows: readonly DomainRow[] | undefined }):
         <SuggestedFilterChips rows={rows} filter={filter} onChangeFields={updateFilter} />
       </ChipBar>
       {openSheet === 'filters' && <ListFilterSheet onClose={closeSheet} />}
-      <Suspense>
-        {openSheet === 'saved-filters' && <SavedFiltersSheet onClose={closeSheet} />}
-      </Suspense>
+
+      {openSheet === 'saved-filters' && <SavedFiltersSheet onClose={closeSheet} />}
     </View>
   );
 }

@@ -45,7 +45,7 @@ export function OptionChips({
 }: OptionsProps & { chipCount?: number }): ReactNode {
   const { isDesktop } = useTheme();
   const isChip = (option: FilterOption, index: number): boolean =>
-    index < chipCount || option.isSelected;
+    index < chipCount || options.length === chipCount + 1 || option.isSelected;
   const menuOptions = options.filter((option, index) => !isChip(option, index));
   return (
     <Row wrap role="group" aria-label={title} gap={6} style={!isDesktop && styles.touchingRows}>

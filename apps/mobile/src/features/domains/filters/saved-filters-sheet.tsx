@@ -16,7 +16,7 @@ import { useListState } from '../list/list-store';
 import { useSavedFilters } from './saved-filter-queries';
 
 /** Saves the list's current filter and sort under a name, and deletes saved ones. */
-export default function SavedFiltersSheet({ onClose }: { onClose: () => void }): ReactNode {
+export function SavedFiltersSheet({ onClose }: { onClose: () => void }): ReactNode {
   const filter = useListState((state) => state.filter);
   const sort = useListState((state) => state.sort);
   const query = useSavedFilters();

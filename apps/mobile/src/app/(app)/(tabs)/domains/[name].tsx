@@ -1,1 +1,3 @@
-export { DomainDetailScreen as default } from '@/features/domain-detail/domain-detail-screen';
+import { deferComponent } from '@/features/navigation/defer-component';
+
+export default deferComponent('DomainDetailScreen');
