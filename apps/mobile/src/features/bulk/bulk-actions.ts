@@ -1,3 +1,4 @@
+import { registrantBulkAction } from '@/features/contacts/registrant-bulk-action';
 import { dnsBulkActions } from '@/features/dns/bulk/dns-bulk-actions';
 import { saleBulkActions } from '@/features/listings/bulk/sale-bulk-actions';
 import { collectionBulkActions } from './actions/collection-actions';
@@ -8,6 +9,7 @@ import type { BulkAction } from './bulk-action';
 export const BULK_ACTIONS: BulkAction[] = [
   nameserversBulkAction,
   ...toggleBulkActions,
+  registrantBulkAction,
   ...dnsBulkActions,
   ...collectionBulkActions,
   ...saleBulkActions,

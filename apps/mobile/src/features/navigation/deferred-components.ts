@@ -25,3 +25,6 @@ export { SignInScreen } from '@/features/sign-in/sign-in-screen';
 export { SignUpScreen } from '@/features/sign-in/sign-up-screen';
 export { VerifyEmailScreen } from '@/features/sign-in/verify-email-screen';
 export { default as ReauthenticationForm } from '@/features/proof/reauthentication-form';
+export { CreatePushScreen } from '@/features/transfers/pushes/create-push-screen';
+export { TransferInScreen } from '@/features/transfers/transfer-in/transfer-in-screen';
+export { TransfersScreen } from '@/features/transfers/transfers-screen';

@@ -1,0 +1,55 @@
+import type { DomainRow } from '@domain-manager/core/domains/domain-row';
+import { formatMoney } from '@domain-manager/core/money/format-money';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { Button } from '@/ui/button';
+import { formatDate } from '@/ui/format-date';
+import { Row } from '@/ui/layout';
+import { Notice } from '@/ui/notice';
+import { Text } from '@/ui/text';
+import { useRenewal, type Renewal } from './renewal-queries';
+
+function describeRenewal({ status }: DomainRow, renewal: Renewal): string | null {
+  if (renewal.orderedAt) return 'A renewal is in progress.';
+  if (renewal.totalMinor === null) return renewal.unavailableReason;
+  const price = formatMoney(renewal.totalMinor, renewal.currency);
+  if (status === 'redemption')
+    return `You can restore it for ${price} until ${formatDate(renewal.redemptionEndsAt)}.`;
+  if (status === 'expired')
+    return `You can renew it for ${price} until ${formatDate(renewal.graceEndsAt)}.`;
+  if (!renewal.nextAttemptAt) return null;
+  const date = formatDate(renewal.nextAttemptAt);
+  return renewal.paymentProfileLabel
+    ? `We'll charge ${price} to ${renewal.paymentProfileLabel} on ${date}.`
+    : `Add a card before ${date} so that we can renew it.`;
+}
+
+/** Says what happens next to a name that is registered here. */
+export function RenewalStatus({ row }: { row: DomainRow }): ReactNode {
+  const renewal = useRenewal(row.name);
+  if (!renewal) return null;
+
+  const { failureReason, nextAttemptAt, orderedAt, kind } = renewal;
+  if (failureReason && row.autoRenew && kind === 'renew' && !orderedAt) {
+    const nextStep = nextAttemptAt
+      ? `We'll try again on ${formatDate(nextAttemptAt)}.`
+      : `Renew it by ${formatDate(renewal.graceEndsAt)} to avoid a restore fee.`;
+    return (
+      <Notice tone="danger" title="Auto-renew failed" message={`${failureReason} ${nextStep}`}>
+        <Row>
+          <Button
+            variant="link"
+            label="Change your default card"
+            onPress={() => router.push('/payment-profiles')}
+          />
+        </Row>
+      </Notice>
+    );
+  }
+  const description = describeRenewal(row, renewal);
+  return description === null ? null : (
+    <Text variant="caption" color="secondary">
+      {description}
+    </Text>
+  );
+}

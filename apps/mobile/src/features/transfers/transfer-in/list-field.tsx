@@ -1,0 +1,75 @@
+import { MAX_UPLOAD_BYTE_COUNT } from '@domain-manager/core/text/upload-limits';
+import { useMutation } from '@tanstack/react-query';
+import FileText from 'lucide-react-native/icons/file-text';
+import Upload from 'lucide-react-native/icons/upload';
+import type { ReactNode } from 'react';
+import { usePlatform } from '@/platform/platform-context';
+import { Button } from '@/ui/button';
+import { FormTextField } from '@/ui/form/form-fields';
+import type { SchemaForm } from '@/ui/form/use-schema-form';
+import { Row } from '@/ui/layout';
+import { Notice } from '@/ui/notice';
+import { VERBATIM_INPUT_PROPS } from '../verbatim-input-props';
+
+export interface ListValues {
+  text: string;
+  /** Takes the place of `text` while it is set. */
+  file: { name: string; text: string } | null;
+}
+
+export function ListField({ form }: { form: SchemaForm<ListValues> }): ReactNode {
+  const { files } = usePlatform();
+  const importFile = useMutation({
+    networkMode: 'always',
+    async mutationFn() {
+      const pickedFile = await files.pickFile();
+      if (!pickedFile) return;
+      if (pickedFile.byteCount > MAX_UPLOAD_BYTE_COUNT) {
+        throw new RangeError(`byteCount ${pickedFile.byteCount} exceeds ${MAX_UPLOAD_BYTE_COUNT}`);
+      }
+      const text = new TextDecoder().decode(await pickedFile.readBytes());
+      form.api.setFieldValue('file', { name: pickedFile.name, text });
+    },
+  });
+  const { file } = form.values;
+
+  if (file) {
+    return (
+      <Notice
+        tone={form.messages.text ? 'danger' : 'neutral'}
+        icon={FileText}
+        title={file.name}
+        message={form.messages.text}
+        action={<Button label="Remove file" onPress={() => form.api.setFieldValue('file', null)} />}
+      />
+    );
+  }
+  return (
+    <>
+      <FormTextField
+        {...VERBATIM_INPUT_PROPS}
+        multiline
+        monospace
+        numberOfLines={10}
+        form={form}
+        name="text"
+        label="Names and auth codes"
+        hint="One name per line, then a comma or a space, then its code."
+        placeholder={'example.com, Xy7#code\nexample.net, Ab3!code'}
+      />
+      <Row>
+        <Button
+          icon={Upload}
+          label="Import a CSV or text file"
+          onPress={() => importFile.mutate()}
+        />
+      </Row>
+      {importFile.isError && (
+        <Notice
+          tone="danger"
+          message="We couldn't read this file. Choose a text file of up to 50 MB."
+        />
+      )}
+    </>
+  );
+}

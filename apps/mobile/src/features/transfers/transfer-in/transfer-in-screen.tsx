@@ -1,0 +1,102 @@
+import { toDisplayName } from '@domain-manager/core/names/display-name';
+import {
+  transferListSchema,
+  transferRequestSchema,
+} from '@domain-manager/core/transfers/transfer-schemas';
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { api } from '@/api/client';
+import { StepLabel } from '@/features/bulk/step-label';
+import { getQuoteTimeoutMs } from '@/features/cart/cart-queries';
+import { SubmitButton } from '@/ui/form/form-fields';
+import { useSchemaForm, type SchemaForm } from '@/ui/form/use-schema-form';
+import { Notice } from '@/ui/notice';
+import { Screen } from '@/ui/screen';
+import { Tabs } from '@/ui/tabs';
+import { Text } from '@/ui/text';
+import { UnsavedChangesGuard } from '@/ui/unsaved-changes-guard';
+import { DnsStep } from './dns-step';
+import { ListField, type ListValues } from './list-field';
+import { PairFields } from './pair-fields';
+import { ReviewStep, type TransferPreview } from './review-step';
+
+const INPUT_TABS = [
+  { value: 'pairs', label: 'Type names' },
+  { value: 'list', label: 'Paste or import a list' },
+] as const;
+
+const EMPTY_LIST: ListValues = { text: '', file: null };
+
+function ReviewButton<Values>({ form }: { form: SchemaForm<Values> }): ReactNode {
+  const requestError = form.messages[''];
+  return (
+    <>
+      {requestError !== undefined && <Notice tone="danger" message={requestError} />}
+      <SubmitButton form={form} label="Review transfer" />
+    </>
+  );
+}
+
+/** The query parameter `names` prefills names, separated by commas. */
+export function TransferInScreen(): ReactNode {
+  const { names = '' } = useLocalSearchParams<{ names?: string }>();
+  const [inputTab, setInputTab] = useState<'pairs' | 'list'>('pairs');
+  const [preview, setPreview] = useState<TransferPreview>();
+  const [isCreated, setIsCreated] = useState(false);
+
+  async function openPreview(list: Omit<TransferPreview, 'quotes'>): Promise<void> {
+    const quotes = await api.post('/v1/transfers/quotes', {
+      body: { names: list.rows.map(({ name }) => name) },
+      timeoutMs: getQuoteTimeoutMs(list.rows.length),
+    });
+    setPreview({ ...list, quotes });
+  }
+  const pairsForm = useSchemaForm({
+    schema: transferRequestSchema,
+    defaultValues: {
+      items: names.split(',').map((name) => ({ name: toDisplayName(name), authCode: '' })),
+    },
+    onSubmit: ({ items }) => openPreview({ rows: items, rejectedRows: [] }),
+  });
+  const listForm = useSchemaForm({
+    schema: transferListSchema,
+    defaultValues: EMPTY_LIST,
+    toInput: (values) => values.file ?? values,
+    onSubmit: openPreview,
+  });
+
+  if (isCreated) return <DnsStep />;
+  return (
+    <>
+      <UnsavedChangesGuard enabled={pairsForm.isDirty || listForm.isDirty} />
+      {preview ? (
+        <ReviewStep
+          preview={preview}
+          onBack={() => setPreview(undefined)}
+          onCreated={() => setIsCreated(true)}
+        />
+      ) : (
+        <Screen
+          title="Transfer in"
+          backHref="/transfers"
+          actions={<StepLabel stepNumber={1} />}
+          toolbar={<Tabs tabs={INPUT_TABS} value={inputTab} onChange={setInputTab} />}
+          footer={
+            inputTab === 'pairs' ? (
+              <ReviewButton form={pairsForm} />
+            ) : (
+              <ReviewButton form={listForm} />
+            )
+          }
+        >
+          <Text color="secondary">
+            At the registrar where the name is now, unlock it and ask for its auth code, which may
+            be called an EPP or transfer code.
+          </Text>
+          {inputTab === 'pairs' ? <PairFields form={pairsForm} /> : <ListField form={listForm} />}
+          <Notice message="A name can't be transferred within 60 days of its registration or last transfer." />
+        </Screen>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,28 @@
+import type { TransferPair } from '@domain-manager/core/transfers/transfer-schemas';
+import type { UseMutationResult } from '@tanstack/react-query';
+import type { ApiResponse } from '@/api/api-response';
+import { api } from '@/api/client';
+import { useApiMutation } from '@/query/use-api-mutation';
+import { usePagedQuery, type PagedQuery } from '@/query/use-paged-query';
+
+export type Transfer = ApiResponse<'get', '/v1/transfers'>['items'][number];
+
+export function useTransfersQuery(status?: Transfer['status']): PagedQuery<Transfer> {
+  return usePagedQuery({
+    queryKey: ['transfers', 'list', status],
+    fetchPage: (cursor, signal) =>
+      api.get('/v1/transfers', { params: { query: { cursor, status } }, signal }),
+    meta: { refetchOn: ['domains'] },
+  });
+}
+
+export function useCreateTransfers(): UseMutationResult<
+  ApiResponse<'post', '/v1/transfers'>,
+  Error,
+  TransferPair[]
+> {
+  return useApiMutation({
+    mutationFn: (items: TransferPair[]) => api.post('/v1/transfers', { body: { items } }),
+    invalidates: [['transfers']],
+  });
+}
