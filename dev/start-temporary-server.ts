@@ -48,7 +48,7 @@ export async function startTemporaryServer(
   await server.startWorker([]);
   return {
     ...server,
-    url: server.context.configuration.publicUrl,
+    url: `http://localhost:${port}`,
     inboundSmtpPort,
     sentMail,
     async stop() {

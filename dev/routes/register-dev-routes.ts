@@ -5,6 +5,7 @@ import { createNotFoundError } from '@domain-manager/server/infrastructure/http/
 import { advanceClock } from '../control-tasks';
 import type { Fakes } from '../create-fakes';
 import { seedAccount } from '../seed/seed-account';
+import { registerCheckoutLinkRoutes } from './checkout-link-routes';
 
 const LOOPBACK_PATTERN = /^(::1$|(::ffff:)?127\.)/;
 
@@ -41,5 +42,6 @@ export async function registerDevRoutes(api: Api, context: Context, fakes: Fakes
       return { now: fakes.clock.now() };
     },
   );
+  registerCheckoutLinkRoutes(api, context, fakes);
   await fakes.registerRoutes(api);
 }
