@@ -14,7 +14,7 @@ const messageTextSchema = z
 const requiredMessageSchema = messageTextSchema.min(1, 'Write a message.');
 const optionalMessageSchema = messageTextSchema.default('');
 
-export const buyerEmailSchema = z
+const buyerEmailSchema = z
   .string('Enter your e-mail address.')
   .trim()
   .toLowerCase()

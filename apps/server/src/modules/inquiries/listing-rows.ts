@@ -45,12 +45,6 @@ export async function findSaleRestriction(
   listing: Listing,
 ): Promise<Refusal | undefined> {
   if (!listing.active) return NOT_FOR_SALE;
-  const { suspendedAt } = await transaction
-    .selectFrom('users')
-    .select('suspendedAt')
-    .where('id', '=', listing.userId)
-    .executeTakeFirstOrThrow();
-  if (suspendedAt) return NOT_FOR_SALE;
   const domains = await findDomains(transaction, [listing.domainId]);
   const restrictions = await findDepartureRestrictions(context, transaction, domains, 'account');
   return restrictions.get(listing.domainId);

@@ -1,36 +1,10 @@
 import type { Context } from '../../../infrastructure/context';
-import type { Transaction } from '../../../infrastructure/database/database';
 import { getCheckoutUrl } from '../../inquiries/buyer-links';
-import type { Payment } from '../../payments/payment-rows';
 import { cancelPayments } from '../../payments/request-payment';
 import { startCheckout } from '../../payments/start-checkout';
+import { hasFailed, listPayments } from '../payment-attempts';
 import { CHECKOUT_LINK_PURPOSE } from '../tasks';
 import { getAmountDue, getCheckoutTerms, getPaymentMethod, type Checkout } from './checkout';
-
-/** Returns the newest payment first. Requires the system scope. */
-export function listPayments(
-  transaction: Transaction,
-  purpose: string,
-  referenceId: string,
-): Promise<Payment[]> {
-  return transaction
-    .selectFrom('payments')
-    .selectAll()
-    .where('purpose', '=', purpose)
-    .where('referenceId', '=', referenceId)
-    .orderBy('createdAt', 'desc')
-    .$castTo<Payment>()
-    .execute();
-}
-
-export function hasFailed({ status }: Payment): boolean {
-  return status === 'declined' || status === 'voided';
-}
-
-/** Whether the money is authorized or captured, and we have not decided to give it back. */
-export function isConfirmed({ status, cancelRequested }: Payment): boolean {
-  return !cancelRequested && (status === 'authorized' || status === 'succeeded');
-}
 
 /** Opens the gateway's page for a link. Whether the payment wins is decided when it is confirmed. */
 export function startLinkPayment(
@@ -72,19 +46,4 @@ export function cancelLinkPayments(
       if (!sale && !hasFailed(payment)) await cancelPayments(context, transaction, [payment.id]);
     }
   });
-}
-
-/** Gives back a payment whose row in this module was deleted, unless a sale had earned it. */
-export async function cancelOrphanedPayment(
-  context: Context,
-  transaction: Transaction,
-  paymentId: string,
-): Promise<void> {
-  const earning = await transaction
-    .selectFrom('ledgerEntries')
-    .select('id')
-    .where('paymentId', '=', paymentId)
-    .where('creditAccount', 'in', ['seller_payable', 'marketplace_fees'])
-    .executeTakeFirst();
-  if (!earning) await cancelPayments(context, transaction, [paymentId]);
 }

@@ -10,7 +10,7 @@ import type { Sale } from '../sale-rows';
 import { cancelSale, confirmSale, getAvailability, startSale } from '../start-sale';
 import { deliverSaleTask, settleLinkPaymentTask, type PaymentPayload } from '../tasks';
 import { findCheckout, findCheckoutRestriction, type Checkout } from './checkout';
-import { cancelOrphanedPayment, hasFailed, isConfirmed } from './link-payments';
+import { cancelOrphanedPayment, hasFailed, isConfirmed } from '../payment-attempts';
 
 const BUSY_RETRY_DELAY_MS = 2000;
 

@@ -11,7 +11,7 @@ import { postLedgerEntries } from '../../payments/ledger';
 import { getSavedCard, listPaymentProfiles } from '../../payments/read-profiles';
 import { getPayment } from '../../payments/payment-rows';
 import { requestCharge } from '../../payments/request-payment';
-import { hasFailed, listPayments } from '../checkout/link-payments';
+import { hasFailed, listPayments } from '../payment-attempts';
 import { CUSTODY_RENEWAL_PURPOSE, type PaymentPayload } from '../tasks';
 
 const CHARGE_INTERVAL_DAYS = 7;

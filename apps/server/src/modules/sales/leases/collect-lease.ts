@@ -7,7 +7,7 @@ import { formatUtcTime } from '../../accounts/format-utc-time';
 import type { Payment } from '../../payments/payment-rows';
 import { cancelPayments, requestCharge } from '../../payments/request-payment';
 import { syncPayment } from '../../payments/sync-payment';
-import { hasFailed, isConfirmed, listPayments } from '../checkout/link-payments';
+import { hasFailed, isInProgress, listPayments } from '../payment-attempts';
 import { moveToSeller } from '../move-sold-name';
 import { addThreadNotice, notifyBuyer, notifySeller } from '../sale-messages';
 import { listSalePayments } from '../sale-payments';
@@ -43,16 +43,6 @@ async function lockArrears(
     isPastDeadline:
       noticeSentAt !== null && getDefaultDeadline(context, dueAt, noticeSentAt) <= now,
   };
-}
-
-/** An open payment page or a promised bank transfer is not yet a payment. */
-function isInProgress(payment: Payment): boolean {
-  if (hasFailed(payment) || payment.cancelRequested) return false;
-  return (
-    isConfirmed(payment) ||
-    payment.method === 'saved_card' ||
-    (payment.method === 'card' && payment.status === 'pending')
-  );
 }
 
 async function sendNotice(

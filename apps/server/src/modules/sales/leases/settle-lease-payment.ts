@@ -7,7 +7,7 @@ import { formatUtcDate } from '../../domains/format-utc-date';
 import { updateDomains } from '../../domains/update-domains';
 import { getPayment, type Payment } from '../../payments/payment-rows';
 import { cancelPayments, requestCapture } from '../../payments/request-payment';
-import { cancelOrphanedPayment, isConfirmed } from '../checkout/link-payments';
+import { cancelOrphanedPayment, isConfirmed } from '../payment-attempts';
 import { addThreadNotice, notifyBuyer, notifySeller } from '../sale-messages';
 import { getTransferHoldEnd, listSalePayments, recordSalePayment } from '../sale-payments';
 import { lockDeliveredDomain, lockSale, updateSale, type Sale } from '../sale-rows';

@@ -1,0 +1,148 @@
+import { css } from '../../public-pages/page-styles';
+
+export const BUYER_PAGE_STYLES = css`
+  main {
+    display: grid;
+    gap: 16px;
+    max-width: 560px;
+    margin: 0 auto;
+    padding: clamp(24px, 8vw, 64px) 16px;
+  }
+  header {
+    display: grid;
+    gap: 2px;
+  }
+  h1 {
+    font-size: 32px;
+    letter-spacing: -0.02em;
+    line-height: 1.2;
+  }
+  h1 span {
+    font-weight: 400;
+  }
+  h2 {
+    font-size: 17px;
+  }
+  form,
+  ol {
+    display: grid;
+    gap: 12px;
+    padding: 0;
+    list-style: none;
+  }
+  small {
+    display: block;
+    color: var(--secondary);
+    font-size: 14px;
+  }
+  summary {
+    padding: 11px 0;
+    color: var(--secondary);
+    cursor: pointer;
+  }
+  textarea {
+    resize: vertical;
+  }
+  .card {
+    display: grid;
+    gap: 12px;
+    padding: 20px;
+    border: 1px solid var(--border);
+    border-radius: 12px;
+    background: var(--surface);
+  }
+  .row {
+    display: flex;
+    align-items: baseline;
+    justify-content: space-between;
+    gap: 16px;
+  }
+  .row dt {
+    flex: none;
+    color: var(--secondary);
+  }
+  .row dd {
+    text-align: right;
+  }
+  dl {
+    display: grid;
+    gap: 8px;
+  }
+  .amount {
+    font-size: 24px;
+    font-weight: 700;
+  }
+  .notice {
+    padding: 12px 16px;
+    border-radius: 12px;
+    background: #ecf1fe;
+  }
+  .notice.success {
+    background: #e7f5ec;
+    color: #14713f;
+  }
+  .notice.error {
+    background: #fdecec;
+  }
+  .error {
+    color: #bc2530;
+  }
+  .field [aria-invalid='true'] {
+    border-color: #bc2530;
+  }
+  .message {
+    display: grid;
+    gap: 2px;
+    width: 86%;
+    padding: 12px;
+    border: 1px solid var(--border);
+    border-radius: 12px;
+    background: var(--surface);
+    white-space: pre-wrap;
+  }
+  .message.own {
+    justify-self: end;
+    border-color: transparent;
+    background: #e3eafd;
+  }
+  .message strong {
+    font-size: 20px;
+  }
+  .message small {
+    font-size: 13px;
+  }
+  .message .row {
+    flex-wrap: wrap;
+    gap: 0 16px;
+  }
+  .event {
+    text-align: center;
+  }
+  table {
+    width: 100%;
+    border-collapse: collapse;
+    font-size: 15px;
+  }
+  th,
+  td {
+    padding: 8px 0;
+    border-top: 1px solid var(--border);
+    text-align: left;
+  }
+  th {
+    border: 0;
+    color: var(--secondary);
+    font-size: 13px;
+    font-weight: 400;
+  }
+  tr > :last-child {
+    text-align: right;
+  }
+  @media print {
+    form,
+    details,
+    .button {
+      display: none;
+    }
+  }
+`;
