@@ -7,7 +7,7 @@ import { Skeleton } from '@/ui/skeleton';
 import { ProofForm } from './proof-form';
 import { omitMethod, REAUTHENTICATION_FACTORS } from './proof-methods';
 
-export default function ReauthenticationForm({ request }: { request: ProofRequest }): ReactNode {
+export function ReauthenticationForm({ request }: { request: ProofRequest }): ReactNode {
   const { acceptsRecoveryCode = true, submitProof } = request;
   const query = useQuery({
     queryKey: ['security', 'mode'],

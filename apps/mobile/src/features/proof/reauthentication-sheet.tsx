@@ -1,11 +1,10 @@
-import { lazy, Suspense, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useProofRequestStore } from '@/api/proof-request';
+import { deferComponent } from '@/features/navigation/defer-component';
 import { Sheet } from '@/ui/sheet';
-import { Skeleton } from '@/ui/skeleton';
 import { Text } from '@/ui/text';
 
-// Keeps zod and the form library out of the first load.
-const ReauthenticationForm = lazy(() => import('./reauthentication-form'));
+const ReauthenticationForm = deferComponent('ReauthenticationForm');
 
 /** The one prompt for every protected action. `requestProof` opens it. */
 export function ReauthenticationSheet(): ReactNode {
@@ -14,9 +13,7 @@ export function ReauthenticationSheet(): ReactNode {
   return (
     <Sheet title="Confirm it's you" onClose={request.cancel}>
       <Text color="secondary">{request.description}</Text>
-      <Suspense fallback={<Skeleton rowCount={2} />}>
-        <ReauthenticationForm request={request} />
-      </Suspense>
+      <ReauthenticationForm request={request} />
     </Sheet>
   );
 }

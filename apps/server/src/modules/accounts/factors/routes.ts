@@ -10,6 +10,7 @@ import type { Api } from '../../../infrastructure/http/api';
 import { getRecentSessionActor, getSessionActor } from '../guards';
 import { enrollBiometrics } from './biometrics';
 import { getSecurityOverview, securityOverviewSchema } from './get-security-overview';
+import { createProofOptions, proofOptionsSchema } from './proof-options';
 import { regenerateRecoveryCodes } from './recovery-codes';
 import { setSecurityMode } from './set-security-mode';
 import { createSignInCode } from './sign-in-codes';
@@ -55,6 +56,19 @@ export function registerFactorRoutes(api: Api, context: Context): void {
       },
     },
     (request) => setSecurityMode(context, getRecentSessionActor(request), request.body),
+  );
+
+  // Requires recent authentication, because the prompt that follows overwrites a phone's secret.
+  api.post(
+    '/v1/security/biometrics/options',
+    {
+      schema: {
+        summary: 'Start a biometric enrollment',
+        tags,
+        response: { 200: proofOptionsSchema },
+      },
+    },
+    (request) => createProofOptions(context, getRecentSessionActor(request).userId),
   );
 
   api.put(
