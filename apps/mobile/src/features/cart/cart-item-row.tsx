@@ -3,6 +3,7 @@ import { splitName, toDisplayName } from '@domain-manager/core/names/display-nam
 import { formatYears, ITEM_KIND_LABELS } from '@domain-manager/core/orders/order-types';
 import Trash from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Badge } from '@/ui/badge';
 import { Button } from '@/ui/button';
 import { DomainName } from '@/ui/domain-name';
@@ -26,7 +27,7 @@ function TermControls({ item, currency }: CartItemProps): ReactNode {
   const surcharge =
     item.surchargeMinor > 0 ? ` + ${formatMoney(item.surchargeMinor, currency)}` : '';
   return (
-    <Row fill wrap gap={12}>
+    <Row fill gap={12}>
       {hasChoice && (
         <Stepper
           label={`years for ${toDisplayName(item.name)}`}
@@ -38,7 +39,7 @@ function TermControls({ item, currency }: CartItemProps): ReactNode {
           onChange={changeYears}
         />
       )}
-      <Column gap={0}>
+      <Column fill gap={0}>
         <Text variant="caption" color="secondary">
           {item.kind === 'market_buy'
             ? 'Paid once'
@@ -86,7 +87,7 @@ export function CartItemRow({ item, currency }: CartItemProps): ReactNode {
     <Column padding={12} gap={8}>
       <Row align="flex-start" gap={12}>
         <Row fill wrap>
-          <DomainName name={item.name} showPunycode style={shrinkStyle} />
+          <DomainName name={item.name} showPunycode style={styles.name} />
           {item.premium && <Badge label="Premium" tone="warning" />}
           {item.kind !== 'register' && <Badge label={ITEM_KIND_LABELS[item.kind]} />}
         </Row>
@@ -96,7 +97,7 @@ export function CartItemRow({ item, currency }: CartItemProps): ReactNode {
           <Badge label="Not included" tone="danger" />
         )}
       </Row>
-      <Row gap={0}>
+      <Row gap={0} style={styles.controls}>
         <Controls item={item} currency={currency} />
         <IconButton
           icon={Trash}
@@ -116,4 +117,8 @@ export function CartItemRow({ item, currency }: CartItemProps): ReactNode {
   );
 }
 
-const shrinkStyle = { flexShrink: 1 };
+const styles = StyleSheet.create({
+  name: { flexShrink: 1 },
+  // Aligns the remove icon, rather than its touch target, with the price.
+  controls: { marginRight: -8 },
+});

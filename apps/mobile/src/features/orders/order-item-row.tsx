@@ -25,7 +25,7 @@ const UNDELIVERED_BADGES: Record<
   Exclude<OrderItemStatus, 'delivered'>,
   ComponentProps<typeof Badge>
 > = {
-  pending: { label: 'In progress', tone: 'accent' },
+  pending: { label: 'Pending', tone: 'accent' },
   failed: { label: 'Failed', tone: 'danger' },
   refunded: { label: 'Refunded' },
   cancelled: { label: 'Not charged' },

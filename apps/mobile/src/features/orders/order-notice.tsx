@@ -85,9 +85,16 @@ function PendingNotice({ order }: { order: Order }): ReactNode {
   );
 }
 
+function describeRefunds({ refunds, refundedMinor, currency, billing }: Order): string {
+  if (refunds.some((refund) => refund.status === 'failed')) {
+    return "We couldn't return the money to your card. We still owe it to you, and our team has been alerted.";
+  }
+  return `${formatMoney(refundedMinor, currency)} goes back to your card ending ${billing.cardLast4}. Banks can take up to 10 days to show it.`;
+}
+
 /** Explains the order's status and offers the next step. */
 export function OrderNotice({ order }: { order: Order }): ReactNode {
-  const refundMessage = `${formatMoney(order.refundedMinor, order.currency)} goes back to your card ending ${order.billing.cardLast4}. Banks can take up to 10 days to show it.`;
+  const refundMessage = describeRefunds(order);
   switch (order.status) {
     case 'pending':
       return <PendingNotice order={order} />;

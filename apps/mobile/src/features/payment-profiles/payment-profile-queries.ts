@@ -16,5 +16,5 @@ export function usePaymentProfilesQuery(): UseQueryResult<PaymentProfile[]> {
 
 export function describeCard(profile: PaymentProfile): string {
   const verb = profile.cardExpiryState === 'expired' ? 'expired' : 'expires';
-  return `Card ending ${profile.cardLast4} · ${verb} ${formatCardExpiry(profile)}`;
+  return `Card ending ${profile.cardLast4} · ${verb}\u00a0${formatCardExpiry(profile)}`;
 }

@@ -28,6 +28,13 @@ const NEXT_STATUSES: Record<PaymentStatus, PaymentStatus[]> = {
 /** A charge that the payer has not authenticated by then is voided, which frees its names. */
 const ACTION_TIMEOUT_MS = 30 * 60 * 1000;
 
+/** Well within the 24 hours for which Stripe keeps an idempotency key. */
+const IDEMPOTENCY_WINDOW_MS = 60 * 60 * 1000;
+
+function getAgeMs({ clock }: Context, payment: Payment): number {
+  return clock.now().getTime() - payment.createdAt.getTime();
+}
+
 async function sendCharge(
   context: Context,
   payment: Payment,
@@ -42,8 +49,8 @@ async function sendCharge(
       .returning('attemptCount')
       .executeTakeFirstOrThrow(),
   );
-  if (attemptCount > 1) {
-    // The gateway may have pruned the idempotency key, so the key alone does not make a retry safe.
+  // The gateway prunes old idempotency keys, and a restored database can have lost an attempt.
+  if (attemptCount > 1 || getAgeMs(context, payment) > IDEMPOTENCY_WINDOW_MS) {
     const charge = await context.paymentGateway.findCharge({
       idempotencyKey,
       customerRef: card.customerRef,
@@ -87,10 +94,9 @@ async function applyRequestedAction(
   state: PaymentState,
 ): Promise<PaymentState> {
   if (!state.paymentRef || FINAL_STATUSES.includes(state.status)) return state;
-  const ageMs = context.clock.now().getTime() - payment.createdAt.getTime();
   if (
     payment.cancelRequested ||
-    (state.status === 'requires_action' && ageMs > ACTION_TIMEOUT_MS)
+    (state.status === 'requires_action' && getAgeMs(context, payment) > ACTION_TIMEOUT_MS)
   ) {
     return { ...state, ...(await context.paymentGateway.voidPayment(state.paymentRef)) };
   }
