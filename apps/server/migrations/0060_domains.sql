@@ -95,7 +95,9 @@ CREATE TABLE domains (
   FOREIGN KEY (user_id, portfolio_id) REFERENCES portfolios ON DELETE SET NULL (portfolio_id),
   CONSTRAINT domains_contact FOREIGN KEY (user_id, contact_id) REFERENCES contacts (user_id, id)
 ) WITH (fillfactor = 70);
-CREATE UNIQUE INDEX domains_listed_name ON domains (user_id, name) WHERE NOT hidden;
+-- Covers the text filter.
+CREATE UNIQUE INDEX domains_listed_name ON domains (user_id, name) INCLUDE (status, unicode_name)
+  WHERE NOT hidden;
 CREATE INDEX domains_by_tld ON domains (user_id, tld);
 CREATE INDEX domains_by_expiry ON domains (expires_at);
 -- The second key is null, and so never conflicts, for a row that does not hold the name: a past
@@ -133,7 +135,15 @@ CREATE TABLE domain_changes (
   action text NOT NULL,
   before jsonb,
   after jsonb,
-  PRIMARY KEY (user_id, domain_id, id),
-  FOREIGN KEY (user_id, domain_id) REFERENCES domains (user_id, id) ON DELETE CASCADE
+  PRIMARY KEY (user_id, domain_id, id)
 );
 CALL enable_user_policy('domain_changes');
+
+-- Replaces a foreign key, whose check for each row would double the cost of recording a change.
+CREATE FUNCTION delete_domain_changes() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  DELETE FROM domain_changes WHERE (user_id, domain_id) IN (SELECT user_id, id FROM deleted_domains);
+  RETURN NULL;
+END $$;
+CREATE TRIGGER delete_changes AFTER DELETE ON domains REFERENCING OLD TABLE AS deleted_domains
+  EXECUTE FUNCTION delete_domain_changes();

@@ -44,7 +44,8 @@ CREATE UNIQUE INDEX bulk_jobs_one_per_source ON bulk_jobs (user_id, source_id, k
   WHERE NOT is_cancel_requested;
 CALL enable_user_policy('bulk_jobs');
 
--- Work that remains. A batch is deleted in the transaction that applies its changes.
+-- The transaction that applies a batch replaces its targets with its counts. Those move to the job
+-- between time slices, so that concurrent batches do not wait for the job's row.
 CREATE TABLE bulk_job_batches (
   user_id uuid NOT NULL,
   job_id uuid NOT NULL,
@@ -52,7 +53,9 @@ CREATE TABLE bulk_job_batches (
   attempt_count integer NOT NULL,
   -- The targets whose registry call timed out.
   pending_count integer NOT NULL,
-  targets json NOT NULL,
+  succeeded_count integer NOT NULL DEFAULT 0,
+  failed_count integer NOT NULL DEFAULT 0,
+  targets json,
   PRIMARY KEY (user_id, job_id, id),
   FOREIGN KEY (user_id, job_id) REFERENCES bulk_jobs ON DELETE CASCADE
 );

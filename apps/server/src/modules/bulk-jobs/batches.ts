@@ -38,6 +38,7 @@ export function listBatches(transaction: Transaction, job: JobKey): Promise<Batc
     .select(['id', 'attemptCount', 'targets'])
     .where('userId', '=', job.userId)
     .where('jobId', '=', job.id)
+    .where('targets', 'is not', null)
     .orderBy('id')
     .$castTo<Batch>()
     .execute();
@@ -47,14 +48,14 @@ export function listBatches(transaction: Transaction, job: JobKey): Promise<Batc
 export async function deleteUnstartedBatches(transaction: Transaction, job: JobKey): Promise<void> {
   await sql`
     DELETE FROM bulk_job_batches
-    WHERE user_id = ${job.userId} AND job_id = ${job.id} AND NOT EXISTS (
+    WHERE user_id = ${job.userId} AND job_id = ${job.id} AND targets IS NOT NULL AND NOT EXISTS (
       SELECT FROM json_to_recordset(targets) AS target("domainId" uuid)
       JOIN domain_reservations ON domain_id = "domainId" AND owner_key = ${getOwnerKey(job)})
   `.execute(transaction);
 }
 
 /**
- * Replaces a batch with its items, and with a new batch for the targets that need another attempt.
+ * Records a batch's items, and adds a new batch for the targets that need another attempt.
  * Throws if another worker completed the batch first, which rolls its changes back.
  */
 export async function completeBatch(
@@ -64,15 +65,16 @@ export async function completeBatch(
   results: ChangeResult[],
 ): Promise<{ isCancelRequested: boolean }> {
   const resultById = new Map(results.map((result) => [result.domainId, result]));
-  const items: object[] = [];
+  const succeededIds: string[] = [];
+  const failures: object[] = [];
   const deferredTargets: ChangeTarget[] = [];
   for (const target of batch.targets) {
     const { domainId } = target;
     const result = resultById.get(domainId);
     if (result?.outcome === 'changed' || result?.outcome === 'unchanged') {
-      items.push({ domainId, result: 'ok' });
+      succeededIds.push(domainId);
     } else if (result?.outcome === 'refused') {
-      items.push({ domainId, result: 'failed', code: result.code, error: result.message, target });
+      failures.push({ ...result, target });
     } else {
       deferredTargets.push(target);
     }
@@ -84,22 +86,40 @@ export async function completeBatch(
 
   const { rows } = await sql<{ isCancelRequested: boolean }>`
     WITH batch AS (
-      DELETE FROM bulk_job_batches
+      UPDATE bulk_job_batches
+      SET targets = NULL, pending_count = 0,
+        succeeded_count = ${succeededIds.length}, failed_count = ${failures.length}
       WHERE user_id = ${job.userId} AND job_id = ${job.id} AND id = ${batch.id}
+        AND targets IS NOT NULL
       RETURNING user_id, job_id
     ), items AS (
-      INSERT INTO bulk_job_items (user_id, job_id, domain_id, result, error_code, error, target)
-      SELECT * FROM batch, json_to_recordset(${JSON.stringify(items)})
-        AS item("domainId" uuid, result text, code text, error text, target json)
-      RETURNING result
+      INSERT INTO bulk_job_items (result, user_id, job_id, domain_id, error_code, error, target)
+      SELECT 'failed', * FROM batch, json_to_recordset(${JSON.stringify(failures)})
+        AS failure("domainId" uuid, code text, message text, target json)
+      UNION ALL
+      SELECT 'ok', *, NULL, NULL, NULL FROM batch, unnest(${succeededIds}::uuid[])
     )
-    UPDATE bulk_jobs SET
-      succeeded_count = succeeded_count + (SELECT count(*) FROM items WHERE result = 'ok'),
-      failed_count = failed_count + (SELECT count(*) FROM items WHERE result = 'failed')
-    WHERE user_id = ${job.userId} AND id = ${job.id} AND EXISTS (SELECT FROM batch)
-    RETURNING is_cancel_requested
+    SELECT is_cancel_requested FROM batch JOIN bulk_jobs USING (user_id) WHERE id = job_id
   `.execute(transaction);
   const [state] = rows;
   if (!state) throw new Error(`Batch ${batch.id} of job ${job.id} was already completed`);
   return state;
+}
+
+/** Deletes the completed batches and adds their counts to the job. */
+export async function collectCompletedBatches(
+  transaction: Transaction,
+  job: JobKey,
+): Promise<void> {
+  await sql`
+    WITH completed AS (
+      DELETE FROM bulk_job_batches
+      WHERE user_id = ${job.userId} AND job_id = ${job.id} AND targets IS NULL
+      RETURNING succeeded_count, failed_count
+    )
+    UPDATE bulk_jobs SET
+      succeeded_count = succeeded_count + (SELECT sum(succeeded_count) FROM completed),
+      failed_count = failed_count + (SELECT sum(failed_count) FROM completed)
+    WHERE user_id = ${job.userId} AND id = ${job.id} AND EXISTS (SELECT FROM completed)
+  `.execute(transaction);
 }

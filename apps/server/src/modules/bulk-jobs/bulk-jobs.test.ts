@@ -295,7 +295,7 @@ describe('jobs', () => {
     const account = await server.createAccount({ names: ['guarded.com'] });
     await account.patch('/v1/domains/guarded.com', { locked: false });
     await server.queryRows(
-      `UPDATE sessions SET authenticated_at = authenticated_at - interval '1 hour' WHERE user_id = $1`,
+      `UPDATE refresh_tokens SET authenticated_at = authenticated_at - interval '1 hour' WHERE user_id = $1`,
       [account.userId],
     );
     const refusal = { status: 403, code: 'reauthentication_required' };

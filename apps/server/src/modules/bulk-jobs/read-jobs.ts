@@ -44,21 +44,26 @@ function selectFollowUpId(kind: Job['kind']): RawBuilder<string | null> {
       AND NOT is_cancel_requested)`;
 }
 
+function sumBatchColumn(column: keyof DB['bulkJobBatches']): RawBuilder<number> {
+  return sql`(
+    SELECT coalesce(sum(${sql.ref(column)}), 0) FROM bulk_job_batches
+    WHERE user_id = bulk_jobs.user_id AND job_id = bulk_jobs.id)`;
+}
+
 function selectJobRows(
   transaction: Transaction,
   userId: string,
 ): SelectQueryBuilder<DB, 'bulkJobs', JobRow> {
   return selectJobs(transaction, userId)
     .select(['id', 'kind', 'sourceId', 'action', 'isInverse', 'status', 'isCancelRequested'])
-    .select(['totalCount', 'succeededCount', 'failedCount', 'rateLimits'])
-    .select(['createdAt', 'startedAt', 'finishedAt'])
+    .select(['totalCount', 'rateLimits', 'createdAt', 'startedAt', 'finishedAt'])
     .select([
       sql`CASE WHEN pg_column_size(params) <= ${MAX_PARAMS_BYTE_COUNT} THEN params END`.as(
         'params',
       ),
-      sql`(
-        SELECT coalesce(sum(pending_count), 0) FROM bulk_job_batches
-        WHERE user_id = bulk_jobs.user_id AND job_id = bulk_jobs.id)`.as('pendingCount'),
+      sql`succeeded_count + ${sumBatchColumn('succeededCount')}`.as('succeededCount'),
+      sql`failed_count + ${sumBatchColumn('failedCount')}`.as('failedCount'),
+      sumBatchColumn('pendingCount').as('pendingCount'),
       selectFollowUpId('retry').as('retryJobId'),
       selectFollowUpId('undo').as('undoJobId'),
     ])

@@ -5,6 +5,7 @@ import { publishUserEvent } from '../../infrastructure/events';
 import { getRetryDelayMs, type ChangeRequest } from '../domains/changes/change-request';
 import { runChanges } from '../domains/changes/run-changes';
 import {
+  collectCompletedBatches,
   completeBatch,
   deleteUnstartedBatches,
   getOwnerKey,
@@ -44,6 +45,7 @@ async function advanceJob(
   key: JobKey,
 ): Promise<{ job: Job; batches: Batch[] }> {
   await lockJobQueue(transaction, key.userId);
+  await collectCompletedBatches(transaction, key);
   const job = await getJob(transaction, key);
   if (job.finishedAt) return { job, batches: [] };
   if (job.isCancelRequested) await deleteUnstartedBatches(transaction, job);

@@ -1,5 +1,5 @@
-import type { Selectable } from 'kysely';
-import type { Domains } from '../../infrastructure/database/schema.generated';
+import type { Selectable, SelectQueryBuilder } from 'kysely';
+import type { DB, Domains } from '../../infrastructure/database/schema.generated';
 
 export type Domain = Omit<Selectable<Domains>, 'changeXid'>;
 
@@ -10,3 +10,5 @@ export type DomainFields = Omit<
 >;
 
 export type DomainUpdate = { id: string } & Partial<DomainFields>;
+
+export type DomainQuery<Row = object> = SelectQueryBuilder<DB, 'domains', Row>;

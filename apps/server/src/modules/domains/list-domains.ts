@@ -1,9 +1,10 @@
-import type { DomainFilter } from '@domain-manager/core/domains/domain-filter';
+import { toFilterConditions, type DomainFilter } from '@domain-manager/core/domains/domain-filter';
 import {
   parseDomainSort,
   type DomainSort,
   type DomainSortField,
 } from '@domain-manager/core/domains/domain-sort';
+import { snakeCase } from 'es-toolkit';
 import { sql, type RawBuilder } from 'kysely';
 import { z } from 'zod';
 import type { Transaction } from '../../infrastructure/database/database';
@@ -17,7 +18,7 @@ import { GROUPS, PORTFOLIOS } from './collection-kinds';
 import { domainSummarySchema, type DomainSummary } from './domain-schemas';
 import { selectMatchingDomains } from './select-matching-domains';
 
-const SUMMARY_FIELDS = domainSummarySchema.keyof().options;
+const SUMMARY_COLUMNS = sql.raw(Object.keys(domainSummarySchema.shape).map(snakeCase).join());
 
 const SORT_KEY_SCHEMAS: Record<DomainSortField, z.ZodType> = {
   name: z.string(),
@@ -42,20 +43,14 @@ function createSortKey(userId: string, field: DomainSortField): RawBuilder<unkno
 }
 
 /** Selects the rows after the cursor. Nulls come last, and ties are in ascending name order. */
-function createCursorCondition(
-  sortKey: RawBuilder<unknown>,
-  sort: DomainSort,
-  cursor: string,
-): RawBuilder<boolean> {
+function createCursorCondition(sort: DomainSort, cursor: string): RawBuilder<unknown> {
   const { field, descending } = parseDomainSort(sort);
   const cursorSchema = z.tuple([z.literal(sort), SORT_KEY_SCHEMAS[field].nullable(), z.string()]);
   const [, key, name] = decodeCursor(cursor, cursorSchema);
-  if (key === null) return sql`(${sortKey} IS NULL AND name > ${name})`;
-  const isAfterKey = descending
-    ? sql<boolean>`${sortKey} < ${key}`
-    : sql<boolean>`${sortKey} > ${key}`;
+  if (key === null) return sql`sort_key IS NULL AND name > ${name}`;
+  const isAfterKey = descending ? sql`sort_key < ${key}` : sql`sort_key > ${key}`;
   if (field === 'name') return isAfterKey;
-  return sql`(${isAfterKey} OR ${sortKey} IS NULL OR (${sortKey} = ${key} AND name > ${name}))`;
+  return sql`${isAfterKey} OR sort_key IS NULL OR (sort_key = ${key} AND name > ${name})`;
 }
 
 export async function listDomains(
@@ -64,24 +59,33 @@ export async function listDomains(
   { sort, limit, cursor, ...filter }: DomainFilter & PageQuery & { sort: DomainSort },
 ): Promise<Page<DomainSummary>> {
   const { field, descending } = parseDomainSort(sort);
-  const direction = descending ? 'desc' : 'asc';
-  const sortKey = createSortKey(userId, field);
-  const matches = selectMatchingDomains(transaction, userId, filter);
+  const direction = descending ? sql`DESC` : sql`ASC`;
+  const order =
+    field === 'name' ? sql`name ${direction}` : sql`sort_key ${direction} NULLS LAST, name`;
+  const matches = selectMatchingDomains(transaction, userId, filter).select([
+    'name',
+    createSortKey(userId, field).as('sortKey'),
+  ]);
+  // Page and count share one scan, unless the page is simply a range of the name index.
+  const isIndexRange = field === 'name' && toFilterConditions(filter).length === 1;
 
-  let query = matches.select(SUMMARY_FIELDS).select(sortKey.as('sortKey'));
-  if (cursor) query = query.where(createCursorCondition(sortKey, sort, cursor));
-  query =
-    field === 'name'
-      ? query.orderBy('name', direction)
-      : query.orderBy(sortKey, (order) => order[direction]().nullsLast()).orderBy('name');
-  const rows = await query.limit(limit + 1).execute();
+  // The outer join yields the count even when the page is empty.
+  const { rows } = await sql<DomainSummary & { sortKey: unknown; totalCount: number }>`
+    WITH matches AS ${isIndexRange ? sql`NOT` : sql``} MATERIALIZED ${matches},
+    page AS (
+      SELECT * FROM matches WHERE ${cursor ? createCursorCondition(sort, cursor) : true}
+      ORDER BY ${order} LIMIT ${limit + 1})
+    SELECT * FROM (SELECT count(*) AS total_count FROM matches) AS total
+    LEFT JOIN (
+      SELECT sort_key, domain.* FROM page, LATERAL (
+        SELECT ${SUMMARY_COLUMNS} FROM domains
+        WHERE user_id = ${userId} AND name = page.name AND NOT hidden LIMIT 1) AS domain
+    ) AS items ON true
+    ORDER BY ${order}
+  `.execute(transaction);
 
-  const items = rows.slice(0, limit);
+  const items = rows.slice(0, limit).filter(({ id }) => id !== null);
   const lastItem = rows.length > limit ? items.at(-1) : undefined;
-  if (!cursor && !lastItem) return { items, totalCount: items.length, nextCursor: null };
-  const { totalCount } = await matches
-    .select((builder) => builder.fn.countAll<number>().as('totalCount'))
-    .executeTakeFirstOrThrow();
   const nextCursor = lastItem ? encodeCursor([sort, lastItem.sortKey, lastItem.name]) : null;
-  return { items, totalCount, nextCursor };
+  return { items, totalCount: rows[0]?.totalCount ?? 0, nextCursor };
 }

@@ -1,10 +1,8 @@
-import { sql, type SelectQueryBuilder } from 'kysely';
+import { sql } from 'kysely';
 import type { Transaction } from '../../infrastructure/database/database';
-import type { DB } from '../../infrastructure/database/schema.generated';
 import { createNotFoundError } from '../../infrastructure/http/problem';
-import type { Domain } from './domain';
-
-export type DomainQuery<Row = object> = SelectQueryBuilder<DB, 'domains', Row>;
+import type { Domain, DomainQuery } from './domain';
+import { fetchDomains } from './fetch-domains';
 
 /** Starts a query over the rows of a user's list, past records included. */
 export function selectListedDomains(transaction: Transaction, userId: string): DomainQuery {
@@ -19,10 +17,9 @@ export function findDomainsByName(
   userId: string,
   names: readonly string[],
 ): Promise<Domain[]> {
-  return selectListedDomains(transaction, userId)
-    .selectAll()
-    .where(sql<boolean>`name = ANY(${names}::text[])`)
-    .execute();
+  return fetchDomains(
+    selectListedDomains(transaction, userId).where(sql<boolean>`name = ANY(${names}::text[])`),
+  );
 }
 
 /** Throws 404 unless the user's list has the name. The result can be a past record. */
@@ -36,18 +33,18 @@ export async function getDomain(
   return domain;
 }
 
-function selectDomainsById(transaction: Transaction, ids: readonly string[]): DomainQuery<Domain> {
+function selectDomainsById(transaction: Transaction, ids: readonly string[]): DomainQuery {
   return transaction
     .selectFrom('domains')
-    .selectAll()
+
     .where(sql<boolean>`id = ANY(${ids}::uuid[])`);
 }
 
 export function findDomains(transaction: Transaction, ids: readonly string[]): Promise<Domain[]> {
-  return selectDomainsById(transaction, ids).execute();
+  return fetchDomains(selectDomainsById(transaction, ids));
 }
 
 /** Reads rows and locks them until the transaction ends, in one order to avoid deadlocks. */
 export function lockDomains(transaction: Transaction, ids: readonly string[]): Promise<Domain[]> {
-  return selectDomainsById(transaction, ids).orderBy('id').forNoKeyUpdate().execute();
+  return fetchDomains(selectDomainsById(transaction, ids).orderBy('id').forNoKeyUpdate());
 }

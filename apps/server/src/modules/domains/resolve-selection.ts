@@ -7,6 +7,7 @@ import type { Transaction } from '../../infrastructure/database/database';
 import { ProblemError } from '../../infrastructure/http/problem';
 import { NOT_OWNED_REFUSAL } from './changes/prepare-changes';
 import type { Domain } from './domain';
+import { fetchDomains } from './fetch-domains';
 import { findDomainsByName } from './read-domains';
 import { selectMatchingDomains } from './select-matching-domains';
 
@@ -30,10 +31,9 @@ export async function resolveSelection(
 ): Promise<{ domains: Domain[]; reasonByEntry: Map<string, string> }> {
   const reasonByEntry = new Map<string, string>();
   if (filter) {
-    const domains = await selectMatchingDomains(transaction, userId, filter)
-      .selectAll()
-      .limit(MAX_BULK_DOMAIN_COUNT + 1)
-      .execute();
+    const domains = await fetchDomains(
+      selectMatchingDomains(transaction, userId, filter).limit(MAX_BULK_DOMAIN_COUNT + 1),
+    );
     enforceLimit(domains.length);
     return { domains, reasonByEntry };
   }

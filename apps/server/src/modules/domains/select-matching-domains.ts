@@ -5,7 +5,8 @@ import {
 } from '@domain-manager/core/domains/domain-filter';
 import { sql, type RawBuilder } from 'kysely';
 import type { Transaction } from '../../infrastructure/database/database';
-import { selectListedDomains, type DomainQuery } from './read-domains';
+import type { DomainQuery } from './domain';
+import { selectListedDomains } from './read-domains';
 
 function compileCondition(condition: FilterCondition): RawBuilder<boolean> {
   const { operator, value } = condition;
