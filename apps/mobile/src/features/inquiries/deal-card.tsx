@@ -1,0 +1,101 @@
+import { formatAskingPrice } from '@domain-manager/core/listings/listing';
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { api } from '@/api/client';
+import { usePlatform } from '@/platform/platform-context';
+import { useApiMutation } from '@/query/use-api-mutation';
+import { Button } from '@/ui/button';
+import { Card } from '@/ui/card';
+import { formatCount } from '@/ui/format-count';
+import { formatDate } from '@/ui/format-date';
+import { Row } from '@/ui/layout';
+import { Notice } from '@/ui/notice';
+import { Text } from '@/ui/text';
+import { createStyles } from '@/ui/theme';
+import type { InquiryThread } from './inquiry-queries';
+import { ProceedsSummary } from './proceeds-summary';
+import { ProposalSheet, type ProposalDraft } from './proposal-sheet';
+
+function describeOffer({ offerMinor, currency, listing }: InquiryThread): string {
+  if (listing.priceMinor === null || listing.currency !== currency) return 'Latest offer';
+  return `Latest offer, ${Math.round((100 * offerMinor) / listing.priceMinor)}% of asking`;
+}
+
+/** What the seller would receive, and the actions that lead to a sale. */
+export function DealCard({ thread }: { thread: InquiryThread }): ReactNode {
+  const styles = useStyles();
+  const { clipboard } = usePlatform();
+  const [draft, setDraft] = useState<ProposalDraft>();
+  const { id, checkoutLink, offerMinor, saleId, saleRestriction } = thread;
+  const copyLink = useApiMutation({
+    mutationFn: async () => {
+      const { url } = await api.get('/v1/inquiries/{id}/checkout-links/open', {
+        params: { path: { id } },
+      });
+      await clipboard.copyText(url);
+    },
+    successMessage: 'Link copied',
+  });
+
+  if (saleId) {
+    return (
+      <Notice
+        tone="success"
+        title="The buyer has paid"
+        action={<Button label="View sale" onPress={() => router.push(`/sales/${saleId}`)} />}
+      />
+    );
+  }
+  if (saleRestriction) return <Notice message={saleRestriction} />;
+  return (
+    <Card style={styles.card}>
+      <ProceedsSummary
+        thread={thread}
+        label={checkoutLink ? 'Waiting for payment' : describeOffer(thread)}
+        priceMinor={checkoutLink?.amountMinor ?? offerMinor}
+      />
+      {checkoutLink ? (
+        <Row>
+          <Button
+            fill
+            label="Copy link"
+            requiresNetwork
+            loading={copyLink.isPending}
+            onPress={() => copyLink.mutate()}
+          />
+          <Button
+            fill
+            label="Change price"
+            requiresNetwork
+            onPress={() => setDraft({ kind: 'checkout', amountMinor: checkoutLink.amountMinor })}
+          />
+        </Row>
+      ) : (
+        <Row>
+          <Button
+            label="Counter"
+            requiresNetwork
+            onPress={() => setDraft({ kind: 'counter', amountMinor: null })}
+          />
+          <Button
+            fill
+            variant="primary"
+            label={`Send checkout · ${formatAskingPrice(offerMinor, thread.currency)}`}
+            requiresNetwork
+            onPress={() => setDraft({ kind: 'checkout', amountMinor: offerMinor })}
+          />
+        </Row>
+      )}
+      <Text variant="caption" color="secondary" align="center">
+        {checkoutLink
+          ? `The checkout link expires on ${formatDate(checkoutLink.expiresAt)}.`
+          : `The checkout link expires after ${formatCount(thread.checkoutLinkDays, 'day')}.`}
+      </Text>
+      {draft && <ProposalSheet thread={thread} draft={draft} onClose={() => setDraft(undefined)} />}
+    </Card>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  card: { padding: 12, gap: 10, backgroundColor: colors.canvas },
+}));

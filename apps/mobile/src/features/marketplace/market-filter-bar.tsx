@@ -1,0 +1,63 @@
+import { SALE_METHOD_LABELS, SALE_METHODS } from '@domain-manager/core/listings/listing';
+import { CURRENCIES, MINOR_UNITS_PER_MAJOR_UNIT } from '@domain-manager/core/money/currency';
+import type { MarketFilter } from '@domain-manager/core/sales/market-filter-schema';
+import { TLD_CODES } from '@domain-manager/core/tlds/tld-codes';
+import type { ReactNode } from 'react';
+import { ChipBar } from '@/ui/chip';
+import { formatCount } from '@/ui/format-count';
+import { Select, type SelectOption } from '@/ui/select';
+
+const ANY_OPTION = { value: undefined, label: 'Any' };
+
+const tldOptions = [ANY_OPTION, ...TLD_CODES.map((value) => ({ value, label: `.${value}` }))];
+const methodOptions = [
+  ANY_OPTION,
+  ...SALE_METHODS.map((value) => ({ value, label: SALE_METHOD_LABELS[value] })),
+];
+const currencyOptions = [ANY_OPTION, ...CURRENCIES.map((value) => ({ value, label: value }))];
+const priceOptions = [
+  ANY_OPTION,
+  ...[250, 500, 1000, 2500, 5000, 10_000].map((amount) => ({
+    value: amount * MINOR_UNITS_PER_MAJOR_UNIT,
+    label: `Up to ${formatCount(amount)}`,
+  })),
+];
+const sortOptions: SelectOption<MarketFilter['sort']>[] = [
+  { value: undefined, label: 'Newest' },
+  { value: 'priceMinor', label: 'Lowest price' },
+  { value: '-priceMinor', label: 'Highest price' },
+  { value: 'nameLength', label: 'Shortest' },
+  { value: 'name', label: 'A to Z' },
+];
+
+interface MarketFilterBarProps {
+  filter: MarketFilter;
+  onChange: (filter: MarketFilter) => void;
+}
+
+export function MarketFilterBar({ filter, onChange }: MarketFilterBarProps): ReactNode {
+  function renderSelect<Field extends keyof MarketFilter>(
+    field: Field,
+    label: string,
+    options: SelectOption<MarketFilter[Field]>[],
+  ): ReactNode {
+    return (
+      <Select
+        variant="chip"
+        label={label}
+        options={options}
+        value={filter[field]}
+        onChange={(value) => onChange({ ...filter, [field]: value })}
+      />
+    );
+  }
+  return (
+    <ChipBar>
+      {renderSelect('tld', 'Extension', tldOptions)}
+      {renderSelect('maxPriceMinor', 'Price', priceOptions)}
+      {renderSelect('sort', 'Sort', sortOptions)}
+      {renderSelect('method', 'Way to buy', methodOptions)}
+      {renderSelect('currency', 'Currency', currencyOptions)}
+    </ChipBar>
+  );
+}

@@ -1,0 +1,37 @@
+import { router, type Href } from 'expo-router';
+import type { ReactNode } from 'react';
+import { DomainName } from '@/ui/domain-name';
+import { Column } from '@/ui/layout';
+import { ListRow } from '@/ui/list-row';
+import { Text } from '@/ui/text';
+
+interface AmountRowProps {
+  name: string;
+  subtitle: string;
+  amount: string;
+  /** Shown below `amount`. */
+  detail?: ReactNode;
+  href: Href;
+}
+
+/** A list row with a name and the money that it concerns. */
+export function AmountRow({ name, subtitle, amount, detail, href }: AmountRowProps): ReactNode {
+  return (
+    <ListRow
+      bordered
+      title={<DomainName name={name} />}
+      subtitle={
+        <Text variant="base" color="secondary" numberOfLines={1}>
+          {subtitle}
+        </Text>
+      }
+      trailing={
+        <Column align="flex-end" gap={2}>
+          <Text weight="semibold">{amount}</Text>
+          {detail}
+        </Column>
+      }
+      onPress={() => router.push(href)}
+    />
+  );
+}

@@ -1,0 +1,120 @@
+import { formatAskingPrice } from '@domain-manager/core/listings/listing';
+import { formatMoney } from '@domain-manager/core/money/format-money';
+import { router } from 'expo-router';
+import Banknote from 'lucide-react-native/icons/banknote';
+import Download from 'lucide-react-native/icons/download';
+import { useState, type ReactNode } from 'react';
+import { api } from '@/api/client';
+import { usePlatform } from '@/platform/platform-context';
+import { PagedList } from '@/query/paged-list';
+import { ErrorBanner } from '@/query/query-boundary';
+import { useApiMutation } from '@/query/use-api-mutation';
+import { Button } from '@/ui/button';
+import { EmptyState } from '@/ui/empty-state';
+import { formatCount } from '@/ui/format-count';
+import { formatDate } from '@/ui/format-date';
+import { IconButton } from '@/ui/icon-button';
+import { Screen } from '@/ui/screen';
+import { Tabs } from '@/ui/tabs';
+import { AmountRow } from './amount-row';
+import { BalanceSummary } from './balance-summary';
+import { describePayoutDate } from './describe-payout-date';
+import { useBalanceQuery, usePayoutsQuery, useSalesQuery } from './sale-queries';
+import { PayoutStatusBadge, SaleStatusBadge } from './status-badges';
+
+const tabs = [
+  { value: 'sales', label: 'Sales' },
+  { value: 'payouts', label: 'Payouts' },
+] as const;
+
+export function SalesScreen(): ReactNode {
+  const { files } = usePlatform();
+  const [tab, setTab] = useState<(typeof tabs)[number]['value']>('sales');
+  const balanceQuery = useBalanceQuery();
+  const salesQuery = useSalesQuery();
+  const payoutsQuery = usePayoutsQuery();
+  const exportSales = useApiMutation({
+    async mutationFn() {
+      const content = await api.get('/v1/exports/sales.csv', { parseAs: 'arrayBuffer' });
+      await files.saveFile({
+        name: 'sales.csv',
+        mimeType: 'text/csv',
+        content: new Uint8Array(content),
+      });
+    },
+  });
+  const balance = balanceQuery.data;
+  const hasListError = (tab === 'sales' ? salesQuery : payoutsQuery).isError;
+
+  return (
+    <Screen
+      title="Sales and payouts"
+      backHref="/account"
+      scroll={false}
+      actions={
+        <IconButton
+          icon={Download}
+          label="Export sales as CSV"
+          requiresNetwork
+          disabled={!salesQuery.data?.totalCount}
+          onPress={() => exportSales.mutate()}
+        />
+      }
+    >
+      {!hasListError && <ErrorBanner inset query={balanceQuery} />}
+      {balance && <BalanceSummary balance={balance} />}
+      <Tabs tabs={tabs} value={tab} onChange={setTab} />
+      {tab === 'sales' && (
+        <PagedList
+          query={salesQuery}
+          renderItem={(sale) => (
+            <AmountRow
+              name={sale.name}
+              subtitle={formatDate(sale.createdAt)}
+              amount={formatAskingPrice(sale.priceMinor, sale.currency)}
+              detail={<SaleStatusBadge sale={sale} />}
+              href={`/sales/${sale.id}`}
+            />
+          )}
+          emptyState={
+            <EmptyState
+              icon={Banknote}
+              title="No sales yet"
+              message="When a buyer pays for one of your names, the sale appears here."
+            >
+              <Button
+                variant="primary"
+                label="Sell a name"
+                onPress={() => router.dismissTo('/sell')}
+              />
+            </EmptyState>
+          }
+        />
+      )}
+      {tab === 'payouts' && (
+        <PagedList
+          query={payoutsQuery}
+          renderItem={(payout) => (
+            <AmountRow
+              name={payout.name}
+              subtitle={describePayoutDate(payout)}
+              amount={formatMoney(payout.amountMinor, payout.currency)}
+              detail={<PayoutStatusBadge status={payout.status} />}
+              href={`/sales/${payout.saleId}`}
+            />
+          )}
+          emptyState={
+            <EmptyState
+              icon={Banknote}
+              title="No payouts yet"
+              message={
+                balance &&
+                `We pay you ${formatCount(balance.payoutDelayDays, 'day')} after each sale.`
+              }
+            />
+          }
+        />
+      )}
+    </Screen>
+  );
+}
