@@ -6,6 +6,7 @@ import { seedUser } from '../seed/seed-user';
 import { seedDemoDomains } from './domains';
 import { seedDemoPayments } from './payments';
 import { seedDemoZonesAndListings } from './zones-and-listings';
+import { seedDemoTransfers } from './transfers';
 
 export const DEMO_CREDENTIALS = { email: 'demo@example.com', password: 'ten-thousand-names' };
 
@@ -26,4 +27,5 @@ export async function seedDemoAccount(context: Context, fakes: Fakes): Promise<v
   await seedDemoPayments(context, fakes, userId);
   await seedDemoDomains(context, fakes, userId, contactId);
   await seedDemoZonesAndListings(context, userId);
+  await seedDemoTransfers(context, fakes, { userId, email: DEMO_CREDENTIALS.email });
 }

@@ -1,16 +1,18 @@
 import { getYearRange } from '@domain-manager/core/pricing/get-year-range';
 import { keyBy, zip } from 'es-toolkit';
+import { sql } from 'kysely';
 import type { Context } from '../../infrastructure/context';
 import type { Transaction } from '../../infrastructure/database/database';
 import { NOT_OWNED_REFUSAL } from '../domains/changes/prepare-changes';
 import type { Domain } from '../domains/domain';
 import type { RegistrationItem, RegistrationResult } from '../domains/extend-registrations';
-import { findDomains, findDomainsByName } from '../domains/read-domains';
+import { selectListedDomains } from '../domains/read-domains';
 import { renewDomains } from '../domains/renew-domains';
 import { findReservations } from '../domains/reservations';
 import { restoreDomains } from '../domains/restore-domains';
 import { getRegistrarRestriction, type Refusal } from '../domains/restrictions';
 import type {
+  ItemBatch,
   ItemKind,
   ItemOutcome,
   ItemQuote,
@@ -33,7 +35,31 @@ const TRANSFER_REFUSAL: Refusal = {
   message: 'This name is being transferred away. Reject the transfer to renew it here.',
 };
 
-function getRestriction(kind: Kind, domain: Domain): Refusal | undefined {
+/** A selection can have 10,000 domains, so only these columns are read. */
+const COLUMNS = [
+  'id',
+  'name',
+  'status',
+  'registrar',
+  'suspended',
+  'expiresAt',
+  'renewalPriceMinor',
+] as const;
+
+type Term = Pick<Domain, (typeof COLUMNS)[number]>;
+
+function findTerms(
+  transaction: Transaction,
+  userId: string,
+  items: { name: string }[],
+): Promise<Term[]> {
+  return selectListedDomains(transaction, userId)
+    .select(COLUMNS)
+    .where(sql<boolean>`name = ANY(${items.map(({ name }) => name)}::text[])`)
+    .execute();
+}
+
+function getRestriction(kind: Kind, domain: Term): Refusal | undefined {
   return kind === 'restore'
     ? getRegistrarRestriction(domain, ['redemption'])
     : getRegistrarRestriction({ ...domain, suspended: false }, ['active', 'leased', 'expired']);
@@ -48,11 +74,7 @@ async function quoteDomains(
   const { domainByName, reservations, tlds } = await context.database.runAsUser(
     userId,
     async (transaction) => {
-      const domains = await findDomainsByName(
-        transaction,
-        userId,
-        items.map(({ name }) => name),
-      );
+      const domains = await findTerms(transaction, userId, items);
       return {
         domainByName: keyBy(domains, (domain) => domain.name),
         reservations: await findReservations(
@@ -102,12 +124,9 @@ async function quoteDomains(
 async function findStaleItems(
   transaction: Transaction,
   kind: Kind,
-  items: OrderItem<RenewalData>[],
+  { userId, items }: ItemBatch<RenewalData>,
 ): Promise<OrderItem<RenewalData>[]> {
-  const domains = await findDomains(
-    transaction,
-    items.map(({ data }) => data.domainId),
-  );
+  const domains = await findTerms(transaction, userId, items);
   const expiryById = new Map(
     domains
       .filter((domain) => !getRestriction(kind, domain))
@@ -129,7 +148,7 @@ export const renewItemKind: ItemKind<RenewalData> = {
   kind: 'renew',
   requiresContact: false,
   quoteItems: (context, userId, items) => quoteDomains(context, userId, 'renew', items),
-  reserveItems: (_context, transaction, { items }) => findStaleItems(transaction, 'renew', items),
+  reserveItems: (_context, transaction, batch) => findStaleItems(transaction, 'renew', batch),
   async fulfilItems(context, { items, priority }) {
     const renewals = items.map((item) => ({
       ...toRegistrationItem(item),
@@ -145,7 +164,7 @@ export const restoreItemKind: ItemKind<RenewalData> = {
   kind: 'restore',
   requiresContact: false,
   quoteItems: (context, userId, items) => quoteDomains(context, userId, 'restore', items),
-  reserveItems: (_context, transaction, { items }) => findStaleItems(transaction, 'restore', items),
+  reserveItems: (_context, transaction, batch) => findStaleItems(transaction, 'restore', batch),
   async fulfilItems(context, { items, priority }) {
     const results = await restoreDomains(context, items.map(toRegistrationItem), { priority });
     return async () => results.map(toOutcome);
