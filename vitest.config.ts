@@ -10,6 +10,7 @@ export default defineConfig({
   test: {
     // Each file builds its own server and database, so files can share loaded modules.
     isolate: false,
+    experimental: { fsModuleCache: true },
     testTimeout: 90_000,
     hookTimeout: 120_000,
     expect: { poll: { timeout: 30_000, interval: 25 } },
