@@ -160,18 +160,21 @@ test('the desktop table sorts, selects ranges and follows the keyboard', async (
 });
 
 test('a covered list stays virtualised and keeps its scroll position', async ({ page, server }) => {
-  await openAs(page, await server.createAccount({ domainCount: 1000 }));
+  const account = await server.createAccount({ domainCount: 1000 });
+  const { name } = (await account.get('/v1/domains?limit=505')).body.items.at(-1);
+  await openAs(page, account);
   await expect(page.getByRole('button', { name: /^Unlocked \d/ })).toBeVisible();
   const list = page.getByTestId('domain-list');
   const rows = page.getByTestId('domain-row');
+  const row = rows.filter({ hasText: name });
   await list.evaluate((element) => (element.scrollTop = 30_000));
-  await expect(rows.nth(8)).toBeInViewport();
-  await rows.nth(8).click();
+  await expect(row).toBeInViewport();
+  await row.click();
   await page.getByRole('switch', { name: 'Auto-renew' }).click();
   await expect(page.getByText(/On → Off|Off → On/)).toBeVisible();
   expect(await rows.count()).toBeLessThan(50);
   await page.goBack();
-  await expect(rows.nth(8)).toBeInViewport();
+  await expect(row).toBeInViewport();
   await expect(list).toHaveJSProperty('scrollTop', 30_000);
 });
 

@@ -3,7 +3,7 @@ import { ScrollView, View } from 'react-native';
 import { formatCount } from './format-count';
 import { Icon, type IconComponent } from './icon';
 import { Text } from './text';
-import { createStyles } from './theme';
+import { createStyles, useTheme } from './theme';
 import { gutter, radii } from './tokens';
 import { Touchable, type ControlProps } from './touchable';
 
@@ -56,9 +56,11 @@ export function Chip({
   );
 }
 
-/** One horizontally scrolling line of chips, with the screen's gutter. */
+/** A line of chips with the screen's gutter. It scrolls on a phone and wraps on a desktop. */
 export function ChipBar({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
+  if (useTheme().isDesktop)
+    return <View style={[styles.barContent, styles.wrappingBar]}>{children}</View>;
   return (
     <ScrollView
       horizontal
@@ -94,6 +96,7 @@ const useStyles = createStyles(({ colors, sizes }) => ({
   },
   selected: { borderColor: colors.accentTint, backgroundColor: colors.accentTint },
   count: { flexShrink: 0 },
+  wrappingBar: { flexDirection: 'row', flexWrap: 'wrap' },
   bar: { flexGrow: 0, flexShrink: 0 },
   barContent: { paddingHorizontal: gutter, gap: 6, alignItems: 'center' },
 }));

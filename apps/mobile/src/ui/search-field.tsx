@@ -16,6 +16,7 @@ export function SearchField({ trailing, ...props }: SearchFieldProps): ReactNode
       icon={Search}
       placeholder={props.label}
       enterKeyHint="search"
+      blurOnSubmit
       {...props}
       trailing={
         props.value === '' ? (

@@ -60,6 +60,8 @@ export function TextField({
           readOnly={isDisabled}
           autoCapitalize="none"
           autoCorrect={false}
+          // Focus stays in a form's field, so that a refused value can be corrected at once.
+          blurOnSubmit={!props.multiline && !props.onSubmitEditing}
           maxFontSizeMultiplier={2}
           placeholderTextColor={colors.secondary}
           {...props}

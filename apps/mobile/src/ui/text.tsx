@@ -25,6 +25,13 @@ export const fontFamilies = {
   }),
 };
 
+/** Inter's tabular figures also widen the hyphen, which would break up names such as harbor-tea. */
+function hasHyphen(children: ReactNode): boolean {
+  return Array.isArray(children)
+    ? children.some(hasHyphen)
+    : typeof children === 'string' && children.includes('-');
+}
+
 export function Text({
   variant = 'body',
   color = 'text',
@@ -42,6 +49,7 @@ export function Text({
       style={[
         variant === 'mono' ? styles.mono : styles.sans,
         variantStyles[variant],
+        hasHyphen(props.children) ? styles.proportional : styles.tabular,
         colorStyles[color],
         weight && styles[weight],
         align && styles[align],
@@ -58,7 +66,9 @@ const useColorStyles = createStyles(({ colors }) =>
 );
 
 const styles = StyleSheet.create({
-  sans: { fontFamily: fontFamilies.sans, fontVariant: ['tabular-nums'], flexShrink: 1 },
+  sans: { fontFamily: fontFamilies.sans, flexShrink: 1 },
+  tabular: { fontVariant: ['tabular-nums'] },
+  proportional: { fontVariant: ['proportional-nums'] },
   mono: { fontFamily: fontFamilies.mono, flexShrink: 1 },
   regular: { fontWeight: '400' },
   medium: { fontWeight: '500' },

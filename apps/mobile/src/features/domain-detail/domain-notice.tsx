@@ -1,5 +1,7 @@
 import type { DomainStatus } from '@domain-manager/core/domains/domain-status';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { Button } from '@/ui/button';
 import { Notice } from '@/ui/notice';
 import type { Tone } from '@/ui/tokens';
 import type { DomainViewProps } from './use-domain-detail';
@@ -42,11 +44,17 @@ export function DomainNotice({ row, domain }: DomainViewProps): ReactNode {
         message="A change to this name is waiting for the registry. We keep checking."
       />
     );
-  if (row.registrar !== null && row.status !== 'sold') {
+  if (row.registrar !== null && ['active', 'expired', 'redemption'].includes(row.status)) {
     return (
       <Notice
         message={`Registered at ${row.registrar}. Renew it and change its settings there, or transfer it in.`}
-      />
+      >
+        <Button
+          label="Transfer in"
+          requiresNetwork
+          onPress={() => router.push({ pathname: '/transfer-in', params: { names: row.name } })}
+        />
+      </Notice>
     );
   }
   const notice = STATUS_NOTICES[row.status];

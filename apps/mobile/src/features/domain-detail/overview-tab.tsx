@@ -1,6 +1,10 @@
+import { isPastStatus } from '@domain-manager/core/domains/domain-status';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { AuthCodeRow } from '@/features/auth-codes/auth-code-row';
 import { SaleSummarySection } from '@/features/listings/sale-summary-section';
+import { isRegisteredHere } from '@/features/renewals/renewal-queries';
+import { OwnershipSection } from '@/features/transfers/ownership-section';
 import { Divider } from '@/ui/layout';
 import { Section } from '@/ui/section';
 import { gutter } from '@/ui/tokens';
@@ -19,16 +23,27 @@ export function OverviewTab({
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
       <DomainNotice row={row} domain={domain} />
-      <RegistrationSection row={row} domain={domain} />
-      <Divider />
-      <Section title="Security" gap={0}>
-        <SettingSwitchRow row={row} domain={domain} field="locked" />
-      </Section>
-      <Divider />
-      <OrganiseSection row={row} domain={domain} />
-      <Divider />
-      <SaleSummarySection domain={row} onOpenSaleTab={onOpenSaleTab} />
-      <Divider />
+      {!isPastStatus(row.status) && (
+        <>
+          <RegistrationSection row={row} domain={domain} />
+          <Divider />
+          <Section title="Security" gap={0}>
+            <SettingSwitchRow row={row} domain={domain} field="locked" />
+            {isRegisteredHere(row) && <AuthCodeRow domain={row} />}
+          </Section>
+          <Divider />
+          <OrganiseSection row={row} domain={domain} />
+          <Divider />
+          <SaleSummarySection domain={row} onOpenSaleTab={onOpenSaleTab} />
+          <Divider />
+          {domain && isRegisteredHere(row) && (
+            <>
+              <OwnershipSection domain={domain} />
+              <Divider />
+            </>
+          )}
+        </>
+      )}
       <HistorySection name={row.name} />
     </ScrollView>
   );

@@ -1,6 +1,9 @@
 import { formatMoney } from '@domain-manager/core/money/format-money';
 import type { ReactNode } from 'react';
 import { getExpiryColor } from '@/features/domains/describe-domain';
+import { RenewButton } from '@/features/renewals/renew-button';
+import { isRegisteredHere } from '@/features/renewals/renewal-queries';
+import { RenewalStatus } from '@/features/renewals/renewal-status';
 import { formatDate, formatRelativeDays } from '@/ui/format-date';
 import { KeyValueRow } from '@/ui/key-value-row';
 import { Section } from '@/ui/section';
@@ -11,7 +14,19 @@ import type { DomainViewProps } from './use-domain-detail';
 export function RegistrationSection({ row, domain }: DomainViewProps): ReactNode {
   const expiryColor = getExpiryColor(row);
   return (
-    <Section title="Registration" gap={0}>
+    <Section
+      title="Registration"
+      gap={0}
+      action={
+        isRegisteredHere(row) && (
+          <RenewButton
+            variant="link"
+            label={row.status === 'redemption' ? 'Restore now' : 'Renew now'}
+            selection={{ names: [row.name] }}
+          />
+        )
+      }
+    >
       <KeyValueRow
         label="Expires"
         value={row.expiresAt === null ? 'Unknown' : formatDate(row.expiresAt)}
@@ -32,6 +47,7 @@ export function RegistrationSection({ row, domain }: DomainViewProps): ReactNode
         />
       )}
       <SettingSwitchRow row={row} domain={domain} field="autoRenew" />
+      {isRegisteredHere(row) && <RenewalStatus row={row} />}
     </Section>
   );
 }

@@ -22,6 +22,7 @@ import { areFiltersEqual } from './list/list-params';
 import { ListStoreContext, useListActions, useListState } from './list/list-store';
 import { NameFilterField } from './list/name-filter-field';
 import { SelectionBar } from './list/selection-bar';
+import { SelectionMenu } from './list/selection-menu';
 import { SortMenu } from './list/sort-menu';
 import { selectColumns, type TableColumn } from './list/table-columns';
 import { useDomainList } from './list/use-domain-list';
@@ -88,7 +89,10 @@ function DomainList(): ReactNode {
             <AddDomainButtons />
           </>
         ) : (
-          <SelectButton />
+          <>
+            <SelectionMenu matchCount={matchCount ?? 0} />
+            <SelectButton />
+          </>
         ))
       }
       toolbar={
@@ -122,7 +126,7 @@ function DomainList(): ReactNode {
                 ) : (
                   <DomainRows {...matches} columns={columns} onEndReached={list.loadNextPage} />
                 )}
-                <SelectionBar {...matches} />
+                <SelectionBar matchCount={matches.matchCount} />
               </>
             )
           }

@@ -2,6 +2,7 @@
 // dynamic import of its own screens: Expo moves each module that two chunks share, such as zod,
 // into the first load.
 export { ApiTokensScreen } from '@/features/api-tokens/api-tokens-screen';
+export { AuthCodeExportSheet } from '@/features/auth-codes/auth-code-export-sheet';
 export { JobScreen } from '@/features/bulk-jobs/job-screen';
 export { JobsScreen } from '@/features/bulk-jobs/jobs-screen';
 export { BulkUpdateScreen } from '@/features/bulk/bulk-update-screen';
@@ -20,6 +21,7 @@ export { NotificationsScreen } from '@/features/notifications/notifications-scre
 export { OrderScreen } from '@/features/orders/order-screen';
 export { OrdersScreen } from '@/features/orders/orders-screen';
 export { PaymentProfilesScreen } from '@/features/payment-profiles/payment-profiles-screen';
+export { ReauthenticationForm } from '@/features/proof/reauthentication-form';
 export { DevicesScreen } from '@/features/security/devices-screen';
 export { SecurityLogScreen } from '@/features/security/security-log-screen';
 export { SecurityScreen } from '@/features/security/security-screen';
@@ -28,7 +30,6 @@ export { ResetPasswordScreen } from '@/features/sign-in/reset-password-screen';
 export { SignInScreen } from '@/features/sign-in/sign-in-screen';
 export { SignUpScreen } from '@/features/sign-in/sign-up-screen';
 export { VerifyEmailScreen } from '@/features/sign-in/verify-email-screen';
-export { ReauthenticationForm } from '@/features/proof/reauthentication-form';
 export { CreatePushScreen } from '@/features/transfers/pushes/create-push-screen';
 export { TransferInScreen } from '@/features/transfers/transfer-in/transfer-in-screen';
 export { TransfersScreen } from '@/features/transfers/transfers-screen';

@@ -1,7 +1,12 @@
 import { useUnreadNotificationCount } from '@/features/notifications/use-unread-notification-count';
+import { useTransferActionCount } from '@/features/transfers/use-transfer-summary';
 
 /** Unread counts by the `href` of their destination. */
 export function useUnreadCounts(): Partial<Record<string, number>> {
   const notificationCount = useUnreadNotificationCount();
-  return { '/notifications': notificationCount, '/account': notificationCount };
+  return {
+    '/transfers': useTransferActionCount(),
+    '/notifications': notificationCount,
+    '/account': notificationCount,
+  };
 }

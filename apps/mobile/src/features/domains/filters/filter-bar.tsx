@@ -67,7 +67,9 @@ export function FilterBar({ rows }: { rows: readonly DomainRow[] | undefined }):
             />
           );
         })}
-        <SuggestedFilterChips rows={rows} filter={filter} onChangeFields={updateFilter} />
+        <View style={styles.suggestions}>
+          <SuggestedFilterChips rows={rows} filter={filter} onChangeFields={updateFilter} />
+        </View>
       </ChipBar>
       {openSheet === 'filters' && <ListFilterSheet onClose={closeSheet} />}
 
@@ -88,6 +90,18 @@ function ListFilterSheet({ onClose }: { onClose: () => void }): ReactNode {
   );
 }
 
-const useStyles = createStyles(({ isDesktop }) => ({
+const useStyles = createStyles(({ isDesktop, sizes }) => ({
   bar: { paddingVertical: isDesktop ? 8 : 0 },
+  // A desktop shows the suggestions that fit on the line. The sheet has them all.
+  suggestions: {
+    flexDirection: 'row',
+    gap: 6,
+    ...(isDesktop && {
+      flex: 1,
+      minWidth: 130,
+      flexWrap: 'wrap',
+      maxHeight: sizes.control,
+      overflow: 'hidden',
+    }),
+  },
 }));

@@ -2,34 +2,35 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { openBulkUpdate } from '@/features/bulk/open-bulk-update';
+import { RenewButton } from '@/features/renewals/renew-button';
 import { Button } from '@/ui/button';
 import { formatCount } from '@/ui/format-count';
 import { Text } from '@/ui/text';
 import { createStyles, useTheme } from '@/ui/theme';
 import { gutter } from '@/ui/tokens';
 import { useListActions, useListState } from './list-store';
+import { SelectionMenu } from './selection-menu';
 import { SortMenu } from './sort-menu';
-import type { DomainMatches } from './use-domain-list';
+import { useSelection } from './use-selection';
 
 /** Actions for the selection. On a desktop it is always visible, and acts on all matches until a row is selected. */
-export function SelectionBar({ matchCount }: DomainMatches): ReactNode {
+export function SelectionBar({ matchCount }: { matchCount: number }): ReactNode {
   const styles = useStyles();
   const { isDesktop } = useTheme();
   const actions = useListActions();
   const filter = useListState((state) => state.filter);
   const isSelecting = useListState((state) => state.isSelecting);
   const isAllSelected = useListState((state) => state.isAllSelected);
-  const selectedNames = useListState((state) => state.selectedNames);
+  const { selection, selectedCount } = useSelection(matchCount);
   if (!isDesktop && !isSelecting) return null;
 
-  const selectedCount = isAllSelected ? matchCount : selectedNames.size;
-  const isFilterTarget = isAllSelected || (isDesktop && selectedCount === 0);
+  const isFilterTarget = isDesktop && selectedCount === 0;
   const targetCount = isFilterTarget ? matchCount : selectedCount;
   return (
     <View style={styles.bar}>
       <View style={styles.summary}>
         <Text role="status" weight={isDesktop ? 'regular' : 'semibold'} numberOfLines={1}>
-          {isDesktop && selectedCount === 0
+          {isFilterTarget
             ? formatCount(matchCount, 'name matches', 'names match')
             : `${formatCount(selectedCount)} selected`}
         </Text>
@@ -46,14 +47,17 @@ export function SelectionBar({ matchCount }: DomainMatches): ReactNode {
           )}
         </View>
       </View>
-      {isDesktop && selectedCount === 0 && <SortMenu />}
+      {isDesktop && (isFilterTarget ? <SortMenu /> : <SelectionMenu matchCount={matchCount} />)}
+      {!isFilterTarget && (
+        <RenewButton label="Renew" selection={selection} disabled={selectedCount === 0} />
+      )}
       <Button
-        variant={isDesktop && selectedCount === 0 ? 'secondary' : 'primary'}
+        variant={isFilterTarget ? 'secondary' : 'primary'}
         label={isDesktop ? `Bulk update ${formatCount(targetCount)}` : 'Bulk update'}
         icon={isDesktop ? ListChecks : undefined}
         requiresNetwork
         disabled={targetCount === 0}
-        onPress={() => openBulkUpdate(isFilterTarget ? { filter } : { names: [...selectedNames] })}
+        onPress={() => openBulkUpdate(isFilterTarget ? { filter } : selection)}
       />
     </View>
   );

@@ -84,6 +84,6 @@ const useStyles = createStyles(({ colors, sizes }) => ({
     outlineWidth: 0,
   },
   highlightedRow: { backgroundColor: colors.accentTint },
-  activeRow: { boxShadow: `inset 3px 0 0 ${colors.accent}` },
+  activeRow: { boxShadow: `inset 0 0 0 1px ${colors.accent}` },
   checkbox: { width: 48, height: sizes.row - 1, alignItems: 'center', justifyContent: 'center' },
 }));
