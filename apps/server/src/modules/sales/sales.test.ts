@@ -1,8 +1,10 @@
+import { addHours } from 'date-fns';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { createMarketDriver } from '../../../../../test/support/market';
 import { addToCart, orderNames, readOrder } from '../../../../../test/support/orders';
 import { startTestServer } from '../../../../../test/support/test-server';
 
+import { collectLease } from './leases/collect-lease';
 import { refundSaleByName } from './refund-sale';
 
 let server;
@@ -346,7 +348,7 @@ describe('lease to own', () => {
     await market.payHostedPage(location);
     const buyer = await market.claimName(email);
     const [{ id }] = (await buyer.get('/v1/leases')).body.items;
-    return { ...listing, email, buyer, path: `/v1/leases/${id}` };
+    return { ...listing, id, email, buyer, path: `/v1/leases/${id}` };
   }
 
   async function declineCard({ name }) {
@@ -465,7 +467,10 @@ describe('lease to own', () => {
     server.fakes.paymentGateway.setEventDelivery('normal');
     expect((await buyer.get(path)).body.paidMinor).toBe(25001);
 
-    await server.advanceClock({ hours: 2 });
+    // advanceClock would also run the payment's own poll.
+    await server.fakes.clock.setTime(addHours(server.context.clock.now(), 2));
+    await collectLease(server.context, { saleId: lease.id });
+    await server.waitForTasks();
     expect((await buyer.get(path)).body).toMatchObject({ status: 'leasing', paidMinor: 50001 });
   });
 });

@@ -1,0 +1,83 @@
+import { renderScreen } from '@test/app/render-screen';
+import { createProblemResponse } from '@test/app/stub-api';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { InquiriesScreen } from './inquiries-screen';
+import { InquiryThreadScreen } from './inquiry-thread-screen';
+
+const sentAt = '2027-01-05T14:12:00Z';
+const thread = {
+  id: '1',
+  name: 'copperfern.com',
+  status: 'new',
+  unread: false,
+  buyerEmail: 'studio@example.com',
+  offerMinor: 380000,
+  currency: 'USD',
+  updatedAt: sentAt,
+  listing: { priceMinor: 480000, minOfferMinor: 200000, currency: 'USD' },
+  messages: [
+    {
+      id: 1,
+      from: 'buyer',
+      kind: 'offer',
+      body: 'Our limit.',
+      priceMinor: 380000,
+      mailText: null,
+      sentAt,
+    },
+  ],
+  checkoutLink: null,
+  otherOffers: [],
+  costMinor: 4400,
+  feePolicy: { feePercent: 5, minFeeMinor: 100 },
+  checkoutLinkDays: 7,
+};
+
+function renderThread(api) {
+  return renderScreen(<InquiryThreadScreen />, {
+    route: 'inquiries/[id]',
+    url: '/inquiries/1',
+    api: { 'GET /v1/inquiries/1': thread, ...api },
+  });
+}
+
+test('lists inquiries with their unread state, and filters by status', async () => {
+  await renderScreen(<InquiriesScreen />, {
+    api: {
+      'GET /v1/inquiries': ({ query }) => ({
+        items: query.status ? [] : [{ ...thread, unread: true }],
+        nextCursor: null,
+      }),
+    },
+  });
+  expect(await screen.findByLabelText(/^Unread, copperfern.com, \$3,800/)).toBeOnTheScreen();
+  fireEvent.press(screen.getByText('Declined'));
+  expect(await screen.findByText('No inquiries match')).toBeVisible();
+});
+
+test('shows the net proceeds before an offer is accepted', async () => {
+  const route = 'POST /v1/inquiries/1/checkout-links';
+  const { api } = await renderThread({ [route]: {} });
+  expect(await screen.findByText('$3,610.00')).toBeVisible();
+  expect(screen.getByText('Latest offer, 79% of asking')).toBeVisible();
+  fireEvent.press(screen.getByText('Send checkout · $3,800'));
+  fireEvent.press(await screen.findByText('Accept and send checkout'));
+  await waitFor(() => expect(screen.queryByText('Accept and send checkout')).toBeNull());
+  expect(api.getRequests(route)).toMatchObject([{ body: { amountMinor: 380000 } }]);
+});
+
+test('inserts a saved reply, and keeps the text when sending fails', async () => {
+  await renderThread({
+    'GET /v1/saved-replies': { items: [{ id: '1', title: 'Firm', body: 'The price is firm.' }] },
+    'POST /v1/inquiries/1/messages': createProblemResponse(
+      429,
+      'rate_limited',
+      'Too many attempts.',
+    ),
+  });
+  fireEvent.press(await screen.findByLabelText('Saved replies'));
+  fireEvent.press(await screen.findByText('Firm'));
+  fireEvent.press(screen.getByLabelText('Send reply'));
+  expect(await screen.findByText('Too many attempts.')).toBeVisible();
+  expect(screen.getByDisplayValue('The price is firm.')).toBeVisible();
+});
