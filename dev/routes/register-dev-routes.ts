@@ -6,6 +6,7 @@ import { advanceClock } from '../control-tasks';
 import type { Fakes } from '../create-fakes';
 import { seedAccount } from '../seed/seed-account';
 import { registerCheckoutLinkRoutes } from './checkout-link-routes';
+import { registerDevPage } from './dev-page';
 
 const LOOPBACK_PATTERN = /^(::1$|(::ffff:)?127\.)/;
 
@@ -43,5 +44,6 @@ export async function registerDevRoutes(api: Api, context: Context, fakes: Fakes
     },
   );
   registerCheckoutLinkRoutes(api, context, fakes);
+  registerDevPage(api, context);
   await fakes.registerRoutes(api);
 }

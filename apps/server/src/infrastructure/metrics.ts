@@ -2,7 +2,6 @@ import { fastify } from 'fastify';
 import { collectDefaultMetrics, Gauge, Histogram, Registry } from 'prom-client';
 import type { Context } from './context';
 import { hasRestoreHold } from './restore-hold';
-import type { StopFunction } from './server-module';
 
 interface Metrics {
   registry: Registry;
@@ -54,7 +53,7 @@ export function createMetrics(context: Context): Metrics {
 }
 
 /** Serves /metrics on a port of its own, which the public proxy does not reach. */
-export async function startMetricsServer(context: Context, port: number): Promise<StopFunction> {
+export async function startMetricsServer(context: Context, port: number): Promise<void> {
   const { registry } = context.getService(createMetrics);
   collectDefaultMetrics({ register: registry });
   const server = fastify();
@@ -63,5 +62,4 @@ export async function startMetricsServer(context: Context, port: number): Promis
     return registry.metrics();
   });
   await server.listen({ host: context.configuration.host, port });
-  return () => server.close();
 }

@@ -1,10 +1,12 @@
 import { ConfigurationError } from './configuration';
+import { ProblemError } from './http/problem';
 import type { StopFunction } from './server-module';
 
 const SHUTDOWN_TIMEOUT_MS = 30_000;
 
 export function exitWithError(error: NodeJS.ErrnoException): never {
-  if (error instanceof ConfigurationError) console.error(error.message);
+  if (error instanceof ConfigurationError || error instanceof ProblemError)
+    console.error(error.message);
   else if (error.code === 'EADDRINUSE')
     console.error(`${error.message}. Stop that process or set PORT.`);
   else console.error(error);
