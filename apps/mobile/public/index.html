@@ -29,7 +29,7 @@
       #root {
         display: flex;
       }
-      :focus-visible {
+      :where(:focus-visible) {
         outline: 2px solid light-dark(#2650d4, #8ca8ff);
         outline-offset: -1px;
       }

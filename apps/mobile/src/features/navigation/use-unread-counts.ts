@@ -1,3 +1,4 @@
+import { useUnreadInquiryCount } from '@/features/inquiries/use-unread-inquiry-count';
 import { useUnreadNotificationCount } from '@/features/notifications/use-unread-notification-count';
 import { useTransferActionCount } from '@/features/transfers/use-transfer-summary';
 
@@ -5,6 +6,7 @@ import { useTransferActionCount } from '@/features/transfers/use-transfer-summar
 export function useUnreadCounts(): Partial<Record<string, number>> {
   const notificationCount = useUnreadNotificationCount();
   return {
+    '/inquiries': useUnreadInquiryCount(),
     '/transfers': useTransferActionCount(),
     '/notifications': notificationCount,
     '/account': notificationCount,

@@ -1,1 +1,3 @@
-export { SearchScreen as default } from '@/features/search/search-screen';
+import { deferComponent } from '@/features/navigation/defer-component';
+
+export default deferComponent('SearchScreen');
