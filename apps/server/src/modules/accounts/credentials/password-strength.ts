@@ -9,8 +9,11 @@ const MIN_SCORE = 3;
 const MAX_ESTIMATED_LENGTH = 64;
 const PRODUCT_WORDS = ['domain', 'domains', 'manager', 'domainmanager', 'registrar', 'portfolio'];
 
+const KNOWN_WORD_REASON =
+  'it is close to a common password, your e-mail address or the name of this app';
 const REASONS_BY_PATTERN: Record<string, string> = {
-  dictionary: 'it is close to a common password, your e-mail address or the name of this app',
+  dictionary: KNOWN_WORD_REASON,
+  wordSequence: KNOWN_WORD_REASON,
   spatial: 'it follows a row of keys',
   repeat: 'it repeats itself',
   sequence: 'it uses a sequence like abc or 123',

@@ -1,0 +1,141 @@
+import { randomUUID } from 'node:crypto';
+import { API_SCOPES } from '@domain-manager/core/accounts/api-scopes';
+import { decodeJwt, SignJWT, UnsecuredJWT } from 'jose';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+import { createTokenClient, signIn } from '../support/accounts';
+import { startTestServer } from '../support/test-server';
+
+const PUBLIC_OPERATIONS = [
+  'GET /health',
+  'GET /health/live',
+  'GET /market/{name}',
+  'GET /v1/openapi.json',
+  'GET /v1/payment-return',
+  'POST /v1/auth/forgot-password',
+  'POST /v1/auth/sign-in',
+  'POST /v1/auth/sign-up',
+  'POST /v1/market/{name}/offers',
+  // Each of these verifies a token or signature of its own.
+  'GET /v1/orders/{id}/receipt',
+  'POST /v1/auth/refresh',
+  'POST /v1/auth/reset-password',
+  'POST /v1/auth/second-factor',
+  'POST /v1/auth/second-factor/options',
+  'POST /v1/auth/sign-out',
+  'POST /v1/auth/verify-email',
+  'POST /v1/claims/preview',
+  'POST /v1/claims/resend',
+  'POST /v1/payment-events',
+];
+
+let server;
+let operations;
+
+beforeAll(async () => {
+  server = await startTestServer();
+  const { paths } = (await server.anonymous.get('/v1/openapi.json')).body;
+  operations = Object.entries(paths).flatMap(([path, pathItem]) =>
+    Object.entries(pathItem).map(([method, operation]) => ({
+      name: `${method.toUpperCase()} ${path}`,
+      method,
+      url: path.replace('{name}', 'example.com').replace(/{\w+}/g, randomUUID()),
+      isPublic: operation.security.length === 0,
+      apiScopes: operation['x-api-scopes'],
+    })),
+  );
+});
+afterAll(() => server.stop());
+
+/** Returns the names of the operations that do not refuse `client` with `code`. */
+async function findUnrefused(client, candidates, code) {
+  expect(candidates.length).toBeGreaterThan(0);
+  const names = [];
+  for (const { method, url, body, name = `${method} ${url}` } of candidates) {
+    if ((await client[method](url, body)).body.code !== code) names.push(name);
+  }
+  return names.sort();
+}
+
+test('every operation outside the public list requires a token', async () => {
+  const expectedNames = PUBLIC_OPERATIONS.toSorted();
+  expect(await findUnrefused(server.anonymous, operations, 'invalid_credentials')).toEqual(
+    expectedNames,
+  );
+  expect(operations.flatMap(({ isPublic, name }) => (isPublic ? name : [])).sort()).toEqual(
+    expectedNames,
+  );
+});
+
+test('an API token is refused wherever no scope is declared, which includes all of security', async () => {
+  const owner = await server.createAccount();
+  const { body } = await owner.post('/v1/api-tokens', {
+    name: 'All',
+    scopes: API_SCOPES,
+    expiresInDays: 1,
+  });
+  const sessionOperations = operations.filter(
+    ({ isPublic, apiScopes, url }) =>
+      !isPublic &&
+      (apiScopes.length === 0 || /^\/v1\/(auth|security|account|api-tokens)|auth-code/.test(url)),
+  );
+  expect(
+    await findUnrefused(
+      createTokenClient(server, body.token),
+      sessionOperations,
+      'insufficient_scope',
+    ),
+  ).toEqual([]);
+});
+
+test('an unsigned access token, or one under another key, is refused', async () => {
+  const claims = decodeJwt((await server.createAccount()).accessToken);
+  const tokens = [
+    new UnsecuredJWT(claims).encode(),
+    await new SignJWT(claims)
+      .setProtectedHeader({ alg: 'HS256', typ: 'at+jwt' })
+      .sign(new Uint8Array(32)),
+  ];
+  for (const token of tokens)
+    expect((await createTokenClient(server, token).get('/v1/domains')).status).toBe(401);
+});
+
+test('protected actions need authentication within the last 15 minutes', async () => {
+  const owner = await server.createAccount({ names: ['protected.com', 'listed.com'] });
+  const listing = { method: 'buy_now', priceMinor: 90_000, currency: 'USD' };
+  await owner.put('/v1/domains/listed.com/listing', listing);
+  const session = await signIn(server, owner);
+  await server.advanceClock({ minutes: 15 });
+
+  const id = randomUUID();
+  const actions = [
+    ['patch', '/v1/domains/protected.com', { locked: false }],
+    ['patch', '/v1/domains/protected.com', { nameservers: ['ns1.example.net', 'ns2.example.net'] }],
+    ['put', '/v1/domains/protected.com/listing', listing],
+    ['put', '/v1/domains/listed.com/listing', { ...listing, priceMinor: 80_000 }],
+    ['post', `/v1/inquiries/${id}/checkout-links`, { amountMinor: 50_000 }],
+    ['post', `/v1/transfers/${id}/approve`, {}],
+    ['post', '/v1/api-tokens', { name: 'Script', scopes: [], expiresInDays: 1 }],
+    ['delete', `/v1/api-tokens/${id}`],
+    ['post', '/v1/security/totp', {}],
+    ['put', '/v1/security/mode', { mode: 'none' }],
+    ['put', '/v1/security/biometrics', { kind: 'keychain', secret: '0'.repeat(64) }],
+    ['post', '/v1/security/recovery-codes'],
+    ['delete', `/v1/security/devices/${id}`],
+    ['post', '/v1/security/devices/revoke-others'],
+    ['post', '/v1/account/email', { email: 'other@example.com' }],
+    ['put', '/v1/account/password', { currentPassword: owner.password, password: owner.password }],
+    ['get', '/v1/account/export'],
+  ].map(([method, url, body]) => ({ method, url, body }));
+  expect(await findUnrefused(session, actions, 'reauthentication_required')).toEqual([]);
+  expect((await session.patch('/v1/domains/protected.com', { autoRenew: false })).status).toBe(200);
+});
+
+test('responses carry security headers, also when refused', async () => {
+  const { headers } = await server.anonymous.get('/v1/domains');
+  expect(Object.fromEntries(headers)).toMatchObject({
+    'cache-control': 'no-store',
+    'content-security-policy': expect.stringMatching(/default-src 'self'.*frame-ancestors 'none'/),
+    'referrer-policy': 'same-origin',
+    'x-content-type-options': 'nosniff',
+  });
+});
