@@ -1,5 +1,5 @@
 import { formatRecordCount } from '@domain-manager/core/dns/describe-records';
-import { getRecordKey, type ZoneRecord } from '@domain-manager/core/dns/dns-record';
+import { getRecordKey, isMailRecord, type ZoneRecord } from '@domain-manager/core/dns/dns-record';
 import { isEmptyChange, type ZonePlan } from '@domain-manager/core/dns/plan-zone-change';
 import { useState, type ReactNode } from 'react';
 import { Button } from '@/ui/button';
@@ -40,6 +40,9 @@ export function ZonePlanPreview({ plan }: { plan: ZonePlan }): ReactNode {
   }
   return (
     <>
+      {plan.removed.some(isMailRecord) && (
+        <Notice tone="warning" message="Mail will stop arriving at your current mail provider." />
+      )}
       <RecordPreview verb="Removes" records={plan.removed} />
       <RecordPreview verb="Adds" records={plan.added} />
     </>

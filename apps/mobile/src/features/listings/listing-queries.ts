@@ -22,6 +22,13 @@ export function useSaleDefaultsQuery(): UseQueryResult<SaleDefaults> {
   });
 }
 
+export function useSaleFeeQuery(): UseQueryResult<ApiResponse<'get', '/v1/sale-fee'>> {
+  return useQuery({
+    queryKey: ['sale-fee'],
+    queryFn: ({ signal }) => api.get('/v1/sale-fee', { signal }),
+  });
+}
+
 export function useDomainSaleQuery(name: string): UseQueryResult<DomainSale> {
   return useQuery({
     queryKey: ['domains', 'sale', name],

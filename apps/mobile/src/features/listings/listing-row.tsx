@@ -74,7 +74,9 @@ export function ListingRow({
         trailing={holdBadge}
         onPress={openSaleTab}
         actions={
-          <Button label={price} accessibilityLabel={editLabel} requiresNetwork onPress={onEdit} />
+          <View style={styles.priceButton}>
+            <Button label={price} accessibilityLabel={editLabel} requiresNetwork onPress={onEdit} />
+          </View>
         }
       />
     );

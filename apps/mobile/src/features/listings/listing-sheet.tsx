@@ -1,8 +1,12 @@
 import { LANDING_THEME_LABELS } from '@domain-manager/core/listings/landing-themes';
-import { DEFAULT_LEASE_MONTH_COUNT } from '@domain-manager/core/listings/listing';
+import {
+  DEFAULT_LEASE_MONTH_COUNT,
+  formatAskingPrice,
+} from '@domain-manager/core/listings/listing';
 import { listingParamsSchema } from '@domain-manager/core/listings/listing-schemas';
 import { toDisplayName } from '@domain-manager/core/names/display-name';
 import { getPurchaseOptions } from '@domain-manager/core/sales/purchase-options';
+import { calculateSaleProceeds } from '@domain-manager/core/sales/sale-fee';
 import type { ReactNode } from 'react';
 import { FormCheckbox, FormMoneyField, FormSelect, FormTextField } from '@/ui/form/form-fields';
 import { FormSheet } from '@/ui/form/form-sheet';
@@ -10,7 +14,7 @@ import { useSchemaForm } from '@/ui/form/use-schema-form';
 import { Divider } from '@/ui/layout';
 import { Section } from '@/ui/section';
 import { FOR_SALE_RECORD_FIELD, THEME_OPTIONS } from './listing-options';
-import type { DomainSale } from './listing-queries';
+import { useSaleFeeQuery, type DomainSale } from './listing-queries';
 import { SaleTermsFields, type ListingFormValues } from './sale-terms-fields';
 import { useListingSubmission } from './use-listing-submission';
 
@@ -36,8 +40,9 @@ function getFormValues({
   };
 }
 
-function describeLandingChoice({ usesOurNameservers, usage }: DomainSale): string {
+function describeLandingChoice({ usesOurNameservers, isForwarded, usage }: DomainSale): string {
   if (!usesOurNameservers) return 'This works only when the domain uses our nameservers.';
+  if (isForwarded) return 'Turn forwarding off first.';
   return usage === null
     ? 'Anyone who types the name sees that it is for sale.'
     : `This name is in use (${usage}). The sale page would replace its website, but not its mail.`;
@@ -62,7 +67,12 @@ export function ListingSheet({ name, sale, onClose }: ListingSheetProps): ReactN
     defaultValues: getFormValues(sale),
     onSubmit: submitListing,
   });
-  const { currency, floorPriceMinor, autoAccept, autoCounterMinor } = form.values;
+  const { currency, priceMinor, floorPriceMinor, autoAccept, autoCounterMinor } = form.values;
+  const { data: feePolicy } = useSaleFeeQuery();
+  const proceedsHint =
+    feePolicy && priceMinor
+      ? `You receive ${formatAskingPrice(calculateSaleProceeds(priceMinor, feePolicy).netMinor, currency)} after our fee.`
+      : undefined;
   const hasOfferRules = floorPriceMinor != null || autoAccept || autoCounterMinor != null;
 
   return (
@@ -72,7 +82,7 @@ export function ListingSheet({ name, sale, onClose }: ListingSheetProps): ReactN
       submitLabel={listing?.active ? 'Save' : 'Publish listing'}
       onClose={onClose}
     >
-      <SaleTermsFields form={form} />
+      <SaleTermsFields form={form} priceHint={proceedsHint} />
       <Divider />
       <Section title="Sale page" gap={12}>
         <FormTextField

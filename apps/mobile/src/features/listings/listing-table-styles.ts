@@ -25,6 +25,7 @@ export const useListingTableStyles = createStyles(({ colors, sizes }) => {
     name: { ...cell, flex: 4 },
     count: { width: 60, textAlign: 'right' },
     terms: { ...cell, flex: 5, maxWidth: 480, minWidth: 280, marginLeft: gutter },
+    priceButton: { marginRight: gutter / 2 },
     method: { flex: 1.3 },
     amount: { flex: 1, textAlign: 'right' },
   };

@@ -12,7 +12,7 @@ import { api } from '@/api/client';
 import { openBulkUpdate } from '@/features/bulk/open-bulk-update';
 import { PagedList } from '@/query/paged-list';
 import { usePagedQuery } from '@/query/use-paged-query';
-import { Button } from '@/ui/button';
+import { Button, type ButtonProps } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { formatCount } from '@/ui/format-count';
 import { Column, Row } from '@/ui/layout';
@@ -54,10 +54,10 @@ const MENU_ITEMS: MenuItem[] = [
   { icon: Receipt, label: 'Sales and payouts', onPress: () => router.push('/sales') },
 ];
 
-function ListNamesButton(): ReactNode {
+function ListNamesButton({ variant }: Pick<ButtonProps, 'variant'>): ReactNode {
   return (
     <Button
-      variant="primary"
+      variant={variant}
       icon={Plus}
       label="List names"
       requiresNetwork
@@ -96,7 +96,7 @@ export function ListingsScreen(): ReactNode {
       actions={
         <>
           <Menu label="More selling actions" items={MENU_ITEMS} />
-          {!hasNoListings && <ListNamesButton />}
+          {!hasNoListings && <ListNamesButton variant={isDesktop ? 'primary' : 'link'} />}
         </>
       }
       toolbar={
@@ -162,7 +162,7 @@ export function ListingsScreen(): ReactNode {
               title="Nothing for sale yet"
               message="Each name that you list gets a sale page where buyers can pay or make an offer."
             >
-              <ListNamesButton />
+              <ListNamesButton variant="primary" />
             </EmptyState>
           )
         }

@@ -17,7 +17,7 @@ import {
   SubmitButton,
 } from '@/ui/form/form-fields';
 import { useSchemaForm } from '@/ui/form/use-schema-form';
-import { Row } from '@/ui/layout';
+import { Divider, Row } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
 import { UnsavedChangesGuard } from '@/ui/unsaved-changes-guard';
@@ -70,6 +70,7 @@ function SaleDefaultsForm({ defaults }: { defaults: SaleDefaults }): ReactNode {
           }
         />
       </Section>
+      <Divider />
       <Section
         title="Sale page"
         description="Applies to every listing that has no theme or headline of its own."

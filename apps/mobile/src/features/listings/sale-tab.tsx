@@ -1,6 +1,7 @@
 import { formatAskingPrice, SALE_METHOD_LABELS } from '@domain-manager/core/listings/listing';
 import { toDisplayName } from '@domain-manager/core/names/display-name';
 import { calculateFirstInstallment } from '@domain-manager/core/sales/lease-schedule';
+import { router } from 'expo-router';
 import Copy from 'lucide-react-native/icons/copy';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import Tag from 'lucide-react-native/icons/tag';
@@ -76,7 +77,11 @@ function ListingDetails({ listing, onEdit }: { listing: Listing; onEdit: () => v
       <StatTiles
         tiles={[
           { label: 'views', value: formatCount(listing.viewCount) },
-          { label: 'offers', value: formatCount(listing.offerCount) },
+          {
+            label: 'offers',
+            value: formatCount(listing.offerCount),
+            onPress: () => router.dismissTo(`/inquiries?name=${listing.name}`),
+          },
         ]}
       />
       <Section title="Listing" gap={0}>
@@ -85,7 +90,7 @@ function ListingDetails({ listing, onEdit }: { listing: Listing; onEdit: () => v
         {listing.method === 'lease_to_own' && priceMinor !== null && (
           <KeyValueRow
             label="Lease"
-            value={`${formatAmount(calculateFirstInstallment(priceMinor, leaseMonthCount))} for ${leaseMonthCount} months`}
+            value={`${formatAmount(calculateFirstInstallment(priceMinor, leaseMonthCount))} a month, ${leaseMonthCount} months`}
           />
         )}
         <KeyValueRow label="Minimum offer" value={formatAmount(listing.minOfferMinor)} />

@@ -31,6 +31,7 @@ const saleSchema = z.object({
   defaults: saleDefaultsSchema,
   cost: z.object({ amountMinor: z.number(), currency: currencySchema }).nullable(),
   usesOurNameservers: z.boolean(),
+  isForwarded: z.boolean(),
   usage: z.string().nullable().describe('What the name is in use for, such as "2 MX records".'),
   unavailableReason: z.string().nullable().describe('Why the name cannot be listed.'),
 });
@@ -129,6 +130,7 @@ export function registerListingRoutes(api: Api, context: Context): void {
           defaults: await getSaleDefaults(transaction, userId),
           cost: (await readCosts(transaction, [domain]))(domain),
           usesOurNameservers: usesOurNameservers(context, domain),
+          isForwarded: domain.forwardingUrl !== null,
           usage: (await findUsage(scope, [domain])).detailById.get(domain.id) ?? null,
           unavailableReason: getListingRestriction(domain)?.message ?? null,
         };
