@@ -6,7 +6,10 @@ import type {
   Registry,
   RegistryCall,
 } from '@domain-manager/server/interfaces/registry';
-import { createDomainCheck } from '@domain-manager/server/interfaces/registry-results';
+import {
+  createDomainCheck,
+  createRegistryFailure,
+} from '@domain-manager/server/interfaces/registry-results';
 import { utc } from '@date-fns/utc';
 import { isSameDay } from 'date-fns/isSameDay';
 import { getNameFixture } from '../../fixtures/registry-names';
@@ -119,8 +122,10 @@ export function createDomainCommands(runner: CommandRunner): DomainCommands {
       setFields({ method: 'updateContacts', name, options }, { contacts }),
     setDsRecords: (name, dsRecords, options) =>
       setFields({ method: 'setDsRecords', name, options }, { dsRecords }),
-    upsertDns: (name, dnsRecords, options) =>
-      setFields({ method: 'upsertDns', name, options }, { dnsRecords }),
+    upsertDns: async (name, dnsRecords, options) =>
+      settings.capabilities.hostedDns
+        ? setFields({ method: 'upsertDns', name, options }, { dnsRecords })
+        : createRegistryFailure('unsupported'),
     getDsRecords: (name, options) =>
       runDomainCommand({ method: 'getDsRecords', name, options }, ({ dsRecords = [] }) => ({
         records: [...dsRecords],

@@ -145,7 +145,7 @@ export interface CheckOptions extends CallOptions {
 }
 
 export interface PurchaseOptions extends CallOptions {
-  /** What the user paid for the whole term. A higher current price fails with `price_exceeded`. */
+  /** What the user paid for the whole term. A higher cost fails with `price_exceeded`. */
   maxTotalMinor?: number;
 }
 
