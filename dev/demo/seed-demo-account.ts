@@ -5,6 +5,7 @@ import { seedPaymentProfile } from '../seed/seed-payment-profile';
 import { seedUser } from '../seed/seed-user';
 import { seedDemoDomains } from './domains';
 import { seedDemoPayments } from './payments';
+import { seedDemoSales } from './sales';
 import { seedDemoZonesAndListings } from './zones-and-listings';
 import { seedDemoTransfers } from './transfers';
 
@@ -27,5 +28,6 @@ export async function seedDemoAccount(context: Context, fakes: Fakes): Promise<v
   await seedDemoPayments(context, fakes, userId);
   await seedDemoDomains(context, fakes, userId, contactId);
   await seedDemoZonesAndListings(context, userId);
+  await seedDemoSales(context, fakes, userId, DEMO_CREDENTIALS);
   await seedDemoTransfers(context, fakes, { userId, email: DEMO_CREDENTIALS.email });
 }

@@ -1,6 +1,6 @@
 import { readDelimitedText, type DelimitedRow } from '../text/read-delimited-text';
 import {
-  MAX_UPLOAD_BYTE_COUNT,
+  exceedsUploadLimits,
   MAX_UPLOAD_ROW_COUNT,
   UPLOAD_LIMIT_MESSAGE,
 } from '../text/upload-limits';
@@ -47,7 +47,7 @@ function extractEntries(text: string): string[] {
 
 /** Reads names from a pasted list, in any layout, or from the domain column of an export. */
 export function parseNameList(text: string): NameListResult {
-  if (text.length > MAX_UPLOAD_BYTE_COUNT) return { ok: false, message: UPLOAD_LIMIT_MESSAGE };
+  if (exceedsUploadLimits(text)) return { ok: false, message: UPLOAD_LIMIT_MESSAGE };
   if (text.slice(0, 8).includes('\0')) return { ok: false, message: BINARY_FILE_MESSAGE };
 
   const allRows = readDelimitedText(text, MAX_UPLOAD_ROW_COUNT + SAMPLE_ROW_COUNT);

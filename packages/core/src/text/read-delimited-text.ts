@@ -13,16 +13,20 @@ const SAMPLE_ROW_COUNT = 100;
 const SEPARATOR_DIRECTIVE = /^"?sep=(.)"?[^\w\n]*$/im;
 /** A code fence, or the rule below a table's header. */
 const MARKDOWN_LINE = /^(?:```\w*[ \t]*|\|[-:| ]+)$/gm;
+const QUOTED_FIELD = /(^|[\t;,|]) *(?:"[^"]*")+/gm;
 const FORMULA_ESCAPE = /^'(?=[' ]*[=+\-@])/;
 
 /** Chooses the delimiter that gives the most rows one width, so title rows do not decide it. */
 function detectDelimiter(text: string): string {
-  const sample = text.slice(0, SAMPLE_LENGTH);
+  const sampleLines = text
+    .slice(0, SAMPLE_LENGTH)
+    .replace(QUOTED_FIELD, '$1')
+    .split('\n', SAMPLE_ROW_COUNT);
   let best = { delimiter: ',', rowCount: 0 };
   for (const delimiter of DELIMITERS) {
     const rowCountByWidth = new Map<number, number>();
-    const options = { delimiter, newline: '\n', preview: SAMPLE_ROW_COUNT } as const;
-    for (const { length: width } of Papa.parse<string[]>(sample, options).data) {
+    for (const sampleLine of sampleLines) {
+      const width = sampleLine.split(delimiter).length;
       if (width < 2) continue;
       const rowCount = (rowCountByWidth.get(width) ?? 0) + 1;
       rowCountByWidth.set(width, rowCount);
@@ -35,7 +39,8 @@ function detectDelimiter(text: string): string {
 /** papaparse recognizes an opening quote only directly after the delimiter. */
 function removeSpacesBeforeQuotes(text: string, delimiter: string): string {
   if (!text.includes(' "')) return text;
-  const quotedField = new RegExp(`(^|[${delimiter}]) *("[^"]*(?:""[^"]*)*")`, 'gm');
+  // The bounded repetition keeps the regular expression's stack from overflowing.
+  const quotedField = new RegExp(`(^|[${delimiter}]) *("[^"]*(?:""[^"]*){0,10000}")`, 'gm');
   return text.replace(quotedField, '$1$2');
 }
 

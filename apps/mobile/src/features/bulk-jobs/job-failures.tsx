@@ -2,9 +2,10 @@ import { router } from 'expo-router';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Download from 'lucide-react-native/icons/download';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { ItemPreview } from '@/features/bulk/item-preview';
 import { Button } from '@/ui/button';
+import { Checkbox } from '@/ui/checkbox';
 import { DomainName } from '@/ui/domain-name';
 import { formatCount } from '@/ui/format-count';
 import { Icon } from '@/ui/icon';
@@ -15,7 +16,11 @@ import { useExportFailures, useJobCommand, useJobFailures, type Job } from './jo
 export function JobFailures({ job }: { job: Job }): ReactNode {
   const failuresQuery = useJobFailures(job.id);
   const exportFailures = useExportFailures(job.id);
-  const retryJob = useJobCommand(job.id, 'retry');
+  const [includeInUse, setIncludeInUse] = useState(false);
+  const retryJob = useJobCommand(job.id, 'retry', includeInUse);
+  const hasNamesInUse = failuresQuery.data?.items.some(
+    ({ errorCode }) => errorCode === 'domain_in_use',
+  );
   return (
     <Column gap={12}>
       <ItemPreview
@@ -30,6 +35,14 @@ export function JobFailures({ job }: { job: Job }): ReactNode {
           />
         )}
       />
+      {hasNamesInUse && job.retryJobId === null && (
+        <Checkbox
+          label="Include names in use when retrying"
+          description="Their website or mail could stop."
+          value={includeInUse}
+          onChange={setIncludeInUse}
+        />
+      )}
       <Row>
         <Button
           fill

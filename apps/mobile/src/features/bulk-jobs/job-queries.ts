@@ -47,9 +47,14 @@ export function useJobFailures(id: string): PagedQuery<JobItem> {
 export function useJobCommand(
   id: string,
   command: 'cancel' | 'retry' | 'revert',
+  includeInUse = false,
 ): UseMutationResult<Job, Error, void> {
+  const params = { path: { id } };
   return useApiMutation({
-    mutationFn: () => api.post(`/v1/bulk-jobs/{id}/${command}`, { params: { path: { id } } }),
+    mutationFn: () =>
+      command === 'retry'
+        ? api.post('/v1/bulk-jobs/{id}/retry', { params, body: { includeInUse } })
+        : api.post(`/v1/bulk-jobs/{id}/${command}`, { params }),
     invalidates: [['bulk-jobs']],
     onSuccess(job) {
       if (job.id !== id) router.replace(`/bulk-jobs/${job.id}`);

@@ -18,12 +18,13 @@ import { useJobs, type Job } from './job-queries';
 function JobRow({ job }: { job: Job }): ReactNode {
   const progress =
     job.processedCount < job.totalCount ? `${formatCount(job.processedCount)} of ` : '';
+  const time = formatDateTime(job.createdAt).replaceAll(' ', '\u00a0');
   return (
     <ListRow
       bordered
       icon={findBulkAction(job.action)?.icon ?? ListChecks}
       title={getJobTitle(job)}
-      subtitle={`${progress}${formatCount(job.totalCount, 'domain')} · ${formatDateTime(job.createdAt)}`}
+      subtitle={`${progress}${formatCount(job.totalCount, 'domain')} · ${time}`}
       trailing={<Badge {...getJobBadge(job)} />}
       onPress={() => router.push(`/bulk-jobs/${job.id}`)}
     />

@@ -37,7 +37,8 @@ const JOB = {
 };
 
 const createPage = (items) => ({ items, totalCount: items.length, nextCursor: null });
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+const pressButton = async (name) =>
+  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
 
 test('goes from a pasted list through the review to the job', async () => {
   const { getPathname } = await renderScreen(<BulkUpdateScreen />, {

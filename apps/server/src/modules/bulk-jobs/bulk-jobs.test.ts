@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { afterAll, afterEach, describe, expect, test, vi } from 'vitest';
-import { startTestServer } from '../../../../../test/support/test-server';
+import { createHttpClient, startTestServer } from '../../../../../test/support/test-server';
 import { updateDomains } from '../domains/update-domains';
 
 const NAMESERVERS = ['ns1.example.net', 'ns2.example.net'];
@@ -205,6 +205,8 @@ describe('jobs', () => {
     expect(await listFailures(account, job)).toMatchObject([
       { name: 'hosted-elsewhere.com', errorCode: 'domain_in_use' },
     ]);
+    const retry = await account.post(`/v1/bulk-jobs/${job.id}/retry`, { includeInUse: true });
+    expect((await waitForJob(account, retry.body)).succeededCount).toBe(1);
   });
 
   test('on the same domains lose no update, and the later value wins', async () => {
@@ -289,6 +291,39 @@ describe('jobs', () => {
         account.userId,
       ]),
     ).toEqual([]);
+  });
+
+  test("stay within an API token's scope, and never unlock for one", async () => {
+    const account = await server.createAccount({ names: ['scripted.com'] });
+    const { body } = await account.post('/v1/api-tokens', {
+      name: 'Script',
+      scopes: ['read', 'domains'],
+      expiresInDays: 30,
+    });
+    const script = createHttpClient(server.url, () => body.token);
+
+    expect((await runJob(script, DISABLE_AUTO_RENEW)).succeededCount).toBe(1);
+    expect((await startJob(script, SET_NAMESERVERS)).code).toBe('insufficient_scope');
+    expect((await startJob(script, { action: 'set_lock', params: { locked: false } })).code).toBe(
+      'insufficient_scope',
+    );
+    expect((await script.get('/v1/domains/scripted.com/history')).body.items).toMatchObject([
+      { actor: 'api_token' },
+    ]);
+  });
+
+  test('leave no item or history behind when their user is deleted', async () => {
+    const account = await server.createAccount({ domainCount: 2 });
+    const listRows = () =>
+      server.queryRows(
+        'SELECT 1 FROM bulk_job_items WHERE user_id = $1 UNION ALL SELECT 1 FROM domain_changes WHERE user_id = $1',
+        [account.userId],
+      );
+    await runJob(account, DISABLE_AUTO_RENEW);
+    expect(await listRows()).toHaveLength(4);
+
+    await server.queryRows('DELETE FROM users WHERE id = $1', [account.userId]);
+    expect(await listRows()).toEqual([]);
   });
 
   test('need recent authentication to unlock, by an undo too', async () => {

@@ -1,6 +1,5 @@
 import { MAX_BULK_DOMAIN_COUNT } from '@domain-manager/core/bulk/bulk-limit';
 import { formatCsv } from '@domain-manager/core/text/format-csv';
-import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import type { Context } from '../../infrastructure/context';
 import type { Transaction } from '../../infrastructure/database/database';
@@ -15,13 +14,6 @@ import { getJobResponse, jobSchema, listJobs, type JobResponse } from './read-jo
 import { retryJob } from './retry-job';
 import { revertJob } from './revert-job';
 
-type JobOperation = (
-  context: Context,
-  transaction: Transaction,
-  request: FastifyRequest,
-  id: string,
-) => Promise<JobKey>;
-
 const tags = ['Bulk updates'];
 const params = z.object({ id: z.uuid() });
 const response = { 200: jobSchema };
@@ -29,13 +21,12 @@ const response = { 200: jobSchema };
 export function registerJobRoutes(api: Api, context: Context): void {
   const { database } = context;
 
-  function runOperation(
-    operation: JobOperation,
-    request: FastifyRequest,
-    id: string,
+  function respondWithJob(
+    userId: string,
+    operation: (transaction: Transaction) => Promise<JobKey>,
   ): Promise<JobResponse> {
-    return database.runAsUser(request.userId, async (transaction) =>
-      getJobResponse(context, transaction, await operation(context, transaction, request, id)),
+    return database.runAsUser(userId, async (transaction) =>
+      getJobResponse(context, transaction, await operation(transaction)),
     );
   }
 
@@ -51,7 +42,10 @@ export function registerJobRoutes(api: Api, context: Context): void {
         response,
       },
     },
-    (request) => runOperation(confirmPlan, request, request.body.planId),
+    (request) =>
+      respondWithJob(request.userId, (transaction) =>
+        confirmPlan(context, transaction, request, request.body.planId),
+      ),
   );
 
   api.get(
@@ -84,16 +78,28 @@ export function registerJobRoutes(api: Api, context: Context): void {
   api.post(
     '/v1/bulk-jobs/:id/cancel',
     { config: CHANGE_ROUTE_CONFIG, schema: { summary: 'Stop a job', tags, params, response } },
-    (request) => runOperation(cancelJob, request, request.params.id),
+    (request) =>
+      respondWithJob(request.userId, (transaction) =>
+        cancelJob(context, transaction, request, request.params.id),
+      ),
   );
 
   api.post(
     '/v1/bulk-jobs/:id/retry',
     {
       config: CHANGE_ROUTE_CONFIG,
-      schema: { summary: "Retry a job's failures, as a new job", tags, params, response },
+      schema: {
+        summary: "Retry a job's failures, as a new job",
+        tags,
+        params,
+        body: z.object({ includeInUse: z.boolean().optional() }).nullish(),
+        response,
+      },
     },
-    (request) => runOperation(retryJob, request, request.params.id),
+    (request) =>
+      respondWithJob(request.userId, (transaction) =>
+        retryJob(context, transaction, request, request.params.id, request.body?.includeInUse),
+      ),
   );
 
   api.post(
@@ -102,7 +108,10 @@ export function registerJobRoutes(api: Api, context: Context): void {
       config: CHANGE_ROUTE_CONFIG,
       schema: { summary: 'Undo a job, as a new job', tags, params, response },
     },
-    (request) => runOperation(revertJob, request, request.params.id),
+    (request) =>
+      respondWithJob(request.userId, (transaction) =>
+        revertJob(context, transaction, request, request.params.id),
+      ),
   );
 
   api.get(

@@ -14,11 +14,15 @@ export async function retryJob(
   transaction: Transaction,
   request: FastifyRequest,
   id: string,
+  includeInUse = false,
 ): Promise<JobKey> {
   const source = await getJob(transaction, { userId: request.userId, id });
   if (!source.finishedAt)
     throw new ProblemError(409, 'job_unfinished', 'Wait for this update to finish, then retry.');
-  const targets = await listFailedTargets(transaction, source);
+  const targets = (await listFailedTargets(transaction, source)).map((target) => ({
+    ...target,
+    allowsCutOff: target.allowsCutOff || includeInUse,
+  }));
   if (targets.length === 0)
     throw new ProblemError(409, 'no_failures', 'This update has no failures to retry.');
   const fields = {

@@ -7,6 +7,7 @@ import { moveDomains } from './move-domains';
 import { findDomains } from './read-domains';
 import { renewDomains } from './renew-domains';
 import { reserveDomains } from './reservations';
+import { restoreDomains } from './restore-domains';
 import { updateDomains } from './update-domains';
 
 const NAMESERVERS = ['ns1.example.net', 'ns2.example.net'];
@@ -270,4 +271,29 @@ describe('renewDomains', () => {
       expect(await renewDomains(context, items)).toEqual([renewed]);
     },
   );
+});
+
+test('restoreDomains returns a lapsed name to its lease, once, after a timeout', async () => {
+  const expiresAt = new Date(context.clock.now().getTime() - 1000);
+  const { id, name, path } = await createDomain('lapsed-lease.com', {
+    status: 'leased',
+    underLease: true,
+    expiresAt,
+  });
+  await fakes.registry.deleteDomain(name);
+  await runAsSystem((transaction) =>
+    updateDomains(context, transaction, [{ id, status: 'redemption' }]),
+  );
+  await fakes.registry.injectFault({
+    name,
+    method: 'restoreDomain',
+    kind: 'timeout_after',
+    count: 1,
+  });
+  const items = [{ domainId: id, ownerKey: 'restore' }];
+
+  expect(await restoreDomains(context, items)).toEqual([{ outcome: 'pending' }]);
+  expect(await restoreDomains(context, items)).toMatchObject([{ outcome: 'ok' }]);
+  expect(countCalls('restoreDomain', name)).toBe(1);
+  expect((await owner.get(path)).body).toMatchObject({ status: 'leased', pendingOperation: null });
 });

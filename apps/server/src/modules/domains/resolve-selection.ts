@@ -42,8 +42,9 @@ export async function resolveSelection(
   const names = new Set<string>();
   for (const input of inputs) {
     const result = normalizeNameSyntax(input);
-    if (result.ok) enforceLimit(names.add(result.name).size);
+    if (result.ok) names.add(result.name);
     else if (result.code !== 'empty') reasonByEntry.set(input.trim(), result.message);
+    enforceLimit(Math.max(names.size, reasonByEntry.size));
   }
   const domains = await findDomainsByName(transaction, userId, [...names]);
   for (const { name } of domains) names.delete(name);

@@ -1,5 +1,5 @@
 import Clock from 'lucide-react-native/icons/clock';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { Button } from '@/ui/button';
 import { formatCount } from '@/ui/format-count';
 import { Column } from '@/ui/layout';
@@ -23,6 +23,8 @@ import {
 } from './plan-queries';
 
 const MIN_NOTED_DURATION_SECONDS = 60;
+/** Confirm appears where Review was, so the second half of a double tap must not reach it. */
+const CONFIRM_DELAY_MS = 400;
 
 interface PlanProps {
   action: BulkAction;
@@ -88,7 +90,13 @@ export function ReviewStep({
   ] as const;
   const [visibleGroup, setVisibleGroup] = useState(groups.find(({ count }) => count > 0));
   const [inclusion, setInclusion] = useState<Inclusion>([]);
+  const [isConfirmEnabled, setIsConfirmEnabled] = useState(false);
   const confirmPlan = useConfirmPlan(plan, onStarted);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setIsConfirmEnabled(true), CONFIRM_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   const omittedCount = inclusion === 'all' ? 0 : plan.inUseCount - inclusion.length;
   const changeCount = candidateCount - omittedCount;
@@ -107,7 +115,7 @@ export function ReviewStep({
             variant="primary"
             label={`Confirm ${formatCount(changeCount, 'change')}`}
             requiresNetwork
-            disabled={changeCount === 0}
+            disabled={changeCount === 0 || !isConfirmEnabled}
             loading={confirmPlan.isPending}
             onPress={() => confirmPlan.mutate(inclusion)}
           />

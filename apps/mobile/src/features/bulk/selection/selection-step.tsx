@@ -1,5 +1,6 @@
 import { BULK_LIMIT_MESSAGE, MAX_BULK_DOMAIN_COUNT } from '@domain-manager/core/bulk/bulk-limit';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { Button } from '@/ui/button';
 import { formatCount } from '@/ui/format-count';
 import { Notice } from '@/ui/notice';
@@ -40,7 +41,9 @@ export function SelectionStep({
       backHref="/domains"
       actions={<StepLabel stepNumber={1} />}
       toolbar={
-        <Tabs tabs={tabs} value={draft.source} onChange={(source) => onChange({ source })} />
+        <View style={{ marginBottom: 8 }}>
+          <Tabs tabs={tabs} value={draft.source} onChange={(source) => onChange({ source })} />
+        </View>
       }
       footer={
         <>
