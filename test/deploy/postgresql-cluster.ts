@@ -75,11 +75,13 @@ export async function startArchivedCluster() {
     getUrl: (role) => `postgres://${role}@127.0.0.1:${port}/domain_manager`,
     runPsql: (...psqlArguments) => runPsql('--dbname', 'domain_manager', ...psqlArguments),
     createBaseBackup: () => runCommand('deploy/postgresql/create-base-backup', 'backup'),
-    async waitForArchive() {
+    /** Archives the WAL written so far, and none that is written later. */
+    async finishArchiving() {
       const walFile = runPsql('-c', 'SELECT pg_walfile_name(pg_switch_wal())');
       await expect
         .poll(() => runCommand('ls', 'data/pg_wal/archive_status'))
         .toContain(`${walFile}.done`);
+      runPsql('-c', `ALTER SYSTEM SET archive_command = ''`, '-c', 'SELECT pg_reload_conf()');
     },
     /** Loses the data directory, with any WAL that is not archived, and starts from the backup. */
     async destroyAndRestore() {
