@@ -9,6 +9,7 @@ import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 import { useSession } from '@/api/session';
 import { usePlatform } from '@/platform/platform-context';
 import { createAccountStorage, type AccountStorage } from './account-storage';
+import { useConnectivity } from './connectivity';
 import { createQueryClient } from './create-query-client';
 import { refetchOnEvents } from './refetch-on-events';
 
@@ -58,7 +59,9 @@ export function AccountQueryProvider({
   useEffect(() => refetchOnEvents(queryClient), [queryClient]);
   useEffect(
     () => () => {
-      if (useSession.getState().user?.id !== userId) queryClient.clear();
+      if (useSession.getState().user?.id === userId) return;
+      queryClient.clear();
+      useConnectivity.setState({ syncedAt: null });
     },
     [queryClient, userId],
   );

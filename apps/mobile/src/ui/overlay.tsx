@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   Modal,
+  Platform,
   Pressable,
   StyleSheet,
   useWindowDimensions,
@@ -62,7 +63,8 @@ export function Overlay({ label, onClose, width, anchor, children }: OverlayProp
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={label}
-      animationType={isDesktop ? 'none' : 'fade'}
+      // iOS cannot present a sheet while the menu that opened it is still fading out.
+      animationType={isDesktop || Platform.OS === 'ios' ? 'none' : 'fade'}
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView

@@ -1,3 +1,4 @@
+import { router, usePathname } from 'expo-router';
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -25,6 +26,7 @@ export function TabsLayout(): ReactNode {
 
 function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const styles = useStyles();
+  const pathname = usePathname();
   const unreadCounts = useUnreadCounts();
   return (
     <View role="tablist" aria-label="Main" style={[styles.bar, { paddingBottom: insets.bottom }]}>
@@ -38,6 +40,8 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
           // A nested stack returns to its first screen on this event.
           navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
           if (!isSelected) navigation.navigate(route.name);
+          // A deep link leaves a stack without its first screen.
+          else if (pathname !== href && !route.state?.index) router.replace(href);
         };
         return (
           <Touchable

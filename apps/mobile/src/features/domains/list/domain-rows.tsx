@@ -13,6 +13,9 @@ import { TableRow } from './table-row';
 import type { DomainMatches } from './use-domain-list';
 import { useRowShortcuts } from './use-row-shortcuts';
 
+/** Pixels rendered beyond the viewport. Every rendered row adds to the cost of a keystroke. */
+const DRAW_DISTANCE = 120;
+
 interface DomainRowsProps extends DomainMatches {
   columns: readonly TableColumn[];
   onEndReached: () => void;
@@ -85,6 +88,7 @@ export function DomainRows({
         ref={listRef}
         testID="domain-list"
         data={rows}
+        drawDistance={DRAW_DISTANCE}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
         onEndReached={onEndReached}

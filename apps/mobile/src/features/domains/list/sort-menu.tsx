@@ -35,7 +35,7 @@ export function SortMenu(): ReactNode {
         <Touchable
           aria-label={`Sort: ${currentLabel}`}
           feedback="opacity"
-          hitSlop={8}
+
           onPress={openMenu}
           style={styles.trigger}
         >
@@ -50,5 +50,11 @@ export function SortMenu(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  trigger: { minHeight: 28, flexDirection: 'row', alignItems: 'center', gap: 4 },
+  trigger: {
+    minHeight: 44,
+    marginVertical: -6,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+  },
 });

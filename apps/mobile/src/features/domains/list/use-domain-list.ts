@@ -84,9 +84,10 @@ export function useDomainList(filter: DomainFilter, sort: DomainSort): DomainLis
   });
   const pages = pagesQuery.data?.pages;
   const firstPage = pages?.[0];
-  // The first download waits for the first page, which is all that the first paint needs.
+  // The first download waits until the first page, which is all that the user needs, is painted.
+  const isFirstPagePainted = useDebouncedValue(!pagesQuery.isPending, FETCH_DEBOUNCE_MS);
   const { syncQuery } = useReplica({
-    isSyncEnabled: replicaRows !== undefined || !pagesQuery.isPending,
+    isSyncEnabled: replicaRows !== undefined || isFirstPagePainted,
   });
 
   const sortedRows = useSortedRows(replicaRows, sort);
