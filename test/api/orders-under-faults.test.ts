@@ -168,6 +168,8 @@ test(
 
       await expectLedgerToEqualGateway();
       await Promise.all(accounts.map(expectExactlyOnceDelivery));
+      // Keeps the duration of later runs constant.
+      await server.queryRows('UPDATE domains SET auto_renew = false');
     });
     await fc.assert(property, { seed: 20_270_107, numRuns: RUN_COUNT, endOnFailure: true });
 
