@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { afterAll, afterEach, describe, expect, test, vi } from 'vitest';
+import { signIn } from '../../../../../test/support/accounts';
 import { createHttpClient, startTestServer } from '../../../../../test/support/test-server';
 import { updateDomains } from '../domains/update-domains';
 
@@ -327,12 +328,12 @@ describe('jobs', () => {
   });
 
   test('need recent authentication to unlock, by an undo too', async () => {
-    const account = await server.createAccount({ names: ['guarded.com'] });
-    await account.patch('/v1/domains/guarded.com', { locked: false });
-    await server.queryRows(
-      `UPDATE refresh_tokens SET authenticated_at = authenticated_at - interval '1 hour' WHERE user_id = $1`,
-      [account.userId],
-    );
+    const session = await signIn(server, await server.createAccount({ names: ['guarded.com'] }));
+    await session.patch('/v1/domains/guarded.com', { locked: false });
+    await server.advanceClock({ minutes: 16 });
+    const { refreshToken } = session.body;
+    const { body } = await server.anonymous.post('/v1/auth/refresh', { refreshToken });
+    const account = createHttpClient(server.url, () => body.accessToken);
     const refusal = { status: 403, code: 'reauthentication_required' };
 
     const lockJob = await runJob(account, { action: 'set_lock', params: { locked: true } });
