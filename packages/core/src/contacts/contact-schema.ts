@@ -15,15 +15,15 @@ function normalizePhone({ phone, address: { countryCode } }: Contact): string | 
 
 export const contactSchema = z
   .object({
-    firstName: createRequiredLineSchema(120, 'Enter the first name'),
-    lastName: createRequiredLineSchema(120, 'Enter the last name'),
+    firstName: createRequiredLineSchema(120, 'Enter the first name.'),
+    lastName: createRequiredLineSchema(120, 'Enter the last name.'),
     organization: createOptionalLineSchema(255),
-    email: z.string().trim().max(254).check(z.email('Enter an e-mail address')),
+    email: z.string().trim().max(254).check(z.email('Enter an e-mail address.')),
     phone: z.string().trim(),
     address: postalAddressSchema,
   })
   .refine((contact) => normalizePhone(contact) !== undefined, {
     path: ['phone'],
-    message: 'Enter a full phone number, such as +1 202 555 0142',
+    message: 'Enter a full phone number, such as +1 202 555 0142.',
   })
   .overwrite((contact) => ({ ...contact, phone: normalizePhone(contact) ?? contact.phone }));

@@ -1,3 +1,3 @@
 import { z } from 'zod';
 
-export const registrantChoiceSchema = z.object({ contactId: z.uuid('Choose a contact') });
+export const registrantChoiceSchema = z.object({ contactId: z.uuid('Choose a contact.') });

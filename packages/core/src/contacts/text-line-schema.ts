@@ -4,8 +4,8 @@ function createLineSchema(maxLength: number): z.ZodString {
   return z
     .string()
     .trim()
-    .max(maxLength, `Use at most ${maxLength} characters`)
-    .refine((line) => !/\p{Cc}/u.test(line), 'Use a single line of text');
+    .max(maxLength, `Use at most ${maxLength} characters.`)
+    .refine((line) => !/\p{Cc}/u.test(line), 'Use a single line of text.');
 }
 
 /** One line of text that must not be blank. */

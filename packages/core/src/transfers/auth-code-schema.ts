@@ -6,6 +6,6 @@ const MAX_AUTH_CODE_LENGTH = 255;
 export const authCodeSchema = z
   .string()
   .trim()
-  .min(1, 'Enter the auth code')
-  .max(MAX_AUTH_CODE_LENGTH, `An auth code has at most ${MAX_AUTH_CODE_LENGTH} characters`)
-  .refine((code) => !/[\p{Cc}\uFFFD]/u.test(code), "This auth code has a character we can't read");
+  .min(1, 'Enter the auth code.')
+  .max(MAX_AUTH_CODE_LENGTH, `An auth code has at most ${MAX_AUTH_CODE_LENGTH} characters.`)
+  .refine((code) => !/[\p{Cc}\uFFFD]/u.test(code), "This auth code has a character we can't read.");

@@ -41,7 +41,7 @@ export function parseTransferList(
     const authCode = authCodeSchema.safeParse(entry.authCode);
     const earlierRow = rowByName.get(name);
     if (!authCode.success) {
-      const reason = `${toDisplayName(name)}: ${authCode.error.issues[0]?.message}.`;
+      const reason = `${toDisplayName(name)}: ${authCode.error.issues[0]?.message}`;
       rejectedRows.push({ line, reason });
     } else if (!earlierRow) {
       rowByName.set(name, { line, name, authCode: authCode.data });

@@ -48,5 +48,5 @@ export const pushRecipientSchema = z.object({
     .trim()
     .toLowerCase()
     .max(254)
-    .check(z.email('Enter an e-mail address')),
+    .check(z.email('Enter an e-mail address.')),
 });

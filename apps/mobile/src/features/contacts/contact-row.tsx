@@ -38,7 +38,7 @@ export function ContactRow({ contact }: { contact: ContactProfile }): ReactNode 
           <Row wrap gap={6}>
             <Text weight="medium">{name}</Text>
             {contact.isDefault && <Badge tone="accent" label="Default" />}
-            <Badge label={formatCount(contact.domainCount, 'name')} />
+            {isInUse && <Badge label={formatCount(contact.domainCount, 'name')} />}
           </Row>
         }
         subtitle={`${contact.email}\n${formatAddress(contact.address)}`}

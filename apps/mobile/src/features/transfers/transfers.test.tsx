@@ -23,7 +23,7 @@ test('Transfer in validates, previews and submits the auth code unchanged', asyn
   });
   enterText('Domain name', 'Tea.com');
   await pressButton('Review transfer');
-  expect(await screen.findByText('Enter the auth code')).toBeVisible();
+  expect(await screen.findByText('Enter the auth code.')).toBeVisible();
 
   enterText('Auth code', 'Zq7"fake\'`04');
   await pressButton('Review transfer');

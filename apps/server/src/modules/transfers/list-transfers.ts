@@ -28,7 +28,7 @@ export const transferQuerySchema = pageQuerySchema.extend(
   transferSchema.pick({ direction: true, status: true }).partial().shape,
 );
 
-/** Lists open transfers first, then the latest. */
+/** Lists transfers out that need an answer, then other open transfers, then the rest. */
 export async function listTransfers(
   context: Context,
   userId: string,
@@ -46,6 +46,7 @@ export async function listTransfers(
           ELSE jsonb_array_length(zone_records) END`.as('recordCount'),
       )
       .where((builder) => builder.and({ userId, ...filter }))
+      .orderBy((builder) => builder.and({ direction: 'out', status: 'pending_approval' }), 'desc')
       .orderBy((builder) => builder('status', 'in', OPEN_TRANSFER_STATUSES), 'desc')
       .orderBy('statusChangedAt', 'desc')
       .orderBy('domainName');

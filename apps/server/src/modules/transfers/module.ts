@@ -3,7 +3,8 @@ import { accountDeletionHooks } from '../accounts/delete-account';
 import { publishRegistrantsTask } from '../contacts/tasks';
 import { domainActions } from '../domains/changes/domain-action';
 import { domainTransitionHooks } from '../domains/domain-transitions';
-import { configureDomains } from './incoming/complete-transfers';
+import { cancelUnpaidTransfers } from './incoming/cancel-transfer';
+import { configureDomains } from './incoming/configure-domains';
 import { registerTransferInRoutes } from './incoming/routes';
 import { enqueueTransferSyncs, syncTransfersIn } from './incoming/sync-transfers-in';
 import { transferPreviewer } from './incoming/transfer-previewer';
@@ -35,6 +36,7 @@ export const transfersModule: ServerModule = {
   ],
   schedules: [
     { name: 'enqueue-transfer-syncs', cron: '20 * * * *', run: enqueueTransferSyncs },
+    { name: 'cancel-unpaid-transfers', cron: '50 3 * * *', run: cancelUnpaidTransfers },
     { name: 'expire-domain-pushes', cron: '25 * * * *', run: expirePushes },
   ],
   extensions: [

@@ -209,6 +209,14 @@ describe('transfer in', () => {
     expect((await account.get('/v1/domains')).body.totalCount).toBe(1);
   });
 
+  test('cancels a transfer that stays unpaid, and deletes its code', async () => {
+    const { id } = await createTransfer(await server.createAccount(), 'abandoned.com');
+    await server.advanceClock({ days: 31 });
+    expect(await server.queryRows('SELECT * FROM transfers WHERE id = $1', [id])).toMatchObject([
+      { status: 'cancelled', authCodeCiphertext: null },
+    ]);
+  });
+
   test('refuses more than 10,000 names', async () => {
     const account = await server.createAccount();
     const items = Array.from({ length: 10_001 }, () => ({ name: 'a.com', authCode: 'x' }));

@@ -4,6 +4,7 @@ import type { Transaction } from '../../../infrastructure/database/database';
 import type { DomainInfo, RegistryResult } from '../../../interfaces/registry';
 import type { Domain, DomainUpdate } from '../../domains/domain';
 import { lockDomains } from '../../domains/read-domains';
+import { isTransientFailure } from '../../domains/registry-results';
 import { findReservations } from '../../domains/reservations';
 import { updateDomains } from '../../domains/update-domains';
 import {
@@ -26,6 +27,11 @@ interface Lookup {
  * credentials belong to another provider account, and removing names is irreversible.
  */
 const MAX_UNEXPECTED_DEPARTURE_COUNT = 5;
+
+function isUnchanged(domain: Domain, currentDomain: Domain | undefined): boolean {
+  const fields = ['status', 'expiresAt', 'nameservers', 'locked'] as const;
+  return fields.every((field) => isEqual(domain[field], currentDomain?.[field]));
+}
 
 function isMissing({ result }: Lookup): boolean {
   return result.error?.code === 'not_found' || result.error?.code === 'not_sponsored';
@@ -124,8 +130,8 @@ export async function reconcileDomains(
       const { id } = lookup.domain;
       const kind = reservations.get(id)?.kind;
       const isStable =
-        isEqual(currentById[id], lookup.domain) && kind !== 'change' && kind !== 'renewal';
-      return isStable && (lookup.result.ok || isMissing(lookup));
+        isUnchanged(lookup.domain, currentById[id]) && kind !== 'change' && kind !== 'renewal';
+      return isStable && !isTransientFailure(lookup.result);
     });
     await removeMissingDomains(context, transaction, usable.filter(isMissing));
     await correctDomains(context, transaction, usable);

@@ -1,9 +1,16 @@
+import { addUtcDays } from '@domain-manager/core/lifecycle/lifecycle-dates';
 import type { Context } from '../../../infrastructure/context';
 import { createRegistryProblem } from '../create-registry-problem';
-import { lockTransfer, requireTransferStatus, updateTransfers } from '../transfer-rows';
+import {
+  lockTransfer,
+  requireTransferStatus,
+  selectTransfers,
+  updateTransfers,
+} from '../transfer-rows';
 import { failTransfers } from './fail-transfers';
 import { syncTransfersIn } from './sync-transfers-in';
 
+const MAX_UNPAID_DAYS = 30;
 const CANCELLATION = { status: 'cancelled', reason: 'You cancelled the transfer.' } as const;
 
 export async function cancelTransfer(context: Context, userId: string, id: string): Promise<void> {
@@ -27,5 +34,22 @@ export async function cancelTransfer(context: Context, userId: string, id: strin
     if (transfer.status === 'pending_approval') {
       await failTransfers(context, transaction, [{ transfer, ...CANCELLATION }]);
     }
+  });
+}
+
+/** Cancels abandoned transfers, which deletes their auth codes. */
+export function cancelUnpaidTransfers(context: Context): Promise<void> {
+  return context.database.runAsSystem(async (transaction) => {
+    const transfers = await selectTransfers(transaction)
+      .where('status', '=', 'awaiting_payment')
+      .where('statusChangedAt', '<=', addUtcDays(context.clock.now(), -MAX_UNPAID_DAYS))
+      .forNoKeyUpdate()
+      .execute();
+    const reason = `It wasn't paid for within ${MAX_UNPAID_DAYS} days.`;
+    await updateTransfers(
+      context,
+      transaction,
+      transfers.map((transfer) => ({ transfer, status: 'cancelled', reason })),
+    );
   });
 }

@@ -1,20 +1,16 @@
-import { randomUUID } from 'node:crypto';
-import { groupBy, pick } from 'es-toolkit';
+import { pick } from 'es-toolkit';
 import type { Context } from '../../../infrastructure/context';
 import type { Transaction } from '../../../infrastructure/database/database';
-import { publishUserEvent } from '../../../infrastructure/events';
 import type { DomainInfo } from '../../../interfaces/registry';
 import { enqueueRegistrantUpdates } from '../../contacts/tasks';
 import { setLockAction } from '../../domains/actions/set-lock';
 import { setNameserversAction } from '../../domains/actions/set-nameservers';
-import { getRetryDelayMs } from '../../domains/changes/change-request';
-import { runChanges } from '../../domains/changes/run-changes';
 import { getDefaultNameservers } from '../../domains/settings';
 import { updateDomains } from '../../domains/update-domains';
 import { createNotifications } from '../../notifications/create-notifications';
 import { createTransferEvent } from '../create-transfer-event';
-import { configureDomainsTask, type ConfigureDomainsPayload } from '../tasks';
 import { updateTransfers, type Transfer } from '../transfer-rows';
+import { enqueueAction } from './configure-domains';
 
 export interface TransferCompletion {
   /** Locked and `pending_approval`. */
@@ -26,9 +22,6 @@ export interface TransferCompletion {
   mayBeSigned: boolean;
 }
 
-/** Serializes the actions, which would otherwise compete for each domain's reservation. */
-const QUEUE_NAME = 'configure-transferred-domains';
-
 function describeNameservers({ transfer, mayBeSigned }: TransferCompletion): string {
   if (!transfer.switchNameservers) {
     return 'It keeps its nameservers. If your old registrar hosted its DNS, move the records here before that service ends.';
@@ -36,33 +29,6 @@ function describeNameservers({ transfer, mayBeSigned }: TransferCompletion): str
   return mayBeSigned
     ? 'It keeps its nameservers, because it uses DNSSEC and would stop working on ours. Remove its DS records, then switch.'
     : "We're switching it to our nameservers and the DNS records that you have here.";
-}
-
-function enqueueAction(
-  transaction: Transaction,
-  completions: TransferCompletion[],
-  change: { actionName: string; params: unknown },
-): Promise<void> {
-  return configureDomainsTask.enqueueMany(
-    transaction,
-    Object.entries(groupBy(completions, ({ transfer }) => transfer.userId)).map(
-      ([userId, group]) => ({
-        queueName: QUEUE_NAME,
-        payload: {
-          request: {
-            ...change,
-            userId,
-            actor: 'system',
-            isRecentlyAuthenticated: true,
-            jobId: null,
-            ownerKey: `transfer-in:${randomUUID()}`,
-          },
-          domainIds: group.map(({ domainId }) => domainId),
-          attemptCount: 1,
-        },
-      }),
-    ),
-  );
 }
 
 /** Activates the domains, then locks them and sets their registrant and chosen nameservers. */
@@ -114,26 +80,4 @@ export async function completeTransfers(
       }),
     ),
   );
-}
-
-export async function configureDomains(
-  context: Context,
-  { request, domainIds, attemptCount }: ConfigureDomainsPayload,
-): Promise<void> {
-  const targets = domainIds.map((domainId) => ({ domainId, allowsCutOff: true }));
-  await runChanges(context, request, targets, {
-    attemptCount,
-    async recordResults(transaction, results) {
-      await publishUserEvent(transaction, request.userId, { type: 'domains' });
-      const unfinishedIds = results
-        .filter(({ outcome }) => outcome === 'busy' || outcome === 'pending')
-        .map(({ domainId }) => domainId);
-      if (unfinishedIds.length === 0) return;
-      await configureDomainsTask.enqueue(
-        transaction,
-        { request, domainIds: unfinishedIds, attemptCount: attemptCount + 1 },
-        { queueName: QUEUE_NAME, delayMs: getRetryDelayMs(attemptCount) },
-      );
-    },
-  });
 }

@@ -54,6 +54,7 @@ export function createTransfers(
       throw new ProblemError(409, 'transfer_conflict', rejectedItems[0].message);
     }
 
+    const now = context.clock.now();
     const reusedTransfers = await lockReusableTransfers(transaction, userId, names);
     await updateTransfers(
       context,
@@ -61,12 +62,12 @@ export function createTransfers(
       reusedTransfers.map((transfer) => ({
         transfer,
         status: 'awaiting_payment',
+        statusChangedAt: now,
         reason: null,
         domainId: null,
         authCodeCiphertext: ciphertextByName.get(transfer.domainName),
       })),
     );
-    const now = context.clock.now();
     await sql`
       INSERT INTO transfers
         (user_id, direction, status, created_at, status_changed_at, domain_name, auth_code_ciphertext)
