@@ -80,7 +80,7 @@ async function buyName(name) {
   await expect
     .poll(async () => (await owner.get(`/v1/orders/${order.id}`)).body.status, { interval: 200 })
     .toBe('paid');
-  return order;
+  return expectedTotalMinor;
 }
 
 function hashAllTables() {
@@ -169,11 +169,11 @@ test('registers a name over EPP, charges through Stripe and sends mail by SMTP',
   await fetch(setup.url, { redirect: 'manual' });
   paymentProfileId = (await owner.post(`/v1/payment-profile-setups/${setup.id}/complete`)).body.id;
 
-  const order = await buyName('harbor-tea.net');
+  const totalMinor = await buyName('harbor-tea.net');
 
   expect(epp.state.domains.has('harbor-tea.net')).toBe(true);
   expect(stripe.listObjects('payment_intent')).toMatchObject([
-    { amount: order.totalMinor, status: 'succeeded' },
+    { amount: totalMinor, status: 'succeeded' },
   ]);
   await expect
     .poll(() => smtp.messages.flatMap(({ recipients }) => recipients))
