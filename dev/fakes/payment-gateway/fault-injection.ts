@@ -5,7 +5,7 @@ import {
 
 export type RemoteMethods = Omit<PaymentGateway, 'limits' | 'parseEvent'>;
 
-export interface GatewayFault {
+interface GatewayFault {
   /** Defaults to every method. */
   method?: keyof RemoteMethods;
   /** `timeout_after` performs the call and then discards its response. */

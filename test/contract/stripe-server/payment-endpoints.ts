@@ -1,7 +1,7 @@
 import { sumBy } from 'es-toolkit';
 import { StripeApiError } from './stripe-state';
 
-export const USD_EXCHANGE_RATES = { usd: 1, eur: 1.1, gbp: 1.25 };
+const USD_EXCHANGE_RATES = { usd: 1, eur: 1.1, gbp: 1.25 };
 
 const CARD_ERRORS = {
   decline: { code: 'card_declined', decline_code: 'generic_decline' },

@@ -4,6 +4,7 @@ import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, test } fr
 import { seedPaymentProfile } from '../../../../../dev/seed/seed-payment-profile';
 import { addToCart, orderNames, readOrder, submitOrder } from '../../../../../test/support/orders';
 import { startTestServer } from '../../../../../test/support/test-server';
+import { deleteAccount } from '../accounts/delete-account';
 import { verifyLedger } from '../payments/verify-ledger';
 import { fulfilBatch } from './fulfil-batch';
 import { refundOrder } from './refund-order-items';
@@ -349,4 +350,29 @@ test('a receipt escapes billing details, lists refunds and expires', async () =>
   ).toBe(302);
   await server.advanceClock({ hours: 1 });
   expect((await server.anonymous.get(order.receiptUrl)).status).toBe(302);
+});
+
+test('an automatic renewal removes the same renewal from the cart', async () => {
+  const account = await server.createAccount({ names: ['renewed-once.com'] });
+  expect(
+    (await addToCart(account, ['renewed-once.com'], { kind: 'renew' })).body.items,
+  ).toHaveLength(1);
+  await server.advanceClock({ days: 237 });
+  expect((await account.get('/v1/orders')).body.items).toMatchObject([
+    { source: 'auto_renew', status: 'paid' },
+  ]);
+  expect((await account.get('/v1/cart')).body.items).toEqual([]);
+});
+
+test('an account can be deleted only after its refund has succeeded', async () => {
+  await setDefaultCard({ behavior: 'delay_refund' });
+  await orderNames(server, owner, ['fail-deletion.com']);
+  await expect(deleteAccount(server.context, owner.userId)).rejects.toMatchObject({
+    code: 'account_not_empty',
+  });
+  await server.advanceClock({ minutes: 1 });
+  await deleteAccount(server.context, owner.userId);
+  expect(
+    await server.queryRows('SELECT id FROM orders WHERE user_id = $1', [owner.userId]),
+  ).toEqual([]);
 });
