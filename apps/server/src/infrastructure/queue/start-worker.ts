@@ -55,10 +55,8 @@ export async function startWorker(
       })),
     ),
     concurrency: configuration.workerConcurrency,
-    pollInterval: 500,
+    pollInterval: 1000,
     noHandleSignals: true,
-    // One query fetches tasks for the whole process, instead of one per idle worker.
-    preset: { worker: { localQueue: { size: configuration.workerConcurrency + 1 } } },
     logger: new Logger(() => (_level, message) => logger.debug(message)),
   });
   const stopCrashRecovery = await startCrashRecovery(context, await workerPoolId);
