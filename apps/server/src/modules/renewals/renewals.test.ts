@@ -254,7 +254,7 @@ describe('auto-renewal', () => {
   });
 
   test.each(['timeout_before', 'timeout_after'])('renews once after a %s', async (kind) => {
-    const owner = await createOwner(server, { 'slow.com': { expiresAt } });
+    await createOwner(server, { 'slow.com': { expiresAt } });
     server.fakes.registry.injectFault({ method: 'renewDomain', kind, count: 1 });
     await advanceTo(server, '2027-06-01T00:00:00Z');
     await advanceTo(server, '2027-06-24T00:00:00Z');

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { Context } from '../../../infrastructure/context';
 import type { Transaction } from '../../../infrastructure/database/database';
 import type { Domain } from '../../domains/domain';
-import type { DomainQuery } from '../../domains/read-domains';
+import type { DomainQuery } from '../../domains/domain';
 import { syncTransfersInTask } from '../../transfers/tasks';
 import { reconcileAccountTask, reconcileNamesTask } from '../tasks';
 import { reconcileDomains } from './reconcile-domains';
