@@ -1,4 +1,4 @@
-export interface MxAnswer {
+interface MxAnswer {
   /** Host name without the trailing dot; empty for the null MX of RFC 7505. */
   exchange: string;
   priority: number;

@@ -2,6 +2,7 @@
 
 const MAX_CHARACTER_STRING_OCTET_COUNT = 255;
 const QUOTED_STRING = /"((?:[^"\\]|\\[^])*)"/g;
+const QUOTED_STRING_SEQUENCE = new RegExp(`^\\s*(?:${QUOTED_STRING.source}\\s*)+$`);
 
 function escapeOctet(octet: number): string {
   if (octet < 0x20 || octet > 0x7e) return `\\${String(octet).padStart(3, '0')}`;
@@ -51,7 +52,8 @@ export function unescapeText(escapedText: string): string | null {
 
 /** Returns the content of `"a" "b"`, or null when `text` is not a sequence of quoted strings. */
 export function unquoteCharacterStrings(text: string): string | null {
+  // Anchored, because searching for a string from every unclosed quote takes quadratic time.
+  if (!QUOTED_STRING_SEQUENCE.test(text)) return null;
   const strings = Array.from(text.matchAll(QUOTED_STRING), (match) => match[1]);
-  if (strings.length === 0 || text.replace(QUOTED_STRING, '').trim() !== '') return null;
   return unescapeText(strings.join(''));
 }

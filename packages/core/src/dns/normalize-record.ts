@@ -2,7 +2,7 @@ import { getAbsoluteName, MAX_DNS_NAME_LENGTH, normalizeHost, resolveHost } from
 import { APEX_HOST, hasPriority, isNullMx, MAX_TTL, MIN_TTL, type DnsRecord } from './dns-record';
 import { hasTarget, joinRecordValue, MAX_UINT16, splitRecordValue } from './record-values';
 
-export interface RecordIssue {
+interface RecordIssue {
   field: 'host' | 'value' | 'ttl' | 'priority';
   message: string;
 }

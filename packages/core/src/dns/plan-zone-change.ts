@@ -86,7 +86,7 @@ export function planZoneRevert(zone: Zone, change: ZoneChange): ZoneChange | nul
   return plan.ok && plan.added.length === change.removed.length ? plan : null;
 }
 
-export interface RecordSelector {
+interface RecordSelector {
   type: DnsRecordType;
   host: string;
   /** Compared without case. An empty or absent prefix matches every value. */

@@ -5,7 +5,7 @@ import { normalizeNameSyntax } from '../names/normalize-name';
 import { readDelimitedText, type DelimitedRow } from '../text/read-delimited-text';
 import type { PriceEntry } from './listing-schemas';
 
-export interface PriceList {
+interface PriceList {
   prices: Record<string, PriceEntry>;
   rejectedRows: { line: number; reason: string }[];
 }

@@ -1,4 +1,4 @@
-import { unquoteCharacterStrings } from '@domain-manager/core/dns/character-strings';
+import { quoteText, unquoteCharacterStrings } from '@domain-manager/core/dns/character-strings';
 import {
   DEFAULT_TTL,
   type DnsRecord,
@@ -21,6 +21,16 @@ export interface RecordFormValues extends Required<ValueFieldTexts> {
   valuePrefix: string;
 }
 
+/** Providers' instructions usually show a TXT value in quotes, which are not part of it. */
+function parseTxtInput(text: string): string {
+  return unquoteCharacterStrings(text) ?? text.trim();
+}
+
+/** Quotes a stored value that `parseTxtInput` would otherwise alter. */
+function formatTxtInput(value: string): string {
+  return value !== '' && parseTxtInput(value) === value ? value : quoteText(value);
+}
+
 export function getRecordFormValues(record?: DnsRecord): RecordFormValues {
   return {
     type: record?.type ?? 'A',
@@ -34,6 +44,7 @@ export function getRecordFormValues(record?: DnsRecord): RecordFormValues {
     tag: 'issue',
     valuePrefix: '',
     ...(record && splitRecordValue(record.type, record.value)),
+    ...(record?.type === 'TXT' && { content: formatTxtInput(record.value) }),
   };
 }
 
@@ -49,11 +60,7 @@ export function parseRecordForm(
   origin?: string,
 ): DnsRecord {
   const { type, host } = values;
-  // Providers' instructions usually show a TXT value in quotes, which are not part of it.
-  const content =
-    type === 'TXT'
-      ? (unquoteCharacterStrings(values.content) ?? values.content.trim())
-      : values.content;
+  const content = type === 'TXT' ? parseTxtInput(values.content) : values.content;
   const { value, errors } = joinRecordValue(type, { ...values, content });
   if (values.content.trim() === '') errors.content ??= 'Enter the text.';
 

@@ -20,6 +20,7 @@ const listing = {
 const api = {
   'GET /v1/listings': { items: [listing], totalCount: 1, nextCursor: null },
   'GET /v1/sale-defaults': INITIAL_SALE_DEFAULTS,
+  'GET /v1/sale-fee': { feePercent: 5, minFeeMinor: 100 },
   'GET /v1/domains/copperfern.com/sale': {
     listing: null,
     defaults: INITIAL_SALE_DEFAULTS,

@@ -6,6 +6,8 @@ import { createValidationError, ProblemError } from '../../infrastructure/http/p
 import { provideImportPreviewer } from '../../infrastructure/import-previewers';
 import { recordFieldsSchema } from './response-schemas';
 
+export const MAX_ZONE_BYTE_COUNT = 5 * 2 ** 20;
+
 export const zonePreviewer = provideImportPreviewer({
   kind: 'zone',
   querySchema: z.object({ origin: nameSchema }),
@@ -22,6 +24,13 @@ export const zonePreviewer = provideImportPreviewer({
     warnings: z.array(z.object({ line: z.number(), message: z.string() })),
   }),
   previewFile(_context, { file, query }) {
+    if (file.length > MAX_ZONE_BYTE_COUNT) {
+      throw new ProblemError(
+        400,
+        'limit_exceeded',
+        'A zone file can be at most 5 MB and 2,000 records.',
+      );
+    }
     if (file.includes(0)) {
       throw createValidationError(
         'file',

@@ -24,8 +24,7 @@ import { getForwarding } from './forwarding';
 import { getDomainZone } from './read-zones';
 import { DNS_TAGS as tags, storedRecordSchema } from './response-schemas';
 import { formatSoaData } from './zone-authority';
-
-const MAX_IMPORT_BYTE_COUNT = 5 * 2 ** 20;
+import { MAX_ZONE_BYTE_COUNT } from './zone-previewer';
 
 const zoneSchema = z.object({
   origin: z.string(),
@@ -108,7 +107,7 @@ export function registerZoneRoutes(api: Api, context: Context): void {
     '/v1/domains/:name/zone/import',
     {
       config: { apiScopes: ['dns'] },
-      bodyLimit: MAX_IMPORT_BYTE_COUNT,
+      bodyLimit: MAX_ZONE_BYTE_COUNT,
       schema: {
         summary: 'Add previewed records, all or none',
         tags,

@@ -87,6 +87,39 @@ describe('listings', () => {
     expect((await seller.saveListing()).body.code).toBe('status_prohibited');
   });
 
+  test('hold a steep cut by an API token, which cannot end the hold', async () => {
+    const seller = await createSeller();
+    await seller.saveListing();
+    const { body } = await seller.post('/v1/api-tokens', {
+      name: 'Script',
+      scopes: ['listings'],
+      expiresInDays: 7,
+    });
+    for (const priceMinor of [5000, 20_000]) {
+      const response = await seller.put(
+        `/v1/domains/${seller.name}/listing`,
+        { ...TERMS, priceMinor },
+        { authorization: `Bearer ${body.token}` },
+      );
+      expect(response.body).toMatchObject({ priceMinor, purchasableAt: expect.any(String) });
+    }
+  });
+
+  test('need recent authentication to list or to lower a price, but not to raise one', async () => {
+    const seller = await createSeller(2);
+    await seller.saveListing();
+    const credentials = { email: seller.email, password: seller.password };
+    const signIn = await server.anonymous.post('/v1/auth/sign-in', credentials);
+    await server.advanceClock({ minutes: 16 });
+    const headers = { authorization: `Bearer ${signIn.body.accessToken}` };
+    const savePrice = (name, priceMinor) =>
+      server.anonymous.put(`/v1/domains/${name}/listing`, { ...TERMS, priceMinor }, headers);
+
+    expect((await savePrice(seller.names[1], 480_000)).body.code).toBe('reauthentication_required');
+    expect((await savePrice(seller.name, 470_000)).body.code).toBe('reauthentication_required');
+    expect((await savePrice(seller.name, 490_000)).status).toBe(200);
+  });
+
   test('are filtered and sorted, and count their offers', async () => {
     const seller = await createSeller(3);
     const [first, second, third] = seller.names;

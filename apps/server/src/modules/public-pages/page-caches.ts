@@ -12,7 +12,7 @@ import { renderLandingPage } from './render-landing-page';
 
 const MEBIBYTE = 2 ** 20;
 
-export interface LandingPage {
+interface LandingPage {
   listingId: string;
   sellerId: string;
   /** Alternating names and values, the form that `writeHead` sends fastest. */

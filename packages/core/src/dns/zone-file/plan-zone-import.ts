@@ -1,4 +1,4 @@
-import type { DnsRecord } from '../dns-record';
+import { getRecordKey, type DnsRecord } from '../dns-record';
 import { planZoneChange, type Zone, type ZonePlan } from '../plan-zone-change';
 
 export interface ZoneImport {
@@ -9,5 +9,8 @@ export interface ZoneImport {
 
 export function planZoneImport(zone: Zone, { records, replacesExisting }: ZoneImport): ZonePlan {
   const removed = replacesExisting ? zone.records.filter((record) => !record.managedBy) : [];
-  return planZoneChange(zone, { removed, added: records });
+  // Our own export lists the managed records too.
+  const managedKeys = new Set(zone.records.filter((record) => record.managedBy).map(getRecordKey));
+  const added = records.filter((record) => !managedKeys.has(getRecordKey(record)));
+  return planZoneChange(zone, { removed, added });
 }

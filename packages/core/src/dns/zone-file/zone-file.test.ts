@@ -6,6 +6,7 @@ import { compareRecords, getRecordKey } from '../dns-record';
 import { planZoneChange } from '../plan-zone-change';
 import { formatZoneFile } from './format-zone-file';
 import { parseZoneFile } from './parse-zone-file';
+import { planZoneImport } from './plan-zone-import';
 import { getImportedRecords } from './zone-preview';
 
 const origin = 'example.com';
@@ -78,6 +79,16 @@ test('an import clamps TTLs and skips apex NS records', () => {
     { host: 'a', type: 'NS', ttl: 300, value: 'ns.example.org' },
     { host: 'b', type: 'TXT', ttl: 86400, value: 'x' },
   ]);
+});
+
+test("importing a forwarded domain's own export changes nothing", () => {
+  const record = { type: 'A', host: '@', value: '192.0.2.1', ttl: 300 };
+  const zone = { origin, records: [{ ...record, managedBy: 'forwarding' }] };
+  expect(planZoneImport(zone, { records: [record], replacesExisting: true })).toEqual({
+    ok: true,
+    removed: [],
+    added: [],
+  });
 });
 
 test('export followed by import returns the same records', () => {

@@ -1,7 +1,7 @@
 import { APEX_HOST, MAX_TTL, MIN_TTL, type DnsRecord } from '../dns-record';
 
 /** A record as the file states it: `ttl` is not clamped. */
-export interface ZoneRow extends DnsRecord {
+interface ZoneRow extends DnsRecord {
   ttlOutOfRange?: boolean;
 }
 

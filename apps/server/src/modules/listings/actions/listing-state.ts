@@ -1,10 +1,10 @@
 import type { Money } from '@domain-manager/core/money/currency';
-import { uniq } from 'es-toolkit';
 import type { Context } from '../../../infrastructure/context';
 import type { Transaction } from '../../../infrastructure/database/database';
 import { readZones, type ZoneLookup } from '../../dns/read-zones';
 import type { ChangeScope } from '../../domains/changes/domain-action';
 import type { Domain } from '../../domains/domain';
+import { findTlds } from '../../tlds/read-tlds';
 import { readStoredListings, type StoredListing } from '../listing';
 
 export interface ListingState {
@@ -21,19 +21,15 @@ export async function readCosts(
   transaction: Transaction,
   domains: Domain[],
 ): Promise<ListingState['getCost']> {
-  const codes = uniq(
-    domains.filter((domain) => !domain.acquisitionPriceMinor).map(({ tld }) => tld),
-  );
-  const query = transaction
-    .selectFrom('tlds')
-    .select(['code', 'registerPriceMinor as amountMinor', 'currency'])
-    .where('code', 'in', codes)
-    .$castTo<Money & { code: string }>();
-  const priceByTld = new Map(
-    (codes.length > 0 ? await query.execute() : []).map((row) => [row.code, row]),
-  );
-  return ({ acquisitionPriceMinor: amountMinor, acquisitionCurrency: currency, tld }) =>
-    amountMinor && currency ? ({ amountMinor, currency } as Money) : (priceByTld.get(tld) ?? null);
+  const codes = domains.filter((domain) => !domain.acquisitionPriceMinor).map(({ tld }) => tld);
+  const tldByCode = codes.length > 0 ? await findTlds(transaction, codes) : undefined;
+  return (domain) => {
+    const tld = tldByCode?.get(domain.tld);
+    const cost = domain.acquisitionPriceMinor
+      ? { amountMinor: domain.acquisitionPriceMinor, currency: domain.acquisitionCurrency }
+      : { amountMinor: tld?.registerPriceMinor, currency: tld?.currency };
+    return cost.amountMinor && cost.currency ? (cost as Money) : null;
+  };
 }
 
 async function isEmailVerified(transaction: Transaction, userId: string): Promise<boolean> {
