@@ -1,5 +1,6 @@
 import { toDisplayName } from '../names/display-name';
 import { normalizeName } from '../names/normalize-name';
+import { exceedsUploadLimits } from '../text/upload-limits';
 import { authCodeSchema } from './auth-code-schema';
 import { readTransferEntries, type TransferEntry } from './read-transfer-entries';
 
@@ -26,6 +27,7 @@ export function parseTransferList(
       message: "This file isn't plain text. Save it as CSV (UTF-8) and try again.",
     };
   }
+  if (exceedsUploadLimits(text)) return { ok: false, message: TRANSFER_LIMIT_MESSAGE };
   const entries = readTransferEntries(text, MAX_TRANSFER_COUNT + MAX_TITLE_ROW_COUNT);
   if (entries.length > MAX_TRANSFER_COUNT) return { ok: false, message: TRANSFER_LIMIT_MESSAGE };
 
