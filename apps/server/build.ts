@@ -1,14 +1,8 @@
 import { build } from 'esbuild';
-import packageJson from './package.json';
+import { buildOptions } from './build-options';
 
-// The server's dependencies are installed beside the build. core is TypeScript, so it is bundled.
 await build({
+  ...buildOptions,
   entryPoints: { main: 'src/main.ts', operator: 'src/operator/main.ts' },
   outdir: 'dist',
-  bundle: true,
-  platform: 'node',
-  format: 'esm',
-  target: 'node20',
-  sourcemap: true,
-  external: Object.keys(packageJson.dependencies).filter((name) => name !== '@domain-manager/core'),
 });
