@@ -3,6 +3,7 @@ import { parseMajorUnits } from '../money/parse-major-units';
 import { findNameColumn } from '../names/find-name-column';
 import { normalizeNameSyntax } from '../names/normalize-name';
 import { readDelimitedText, type DelimitedRow } from '../text/read-delimited-text';
+import { exceedsUploadLimits, UPLOAD_LIMIT_MESSAGE } from '../text/upload-limits';
 import type { PriceEntry } from './listing-schemas';
 
 interface PriceList {
@@ -92,6 +93,7 @@ function addPrice(prices: PriceList['prices'], cells: string[], columns: Columns
 export function parsePriceList(
   text: string,
 ): ({ ok: true } & PriceList) | { ok: false; message: string } {
+  if (exceedsUploadLimits(text)) return { ok: false, message: UPLOAD_LIMIT_MESSAGE };
   const allRows = readDelimitedText(text, MAX_HEADER_ROW_COUNT + MAX_ROW_COUNT + 1);
   const columns = findColumns(allRows);
   if (!columns) {
