@@ -36,7 +36,7 @@ export const proofApi = createApi(sendWithAccessToken);
 /** Concurrent requests share one prompt. */
 function reauthenticateSession(): Promise<unknown> {
   pendingReauthentication ??= requestProof({
-    description: 'For your security, confirm your identity to continue.',
+    description: 'We check before sensitive changes, then carry on where you left off.',
     async submitProof(proof) {
       await saveSessionTokens(await proofApi.post('/v1/auth/reauthenticate', { body: proof }));
     },

@@ -99,7 +99,7 @@ async function revokeStoredSession({ refreshToken }: StoredSession): Promise<voi
   if ((await keychain.loadSession())?.isSignOutPending) await keychain.clearSession();
 }
 
-/** Ends the session on this device at once, and on the server as soon as it is reachable. */
+/** Ends the session on this device at once, and on an unreachable API at the next start. */
 export async function signOut(): Promise<void> {
   setUser(null);
   const storedSession = await keychain.loadSession();

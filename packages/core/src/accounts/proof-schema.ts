@@ -43,10 +43,10 @@ const codeSchema = z.string().overwrite((code) => code.replace(/[\s-]/g, '').toU
 
 export const totpCodeSchema = codeSchema.regex(/^\d{6}$/, 'Enter the 6-digit code.');
 
-const recoveryCodeSchema = codeSchema.regex(
-  /^[A-Z\d]{24}$/,
-  'Enter all 24 characters of one recovery code.',
-);
+/** Recovery codes are base32, which has no 0, 1 or 8, so those digits are misread letters. */
+const recoveryCodeSchema = codeSchema
+  .overwrite((code) => code.replaceAll('0', 'O').replaceAll('1', 'I').replaceAll('8', 'B'))
+  .regex(/^[A-Z\d]{24}$/, 'Enter all 24 characters of one recovery code.');
 
 /** Evidence of identity. The account's second-factor mode determines the required fields. */
 export const proofSchema = z.object({

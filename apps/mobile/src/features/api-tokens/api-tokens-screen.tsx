@@ -114,6 +114,7 @@ function TokenRow({ token, onRevoke }: { token: ApiToken; onRevoke: () => void }
       }
       actions={
         <Button
+          variant="link"
           label="Revoke"
           accessibilityLabel={`Revoke ${token.name}`}
           requiresNetwork

@@ -98,7 +98,7 @@ export function ProofForm({
         label={includesBiometric ? `${submitLabel} with ${sensorName}` : submitLabel}
         disabled={isLocked}
       />
-      {usableFactors.flat().length > methods.length && (
+      {!isLocked && usableFactors.flat().length > methods.length && (
         <Column align="center">
           {usableFactors
             .map((factor, index) =>
@@ -109,7 +109,6 @@ export function ProofForm({
                     key={method}
                     variant="link"
                     label={ALTERNATIVE_LABELS[method]}
-                    disabled={isLocked}
                     onPress={() => chooseMethod(index, method)}
                   />
                 )),

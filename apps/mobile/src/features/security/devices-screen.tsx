@@ -93,6 +93,7 @@ function DeviceRow({ device, onRemove }: { device: Device; onRemove: () => void 
       actions={
         !device.isCurrent && (
           <Button
+            variant="link"
             label="Remove"
             accessibilityLabel={`Remove ${device.name}`}
             requiresNetwork

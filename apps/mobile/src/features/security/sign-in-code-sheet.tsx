@@ -35,7 +35,7 @@ export function SignInCodeSheet({ onClose }: { onClose: () => void }): ReactNode
             align="center"
           >{`${signInCode.slice(0, 4)} ${signInCode.slice(4)}`}</Text>
           <Text role="timer" color="secondary" align="center">
-            Works once, for another {remainingTime}. Never tell it to anyone.
+            Expires in {remainingTime}. Never tell it to anyone.
           </Text>
         </>
       )}

@@ -29,7 +29,7 @@ export function TotpEnrollment({ secret, uri, onSubmit }: TotpEnrollmentProps): 
         Scan this code with your authenticator app, or paste the key into it.
       </Text>
       <Column align="center" accessible role="img" aria-label="QR code for your authenticator app">
-        <QRCode value={uri} size={200} quietZone={16} />
+        <QRCode value={uri} ecl="L" size={208} quietZone={16} />
       </Column>
       <SecretValue name="key" value={secret.replace(/.{4}(?=.)/g, '$& ')} />
       <TotpCodeField form={form} name="totpCode" />

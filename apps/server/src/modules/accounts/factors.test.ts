@@ -173,7 +173,7 @@ describe('recovery codes', () => {
     const account = await createProtectedAccount('totp');
     const [firstCode, secondCode] = account.recoveryCodes;
     const session = await signIn(server, account, {
-      recoveryCode: ` ${firstCode.toLowerCase().replaceAll('-', ' ')}\n`,
+      recoveryCode: ` ${firstCode.toLowerCase().replaceAll('-', ' ').replaceAll('o', '0')}\n`,
     });
     expect((await session.get('/v1/security')).body).toMatchObject({
       recoveryCodeCount: 9,

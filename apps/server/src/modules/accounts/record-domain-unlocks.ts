@@ -17,6 +17,13 @@ export async function recordDomainUnlocks(
   const event = { type: 'domain_unlocked', detail: names[0], domainCount: names.length } as const;
   if (names.length === 1) return recordSecurityEvent(context, transaction, { userId }, event);
 
+  // Serializes concurrent batches, so that each sees the entry of the first.
+  await transaction
+    .selectFrom('securitySettings')
+    .select('userId')
+    .where('userId', '=', userId)
+    .forUpdate()
+    .execute();
   const latestEventId = transaction
     .selectFrom('securityEvents')
     .select('id')

@@ -61,6 +61,19 @@ describe('sign-up', () => {
     ).toBe('email_taken');
   });
 
+  test('an unverified address cannot list a name', async () => {
+    const owner = await server.createAccount({ names: ['unverified.com'] });
+    await server.queryRows('UPDATE users SET email_verified_at = NULL WHERE id = $1', [
+      owner.userId,
+    ]);
+    const { body } = await owner.put('/v1/domains/unverified.com/listing', {
+      method: 'buy_now',
+      priceMinor: 90_000,
+      currency: 'USD',
+    });
+    expect(body.code).toBe('email_not_verified');
+  });
+
   test.each([
     ['short', 'at least 10'],
     ['password123', 'common password'],

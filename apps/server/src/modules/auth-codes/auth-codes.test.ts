@@ -6,6 +6,7 @@ import {
   getMailSubjects,
   signIn,
 } from '../../../../../test/support/accounts';
+import { runBulkJob } from '../../../../../test/support/run-bulk-job';
 import { startTestServer } from '../../../../../test/support/test-server';
 
 let server;
@@ -50,10 +51,22 @@ test('a reveal needs a proof even just after sign-in, keeps the lock and mails t
   expect(await getMailSubjects(server, owner.email)).toEqual(['Auth code revealed: reveal.com']);
 });
 
-test('an unlock is logged and mailed', async () => {
-  const owner = await server.createAccount({ names: ['unlock.com'] });
+test('a single unlock and a bulk unlock each make one log entry and one mail', async () => {
+  const names = Array.from({ length: 250 }, (_, index) => `unlock-${index}.com`);
+  const owner = await server.createAccount({ names: ['unlock.com', ...names] });
+  await runBulkJob(owner, names, 'set_lock', { locked: false });
+  await server.advanceClock({ minutes: 1 });
   await owner.patch('/v1/domains/unlock.com', { locked: false });
-  expect(await getMailSubjects(server, owner.email)).toEqual(['Domain unlocked: unlock.com']);
+
+  const subjects = await getMailSubjects(server, owner.email);
+  expect(subjects.filter((subject) => subject.includes('unlocked'))).toEqual([
+    '250 domains unlocked',
+    'Domain unlocked: unlock.com',
+  ]);
+  expect((await owner.get('/v1/security/events')).body.items).toMatchObject([
+    { detail: 'unlock.com' },
+    { detail: expect.stringContaining('and 249 more') },
+  ]);
 });
 
 test('a regeneration with an unknown outcome never leaves the old code to be revealed', async () => {
