@@ -4,6 +4,7 @@ const testFilesByProject = {
   server: '{apps/server/src,dev,test/api,test/contract}/**/*.test.{ts,tsx}',
   conformance: 'test/conformance/**/*.test.ts',
   deploy: 'test/deploy/**/*.test.ts',
+  faults: 'test/faults/**/*.test.ts',
 };
 
 export default defineConfig({

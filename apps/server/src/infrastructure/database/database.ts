@@ -1,18 +1,14 @@
-import {
-  CamelCasePlugin,
-  Kysely,
-  PostgresDialect,
-  sql,
-  type Transaction as KyselyTransaction,
-} from 'kysely';
+import { CompiledQuery, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import type { Configuration } from '../configuration';
+import { ColumnCasePlugin } from './column-case-plugin';
 import { createPool } from './pool';
 import { RESTRICTED_ROLE } from './restricted-role';
 import type { DB } from './schema.generated';
 
-export type Transaction = KyselyTransaction<DB>;
+/** A connection with an open, scoped transaction. */
+export type Transaction = Kysely<DB>;
 
 type TransactionCallback<Result> = (transaction: Transaction) => Promise<Result>;
 
@@ -32,30 +28,51 @@ export interface Database {
 const DEADLOCK_DETECTED = '40P01';
 const MAX_ATTEMPT_COUNT = 3;
 
+type Scope = 'user' | 'system';
+
+/**
+ * Opens and scopes a transaction in one round trip, which rules out bound parameters.
+ * Policies never apply to a superuser, so such a connection switches role.
+ */
+function createBeginStatement(scope: Scope, userId: string): string {
+  return `BEGIN; SET LOCAL app.scope = '${scope}'; SET LOCAL app.user_id = ${pg.escapeLiteral(userId)};
+    SELECT set_config('role', '${RESTRICTED_ROLE}', true) WHERE NOT row_security_active('outgoing_mail')`;
+}
+
+async function runTransaction<Result>(
+  connection: Kysely<DB>,
+  beginStatement: string,
+  callback: TransactionCallback<Result>,
+): Promise<Result> {
+  try {
+    await connection.executeQuery(CompiledQuery.raw(beginStatement));
+    const result = await callback(connection);
+    await connection.executeQuery(CompiledQuery.raw('COMMIT'));
+    return result;
+  } catch (error) {
+    await connection.executeQuery(CompiledQuery.raw('ROLLBACK'));
+    throw error;
+  }
+}
+
 export function createDatabase(configuration: Configuration, logger: Logger): Database {
   const pool = createPool(configuration.databaseUrl, configuration.databasePoolSize, logger);
   const kysely = new Kysely<DB>({
     dialect: new PostgresDialect({ pool }),
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+    plugins: [new ColumnCasePlugin()],
   });
 
   async function runInScope<Result>(
-    scope: 'user' | 'system',
+    scope: Scope,
     userId: string,
     callback: TransactionCallback<Result>,
   ): Promise<Result> {
+    const beginStatement = createBeginStatement(scope, userId);
     for (let attemptCount = 1; ; attemptCount++) {
       try {
-        return await kysely.transaction().execute(async (transaction) => {
-          // Policies never apply to a superuser, so such a connection switches role.
-          await sql`
-            SELECT set_config('app.scope', ${scope}, true),
-              set_config('app.user_id', ${userId}, true),
-              CASE WHEN NOT row_security_active('outgoing_mail')
-                THEN set_config('role', ${RESTRICTED_ROLE}, true) END
-          `.execute(transaction);
-          return callback(transaction);
-        });
+        return await kysely
+          .connection()
+          .execute((connection) => runTransaction(connection, beginStatement, callback));
       } catch (error) {
         const isDeadlock = error instanceof pg.DatabaseError && error.code === DEADLOCK_DETECTED;
         if (!isDeadlock || attemptCount === MAX_ATTEMPT_COUNT) throw error;
