@@ -16,6 +16,7 @@ const PUBLIC_OPERATIONS = [
   'POST /v1/auth/sign-up',
   'POST /v1/market/{name}/offers',
   // Each of these verifies a token or signature of its own.
+  'GET /v1/exports/expiries.ics',
   'GET /v1/orders/{id}/receipt',
   'POST /v1/auth/refresh',
   'POST /v1/auth/reset-password',

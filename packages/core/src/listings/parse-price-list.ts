@@ -1,4 +1,6 @@
-import { CURRENCIES, MAX_AMOUNT_MINOR, type Currency } from '../money/currency';
+import { ALIASES_BY_FIELD, toHeaderKey } from '../imports/column-aliases';
+import { MAX_AMOUNT_MINOR } from '../money/currency';
+import { findCurrency } from '../money/find-currency';
 import { parseMajorUnits } from '../money/parse-major-units';
 import { findNameColumn } from '../names/find-name-column';
 import { normalizeNameSyntax } from '../names/normalize-name';
@@ -22,21 +24,6 @@ interface Columns {
 const MAX_ROW_COUNT = 10_000;
 const MAX_HEADER_ROW_COUNT = 50;
 
-/** Headers of the asking price, without case and punctuation, most specific first. */
-const PRICE_HEADERS = [
-  'buynowprice',
-  'askingprice',
-  'binprice',
-  'saleprice',
-  'listprice',
-  'newprice',
-  'buynow',
-  'bin',
-  'price',
-];
-
-const CURRENCY_SYMBOLS: Record<Currency, string> = { USD: '$', EUR: '€', GBP: '£' };
-
 /** Without a header, only two columns are unambiguous. Returns null when no column is the price. */
 function findColumns(rows: DelimitedRow[]): Columns | null {
   const header = findNameColumn(rows);
@@ -46,10 +33,8 @@ function findColumns(rows: DelimitedRow[]): Columns | null {
       ? null
       : { firstRowIndex: 0, nameIndex: 0, priceIndex: 1, currencyIndex: -1 };
   }
-  const keys = (rows[header.headerRowIndex]?.cells ?? []).map((cell) =>
-    cell.toLowerCase().replace(/[^a-z]/g, ''),
-  );
-  const priceHeader = PRICE_HEADERS.find((key) => keys.includes(key));
+  const keys = (rows[header.headerRowIndex]?.cells ?? []).map(toHeaderKey);
+  const priceHeader = ALIASES_BY_FIELD.get('priceMinor')?.find((key) => keys.includes(key));
   if (!priceHeader) return null;
   return {
     firstRowIndex: header.headerRowIndex + 1,
@@ -57,13 +42,6 @@ function findColumns(rows: DelimitedRow[]): Columns | null {
     priceIndex: keys.indexOf(priceHeader),
     currencyIndex: keys.indexOf('currency'),
   };
-}
-
-function findCurrency(text: string): Currency | undefined {
-  return CURRENCIES.find(
-    (currency) =>
-      text.toUpperCase().includes(currency) || text.includes(CURRENCY_SYMBOLS[currency]),
-  );
 }
 
 /** Adds the row to `prices`, or returns the reason for rejecting it. */

@@ -20,6 +20,22 @@ export interface NamedItemKind {
 
 export const itemParamsSchema = z.object({ id: z.uuid() });
 
+/** Call it after an insert. */
+export async function assertItemLimit(
+  transaction: Transaction,
+  { table, noun }: Pick<NamedItemKind, 'table' | 'noun'>,
+  userId: string,
+): Promise<void> {
+  const excessItem = await transaction
+    .selectFrom(table)
+    .select('id')
+    .where('userId', '=', userId)
+    .offset(MAX_ITEM_COUNT)
+    .executeTakeFirst();
+  if (excessItem)
+    throw new ProblemError(400, 'limit_exceeded', `You can have at most 1,000 ${noun}s.`);
+}
+
 /** Runs `writeItem`, enforces the unique name and the limit, and tells the app. No row means 404. */
 export async function writeNamedItem<Item>(
   context: Context,
@@ -31,14 +47,7 @@ export async function writeNamedItem<Item>(
     return await context.database.runAsUser(userId, async (transaction) => {
       const item = await writeItem(transaction);
       if (!item) throw createNotFoundError(noun);
-      const excessItem = await transaction
-        .selectFrom(table)
-        .select('id')
-        .where('userId', '=', userId)
-        .offset(MAX_ITEM_COUNT)
-        .executeTakeFirst();
-      if (excessItem)
-        throw new ProblemError(400, 'limit_exceeded', `You can have at most 1,000 ${noun}s.`);
+      await assertItemLimit(transaction, { table, noun }, userId);
       await publishUserEvent(transaction, userId, { type: eventType });
       return item;
     });

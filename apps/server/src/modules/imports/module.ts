@@ -1,4 +1,16 @@
 import type { ServerModule } from '../../infrastructure/server-module';
+import { registerCalendarRoutes } from './calendar/routes';
+import { registerExportRoutes } from './exports/routes';
+import { registerImportRoutes } from './import-routes';
+import { portfolioPreviewer } from './portfolio-previewer';
 import { registerPreviewRoutes } from './preview-routes';
 
-export const importsModule: ServerModule = { routes: [registerPreviewRoutes] };
+export const importsModule: ServerModule = {
+  routes: [
+    registerPreviewRoutes,
+    registerImportRoutes,
+    registerExportRoutes,
+    registerCalendarRoutes,
+  ],
+  extensions: [portfolioPreviewer],
+};

@@ -1,0 +1,19 @@
+import { Readable } from 'node:stream';
+import type { FastifyReply } from 'fastify';
+import { z } from 'zod';
+
+export const csvResponses = {
+  200: { description: 'CSV', content: { 'text/csv': { schema: z.string() } } },
+};
+
+/** Sends a download. An iterable is streamed at the client's pace. */
+export function sendCsv(
+  reply: FastifyReply,
+  fileName: string,
+  content: string | AsyncIterable<string>,
+): FastifyReply {
+  return reply
+    .type('text/csv; charset=utf-8')
+    .header('content-disposition', `attachment; filename="${fileName}"`)
+    .send(typeof content === 'string' ? content : Readable.from(content, { objectMode: false }));
+}

@@ -1,0 +1,139 @@
+import type { Portfolio } from '@domain-manager/core/imports/parse-portfolio';
+import type { PortfolioRow } from '@domain-manager/core/imports/portfolio-fields';
+import { DEFAULT_CURRENCY } from '@domain-manager/core/money/currency';
+import { chunk, isEqual, pickBy } from 'es-toolkit';
+import { sql } from 'kysely';
+import { z } from 'zod';
+import type { Context } from '../../infrastructure/context';
+import type { Transaction } from '../../infrastructure/database/database';
+import { createValidationError } from '../../infrastructure/http/problem';
+import { GROUPS, PORTFOLIOS } from '../domains/collection-kinds';
+import type { Domain, DomainFields, DomainUpdate } from '../domains/domain';
+import { ensureCollections } from '../domains/ensure-collections';
+import { fetchDomains } from '../domains/fetch-domains';
+import { insertDomains, type NewDomain } from '../domains/insert-domains';
+import { selectListedDomains } from '../domains/read-domains';
+import { updateDomains } from '../domains/update-domains';
+import { saveInactiveListings } from '../listings/save-inactive-listings';
+import { classifyRow } from './classify-row';
+import {
+  getInactiveListing,
+  getOwnerFields,
+  getRegistrarFields,
+  type ImportDefaults,
+} from './convert-row';
+
+export const importCountsSchema = z.object({
+  addedCount: z.number(),
+  updatedCount: z.number(),
+  unchangedCount: z.number(),
+  skippedCount: z.number().describe('Names that were sold or dropped.'),
+  savedPriceCount: z.number().describe('Sale terms that were stored without listing the name.'),
+});
+
+type ImportCounts = z.output<typeof importCountsSchema>;
+
+interface ImportScope {
+  context: Context;
+  transaction: Transaction;
+  userId: string;
+  defaults: ImportDefaults;
+  counts: ImportCounts;
+}
+
+const BATCH_SIZE = 5000;
+
+/** Auto-renew is off unless the file says otherwise, so that the owner gets reminders. */
+const TRACKED_DOMAIN_DEFAULTS = {
+  registrar: 'Other registrar',
+  status: 'active',
+  autoRenew: false,
+} as const;
+
+function pickChangedFields(fields: Partial<DomainFields>, domain?: Domain): Partial<DomainFields> {
+  return pickBy(
+    fields,
+    (value, field) => value !== undefined && !(domain && isEqual(value, domain[field])),
+  );
+}
+
+async function importBatch(
+  { context, transaction, userId, defaults, counts }: ImportScope,
+  rows: PortfolioRow[],
+): Promise<void> {
+  const existingDomains = await fetchDomains(
+    selectListedDomains(transaction, userId)
+      .where(sql<boolean>`name = ANY(${rows.map(({ name }) => name)}::text[])`)
+      .orderBy('id')
+      .forNoKeyUpdate(),
+  );
+  const domainByName = new Map(existingDomains.map((domain) => [domain.name, domain]));
+  const acceptedRows = rows.filter(
+    (row) => classifyRow(row, domainByName.get(row.name)) !== 'skipped',
+  );
+
+  const newDomains: NewDomain[] = [];
+  const updates: DomainUpdate[] = [];
+  for (const row of acceptedRows) {
+    const category = classifyRow(row, domainByName.get(row.name));
+    const domain = category === 'new' ? undefined : domainByName.get(row.name);
+    const fields = pickChangedFields(
+      {
+        ...getOwnerFields(row, defaults, domain),
+        ...(category !== 'registeredHere' && getRegistrarFields(row, defaults, domain)),
+      },
+      domain,
+    );
+    if (!domain) newDomains.push({ userId, name: row.name, ...TRACKED_DOMAIN_DEFAULTS, ...fields });
+    else if (Object.keys(fields).length > 0) updates.push({ id: domain.id, ...fields });
+  }
+
+  const addedDomains = await insertDomains(context, transaction, newDomains);
+  for (const domain of addedDomains) domainByName.set(domain.name, domain);
+  await updateDomains(context, transaction, updates);
+  const listings = acceptedRows.flatMap((row) => {
+    const domain = domainByName.get(row.name);
+    return (domain && !domain.forSale && getInactiveListing(row, defaults, domain.id)) || [];
+  });
+  await saveInactiveListings(context, transaction, listings);
+
+  counts.addedCount += addedDomains.length;
+  counts.updatedCount += updates.length;
+  counts.unchangedCount += acceptedRows.length - addedDomains.length - updates.length;
+  counts.skippedCount += rows.length - acceptedRows.length;
+  counts.savedPriceCount += listings.length;
+}
+
+/** Adds and updates the user's names in one transaction. A blank cell never erases a stored value. */
+export async function importPortfolio(
+  context: Context,
+  userId: string,
+  { rows, registrar, currency, ambiguousDate, dateOrder }: Portfolio,
+): Promise<ImportCounts> {
+  if (ambiguousDate && !dateOrder) {
+    const message = `Choose whether the day or the month comes first in ${ambiguousDate}.`;
+    throw createValidationError('dateOrder', message);
+  }
+  const groupNames = rows.flatMap(({ group }) => group ?? []);
+  const portfolioNames = rows.flatMap(({ portfolio }) => portfolio ?? []);
+
+  return context.database.runAsUser(userId, async (transaction) => {
+    const defaults = {
+      now: context.clock.now(),
+      registrar,
+      currency: currency ?? DEFAULT_CURRENCY,
+      groupIdByName: await ensureCollections(transaction, userId, GROUPS, groupNames),
+      portfolioIdByName: await ensureCollections(transaction, userId, PORTFOLIOS, portfolioNames),
+    };
+    const counts = {
+      addedCount: 0,
+      updatedCount: 0,
+      unchangedCount: 0,
+      skippedCount: 0,
+      savedPriceCount: 0,
+    };
+    for (const batch of chunk(rows, BATCH_SIZE))
+      await importBatch({ context, transaction, userId, defaults, counts }, batch);
+    return counts;
+  });
+}
