@@ -1,5 +1,6 @@
 import type { SaleMethod } from '@domain-manager/core/listings/listing';
 import { router } from 'expo-router';
+import Download from 'lucide-react-native/icons/download';
 import FileUp from 'lucide-react-native/icons/file-up';
 import Percent from 'lucide-react-native/icons/percent';
 import Plus from 'lucide-react-native/icons/plus';
@@ -10,6 +11,7 @@ import Tag from 'lucide-react-native/icons/tag';
 import { useState, type ReactNode } from 'react';
 import { api } from '@/api/client';
 import { openBulkUpdate } from '@/features/bulk/open-bulk-update';
+import { useCsvExport } from '@/features/exports/use-csv-export';
 import { PagedList } from '@/query/paged-list';
 import { usePagedQuery } from '@/query/use-paged-query';
 import { Button, type ButtonProps } from '@/ui/button';
@@ -54,6 +56,20 @@ const MENU_ITEMS: MenuItem[] = [
   { icon: Receipt, label: 'Sales and payouts', onPress: () => router.push('/sales') },
 ];
 
+function SellingMenu(): ReactNode {
+  const exportListings = useCsvExport('afternic.csv', (options) =>
+    api.get('/v1/exports/afternic.csv', options),
+  );
+  const exportItem = {
+    icon: Download,
+    label: 'Export for Afternic',
+    description: 'Includes prices in US dollars only',
+    requiresNetwork: true,
+    onPress: () => exportListings.mutate(),
+  };
+  return <Menu label="More selling actions" items={[...MENU_ITEMS, exportItem]} />;
+}
+
 function ListNamesButton({ variant }: Pick<ButtonProps, 'variant'>): ReactNode {
   return (
     <Button
@@ -95,7 +111,7 @@ export function ListingsScreen(): ReactNode {
       width="full"
       actions={
         <>
-          <Menu label="More selling actions" items={MENU_ITEMS} />
+          <SellingMenu />
           {!hasNoListings && <ListNamesButton variant={isDesktop ? 'primary' : 'link'} />}
         </>
       }

@@ -1,12 +1,16 @@
 import { formatMoney } from '@domain-manager/core/money/format-money';
 import { describeNames } from '@domain-manager/core/orders/describe-names';
 import { router } from 'expo-router';
+import Download from 'lucide-react-native/icons/download';
 import Receipt from 'lucide-react-native/icons/receipt';
 import type { ReactNode } from 'react';
+import { api } from '@/api/client';
+import { useCsvExport } from '@/features/exports/use-csv-export';
 import { PagedList } from '@/query/paged-list';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { formatDate } from '@/ui/format-date';
+import { IconButton } from '@/ui/icon-button';
 import { Column, Row } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Screen } from '@/ui/screen';
@@ -35,8 +39,24 @@ function OrderRow({ order }: { order: OrderSummary }): ReactNode {
 
 export function OrdersScreen(): ReactNode {
   const query = useOrdersQuery();
+  const exportOrders = useCsvExport('orders.csv', (options) =>
+    api.get('/v1/exports/orders.csv', options),
+  );
   return (
-    <Screen title="Orders" backHref="/account" scroll={false}>
+    <Screen
+      title="Orders"
+      backHref="/account"
+      scroll={false}
+      actions={
+        <IconButton
+          icon={Download}
+          label="Export orders as CSV"
+          requiresNetwork
+          disabled={!query.data?.totalCount || exportOrders.isPending}
+          onPress={() => exportOrders.mutate()}
+        />
+      }
+    >
       <PagedList
         query={query}
         renderItem={(order) => <OrderRow order={order} />}
