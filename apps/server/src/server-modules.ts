@@ -14,6 +14,7 @@ import { ordersModule } from './modules/orders/module';
 import { paymentsModule } from './modules/payments/module';
 import { publicPagesModule } from './modules/public-pages/module';
 import { renewalsModule } from './modules/renewals/module';
+import { reportsModule } from './modules/reports/module';
 import { salesModule } from './modules/sales/module';
 import { searchModule } from './modules/search/module';
 import { tldsModule } from './modules/tlds/module';
@@ -40,4 +41,5 @@ export const serverModules: ServerModule[] = [
   publicPagesModule,
   buyerPagesModule,
   importsModule,
+  reportsModule,
 ];

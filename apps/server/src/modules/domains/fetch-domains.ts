@@ -20,7 +20,7 @@ const FIELDS = [
   ...(['forwardingUrl', 'forwardingType', 'forwardingKeepsPath'] as const),
   ...(['groupId', 'portfolioId', 'notes', 'forSale', 'priceMinor', 'currency'] as const),
   ...(['underLease', 'frozen', 'suspended', 'renewalPriceMinor', 'renewalKey'] as const),
-  ...(['acquisitionPriceMinor', 'acquisitionCurrency'] as const),
+  ...(['acquisitionPriceMinor', 'acquisitionCurrency', 'externalRenewalsMinor'] as const),
 ];
 
 const ALIASED_COLUMNS = FIELDS.map((field) => `domains.${snakeCase(field)} AS "${field}"`).join();

@@ -30,13 +30,16 @@ function compileCondition(condition: FilterCondition): RawBuilder<boolean> {
   }
 }
 
+/** Returns the condition on a row of `domains`. It checks neither `user_id` nor `hidden`. */
+export function compileDomainFilter(filter: DomainFilter): RawBuilder<boolean> {
+  return sql`(${sql.join(toFilterConditions(filter).map(compileCondition), sql` AND `)})`;
+}
+
 /** Starts a query over the user's domains that match `filter`: for lists, selections and exports. */
 export function selectMatchingDomains(
   transaction: Transaction,
   userId: string,
   filter: DomainFilter,
 ): DomainQuery {
-  return selectListedDomains(transaction, userId).where((builder) =>
-    builder.and(toFilterConditions(filter).map(compileCondition)),
-  );
+  return selectListedDomains(transaction, userId).where(compileDomainFilter(filter));
 }

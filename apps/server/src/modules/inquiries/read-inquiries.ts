@@ -1,8 +1,10 @@
+import { getComparableCost } from '@domain-manager/core/reports/domain-cost';
 import type { InquiryStatus } from '@domain-manager/core/inquiries/inquiry-status';
 import { sql } from 'kysely';
 import type { Context } from '../../infrastructure/context';
 import type { Transaction } from '../../infrastructure/database/database';
 import { fetchPage, type Page, type PageQuery } from '../../infrastructure/http/pagination';
+import { readLifetimeCosts } from '../domains/domain-costs';
 import { getCheckoutUrl } from './buyer-links';
 import { findOpenLink, type CheckoutLink } from './checkout-links';
 import { getInquiry, listMessages, type Inquiry } from './inquiry-rows';
@@ -64,12 +66,7 @@ export async function getInquiryThread(
   const messages = await listMessages(transaction, inquiry);
   const link = await findOpenLink(transaction, inquiryId);
   const restriction = await findSaleRestriction(context, transaction, listing);
-  const cost = await transaction
-    .selectFrom('domains')
-    .select('acquisitionPriceMinor')
-    .where('id', '=', listing.domainId)
-    .where('acquisitionCurrency', '=', inquiry.currency)
-    .executeTakeFirst();
+  const costsById = await readLifetimeCosts(transaction, [listing.domainId]);
   const sale = await transaction
     .selectFrom('sales')
     .select('id')
@@ -85,7 +82,7 @@ export async function getInquiryThread(
     otherOffers: await listOtherOffers(transaction, inquiry),
     saleRestriction: restriction?.message ?? null,
     saleId: sale?.id ?? null,
-    costMinor: cost?.acquisitionPriceMinor ?? null,
+    costMinor: getComparableCost(costsById.get(listing.domainId) ?? [], inquiry.currency),
     feePolicy,
     checkoutLinkDays,
   };

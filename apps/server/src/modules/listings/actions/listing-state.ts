@@ -1,9 +1,11 @@
 import type { Money } from '@domain-manager/core/money/currency';
+import { maxBy } from 'es-toolkit';
 import type { Context } from '../../../infrastructure/context';
 import type { Transaction } from '../../../infrastructure/database/database';
 import { readZones, type ZoneLookup } from '../../dns/read-zones';
 import type { ChangeScope } from '../../domains/changes/domain-action';
 import type { Domain } from '../../domains/domain';
+import { readLifetimeCosts } from '../../domains/domain-costs';
 import { findTlds } from '../../tlds/read-tlds';
 import { readStoredListings, type StoredListing } from '../listing';
 
@@ -16,19 +18,18 @@ export interface ListingState {
   mayList: boolean;
 }
 
-/** The cost of a name is its acquisition price or, where that is unknown, the price of its extension. */
-export async function readCosts(
-  transaction: Transaction,
-  domains: Domain[],
-): Promise<ListingState['getCost']> {
-  const codes = domains.filter((domain) => !domain.acquisitionPriceMinor).map(({ tld }) => tld);
+/**
+ * Returns the cost that price warnings use: the lifetime cost, its largest part if it spans
+ * currencies or, where it is unknown, the price of the extension.
+ */
+export async function readCosts(transaction: Transaction, domains: Domain[]): Promise<ListingState['getCost']> {
+  const costsById = await readLifetimeCosts(transaction, domains.map(({ id }) => id));
+  const codes = domains.filter(({ id }) => !costsById.get(id)?.length).map(({ tld }) => tld);
   const tldByCode = codes.length > 0 ? await findTlds(transaction, codes) : undefined;
   return (domain) => {
     const tld = tldByCode?.get(domain.tld);
-    const cost = domain.acquisitionPriceMinor
-      ? { amountMinor: domain.acquisitionPriceMinor, currency: domain.acquisitionCurrency }
-      : { amountMinor: tld?.registerPriceMinor, currency: tld?.currency };
-    return cost.amountMinor && cost.currency ? (cost as Money) : null;
+    const cost = maxBy(costsById.get(domain.id) ?? [], ({ amountMinor }) => amountMinor);
+    return cost ?? (tld ? { amountMinor: tld.registerPriceMinor, currency: tld.currency } : null);
   };
 }
 

@@ -1,0 +1,105 @@
+import { CURRENCIES, type Currency } from '@domain-manager/core/money/currency';
+import { formatMoney } from '@domain-manager/core/money/format-money';
+import { router, useLocalSearchParams } from 'expo-router';
+import Banknote from 'lucide-react-native/icons/banknote';
+import Receipt from 'lucide-react-native/icons/receipt';
+import type { ReactNode } from 'react';
+import { api } from '@/api/client';
+import { PagedList } from '@/query/paged-list';
+import { usePagedQuery } from '@/query/use-paged-query';
+import { DomainName } from '@/ui/domain-name';
+import { EmptyState } from '@/ui/empty-state';
+import { formatCount } from '@/ui/format-count';
+import { formatDate } from '@/ui/format-date';
+import { Column } from '@/ui/layout';
+import { ListRow } from '@/ui/list-row';
+import { Screen } from '@/ui/screen';
+import { Text } from '@/ui/text';
+import { formatAmounts, formatProfit, formatUtcDay, getProfitColor } from './format-figures';
+
+const EXPENSE_LABELS = { purchase: 'Purchase', renew: 'Renewal', restore: 'Restore', transfer: 'Transfer' };
+
+interface Period {
+  year: number;
+  quarter?: number;
+  currency?: Currency;
+  portfolioId?: string;
+  soldOnly?: string;
+}
+
+function usePeriod(): { period: Period; label: string } {
+  const { year, quarter, currency, portfolioId, soldOnly } = useLocalSearchParams<Partial<Record<keyof Period, string>>>();
+  const period = {
+    year: Number(year) || new Date().getUTCFullYear(),
+    quarter: Number(quarter) || undefined,
+    currency: CURRENCIES.find((code) => code === currency),
+    portfolioId,
+    soldOnly,
+  };
+  return { period, label: `${period.quarter ? `Q${period.quarter} ` : ''}${period.year}` };
+}
+
+export function ExpensesScreen(): ReactNode {
+  const { period, label } = usePeriod();
+  const query = usePagedQuery({
+    queryKey: ['insights', 'expenses', period],
+    fetchPage: (cursor, signal) => api.get('/v1/insights/expenses', { params: { query: { ...period, cursor } }, signal }),
+    meta: { refetchOn: ['domains', 'orders'] },
+  });
+  return (
+    <Screen title={`Spend in ${label}`} subtitle={query.data && formatCount(query.data.totalCount, 'payment')} backHref="/insights" scroll={false}>
+      <PagedList
+        query={query}
+        emptyState={<EmptyState icon={Receipt} title={`You spent nothing in ${label}`} />}
+        renderItem={(expense) => (
+          <ListRow
+            bordered
+            title={<DomainName name={expense.name} />}
+            subtitle={`${EXPENSE_LABELS[expense.kind]} · ${formatUtcDay(expense.paidAt)}`}
+            trailing={<Text>{formatMoney(expense.amountMinor, expense.currency)}</Text>}
+          />
+        )}
+      />
+    </Screen>
+  );
+}
+
+export function SaleProfitsScreen(): ReactNode {
+  const { period, label } = usePeriod();
+  const query = usePagedQuery({
+    queryKey: ['insights', 'sales', period],
+    fetchPage: (cursor, signal) => api.get('/v1/insights/sales', { params: { query: { ...period, cursor } }, signal }),
+    meta: { refetchOn: ['sales'] },
+  });
+  return (
+    <Screen
+      title={`${period.soldOnly ? 'Sold' : 'Sales'} in ${label}`}
+      subtitle={query.data && formatCount(query.data.totalCount, 'name')}
+      backHref="/insights"
+      scroll={false}
+    >
+      <PagedList
+        query={query}
+        emptyState={<EmptyState icon={Banknote} title={`No sales in ${label}`} />}
+        renderItem={({ profitMinor, currency, ...sale }) => (
+          <ListRow
+            bordered
+            title={<DomainName name={sale.name} />}
+            subtitle={`${sale.isLease ? 'Leased' : 'Sold'} ${formatDate(sale.soldAt)} · Cost ${formatAmounts(sale.lifetimeCost) || 'unknown'}`}
+            trailing={
+              <Column align="flex-end">
+                <Text>{formatMoney(sale.receivedMinor, currency)}</Text>
+                {profitMinor !== null && (
+                  <Text variant="caption" color={getProfitColor(profitMinor)}>
+                    {formatProfit(profitMinor, currency)} {sale.isLease ? 'to date' : 'profit'}
+                  </Text>
+                )}
+              </Column>
+            }
+            onPress={() => router.push(`/sales/${sale.id}`)}
+          />
+        )}
+      />
+    </Screen>
+  );
+}

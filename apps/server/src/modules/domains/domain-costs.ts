@@ -1,0 +1,32 @@
+import type { Money } from '@domain-manager/core/money/currency';
+import { calculateLifetimeCost, type CostComponents } from '@domain-manager/core/reports/domain-cost';
+import { sql } from 'kysely';
+import type { Transaction } from '../../infrastructure/database/database';
+
+/** Matches the `order_items` that paid for keeping a name. A refunded item is not `delivered`. */
+export const IS_PAID_RENEWAL = sql<boolean>`
+  order_items.status = 'delivered' AND order_items.kind IN ('renew', 'restore', 'transfer')`;
+
+/**
+ * Selects the CostComponents of a row of `domains`. Orders are matched by name and period of
+ * ownership, which can span several rows. The collation is that of the index on `order_items`.
+ */
+export const COST_COMPONENT_COLUMNS = sql`
+  domains.acquisition_currency, domains.acquisition_price_minor, domains.external_renewals_minor,
+  (SELECT coalesce(sum(order_items.total_minor), 0)::bigint FROM order_items
+    WHERE order_items.user_id = domains.user_id AND order_items.name = domains.name COLLATE "default"
+      AND ${IS_PAID_RENEWAL}
+      AND (SELECT created_at BETWEEN coalesce(domains.acquired_at, '-infinity') AND coalesce(domains.left_at, 'infinity')
+        FROM orders WHERE orders.id = order_items.order_id)
+  ) AS ordered_renewals_minor`;
+
+/** Returns lifetime costs by domain id. Listings, inquiries and reports all use this definition. */
+export async function readLifetimeCosts(
+  transaction: Transaction,
+  domainIds: readonly string[],
+): Promise<Map<string, Money[]>> {
+  const { rows } = await sql<CostComponents & { id: string }>`
+    SELECT id, ${COST_COMPONENT_COLUMNS} FROM domains WHERE id = ANY(${domainIds}::uuid[])
+  `.execute(transaction);
+  return new Map(rows.map((row) => [row.id, calculateLifetimeCost(row)]));
+}

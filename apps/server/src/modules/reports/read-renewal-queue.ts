@@ -1,0 +1,59 @@
+import { MAX_BULK_DOMAIN_COUNT } from '@domain-manager/core/bulk/bulk-limit';
+import type { Currency } from '@domain-manager/core/money/currency';
+import { calculateLifetimeCost, type CostComponents } from '@domain-manager/core/reports/domain-cost';
+import { suggestRenewal } from '@domain-manager/core/reports/suggest-renewal';
+import { addHours, subYears } from 'date-fns';
+import { sql } from 'kysely';
+import type { Transaction } from '../../infrastructure/database/database';
+import { COST_COMPONENT_COLUMNS } from '../domains/domain-costs';
+import { compileDomainFilter } from '../domains/select-matching-domains';
+import { formatIsoDate } from './format-iso-date';
+import type { QueueItem, QueueQuery } from './report-schemas';
+
+interface QueueRow extends CostComponents, Omit<QueueItem, 'bestOffer' | 'lifetimeCost' | 'suggestion'> {
+  totalCount: number;
+  bestOfferMinor: number | null;
+  currency: Currency | null;
+  measuredDayCount: number;
+}
+
+/** Returns the undecided names that expire soonest, up to the size of one bulk job. */
+export async function readRenewalQueue(
+  transaction: Transaction,
+  userId: string,
+  { dayCount, ...filter }: QueueQuery,
+  now: Date,
+): Promise<{ items: QueueItem[]; totalCount: number }> {
+  const expiresBefore = formatIsoDate(addHours(now, dayCount * 24));
+  const { rows } = await sql<QueueRow>`
+    SELECT domains.name, registrar, expires_at, total_count, ${COST_COMPONENT_COLUMNS},
+      coalesce(renewal_price_minor, tlds.renew_price_minor) AS renewal_price_minor,
+      coalesce(view_count, 0) AS view_count, coalesce(offer_count, 0) AS offer_count,
+      best_offer_minor, listings.currency,
+      CASE WHEN listings.active AND shows_landing_page
+        THEN date_part('day', ${now}::timestamptz - listings.created_at) ELSE 0 END AS measured_day_count
+    FROM (
+      SELECT *, count(*) OVER () AS total_count FROM domains
+      WHERE user_id = ${userId} AND NOT hidden
+        AND ${compileDomainFilter({ ...filter, status: ['active'], expiresBefore })}
+        AND NOT EXISTS (
+          SELECT FROM renewal_decisions AS decided
+          WHERE decided.user_id = ${userId} AND domain_id = domains.id AND decided.expires_at = domains.expires_at)
+      ORDER BY expires_at, name LIMIT ${MAX_BULK_DOMAIN_COUNT}) AS domains
+    LEFT JOIN tlds ON code = domains.tld
+    LEFT JOIN listings ON listings.user_id = ${userId} AND listings.domain_id = domains.id
+    LEFT JOIN (
+      SELECT listing_id, count(*) AS offer_count,
+        max(offer_minor) FILTER (WHERE inquiries.currency = listings.currency) AS best_offer_minor
+      FROM inquiries JOIN listings ON listings.id = listing_id
+      WHERE inquiries.user_id = ${userId} AND kind = 'offer' AND inquiries.created_at >= ${subYears(now, 1)}
+      GROUP BY listing_id) AS offers ON listing_id = listings.id
+    ORDER BY expires_at, domains.name
+  `.execute(transaction);
+  const items = rows.map(({ bestOfferMinor, currency, ...row }) => {
+    const bestOffer = bestOfferMinor && currency ? { amountMinor: bestOfferMinor, currency } : null;
+    const item = { ...row, bestOffer, lifetimeCost: calculateLifetimeCost(row) };
+    return { ...item, suggestion: suggestRenewal(item) };
+  });
+  return { items, totalCount: rows[0]?.totalCount ?? 0 };
+}
