@@ -1,5 +1,6 @@
 import { registrantBulkAction } from '@/features/contacts/registrant-bulk-action';
 import { dnsBulkActions } from '@/features/dns/bulk/dns-bulk-actions';
+import { decisionBulkAction } from '@/features/insights/queue/decision-bulk-action';
 import { saleBulkActions } from '@/features/listings/bulk/sale-bulk-actions';
 import { collectionBulkActions } from './actions/collection-actions';
 import { nameserversBulkAction } from './actions/nameservers-action';
@@ -9,6 +10,7 @@ import type { BulkAction } from './bulk-action';
 export const BULK_ACTIONS: BulkAction[] = [
   nameserversBulkAction,
   ...toggleBulkActions,
+  decisionBulkAction,
   registrantBulkAction,
   ...dnsBulkActions,
   ...collectionBulkActions,

@@ -2,6 +2,7 @@ import { isPastStatus } from '@domain-manager/core/domains/domain-status';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { AuthCodeRow } from '@/features/auth-codes/auth-code-row';
+import { CostsSection } from '@/features/costs/costs-section';
 import { SaleSummarySection } from '@/features/listings/sale-summary-section';
 import { isRegisteredHere } from '@/features/renewals/renewal-queries';
 import { OwnershipSection } from '@/features/transfers/ownership-section';
@@ -33,6 +34,8 @@ export function OverviewTab({
           </Section>
           <Divider />
           <OrganiseSection row={row} domain={domain} />
+          <Divider />
+          <CostsSection row={row} />
           <Divider />
           <SaleSummarySection domain={row} onOpenSaleTab={onOpenSaleTab} />
           <Divider />

@@ -7,7 +7,10 @@ export const EXPIRY_WARNING_DAYS = 30;
 const EXPIRY_DANGER_DAYS = 7;
 
 /** Returns undefined while the expiry needs no attention. */
-export function getExpiryColor({ expiresAt, status }: DomainRow): 'warning' | 'danger' | undefined {
+export function getExpiryColor({
+  expiresAt,
+  status,
+}: Pick<DomainRow, 'expiresAt' | 'status'>): 'warning' | 'danger' | undefined {
   if (expiresAt === null || isPastStatus(status)) return undefined;
   const dayCount = countDaysUntil(expiresAt);
   if (dayCount <= EXPIRY_DANGER_DAYS) return 'danger';

@@ -48,7 +48,7 @@ export function ProceedsSummary({ thread, label, priceMinor }: ProceedsSummaryPr
       <KeyValueRow emphasized label="Net proceeds" value={formatMoney(netMinor, currency)} />
       {costMinor !== null && (
         <AmountLine
-          label={`${netMinor < costMinor ? 'Loss' : 'Profit'} after ${formatMoney(costMinor, currency)} purchase cost`}
+          label={`${netMinor < costMinor ? 'Loss' : 'Profit'} after ${formatMoney(costMinor, currency)} lifetime cost`}
           amount={formatMoney(Math.abs(netMinor - costMinor), currency)}
           color={netMinor < costMinor ? 'danger' : 'success'}
         />

@@ -1,4 +1,8 @@
-import { DEFAULT_CURRENCY, MINOR_UNITS_PER_MAJOR_UNIT, type Money } from '@domain-manager/core/money/currency';
+import {
+  DEFAULT_CURRENCY,
+  MINOR_UNITS_PER_MAJOR_UNIT,
+  type Money,
+} from '@domain-manager/core/money/currency';
 import { formatMoney } from '@domain-manager/core/money/format-money';
 import { formatDate } from '@/ui/format-date';
 import type { ColorName } from '@/ui/tokens';
@@ -6,7 +10,8 @@ import type { ColorName } from '@/ui/tokens';
 const ROUNDING_THRESHOLD_MINOR = 100_000;
 
 function formatWholeAmount(amountMinor: number, currency: string): string {
-  const roundedMinor = Math.round(amountMinor / MINOR_UNITS_PER_MAJOR_UNIT) * MINOR_UNITS_PER_MAJOR_UNIT;
+  const roundedMinor =
+    Math.round(amountMinor / MINOR_UNITS_PER_MAJOR_UNIT) * MINOR_UNITS_PER_MAJOR_UNIT;
   return formatMoney(roundedMinor, currency, { omitZeroFraction: true });
 }
 
@@ -50,4 +55,9 @@ export function formatPercent(part: number, total: number): string {
 /** Formats the date part of an ISO 8601 string, whatever the device's time zone. */
 export function formatUtcDay(isoDate: string): string {
   return formatDate(`${isoDate.slice(0, 10)}T12:00:00`);
+}
+
+/** Formats "2027-03" as "Mar 2027". */
+export function formatMonth(month: string): string {
+  return formatUtcDay(`${month}-01`).replace('1 ', '');
 }

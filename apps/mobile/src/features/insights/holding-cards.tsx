@@ -1,5 +1,4 @@
 import { DEFAULT_CURRENCY } from '@domain-manager/core/money/currency';
-import { format, parseISO } from 'date-fns';
 import type { ReactNode } from 'react';
 import { Badge } from '@/ui/badge';
 import { formatCount } from '@/ui/format-count';
@@ -8,14 +7,25 @@ import { ListRow } from '@/ui/list-row';
 import type { Tone } from '@/ui/tokens';
 import { BarChart, ChartLegend } from './bar-chart';
 import { useOpenDomainList } from './figure-links';
-import { formatTotal } from './format-figures';
+import { formatMonth, formatTotal } from './format-figures';
 import type { Insights } from './insight-queries';
 import { ReportCard } from './report-card';
 
-const RISK_DETAILS: Record<Insights['risks'][number]['kind'], { title: string; advice: string; tone: Tone }> = {
-  redemption: { title: 'About to be released', advice: 'Only a restore can save them', tone: 'danger' },
+const RISK_DETAILS: Record<
+  Insights['risks'][number]['kind'],
+  { title: string; advice: string; tone: Tone }
+> = {
+  redemption: {
+    title: 'About to be released',
+    advice: 'Only a restore can save them',
+    tone: 'danger',
+  },
   expired: { title: 'Expired', advice: 'Renew them soon to keep them', tone: 'danger' },
-  renewalOverdue: { title: 'Auto-renew has not gone through', advice: 'Check your payment card', tone: 'danger' },
+  renewalOverdue: {
+    title: 'Auto-renew has not gone through',
+    advice: 'Check your payment card',
+    tone: 'danger',
+  },
   expiring: { title: 'Expiring within 30 days', advice: 'Auto-renew is off', tone: 'warning' },
   unlocked: { title: 'Unlocked', advice: 'They can be transferred away', tone: 'warning' },
 };
@@ -25,10 +35,10 @@ export function RenewalChartCard({ insights }: { insights: Insights }): ReactNod
   const { months, upcomingRenewals, unpricedCount } = insights;
   const autoRenewMinor = months.reduce((total, month) => total + month.autoRenewMinor, 0);
   const groups = months.map((figure) => ({
-    label: format(parseISO(figure.month), 'MMM'),
+    label: formatMonth(figure.month).slice(0, 3),
     bars: [
       {
-        accessibilityLabel: `${format(parseISO(figure.month), 'MMMM yyyy')}: ${formatCount(figure.domainCount, 'name')}, ${formatTotal(figure.renewalMinor)}, of which ${formatTotal(figure.autoRenewMinor)} on auto-renew`,
+        accessibilityLabel: `${formatMonth(figure.month)}: ${formatCount(figure.domainCount, 'name')}, ${formatTotal(figure.renewalMinor)}, of which ${formatTotal(figure.autoRenewMinor)} on auto-renew`,
         segments: [
           { amountMinor: figure.renewalMinor - figure.autoRenewMinor, color: 'control' as const },
           { amountMinor: figure.autoRenewMinor, color: 'accent' as const },
@@ -46,7 +56,10 @@ export function RenewalChartCard({ insights }: { insights: Insights }): ReactNod
         <ChartLegend
           entries={[
             { label: `Auto-renew on, ${formatTotal(autoRenewMinor)}`, color: 'accent' },
-            { label: `Off, ${formatTotal(upcomingRenewals.renewalMinor - autoRenewMinor)}`, color: 'control' },
+            {
+              label: `Off, ${formatTotal(upcomingRenewals.renewalMinor - autoRenewMinor)}`,
+              color: 'control',
+            },
           ]}
         />
       }
@@ -61,7 +74,11 @@ export function RiskCard({ risks }: Pick<Insights, 'risks'>): ReactNode {
   return (
     <ReportCard
       title="Names at risk"
-      description={risks.length > 0 ? 'Names that you could lose' : 'None. No name is expired, unlocked or about to lapse.'}
+      description={
+        risks.length > 0
+          ? 'Names that you could lose'
+          : 'None. No name is expired, unlocked or about to lapse.'
+      }
     >
       {risks.map((risk) => {
         const { title, advice, tone } = RISK_DETAILS[risk.kind];

@@ -15,6 +15,10 @@ export { DomainDetailScreen } from '@/features/domain-detail/domain-detail-scree
 export { SavedFiltersSheet } from '@/features/domains/filters/saved-filters-sheet';
 export { InquiriesScreen } from '@/features/inquiries/inquiries-screen';
 export { InquiryThreadScreen } from '@/features/inquiries/inquiry-thread-screen';
+export { InsightsScreen } from '@/features/insights/insights-screen';
+export { ExpensesScreen, SaleProfitsScreen } from '@/features/insights/period-screens';
+export { DecisionReviewScreen } from '@/features/insights/queue/decision-review-screen';
+export { RenewalQueueScreen } from '@/features/insights/queue/renewal-queue-screen';
 export { LeaseScreen } from '@/features/leases/lease-screen';
 export { LeasesScreen } from '@/features/leases/leases-screen';
 export { ListingsScreen } from '@/features/listings/listings-screen';

@@ -2,6 +2,7 @@ import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
 import Banknote from 'lucide-react-native/icons/banknote';
 import Bell from 'lucide-react-native/icons/bell';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import CircleUser from 'lucide-react-native/icons/circle-user';
 import Contact from 'lucide-react-native/icons/contact';
 import CreditCard from 'lucide-react-native/icons/credit-card';
@@ -32,6 +33,7 @@ const inquiries = { href: '/inquiries', label: 'Inquiries', icon: Inbox };
 const account = { href: '/account', label: 'Account', icon: CircleUser };
 const notifications = { href: '/notifications', label: 'Notifications', icon: Bell };
 const groups = { href: '/groups', label: 'Groups & Portfolios', icon: Folder };
+const insights = { href: '/insights', label: 'Insights', icon: ChartColumn };
 const transfers = { href: '/transfers', label: 'Transfers', icon: ArrowDownToLine };
 const bulkJobs = { href: '/bulk-jobs', label: 'Bulk jobs', icon: ListChecks };
 const marketplace = { href: '/marketplace', label: 'Marketplace', icon: Store };
@@ -48,6 +50,7 @@ export const SIDEBAR_DESTINATIONS: Destination[] = [
   marketplace,
   sell,
   inquiries,
+  insights,
   transfers,
   bulkJobs,
   notifications,
@@ -55,7 +58,7 @@ export const SIDEBAR_DESTINATIONS: Destination[] = [
 
 /** The Account screen. On a desktop, the account menu lists those that the sidebar lacks. */
 export const ACCOUNT_SECTIONS: { title: string; destinations: Destination[] }[] = [
-  { title: 'Your domains', destinations: [notifications, groups, transfers, bulkJobs] },
+  { title: 'Your domains', destinations: [notifications, insights, groups, transfers, bulkJobs] },
   { title: 'Buying and selling', destinations: [marketplace, cart, orders, sales, leases] },
   {
     title: 'Settings',

@@ -1,4 +1,8 @@
-import { FILTER_NONE, toFilterQuery, type DomainFilter } from '@domain-manager/core/domains/domain-filter';
+import {
+  FILTER_NONE,
+  toFilterQuery,
+  type DomainFilter,
+} from '@domain-manager/core/domains/domain-filter';
 import { toUnicodeName } from '@domain-manager/core/names/display-name';
 import { addHours } from 'date-fns';
 import { orderBy, range, sumBy, uniq } from 'es-toolkit';
@@ -6,7 +10,13 @@ import { sql } from 'kysely';
 import type { Transaction } from '../../infrastructure/database/database';
 import { compileDomainFilter } from '../domains/select-matching-domains';
 import { formatIsoDate } from './format-iso-date';
-import { RISK_KINDS, type Figure, type Holdings, type ReportScope, type RiskKind } from './report-schemas';
+import {
+  RISK_KINDS,
+  type Figure,
+  type Holdings,
+  type ReportScope,
+  type RiskKind,
+} from './report-schemas';
 
 const MONTH_COUNT = 12;
 const TOP_EXTENSION_COUNT = 6;
@@ -44,7 +54,8 @@ async function readBuckets(
   riskFilters: Record<RiskKind, DomainFilter>,
 ): Promise<Bucket[]> {
   const riskCounts = RISK_KINDS.map(
-    (kind) => sql`count(*) FILTER (WHERE ${compileDomainFilter(riskFilters[kind])}) AS ${sql.ref(kind)}`,
+    (kind) =>
+      sql`count(*) FILTER (WHERE ${compileDomainFilter(riskFilters[kind])}) AS ${sql.ref(kind)}`,
   );
   const { rows } = await sql<Bucket>`
     SELECT buckets.*, supports_lock,
@@ -67,15 +78,21 @@ const countDomains = (buckets: Bucket[]): number => sumBy(buckets, (bucket) => b
 
 /** Groups by `getKey`, largest group first. */
 function rankBuckets(buckets: Bucket[], getKey: (bucket: Bucket) => string): [string, Bucket[]][] {
+  const groups = new Map(buckets.map((bucket) => [getKey(bucket), [] as Bucket[]]));
+  for (const bucket of buckets) groups.get(getKey(bucket))?.push(bucket);
   return orderBy(
-    [...Map.groupBy(buckets, getKey)],
+    [...groups],
     [([, group]) => countDomains(group), ([key]) => key],
     ['desc', 'asc'],
   );
 }
 
 /** Returns the figures about the names in the account, each with the filter that lists them. */
-export async function readHoldings(transaction: Transaction, scope: ReportScope, now: Date): Promise<Holdings> {
+export async function readHoldings(
+  transaction: Transaction,
+  scope: ReportScope,
+  now: Date,
+): Promise<Holdings> {
   const getMonthDay = (monthIndex: number, day: number): Date =>
     new Date(Date.UTC(now.getUTCFullYear(), now.getUTCMonth() + monthIndex, day));
   const monthStarts = range(MONTH_COUNT + 1).map((index) => getMonthDay(index, 1).toISOString());
@@ -92,7 +109,8 @@ export async function readHoldings(transaction: Transaction, scope: ReportScope,
 
   function summarizeMonths(firstIndex: number, lastIndex: number): Holdings['months'][number] {
     const group = buckets.filter(
-      ({ monthIndex }) => monthIndex !== null && monthIndex >= firstIndex && monthIndex <= lastIndex,
+      ({ monthIndex }) =>
+        monthIndex !== null && monthIndex >= firstIndex && monthIndex <= lastIndex,
     );
     const expiresAfter = formatIsoDate(getMonthDay(firstIndex, 1));
     const expiresBefore = formatIsoDate(getMonthDay(lastIndex + 1, 0));
@@ -119,10 +137,18 @@ export async function readHoldings(transaction: Transaction, scope: ReportScope,
   }
 
   const rankedTlds = rankBuckets(buckets, ({ tld }) => tld);
-  const otherTlds = rankedTlds.length > TOP_EXTENSION_COUNT + 1 ? rankedTlds.splice(TOP_EXTENSION_COUNT) : [];
-  const extensions = rankedTlds.map(([tld, group]) => summarizeExtensions(`.${toUnicodeName(tld) ?? tld}`, group));
+  const otherTlds =
+    rankedTlds.length > TOP_EXTENSION_COUNT + 1 ? rankedTlds.splice(TOP_EXTENSION_COUNT) : [];
+  const extensions = rankedTlds.map(([tld, group]) =>
+    summarizeExtensions(`.${toUnicodeName(tld) ?? tld}`, group),
+  );
   if (otherTlds.length > 0) {
-    extensions.push(summarizeExtensions('Other', otherTlds.flatMap(([, group]) => group)));
+    extensions.push(
+      summarizeExtensions(
+        'Other',
+        otherTlds.flatMap(([, group]) => group),
+      ),
+    );
   }
 
   return {
@@ -131,10 +157,12 @@ export async function readHoldings(transaction: Transaction, scope: ReportScope,
     upcomingRenewals: summarizeMonths(0, MONTH_COUNT - 1),
     months: range(MONTH_COUNT).map((index) => summarizeMonths(index, index)),
     extensions,
-    registrars: rankBuckets(buckets, ({ registrar }) => registrar ?? FILTER_NONE).map(([registrar, group]) => ({
-      label: registrar === FILTER_NONE ? 'Registered here' : registrar,
-      ...createFigure(group, { registrar }),
-    })),
+    registrars: rankBuckets(buckets, ({ registrar }) => registrar ?? FILTER_NONE).map(
+      ([registrar, group]) => ({
+        label: registrar === FILTER_NONE ? 'Registered here' : registrar,
+        ...createFigure(group, { registrar }),
+      }),
+    ),
     risks: RISK_KINDS.map(summarizeRisk).filter(({ domainCount }) => domainCount > 0),
   };
 }

@@ -52,7 +52,13 @@ export async function moveToSeller(
     previousRecord: 'remove',
     fields:
       soldRecord &&
-      pick(soldRecord, ['notes', 'acquiredAt', 'acquisitionPriceMinor', 'acquisitionCurrency']),
+      pick(soldRecord, [
+        'notes',
+        'acquiredAt',
+        'acquisitionPriceMinor',
+        'acquisitionCurrency',
+        'externalRenewalsMinor',
+      ]),
   });
   return true;
 }

@@ -1,6 +1,9 @@
 import { MAX_BULK_DOMAIN_COUNT } from '@domain-manager/core/bulk/bulk-limit';
 import { nameSchema } from '@domain-manager/core/names/name-schema';
-import { RENEWAL_SUGGESTION_LABELS, type RenewalDecision } from '@domain-manager/core/reports/suggest-renewal';
+import {
+  RENEWAL_SUGGESTION_LABELS,
+  type RenewalDecision,
+} from '@domain-manager/core/reports/suggest-renewal';
 import { intersection, isEqual } from 'es-toolkit';
 import { sql } from 'kysely';
 import { z } from 'zod';
@@ -11,7 +14,11 @@ import { writeDomainFields } from '../../domains/write-domain-fields';
 
 const namesSchema = z.array(nameSchema).max(MAX_BULK_DOMAIN_COUNT).default([]);
 const paramsSchema = z
-  .strictObject({ renewNames: namesSchema, dropNames: namesSchema })
+  .strictObject({
+    renewNames: namesSchema,
+    dropNames: namesSchema,
+    decision: z.enum(['renew', 'drop']).optional().describe('For names in neither list'),
+  })
   .refine(
     ({ renewNames, dropNames }) => intersection(renewNames, dropNames).length === 0,
     'renewNames and dropNames must have no name in common.',
@@ -30,7 +37,11 @@ interface State {
 }
 
 function getCurrentValue({ id, autoRenew, expiresAt }: Domain, state: State): Value {
-  return { decision: state.storedByDomainId.get(id) ?? null, autoRenew, expiresAt: expiresAt?.toISOString() ?? null };
+  return {
+    decision: state.storedByDomainId.get(id) ?? null,
+    autoRenew,
+    expiresAt: expiresAt?.toISOString() ?? null,
+  };
 }
 
 /** Records a decision and, for a name that is registered here, sets auto-renew to match. */
@@ -52,26 +63,36 @@ export const decideRenewalAction: DomainAction<z.output<typeof paramsSchema>, Va
     const requestedByName = new Map<string, RenewalDecision>();
     for (const name of renewNames) requestedByName.set(name, 'renew');
     for (const name of dropNames) requestedByName.set(name, 'drop');
-    return { requestedByName, storedByDomainId: new Map(rows.map(({ id, decision }) => [id, decision])) };
+    return {
+      requestedByName,
+      storedByDomainId: new Map(rows.map(({ id, decision }) => [id, decision])),
+    };
   },
 
-  planChange(domain, _params, state) {
-    const decision = state.requestedByName.get(domain.name);
+  planChange(domain, params, state) {
+    const decision = state.requestedByName.get(domain.name) ?? params.decision;
     if (!decision) return { outcome: 'unchanged' };
     if (!domain.expiresAt) {
-      return { outcome: 'refused', code: 'expiry_unknown', message: "This name's expiry date isn't known yet." };
+      return {
+        outcome: 'refused',
+        code: 'expiry_unknown',
+        message: "This name's expiry date isn't known yet.",
+      };
     }
     const before = getCurrentValue(domain, state);
     const autoRenew = domain.registrar === null ? decision === 'renew' : domain.autoRenew;
     const after = { ...before, decision, autoRenew };
     if (isEqual(before, after)) return { outcome: 'unchanged' };
     const instruction = decision === 'renew' ? 'Renew it' : 'Turn off its auto-renew';
-    const warning = domain.registrar === null ? undefined : `${instruction} yourself at ${domain.registrar}`;
+    const warning =
+      domain.registrar === null ? undefined : `${instruction} yourself at ${domain.registrar}`;
     return { outcome: 'change', before, after, warning };
   },
 
   planRevert: (domain, { before, after }, state) =>
-    isEqual(getCurrentValue(domain, state), after) ? { outcome: 'change', before: after, after: before } : CHANGED_SINCE,
+    isEqual(getCurrentValue(domain, state), after)
+      ? { outcome: 'change', before: after, after: before }
+      : CHANGED_SINCE,
 
   async applyChanges(scope, changes) {
     const { transaction, userId } = scope;
@@ -86,9 +107,14 @@ export const decideRenewalAction: DomainAction<z.output<typeof paramsSchema>, Va
       FROM jsonb_to_recordset(${JSON.stringify(records)}) AS source(id uuid, "expiresAt" timestamptz, decision text)
       WHERE decision IS NOT NULL
     `.execute(transaction);
-    await writeDomainFields(scope, records.map(({ id, autoRenew }) => ({ id, autoRenew })));
+    await writeDomainFields(
+      scope,
+      records.map(({ id, autoRenew }) => ({ id, autoRenew })),
+    );
   },
 
   describeValue: ({ decision, autoRenew }) =>
-    decision ? `${RENEWAL_SUGGESTION_LABELS[decision]}, auto-renew ${autoRenew ? 'on' : 'off'}` : 'Undecided',
+    decision
+      ? `${RENEWAL_SUGGESTION_LABELS[decision]}, auto-renew ${autoRenew ? 'on' : 'off'}`
+      : 'Undecided',
 };

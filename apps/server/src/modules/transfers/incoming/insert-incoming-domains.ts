@@ -13,6 +13,7 @@ const TRACKED_FIELDS = [
   'acquiredAt',
   'acquisitionPriceMinor',
   'acquisitionCurrency',
+  'externalRenewalsMinor',
 ] as const;
 
 /** Adds the names to the user's list with their imported zones, and returns domain ids by name. */
