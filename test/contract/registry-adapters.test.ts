@@ -219,9 +219,7 @@ describe('routing', () => {
       REGISTRY_EPP_CONNECTION_COUNT: '5',
     });
     epp.intercept = (commandName) => commandName === 'domain:info';
-    const stalledCalls = Array.from({ length: 200 }, () =>
-      registry.getDomainInfo(createName(), { priority: 'background' }),
-    );
+    const stalledCalls = Array.from({ length: 200 }, () => registry.getDomainInfo(createName()));
     expect((await registry.check('fast.net')).available).toBe(true);
     const errorCounts = countBy(await Promise.all(stalledCalls), ({ error }) => error.code);
     expect(errorCounts.unavailable).toBeGreaterThanOrEqual(190);

@@ -11,9 +11,9 @@ import { updateSearchFilters, useSearchStore } from './search-store';
 
 const MAX_PRICES_MINOR = [null, 1000, 2000, 5000, 10_000, 50_000, 250_000];
 const SORT_OPTIONS = [
-  { sort: 'relevance', label: 'Most popular' },
-  { sort: 'priceMinor', label: 'Lowest first price' },
-  { sort: 'renewPriceMinor', label: 'Lowest renewal' },
+  { sort: 'relevance', label: 'Popularity' },
+  { sort: 'priceMinor', label: 'First price' },
+  { sort: 'renewPriceMinor', label: 'Renewal price' },
 ] as const;
 
 export function describeMaxPrice(maxPriceMinor: number): string {

@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 import { useAddToCart, useCartQuery } from '@/features/cart/cart-queries';
-import { ErrorBanner } from '@/query/query-boundary';
+import { ErrorBanner, QueryBoundary } from '@/query/query-boundary';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { formatCount } from '@/ui/format-count';
@@ -56,6 +56,13 @@ export function SearchResults({ names }: { names: string[] }): ReactNode {
     .map(({ name }) => name);
   const checkedCount = data?.resultsByName.size ?? 0;
 
+  // The search is offline, or failed before its first result.
+  if (!data && !isFetching)
+    return (
+      <QueryBoundary query={query} inset>
+        {() => null}
+      </QueryBoundary>
+    );
   return (
     <>
       <ErrorBanner query={query} inset />

@@ -149,6 +149,8 @@ export function createLifecycleCommands(
         await client.send(createEmptyUpdate(name), options, createRestoreExtension(report));
         domain = await fetchDomain(client, name, options);
       }
+      // A registry may review the report before it restores the name.
+      if (domain.statuses.has('pendingRestore')) throw new ProviderError('timeout');
       const { expiresAt } = domain.info;
       if (expiresAt <= new Date())
         return renewDomain(name, 1, { ...options, currentExpiresAt: expiresAt });

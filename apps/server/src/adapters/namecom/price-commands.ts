@@ -44,7 +44,7 @@ async function fetchPricing(
 
 /**
  * Refuses a cost above `maxTotalMinor`. Returns the request's `purchasePrice` in dollars, which
- * Name.com requires for a premium name and otherwise wants omitted.
+ * Name.com requires for a premium name and expects to be omitted otherwise.
  */
 export async function confirmPurchasePrice(
   client: NamecomClient,

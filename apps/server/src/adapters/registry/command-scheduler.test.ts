@@ -41,10 +41,26 @@ test('searches cannot use up the quota of background commands', async () => {
 test('five consecutive timeouts open the circuit for five seconds; refusals do not', async () => {
   const scheduler = createCommandScheduler(1, []);
   const createFailure = (code) => () => Promise.reject(new ProviderError(code));
-  const refusals = scheduleMany(scheduler, 7, 'background', createFailure('rejected'));
-  const timeouts = scheduleMany(scheduler, 7, 'background', createFailure('timeout'));
+  const refusals = scheduleMany(scheduler, 7, 'interactive', createFailure('rejected'));
+  const timeouts = scheduleMany(scheduler, 7, 'interactive', createFailure('timeout'));
   await vi.advanceTimersByTimeAsync(5000);
   expect(refusals).toEqual(Array(7).fill('rejected'));
   expect(timeouts).toEqual([...Array(5).fill('timeout'), 'unavailable', 'unavailable']);
   expect(await scheduler.schedule(async () => 'answered')).toBe('answered');
 });
+
+test.each([
+  [4, 95],
+  [3600, 0],
+])(
+  'after an outage of %i s, %i of 100 background commands succeed',
+  async (seconds, expectedCount) => {
+    const recoveryTime = Date.now() + seconds * 1000;
+    const outcomes = scheduleMany(createCommandScheduler(1, []), 100, 'background', async () => {
+      if (Date.now() < recoveryTime) throw new ProviderError('unavailable');
+    });
+    await vi.advanceTimersByTimeAsync(31_000);
+    expect(outcomes).toHaveLength(100);
+    expect(outcomes.filter((outcome) => outcome === 'ok')).toHaveLength(expectedCount);
+  },
+);

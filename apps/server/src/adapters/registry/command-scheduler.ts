@@ -15,6 +15,8 @@ const PRIORITY_RULES: Record<RegistryPriority, { limitShare: number; maxWaitMs: 
 const NON_INTERACTIVE_LIMIT_SHARE = 0.95;
 const CIRCUIT_FAILURE_COUNT = 5;
 const CIRCUIT_OPEN_MS = 5000;
+/** Background commands wait through a shorter outage, so a reconnection does not fail a job. */
+const TOLERATED_OUTAGE_MS = 30_000;
 
 type RateLimits = RegistryCapabilities['rateLimits'];
 
@@ -59,6 +61,8 @@ export function createCommandScheduler(
   const runningCommands = new Set<Promise<void>>();
   let consecutiveFailureCount = 0;
   let circuitOpenUntil = 0;
+  let outageStartedAt = 0;
+  let isClosed = false;
   let pausedUntil = 0;
   let wakeTimer: NodeJS.Timeout | undefined;
 
@@ -70,7 +74,12 @@ export function createCommandScheduler(
         startTimes[priority].at(-applyShare(commandCount, PRIORITY_RULES[priority].limitShare)),
       ].map((windowStart = -Infinity) => windowStart + intervalSeconds * 1000),
     );
-    return Math.max(pausedUntil, ...windowEnds);
+    return Math.max(pausedUntil, circuitOpenUntil, ...windowEnds);
+  }
+
+  function shouldFailFast(priority: RegistryPriority): boolean {
+    if (Date.now() >= circuitOpenUntil) return false;
+    return priority !== 'background' || Date.now() - outageStartedAt >= TOLERATED_OUTAGE_MS;
   }
 
   function startCommand(command: QueuedCommand, priority: RegistryPriority): void {
@@ -90,7 +99,7 @@ export function createCommandScheduler(
     for (const [priority, queue] of queues) {
       for (const command of queue) {
         const waitMs = getEarliestStart(priority) - Date.now();
-        if (Date.now() < circuitOpenUntil || waitMs > PRIORITY_RULES[priority].maxWaitMs) {
+        if (isClosed || shouldFailFast(priority) || waitMs > PRIORITY_RULES[priority].maxWaitMs) {
           command.rejectUnsent();
           continue;
         }
@@ -105,7 +114,8 @@ export function createCommandScheduler(
   function recordOutcome(hasAnswered: boolean): void {
     consecutiveFailureCount = hasAnswered ? 0 : consecutiveFailureCount + 1;
     if (consecutiveFailureCount < CIRCUIT_FAILURE_COUNT) return;
-    circuitOpenUntil = Math.max(circuitOpenUntil, Date.now() + CIRCUIT_OPEN_MS);
+    if (consecutiveFailureCount === CIRCUIT_FAILURE_COUNT) outageStartedAt = Date.now();
+    circuitOpenUntil = Date.now() + CIRCUIT_OPEN_MS;
   }
 
   return {
@@ -141,7 +151,7 @@ export function createCommandScheduler(
       pausedUntil = Math.max(pausedUntil, time);
     },
     async close() {
-      circuitOpenUntil = Infinity;
+      isClosed = true;
       dispatchCommands();
       await Promise.all(runningCommands);
     },
