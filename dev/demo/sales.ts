@@ -18,6 +18,7 @@ import { recordSalePayment } from '@domain-manager/server/modules/sales/sale-pay
 import { confirmSale, startSale } from '@domain-manager/server/modules/sales/start-sale';
 import { waitForTasks } from '../control-tasks';
 import type { Fakes } from '../create-fakes';
+import { applyDomainAction } from '../seed/apply-domain-action';
 import { seedAccount } from '../seed/seed-account';
 import {
   calculateStepAmount,
@@ -30,7 +31,8 @@ import {
 
 const SALE_COUNT = 48;
 const AVERAGE_SALE_INTERVAL_HOURS = (2 * 365 * 24) / SALE_COUNT;
-const LEASE_MONTH_COUNTS: Record<number, number> = { 3: 12, 14: 24, 30: 6 };
+/** By sale index. Each of these leases is still running. */
+const LEASE_MONTH_COUNTS: Record<number, number> = { 3: 12, 14: 24, 30: 36 };
 const BUYER_NAMES = ['amara', 'jonas', 'mei', 'oliver', 'sofia', 'kenji', 'hannah'];
 const BUYER_DOMAINS = [
   'example.com',
@@ -158,6 +160,32 @@ async function seedPayouts(
   );
 }
 
+/** Gives the demo user something to buy in the marketplace. */
+async function relistBoughtNames(context: Context, userId: string): Promise<void> {
+  const domains = await context.database.runAsUser(userId, (transaction) =>
+    transaction
+      .selectFrom('domains')
+      .select(['id', 'name', sql<number>`acquisition_price_minor * 2`.as('priceMinor')])
+      .where('userId', '=', userId)
+      .where('status', '=', 'active')
+      .where('transferHoldUntil', '<', context.clock.now())
+      .limit(15)
+      .execute(),
+  );
+  const prices = Object.fromEntries(domains.map(({ name, priceMinor }) => [name, { priceMinor }]));
+  await applyDomainAction(context, userId, domains, 'import_prices', {
+    prices,
+    listsUnlisted: true,
+  });
+  await applyDomainAction(context, userId, domains, 'list_for_sale', {
+    method: 'lease_to_own',
+    currency: 'USD',
+    minOfferMinor: 50_000,
+    showsLandingPage: 'unless_in_use',
+    publishesForSaleRecord: true,
+  });
+}
+
 /** Adds open inquiries and two years of sales. A second account holds the sold names. */
 export async function seedDemoSales(
   context: Context,
@@ -181,5 +209,6 @@ export async function seedDemoSales(
     await seedPastSale(context, fakes, { listing, index, buyerUserId: buyer.userId });
   }
   await seedPayouts(context, fakes, userId, email);
+  await relistBoughtNames(context, buyer.userId);
   await seedDemoInquiries(context, userId, listings);
 }

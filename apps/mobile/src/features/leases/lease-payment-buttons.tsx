@@ -4,6 +4,7 @@ import { api } from '@/api/client';
 import { usePlatform } from '@/platform/platform-context';
 import { useApiMutation } from '@/query/use-api-mutation';
 import { Button } from '@/ui/button';
+import { Row } from '@/ui/layout';
 import type { Lease } from './lease-queries';
 
 interface LeasePaymentButtonsProps {
@@ -32,8 +33,9 @@ export function LeasePaymentButtons({
   const pendingScope = startPayment.isPending && startPayment.variables;
 
   return (
-    <>
+    <Row>
       <Button
+        fill
         variant={lease.defaultsAt ? 'primary' : 'secondary'}
         label={`Pay ${formatMoney(nextAmountMinor, currency)} now`}
         requiresNetwork
@@ -42,12 +44,13 @@ export function LeasePaymentButtons({
       />
       {remainingMinor > nextAmountMinor && (
         <Button
+          fill
           label={`Pay off ${formatMoney(remainingMinor, currency)}`}
           requiresNetwork
           loading={pendingScope === 'payoff'}
           onPress={() => startPayment.mutate('payoff')}
         />
       )}
-    </>
+    </Row>
   );
 }

@@ -4,14 +4,13 @@ import { useMutation } from '@tanstack/react-query';
 import Landmark from 'lucide-react-native/icons/landmark';
 import { useEffect, useState, type ReactNode } from 'react';
 import { api } from '@/api/client';
-import { usePlatform } from '@/platform/platform-context';
 import { useIsOffline } from '@/query/connectivity';
-import { useApiMutation } from '@/query/use-api-mutation';
 import { Button } from '@/ui/button';
 import { FormSelect } from '@/ui/form/form-fields';
 import { FormSheet } from '@/ui/form/form-sheet';
 import { useSchemaForm } from '@/ui/form/use-schema-form';
 import { Notice } from '@/ui/notice';
+import { usePayoutOnboarding } from './sale-queries';
 
 const countryOptions = [...COUNTRY_NAMES].map(([value, label]) => ({ value, label }));
 
@@ -41,28 +40,16 @@ function CountrySheet({ onSubmit, onClose }: CountrySheetProps): ReactNode {
 }
 
 export function PayoutSetupNotice({ isStarted }: { isStarted: boolean }): ReactNode {
-  const { browser } = usePlatform();
   const isOffline = useIsOffline();
   const [isChoosingCountry, setIsChoosingCountry] = useState(false);
   // The gateway also announces the change, so a failed sync shows no error.
   const { mutate: syncAccount } = useMutation({
     mutationFn: () => api.post('/v1/payout-account/sync'),
   });
-  const startOnboarding = useApiMutation({
-    async mutationFn(account: { countryCode?: string }) {
-      const returnUrl = browser.createReturnUrl('/sales');
-      const { url } = await api.post('/v1/payout-account/onboarding', {
-        body: { ...account, returnUrl },
-      });
-      await browser.openHostedPage(url, returnUrl);
-      syncAccount();
-    },
-    invalidates: [['sales']],
-    onSuccess: () => setIsChoosingCountry(false),
-  });
+  const startOnboarding = usePayoutOnboarding(() => setIsChoosingCountry(false));
   useEffect(() => {
-    if (isStarted && !isOffline) syncAccount();
-  }, [isStarted, isOffline, syncAccount]);
+    if (isStarted && !isOffline && !startOnboarding.isPending) syncAccount();
+  }, [isStarted, isOffline, startOnboarding.isPending, syncAccount]);
 
   return (
     <>

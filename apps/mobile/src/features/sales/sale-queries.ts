@@ -1,6 +1,8 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 import type { ApiResponse } from '@/api/api-response';
 import { api } from '@/api/client';
+import { usePlatform } from '@/platform/platform-context';
+import { useApiMutation } from '@/query/use-api-mutation';
 import { usePagedQuery, type PagedQuery } from '@/query/use-paged-query';
 
 export type Sale = ApiResponse<'get', '/v1/sales'>['items'][number];
@@ -40,5 +42,23 @@ export function useBalanceQuery(): UseQueryResult<SellerBalance> {
     queryKey: ['sales', 'balance'],
     queryFn: ({ signal }) => api.get('/v1/balance', { signal }),
     meta,
+  });
+}
+
+/** Opens the gateway's page for identity and bank details. A new account needs `countryCode`. */
+export function usePayoutOnboarding(
+  onSuccess?: () => void,
+): UseMutationResult<void, Error, { countryCode?: string }> {
+  const { browser } = usePlatform();
+  return useApiMutation({
+    async mutationFn(account: { countryCode?: string }) {
+      const returnUrl = browser.createReturnUrl('/sales');
+      const { url } = await api.post('/v1/payout-account/onboarding', {
+        body: { ...account, returnUrl },
+      });
+      await browser.openHostedPage(url, returnUrl);
+    },
+    invalidates: [['sales']],
+    onSuccess,
   });
 }

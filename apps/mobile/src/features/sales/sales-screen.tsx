@@ -3,6 +3,7 @@ import { formatMoney } from '@domain-manager/core/money/format-money';
 import { router } from 'expo-router';
 import Banknote from 'lucide-react-native/icons/banknote';
 import Download from 'lucide-react-native/icons/download';
+import Landmark from 'lucide-react-native/icons/landmark';
 import { useState, type ReactNode } from 'react';
 import { api } from '@/api/client';
 import { usePlatform } from '@/platform/platform-context';
@@ -13,13 +14,18 @@ import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { formatCount } from '@/ui/format-count';
 import { formatDate } from '@/ui/format-date';
-import { IconButton } from '@/ui/icon-button';
+import { Menu } from '@/ui/menu';
 import { Screen } from '@/ui/screen';
 import { Tabs } from '@/ui/tabs';
 import { AmountRow } from './amount-row';
 import { BalanceSummary } from './balance-summary';
 import { describePayoutDate } from './describe-payout-date';
-import { useBalanceQuery, usePayoutsQuery, useSalesQuery } from './sale-queries';
+import {
+  useBalanceQuery,
+  usePayoutOnboarding,
+  usePayoutsQuery,
+  useSalesQuery,
+} from './sale-queries';
 import { PayoutStatusBadge, SaleStatusBadge } from './status-badges';
 
 const tabs = [
@@ -33,6 +39,7 @@ export function SalesScreen(): ReactNode {
   const balanceQuery = useBalanceQuery();
   const salesQuery = useSalesQuery();
   const payoutsQuery = usePayoutsQuery();
+  const updatePayoutDetails = usePayoutOnboarding();
   const exportSales = useApiMutation({
     async mutationFn() {
       const content = await api.get('/v1/exports/sales.csv', { parseAs: 'arrayBuffer' });
@@ -52,12 +59,24 @@ export function SalesScreen(): ReactNode {
       backHref="/account"
       scroll={false}
       actions={
-        <IconButton
-          icon={Download}
-          label="Export sales as CSV"
-          requiresNetwork
-          disabled={!salesQuery.data?.totalCount}
-          onPress={() => exportSales.mutate()}
+        <Menu
+          label="More actions"
+          items={[
+            {
+              label: 'Export sales as CSV',
+              icon: Download,
+              requiresNetwork: true,
+              disabled: !salesQuery.data?.totalCount,
+              onPress: () => exportSales.mutate(),
+            },
+            {
+              label: 'Update payout details',
+              icon: Landmark,
+              requiresNetwork: true,
+              disabled: balance?.payoutAccountStatus !== 'enabled',
+              onPress: () => updatePayoutDetails.mutate({}),
+            },
+          ]}
         />
       }
     >

@@ -124,6 +124,24 @@ describe('payment and delivery', () => {
     expect(await market.getLedgerBalances(listing.name)).toEqual(SOLD_FOR_500);
   });
 
+  test("when the winner's capture fails, the next confirmed payment wins", async () => {
+    const { paymentGateway } = server.fakes;
+    const listing = await market.listName();
+    const [first, second] = [
+      await market.sendCheckout(listing, 70000),
+      await market.sendCheckout(listing),
+    ];
+    paymentGateway.injectFault({ method: 'capturePayment', kind: 'timeout_before', count: 100 });
+    const { paymentRef } = await market.payLink(first.link);
+    expect((await market.payLink(second.link)).status).toBe('authorized');
+    await paymentGateway.voidPayment(paymentRef);
+    paymentGateway.clearFaults();
+    await server.advanceClock({ minutes: 5 });
+
+    expect((await listing.seller.get(second.path)).body.status).toBe('completed');
+    expect(await market.getLedgerBalances(listing.name)).toEqual(SOLD_FOR_500);
+  });
+
   test('of simultaneous bank transfers, all but one are refunded', async () => {
     const listing = await market.listName({ currency: 'EUR' });
     const [first, second] = [
@@ -492,5 +510,6 @@ test('an unclaimed name is renewed, and billed to the buyer after the claim', as
     "SELECT renew_price_minor FROM tlds WHERE code = 'com'",
   );
   expect((await market.getLedgerBalances(name)).domain_revenue).toBe(-renewPriceMinor);
+  expect(server.sentMail.filter(({ to }) => to.startsWith('escrow@'))).toEqual([]);
   expect(await market.listMail(buyer.email, /We renewed/)).toHaveLength(1);
 });

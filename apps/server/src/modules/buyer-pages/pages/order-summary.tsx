@@ -21,7 +21,7 @@ export function OrderSummary({ context, terms }: TermsProps): ReactNode {
           <Detail label="Monthly payments">{leaseMonthCount}</Detail>
         </>
       )}
-      <Detail label="Paid by">
+      <Detail label="Payment method">
         {getPaymentMethod(context, dueMinor) === 'card' ? 'Card' : 'Bank transfer'}
       </Detail>
       <Detail label={leaseMonthCount ? 'Due today' : `Total in ${currency}`} isTotal>
@@ -47,7 +47,7 @@ export function OrderConditions({ context, terms }: TermsProps): ReactNode {
       )}
       <small>
         {isCard
-          ? `If someone else pays first, your card isn't charged. A name bought by card can't leave your Domain Manager account for ${cardTransferHoldDays} days after the last payment.`
+          ? `If someone else pays first, your card isn't charged. A name bought by card can't leave your Domain Manager account for ${cardTransferHoldDays} days${terms.leaseMonthCount ? ' after the last payment' : ''}.`
           : 'The name stays for sale until your transfer arrives. If someone else pays first, we refund you in full.'}
       </small>
     </>
