@@ -4,6 +4,7 @@ import { seedContact } from '../seed/seed-contact';
 import { seedPaymentProfile } from '../seed/seed-payment-profile';
 import { seedUser } from '../seed/seed-user';
 import { seedDemoDomains } from './domains';
+import { seedDemoInsights } from './insights';
 import { seedDemoPayments } from './payments';
 import { seedDemoSales } from './sales';
 import { seedDemoZonesAndListings } from './zones-and-listings';
@@ -29,5 +30,6 @@ export async function seedDemoAccount(context: Context, fakes: Fakes): Promise<v
   await seedDemoDomains(context, fakes, userId, contactId);
   await seedDemoZonesAndListings(context, userId);
   await seedDemoSales(context, fakes, userId, DEMO_CREDENTIALS);
+  await seedDemoInsights(context, userId);
   await seedDemoTransfers(context, fakes, { userId, email: DEMO_CREDENTIALS.email });
 }
