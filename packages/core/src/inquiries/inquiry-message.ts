@@ -5,6 +5,4 @@ export const INQUIRY_KINDS = ['offer', 'buy_now', 'lease', 'cart'] as const;
 export const MESSAGE_SENDERS = ['buyer', 'seller', 'system'] as const;
 export const MESSAGE_KINDS = ['text', 'offer', 'counter', 'checkout', 'decline'] as const;
 
-export type InquiryKind = (typeof INQUIRY_KINDS)[number];
-export type MessageSender = (typeof MESSAGE_SENDERS)[number];
 export type MessageKind = (typeof MESSAGE_KINDS)[number];
