@@ -10,12 +10,12 @@ import { syncPayment } from '@domain-manager/server/modules/payments/sync-paymen
 import { INSERT_PAST_RENEWALS_SQL } from '../seed/past-renewals';
 import { getContextAt, playConversation, runSilently } from './inquiries';
 
-/** A fifth of the names had their last renewal here, and the others at a previous registrar. */
+/** An eighth of the names had their last renewal here, and the others at a previous registrar. */
 async function seedPastRenewals(context: Context, userId: string): Promise<void> {
   const orders = await context.database.runAsSystem(async (transaction) => {
     await sql`
       UPDATE domains SET external_renewals_minor = renew_price_minor FROM tlds
-      WHERE code = tld AND user_id = ${userId} AND dns_zone_id % 5 > 0 AND acquisition_currency = 'USD'
+      WHERE code = tld AND user_id = ${userId} AND dns_zone_id % 8 > 0 AND acquisition_currency = 'USD'
         AND acquired_at < ${subHours(context.clock.now(), 365 * 24)}
     `.execute(transaction);
     await transaction.executeQuery(

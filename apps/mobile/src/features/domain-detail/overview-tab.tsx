@@ -35,8 +35,6 @@ export function OverviewTab({
           <Divider />
           <OrganiseSection row={row} domain={domain} />
           <Divider />
-          <CostsSection row={row} />
-          <Divider />
           <SaleSummarySection domain={row} onOpenSaleTab={onOpenSaleTab} />
           <Divider />
           {domain && isRegisteredHere(row) && (
@@ -47,6 +45,8 @@ export function OverviewTab({
           )}
         </>
       )}
+      <CostsSection row={row} />
+      <Divider />
       <HistorySection name={row.name} />
     </ScrollView>
   );

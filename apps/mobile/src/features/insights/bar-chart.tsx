@@ -23,7 +23,12 @@ const STEP_COUNT = 4;
 const LABEL_HEIGHT = 22;
 const AXIS_WIDTH = 44;
 /** The labels share the fixed geometry of the plot. Each bar's accessible name has its amount. */
-const LABEL_PROPS = { variant: 'badge', weight: 'regular', maxFontSizeMultiplier: 1.2, numberOfLines: 1 } as const;
+const LABEL_PROPS = {
+  variant: 'badge',
+  weight: 'regular',
+  maxFontSizeMultiplier: 1.2,
+  numberOfLines: 1,
+} as const;
 
 function sumSegments({ segments }: Bar): number {
   return segments.reduce((total, { amountMinor }) => total + amountMinor, 0);
@@ -37,19 +42,39 @@ function calculateAxisStep(maxMinor: number): number {
 }
 
 /** Each bar is a button. A phone shows two rows with one scale, so that the bars fit a thumb. */
-export function BarChart({ groups, currency }: { groups: BarGroup[]; currency: string }): ReactNode {
+export function BarChart({
+  groups,
+  currency,
+}: {
+  groups: BarGroup[];
+  currency: string;
+}): ReactNode {
   const { colors, isDesktop } = useTheme();
-  const stepMinor = calculateAxisStep(Math.max(...groups.flatMap(({ bars }) => bars.map(sumSegments))));
+  const stepMinor = calculateAxisStep(
+    Math.max(...groups.flatMap(({ bars }) => bars.map(sumSegments))),
+  );
   const plotHeight = isDesktop ? 176 : 80;
-  const toHeight = (amountMinor: number): number => (amountMinor / stepMinor / STEP_COUNT) * plotHeight;
-  const rows = isDesktop ? [groups] : [groups.slice(0, groups.length / 2), groups.slice(groups.length / 2)];
+  const toHeight = (amountMinor: number): number =>
+    (amountMinor / stepMinor / STEP_COUNT) * plotHeight;
+  const rows = isDesktop
+    ? [groups]
+    : [groups.slice(0, groups.length / 2), groups.slice(groups.length / 2)];
   const ticks = (isDesktop ? [0, 1, 2, 3, 4] : [0, 2, 4]).map((index) => index * stepMinor);
 
   const renderBar = (bar: Bar): ReactNode => (
-    <Touchable key={bar.accessibilityLabel} aria-label={bar.accessibilityLabel} feedback="opacity" onPress={bar.onPress} style={styles.bar}>
+    <Touchable
+      key={bar.accessibilityLabel}
+      aria-label={bar.accessibilityLabel}
+      feedback="opacity"
+      onPress={bar.onPress}
+      style={styles.bar}
+    >
       {sumSegments(bar) > 0 && (
         <View style={styles.valueBox}>
-          <Text {...LABEL_PROPS} style={{ backgroundColor: colors.surface, fontVariant: ['proportional-nums'] }}>
+          <Text
+            {...LABEL_PROPS}
+            style={{ backgroundColor: colors.surface, fontVariant: ['proportional-nums'] }}
+          >
             {formatCompactNumber(sumSegments(bar))}
           </Text>
         </View>
@@ -57,29 +82,50 @@ export function BarChart({ groups, currency }: { groups: BarGroup[]; currency: s
       {bar.segments.map(
         ({ amountMinor, color }) =>
           amountMinor > 0 && (
-            <View key={color} style={[styles.segment, { height: Math.max(1, toHeight(amountMinor)), backgroundColor: colors[color] }]} />
+            <View
+              key={color}
+              style={[
+                styles.segment,
+                { height: Math.max(1, toHeight(amountMinor)), backgroundColor: colors[color] },
+              ]}
+            />
           ),
       )}
     </Touchable>
   );
 
   return (
-    <Column style={styles.chart}>
+    <Column gap={12} style={styles.chart}>
       {rows.map((row) => (
         <View key={row[0]?.label} style={{ height: plotHeight + 2 * LABEL_HEIGHT }}>
           {ticks.map((tickMinor) => (
-            <Row key={tickMinor} aria-hidden gap={6} style={[styles.tick, { bottom: LABEL_HEIGHT / 2 + toHeight(tickMinor) }]}>
+            <Row
+              key={tickMinor}
+              aria-hidden
+              gap={6}
+              style={[styles.tick, { bottom: LABEL_HEIGHT / 2 + toHeight(tickMinor) }]}
+            >
               <Text {...LABEL_PROPS} color="secondary" align="right" style={styles.tickLabel}>
                 {formatCompactAmount(tickMinor, currency)}
               </Text>
               <View style={[styles.gridLine, { backgroundColor: colors.border }]} />
             </Row>
           ))}
-          <Row fill gap={isDesktop ? 8 : 2} align="stretch" style={styles.plot}>
+          <Row fill gap={isDesktop ? 12 : 2} align="stretch" style={styles.plot}>
             {row.map(({ label, bars }) => (
               <Column key={label} fill>
-                <Row fill gap={2} align="stretch" justify="center">{bars.map(renderBar)}</Row>
-                <Text {...LABEL_PROPS} aria-hidden color="secondary" align="center" style={styles.groupLabel}>{label}</Text>
+                <Row fill gap={2} align="stretch" justify="center">
+                  {bars.map(renderBar)}
+                </Row>
+                <Text
+                  {...LABEL_PROPS}
+                  aria-hidden
+                  color="secondary"
+                  align="center"
+                  style={styles.groupLabel}
+                >
+                  {label}
+                </Text>
               </Column>
             ))}
           </Row>
@@ -89,14 +135,20 @@ export function BarChart({ groups, currency }: { groups: BarGroup[]; currency: s
   );
 }
 
-export function ChartLegend({ entries }: { entries: { label: string; color: ColorName }[] }): ReactNode {
+export function ChartLegend({
+  entries,
+}: {
+  entries: { label: string; color: ColorName }[];
+}): ReactNode {
   const { colors } = useTheme();
   return (
     <Row wrap gap={12} style={styles.legend}>
       {entries.map(({ label, color }) => (
         <Row key={color} gap={6}>
           <View style={[styles.swatch, { backgroundColor: colors[color] }]} />
-          <Text variant="caption" color="secondary">{label}</Text>
+          <Text variant="caption" color="secondary">
+            {label}
+          </Text>
         </Row>
       ))}
     </Row>

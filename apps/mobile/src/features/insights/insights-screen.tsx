@@ -3,6 +3,8 @@ import { router } from 'expo-router';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Download from 'lucide-react-native/icons/download';
 import { useState, type ReactNode } from 'react';
+import { api } from '@/api/client';
+import { useCsvExport } from '@/features/exports/use-csv-export';
 import { QueryBoundary } from '@/query/query-boundary';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
@@ -16,7 +18,7 @@ import { BreakdownCard } from './breakdown-card';
 import { findDefaultReport } from './cash-flow';
 import { CollectionSelect } from './collection-select';
 import { RenewalChartCard, RiskCard } from './holding-cards';
-import { useExportInsights, useInsights, type Insights, type YearReport } from './insight-queries';
+import { useInsights, type Insights, type YearReport } from './insight-queries';
 import { SpendChartCard, YearsCard } from './profit-cards';
 import { RenewalQueueCard } from './queue/renewal-queue-card';
 import { ReportGrid } from './report-card';
@@ -33,12 +35,19 @@ export function InsightsScreen(): ReactNode {
   const [portfolioId, setPortfolioId] = useState<string>();
   const [reportKey, setReportKey] = useState<string>();
   const query = useInsights(portfolioId);
-  const exportInsights = useExportInsights(portfolioId);
+  const exportInsights = useCsvExport('insights.csv', (options) =>
+    api.get('/v1/exports/insights.csv', { ...options, params: { query: { portfolioId } } }),
+  );
   const years = query.data?.years ?? [];
   const selectedReport = years.find((candidate) => getReportKey(candidate) === reportKey);
   const report = selectedReport ?? (query.data && findDefaultReport(query.data));
 
-  const exportProps = { label: 'Export CSV', icon: Download, requiresNetwork: true, onPress: () => exportInsights.mutate() };
+  const exportProps = {
+    label: 'Export CSV',
+    icon: Download,
+    requiresNetwork: true,
+    onPress: () => exportInsights.mutate(),
+  };
   const filters = (
     <>
       <CollectionSelect kind="portfolios" value={portfolioId} onChange={setPortfolioId} />
@@ -88,7 +97,8 @@ interface ReportsProps {
 function Reports({ insights, report, portfolioId }: ReportsProps): ReactNode {
   const { total, upcomingRenewals, extensions, registrars, risks, years } = insights;
   const hasSales = years.some(({ saleCount }) => saleCount > 0);
-  const hasQueue = total.domainCount >= MIN_QUEUE_DOMAIN_COUNT || risks.some(({ kind }) => kind === 'expiring');
+  const hasQueue =
+    total.domainCount >= MIN_QUEUE_DOMAIN_COUNT || risks.some(({ kind }) => kind === 'expiring');
   if (total.domainCount === 0 && !report) {
     return (
       <EmptyState
@@ -96,22 +106,37 @@ function Reports({ insights, report, portfolioId }: ReportsProps): ReactNode {
         title={portfolioId ? 'This portfolio has no names' : 'Nothing to report yet'}
         message="Add names to see what they cost and when they renew."
       >
-        <Button variant="primary" label="Import your names" onPress={() => router.push('/import')} />
+        <Button
+          variant="primary"
+          label="Import your names"
+          onPress={() => router.push('/import')}
+        />
       </EmptyState>
     );
   }
   return (
     <Column gap={16}>
-      <SummaryTiles renewals={upcomingRenewals} report={report} hasSales={hasSales} portfolioId={portfolioId} />
+      <SummaryTiles
+        renewals={upcomingRenewals}
+        report={report}
+        hasSales={hasSales}
+        portfolioId={portfolioId}
+      />
       <ReportGrid>
         {upcomingRenewals.renewalMinor > 0 && <RenewalChartCard insights={insights} />}
         {report && hasSales && <SpendChartCard report={report} portfolioId={portfolioId} />}
         {!hasSales && <RiskCard risks={risks} />}
         {hasQueue && <RenewalQueueCard portfolioId={portfolioId} />}
-        {total.domainCount > 0 && <BreakdownCard dimension="Extension" figures={extensions} total={total} />}
-        {report && <YearsCard years={years} report={report} hasSales={hasSales} portfolioId={portfolioId} />}
+        {total.domainCount > 0 && (
+          <BreakdownCard dimension="Extension" figures={extensions} total={total} />
+        )}
+        {report && (
+          <YearsCard years={years} report={report} hasSales={hasSales} portfolioId={portfolioId} />
+        )}
         {hasSales && <RiskCard risks={risks} />}
-        {registrars.length > 1 && <BreakdownCard dimension="Registrar" figures={registrars} total={total} />}
+        {registrars.length > 1 && (
+          <BreakdownCard dimension="Registrar" figures={registrars} total={total} />
+        )}
       </ReportGrid>
     </Column>
   );

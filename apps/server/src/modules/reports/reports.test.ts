@@ -20,7 +20,8 @@ beforeAll(async () => {
 afterAll(() => server.stop());
 
 const createName = (tld = 'com') => `reed-${randomUUID().slice(0, 8)}.${tld}`;
-const getDateAfter = (dayCount) => new Date(server.context.clock.now().getTime() + dayCount * 86_400_000);
+const getDateAfter = (dayCount) =>
+  new Date(server.context.clock.now().getTime() + dayCount * 86_400_000);
 
 async function getBody(owner, path, query = {}) {
   const { status, body } = await owner.get(`${path}?${new URLSearchParams(query)}`);
@@ -29,8 +30,15 @@ async function getBody(owner, path, query = {}) {
 }
 
 function addDomains({ userId }, domains) {
-  const rows = domains.map((fields) => ({ userId, name: createName(), status: 'active', ...fields }));
-  return server.context.database.runAsSystem((transaction) => insertDomains(server.context, transaction, rows));
+  const rows = domains.map((fields) => ({
+    userId,
+    name: createName(),
+    status: 'active',
+    ...fields,
+  }));
+  return server.context.database.runAsSystem((transaction) =>
+    insertDomains(server.context, transaction, rows),
+  );
 }
 
 describe('costs', () => {
@@ -42,10 +50,16 @@ describe('costs', () => {
     const renewal = await orderNames(server, owner, [name], { kind: 'renew', years: 2 });
     expect(await getBody(owner, path)).toMatchObject({
       acquisitionPriceMinor: registration.totalMinor,
-      lifetimeCost: [{ currency: 'USD', amountMinor: registration.totalMinor + renewal.totalMinor }],
+      lifetimeCost: [
+        { currency: 'USD', amountMinor: registration.totalMinor + renewal.totalMinor },
+      ],
     });
 
-    const changes = { acquisitionPriceMinor: 50_000, acquisitionCurrency: 'EUR', externalRenewalsMinor: 900 };
+    const changes = {
+      acquisitionPriceMinor: 50_000,
+      acquisitionCurrency: 'EUR',
+      externalRenewalsMinor: 900,
+    };
     expect((await owner.patch(path, changes)).body.lifetimeCost).toEqual([
       { currency: 'USD', amountMinor: renewal.totalMinor },
       { currency: 'EUR', amountMinor: 50_900 },
@@ -78,7 +92,10 @@ describe('costs', () => {
     const listing = await market.listName();
     const { seller, name } = listing;
     await addDomains(seller, [{}, {}, {}]);
-    await seller.patch(`/v1/domains/${name}/costs`, { acquisitionPriceMinor: 20_000, acquiredOn: '2020-05-01' });
+    await seller.patch(`/v1/domains/${name}/costs`, {
+      acquisitionPriceMinor: 20_000,
+      acquiredOn: '2020-05-01',
+    });
     const renewal = await orderNames(server, seller, [name], { kind: 'renew' });
     const costMinor = 20_000 + renewal.totalMinor;
     expect((await getBody(seller, `/v1/domains/${name}/sale`)).cost.amountMinor).toBe(costMinor);
@@ -93,15 +110,50 @@ describe('costs', () => {
       items: [{ name, receivedMinor: salesMinor, profitMinor: salesMinor - costMinor }],
     });
     expect((await getBody(seller, '/v1/insights')).years).toMatchObject([
-      { year, salesMinor, saleCount: 1, soldCount: 1, heldCount: 4, renewalMinor: renewal.totalMinor },
+      {
+        year,
+        salesMinor,
+        saleCount: 1,
+        soldCount: 1,
+        heldCount: 4,
+        renewalMinor: renewal.totalMinor,
+      },
       { year: 2020, purchaseMinor: 20_000, quarters: [{}, { purchaseMinor: 20_000 }, {}, {}] },
     ]);
     expect(await getBody(seller, '/v1/exports/insights.csv')).toContain('Net,2020,,-200,USD');
   });
 
+  test('a cost can be entered after the sale, and a refund removes the sale but keeps the cost', async () => {
+    const listing = await market.listName();
+    const { seller, name } = listing;
+    await market.payLink((await market.sendCheckout(listing, 100_000)).link);
+    const getSale = async () => (await getBody(seller, '/v1/insights/sales', { year })).items[0];
+    const { id, profitMinor, receivedMinor } = await getSale();
+    expect(profitMinor).toBeNull();
+
+    const changes = {
+      acquisitionPriceMinor: 7000,
+      externalRenewalsMinor: 1000,
+      acquiredOn: '2022-01-01',
+    };
+    expect((await seller.patch(`/v1/domains/${name}/costs`, changes)).status).toBe(200);
+    expect((await getSale()).profitMinor).toBe(receivedMinor - 8000);
+
+    expect((await seller.post(`/v1/sales/${id}/refund`, {})).status).toBeLessThan(300);
+    await server.waitForTasks();
+    expect((await getBody(seller, '/v1/insights')).years).toMatchObject([
+      { year: 2022, purchaseMinor: 7000 },
+    ]);
+    expect(await getBody(seller, `/v1/domains/${name}/costs`)).toMatchObject(changes);
+  });
+
   test('a transfer in counts its purchase once, and a repurchase counts both', async () => {
     const owner = await server.createAccount();
-    const purchase = { acquisitionPriceMinor: 5000, acquisitionCurrency: 'USD', acquiredAt: new Date('2021-01-01') };
+    const purchase = {
+      acquisitionPriceMinor: 5000,
+      acquisitionCurrency: 'USD',
+      acquiredAt: new Date('2021-01-01'),
+    };
     const [tracked] = await addDomains(owner, [{ ...purchase, registrar: 'Porkbun' }]);
     const [sold] = await addDomains(owner, [purchase]);
     await server.context.database.runAsSystem((transaction) =>
@@ -113,7 +165,10 @@ describe('costs', () => {
     ]);
     const { total, years } = await getBody(owner, '/v1/insights');
     expect(total.domainCount).toBe(2);
-    expect(years).toMatchObject([{ year, purchaseMinor: 5000 }, { year: 2021, purchaseMinor: 10_000 }]);
+    expect(years).toMatchObject([
+      { year, purchaseMinor: 5000 },
+      { year: 2021, purchaseMinor: 10_000 },
+    ]);
   });
 });
 
@@ -129,7 +184,12 @@ test('each figure equals the list that it opens', async () => {
       name: createName(tlds[index % 9]),
       status: statuses[index % 7],
       registrar: [null, null, null, 'Porkbun', '=Formula, Inc.'][index % 5],
-      expiresAt: index % 50 === 0 ? null : index % 31 === 0 ? new Date(monthEnd + (index % 2)) : getDateAfter(index - 60),
+      expiresAt:
+        index % 50 === 0
+          ? null
+          : index % 31 === 0
+            ? new Date(monthEnd + (index % 2))
+            : getDateAfter(index - 60),
       autoRenew: index % 2 === 0,
       locked: index % 11 !== 0,
       portfolioId: index % 13 < 6 ? portfolioId : null,
@@ -141,25 +201,44 @@ test('each figure equals the list that it opens', async () => {
   );
   const prices = await server.queryRows('SELECT code, renew_price_minor FROM tlds');
   const getPrice = (domain) =>
-    domain.renewalPriceMinor ?? prices.find(({ code }) => code === domain.tld)?.renewPriceMinor ?? 0;
+    domain.renewalPriceMinor ??
+    prices.find(({ code }) => code === domain.tld)?.renewPriceMinor ??
+    0;
   const priceByName = new Map(domains.map((domain) => [domain.name, getPrice(domain)]));
 
   for (const scope of [{}, { portfolioId }]) {
     const insights = await getBody(owner, '/v1/insights', scope);
     const { total, upcomingRenewals, months, extensions, registrars, risks, years } = insights;
-    expect([months.length, extensions.length, registrars.length, risks.length]).toEqual([12, 7, 3, 5]);
-    for (const figure of [total, upcomingRenewals, ...months, ...extensions, ...registrars, ...risks]) {
+    expect([months.length, extensions.length, registrars.length, risks.length]).toEqual([
+      12, 7, 3, 5,
+    ]);
+    for (const figure of [
+      total,
+      upcomingRenewals,
+      ...months,
+      ...extensions,
+      ...registrars,
+      ...risks,
+    ]) {
       const list = await getBody(owner, '/v1/domains', { ...figure.filter, limit: 1000 });
       expect(list.totalCount, JSON.stringify(figure)).toBe(figure.domainCount);
-      if (!figure.kind) expect(sumBy(list.items, ({ name }) => priceByName.get(name))).toBe(figure.renewalMinor);
+      if (!figure.kind)
+        expect(sumBy(list.items, ({ name }) => priceByName.get(name))).toBe(figure.renewalMinor);
     }
     expect(years[0].heldCount).toBe(total.domainCount);
     for (const report of years) {
       for (const [quarter, expected] of [report, ...report.quarters].entries()) {
-        const query = { ...scope, year: report.year, currency: report.currency, ...(quarter && { quarter }) };
+        const query = {
+          ...scope,
+          year: report.year,
+          currency: report.currency,
+          ...(quarter && { quarter }),
+        };
         const list = await getBody(owner, '/v1/insights/expenses', { ...query, limit: 1000 });
         expect(list.totalCount).toBe(expected.expenseCount);
-        expect(sumBy(list.items, (item) => item.amountMinor)).toBe(expected.purchaseMinor + expected.renewalMinor);
+        expect(sumBy(list.items, (item) => item.amountMinor)).toBe(
+          expected.purchaseMinor + expected.renewalMinor,
+        );
       }
     }
   }
@@ -170,8 +249,13 @@ describe('renew-or-drop queue', () => {
   test('suggests from views and offers, and never drops an unlisted name', async () => {
     const listing = await market.listName();
     const { seller, name } = listing;
-    const [unlisted] = await addDomains(seller, [{ autoRenew: false, expiresAt: getDateAfter(20) }]);
-    await server.queryRows('UPDATE domains SET auto_renew = false, expires_at = $2 WHERE name = $1', [name, getDateAfter(10)]);
+    const [unlisted] = await addDomains(seller, [
+      { autoRenew: false, expiresAt: getDateAfter(20) },
+    ]);
+    await server.queryRows(
+      'UPDATE domains SET auto_renew = false, expires_at = $2 WHERE name = $1',
+      [name, getDateAfter(10)],
+    );
     await server.queryRows(
       'UPDATE listings SET view_count = 4, shows_landing_page = true, created_at = $2 WHERE name = $1',
       [name, getDateAfter(-200)],
@@ -194,9 +278,13 @@ describe('renew-or-drop queue', () => {
       domainCount: 1999,
       getFields: () => ({ expiresAt, autoRenew: false }),
     });
-    await addDomains(owner, [{ registrar: 'Porkbun', autoRenew: false, expiresAt: getDateAfter(40) }]);
-    const listQueue = async () => (await getBody(owner, '/v1/renewal-queue', { dayCount: 60 })).items.map(({ name }) => name);
-    const countRenewing = async () => (await getBody(owner, '/v1/domains', { autoRenew: true })).totalCount;
+    await addDomains(owner, [
+      { registrar: 'Porkbun', autoRenew: false, expiresAt: getDateAfter(40) },
+    ]);
+    const listQueue = async () =>
+      (await getBody(owner, '/v1/renewal-queue', { dayCount: 60 })).items.map(({ name }) => name);
+    const countRenewing = async () =>
+      (await getBody(owner, '/v1/domains', { autoRenew: true })).totalCount;
     const names = await listQueue();
     expect(names).toHaveLength(2000);
 
@@ -209,5 +297,20 @@ describe('renew-or-drop queue', () => {
     await revertBulkJob(owner, job);
     expect(await listQueue()).toEqual(names);
     expect(await countRenewing()).toBe(0);
+  });
+
+  test('a name that is days from expiry is renewed after the decision, and a dropped one is not', async () => {
+    const owner = await server.createAccount();
+    const names = [createName(), createName()];
+    await seedDomains(server.context, server.fakes, owner.userId, {
+      names,
+      getFields: () => ({ expiresAt: getDateAfter(4), autoRenew: false }),
+    });
+    await runBulkJob(owner, names, 'decide_renewal', { renewNames: [names[0]], decision: 'drop' });
+    await server.advanceClock({ hours: 2 });
+    const renewed = await getBody(owner, '/v1/domains', {
+      expiresAfter: getDateAfter(300).toISOString(),
+    });
+    expect(renewed.items).toMatchObject([{ name: names[0] }]);
   });
 });

@@ -5,13 +5,18 @@ import { createPlan, type Plan } from '@/features/bulk/review/plan-queries';
 import { ReviewStep } from '@/features/bulk/review/review-step';
 import { navigateBack } from '@/ui/screen';
 import { decisionBulkAction, type DecisionParams } from './decision-bulk-action';
+import { setQueueChoices } from './use-renewal-queue';
 
 /** Carries the plan to the screen, since its names do not fit in a URL. */
 const useDecisionReview = create<{ plan?: Plan; params?: DecisionParams }>(() => ({}));
 
 export async function openDecisionReview(renewNames: string[], dropNames: string[]): Promise<void> {
   const params = { renewNames, dropNames };
-  const plan = await createPlan({ names: [...renewNames, ...dropNames] }, decisionBulkAction.name, params);
+  const plan = await createPlan(
+    { names: [...renewNames, ...dropNames] },
+    decisionBulkAction.name,
+    params,
+  );
   useDecisionReview.setState({ plan, params });
   router.push('/insights/decisions');
 }
@@ -27,7 +32,10 @@ export function DecisionReviewScreen(): ReactNode {
       params={params}
       plan={plan}
       onBack={() => navigateBack('/insights')}
-      onStarted={(jobId) => router.replace(`/bulk-jobs/${jobId}`)}
+      onStarted={(jobId) => {
+        setQueueChoices(new Map());
+        router.replace(`/bulk-jobs/${jobId}`);
+      }}
     />
   );
 }

@@ -13,7 +13,12 @@ import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { describeQueueFilter, QueueFilters, QueueSummary } from './queue-controls';
 import { QueueHeader, QueueRow } from './queue-row';
-import { useRenewalQueue, type QueueFilter, type QueueItem } from './use-renewal-queue';
+import {
+  setQueueChoices,
+  useRenewalQueue,
+  type QueueFilter,
+  type QueueItem,
+} from './use-renewal-queue';
 
 export function RenewalQueueScreen(): ReactNode {
   const filter = useLocalSearchParams<QueueFilter>();
@@ -26,7 +31,7 @@ export function RenewalQueueScreen(): ReactNode {
       const decision = getDecision(item);
       return decision === 'review' ? [] : [[item.name, decision] as const];
     });
-    queue.setChoices(new Map(entries));
+    setQueueChoices(new Map(entries));
   }
 
   return (
@@ -39,18 +44,27 @@ export function RenewalQueueScreen(): ReactNode {
       actions={
         <Menu
           label="Mark all"
-          renderTrigger={(openMenu) => <Button variant="link" label="Mark all" disabled={totalCount === 0} onPress={openMenu} />}
+          renderTrigger={(openMenu) => (
+            <Button
+              variant="link"
+              label="Mark all"
+              disabled={totalCount === 0}
+              onPress={openMenu}
+            />
+          )}
           items={[
             { label: 'As suggested', onPress: () => markAll((item) => item.suggestion) },
             { label: 'Renew all', onPress: () => markAll(() => 'renew') },
             { label: 'Drop all', onPress: () => markAll(() => 'drop') },
-            { label: 'Clear marks', onPress: () => queue.setChoices(new Map()) },
+            { label: 'Clear marks', onPress: () => setQueueChoices(new Map()) },
           ]}
         />
       }
       toolbar={
         <Row wrap padding={16} justify="space-between">
-          <Text variant="base" color="secondary">{describeQueueFilter(filter)}</Text>
+          <Text variant="base" color="secondary">
+            {describeQueueFilter(filter)}
+          </Text>
           <QueueFilters filter={filter} onChange={(params) => router.setParams(params)} />
         </Row>
       }
@@ -59,7 +73,11 @@ export function RenewalQueueScreen(): ReactNode {
       <QueryBoundary inset query={queue.query}>
         {() =>
           totalCount === 0 ? (
-            <EmptyState icon={CircleCheck} title="Every name is decided" message="Choose a longer period to plan further ahead." />
+            <EmptyState
+              icon={CircleCheck}
+              title="Every name is decided"
+              message="Choose a longer period to plan further ahead."
+            />
           ) : (
             <>
               <QueueHeader />
@@ -68,7 +86,13 @@ export function RenewalQueueScreen(): ReactNode {
                 extraData={queue.choices}
                 keyExtractor={({ name }) => name}
                 maintainVisibleContentPosition={{ disabled: true }}
-                renderItem={({ item }) => <QueueRow item={item} choice={queue.choices.get(item.name)} onToggle={queue.toggleChoice} />}
+                renderItem={({ item }) => (
+                  <QueueRow
+                    item={item}
+                    choice={queue.choices.get(item.name)}
+                    onToggle={queue.toggleChoice}
+                  />
+                )}
               />
             </>
           )

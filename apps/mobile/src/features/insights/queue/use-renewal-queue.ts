@@ -1,6 +1,6 @@
 import type { RenewalDecision } from '@domain-manager/core/reports/suggest-renewal';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useState } from 'react';
+import { create } from 'zustand';
 import type { ApiResponse } from '@/api/api-response';
 import { api } from '@/api/client';
 
@@ -8,7 +8,11 @@ type QueueResponse = ApiResponse<'get', '/v1/renewal-queue'>;
 export type QueueItem = QueueResponse['items'][number];
 
 export const QUEUE_WINDOWS = [
-  { value: undefined, label: '30 days', description: 'Expiring within 30 days with auto-renew off' },
+  {
+    value: undefined,
+    label: '30 days',
+    description: 'Expiring within 30 days with auto-renew off',
+  },
   { value: '60', label: '60 days', description: 'All names expiring within 60 days' },
   { value: '90', label: '90 days', description: 'All names expiring within 90 days' },
   { value: '365', label: '12 months', description: 'All names expiring within 12 months' },
@@ -21,13 +25,23 @@ export interface RenewalQueue {
   query: UseQueryResult<QueueResponse>;
   /** The decisions that the user has marked and not yet submitted, by name. */
   choices: ReadonlyMap<string, RenewalDecision>;
-  setChoices: (choices: ReadonlyMap<string, RenewalDecision>) => void;
   toggleChoice: (name: string, decision: RenewalDecision) => void;
 }
 
+/** Shared by the card in Insights and the full queue. */
+const useChoices = create<RenewalQueue['choices']>(() => new Map());
+
+export function setQueueChoices(choices: RenewalQueue['choices']): void {
+  useChoices.setState(choices, true);
+}
+
 export function useRenewalQueue({ portfolioId, groupId, dayCount }: QueueFilter): RenewalQueue {
-  const [choices, setChoices] = useState<RenewalQueue['choices']>(new Map());
-  const filter = { portfolioId, groupId, ...(dayCount ? { dayCount: Number(dayCount) } : { autoRenew: false }) };
+  const choices = useChoices();
+  const filter = {
+    portfolioId,
+    groupId,
+    ...(dayCount ? { dayCount: Number(dayCount) } : { autoRenew: false }),
+  };
   const query = useQuery({
     queryKey: ['renewal-queue', filter],
     queryFn: ({ signal }) => api.get('/v1/renewal-queue', { params: { query: filter }, signal }),
@@ -35,12 +49,10 @@ export function useRenewalQueue({ portfolioId, groupId, dayCount }: QueueFilter)
   });
 
   function toggleChoice(name: string, decision: RenewalDecision): void {
-    setChoices((previous) => {
-      const next = new Map(previous).set(name, decision);
-      if (previous.get(name) === decision) next.delete(name);
-      return next;
-    });
+    const next = new Map(choices).set(name, decision);
+    if (choices.get(name) === decision) next.delete(name);
+    setQueueChoices(next);
   }
 
-  return { query, choices, setChoices, toggleChoice };
+  return { query, choices, toggleChoice };
 }

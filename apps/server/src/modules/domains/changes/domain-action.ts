@@ -63,10 +63,12 @@ export interface DomainAction<Params = unknown, Value = unknown, State = unknown
   ignoresReservations?: boolean;
   /** True if a transfer in progress prevents the change only when it needs a registry call. */
   ignoresTransfers?: boolean;
+  /** True if the action also applies to the record of a name that has left the account. */
+  allowsPastRecords?: boolean;
   /** True if any change cuts off a domain that the usage detector finds in use. */
   cutsOffDomainsInUse?: boolean;
 
-  /** Checked before `planChange` and `planRevert`. Past records are always refused. */
+  /** Checked before `planChange` and `planRevert`. */
   getRestriction?(domain: Domain, context: Context): Refusal | undefined;
   /**
    * Reads what planning needs, in a constant number of statements. An undo passes the params of

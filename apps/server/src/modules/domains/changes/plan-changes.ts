@@ -1,4 +1,7 @@
-import { CURRENT_DOMAIN_STATUSES } from '@domain-manager/core/domains/domain-status';
+import {
+  CURRENT_DOMAIN_STATUSES,
+  DOMAIN_STATUSES,
+} from '@domain-manager/core/domains/domain-status';
 import type { Context } from '../../../infrastructure/context';
 import type { Domain } from '../domain';
 import type { Reservation } from '../reservations';
@@ -37,7 +40,10 @@ export function getActionRestriction(
   const isIgnored =
     action.ignoresReservations || (action.ignoresTransfers && reservation?.kind === 'transfer');
   return (
-    getStatusRestriction(domain, CURRENT_DOMAIN_STATUSES) ??
+    getStatusRestriction(
+      domain,
+      action.allowsPastRecords ? DOMAIN_STATUSES : CURRENT_DOMAIN_STATUSES,
+    ) ??
     action.getRestriction?.(domain, context) ??
     (reservation && !isIgnored ? RESERVATION_REFUSALS[reservation.kind] : undefined)
   );

@@ -9,7 +9,12 @@ import { formatUtcDate } from '../../domains/format-utc-date';
 import { writeDomainFields } from '../../domains/write-domain-fields';
 import { formatIsoDate } from '../format-iso-date';
 
-const AMOUNT_FIELDS = ['acquisitionPriceMinor', 'acquisitionCurrency', 'externalRenewalsMinor', 'renewalPriceMinor'] as const;
+const AMOUNT_FIELDS = [
+  'acquisitionPriceMinor',
+  'acquisitionCurrency',
+  'externalRenewalsMinor',
+  'renewalPriceMinor',
+] as const;
 
 type Value = Pick<Domain, (typeof AMOUNT_FIELDS)[number]> & { acquiredAt: string | null };
 
@@ -18,9 +23,14 @@ function getCurrentValue(domain: Domain): Value {
 }
 
 /** Keeps the time of day of `acquiredAt` unless `acquiredOn` is another day. */
-function resolveAcquiredAt(acquiredAt: string | null, acquiredOn: CostChanges['acquiredOn']): string | null {
+function resolveAcquiredAt(
+  acquiredAt: string | null,
+  acquiredOn: CostChanges['acquiredOn'],
+): string | null {
   if (acquiredOn === null) return null;
-  return acquiredOn === undefined || acquiredAt?.startsWith(acquiredOn) ? acquiredAt : `${acquiredOn}T00:00:00.000Z`;
+  return acquiredOn === undefined || acquiredAt?.startsWith(acquiredOn)
+    ? acquiredAt
+    : `${acquiredOn}T00:00:00.000Z`;
 }
 
 export const setCostsAction: DomainAction<CostChanges, Value, { latestDate: string }> = {
@@ -29,16 +39,27 @@ export const setCostsAction: DomainAction<CostChanges, Value, { latestDate: stri
   paramsSchema: costChangesSchema,
   apiTokenScope: 'domains',
   ignoresReservations: true,
+  allowsPastRecords: true,
 
   // The user's time zone can be up to 14 hours ahead of UTC.
-  loadState: async ({ context }) => ({ latestDate: formatIsoDate(addHours(context.clock.now(), 14)) }),
+  loadState: async ({ context }) => ({
+    latestDate: formatIsoDate(addHours(context.clock.now(), 14)),
+  }),
 
   planChange(domain, { acquiredOn, ...amounts }, { latestDate }) {
     if (acquiredOn && acquiredOn > latestDate) {
-      return { outcome: 'refused', code: 'validation_failed', message: "The purchase date can't be in the future." };
+      return {
+        outcome: 'refused',
+        code: 'validation_failed',
+        message: "The purchase date can't be in the future.",
+      };
     }
     const before = getCurrentValue(domain);
-    const after = { ...before, ...amounts, acquiredAt: resolveAcquiredAt(before.acquiredAt, acquiredOn) };
+    const after = {
+      ...before,
+      ...amounts,
+      acquiredAt: resolveAcquiredAt(before.acquiredAt, acquiredOn),
+    };
     // For a name that is registered here, renewalPriceMinor is what we charge.
     if (domain.registrar === null && after.renewalPriceMinor !== before.renewalPriceMinor) {
       return {
@@ -53,7 +74,9 @@ export const setCostsAction: DomainAction<CostChanges, Value, { latestDate: stri
   },
 
   planRevert: (domain, { before, after }) =>
-    isEqual(getCurrentValue(domain), after) ? { outcome: 'change', before: after, after: before } : CHANGED_SINCE,
+    isEqual(getCurrentValue(domain), after)
+      ? { outcome: 'change', before: after, after: before }
+      : CHANGED_SINCE,
 
   applyChanges: (scope, changes) =>
     writeDomainFields(
@@ -68,10 +91,13 @@ export const setCostsAction: DomainAction<CostChanges, Value, { latestDate: stri
   describeValue(value) {
     const currency = value.acquisitionCurrency ?? DEFAULT_CURRENCY;
     const parts = [
-      value.acquisitionPriceMinor !== null && `Paid ${formatMoney(value.acquisitionPriceMinor, currency)}`,
+      value.acquisitionPriceMinor !== null &&
+        `Paid ${formatMoney(value.acquisitionPriceMinor, currency)}`,
       value.acquiredAt !== null && formatUtcDate(value.acquiredAt),
-      value.externalRenewalsMinor !== null && `${formatMoney(value.externalRenewalsMinor, currency)} in renewals elsewhere`,
-      value.renewalPriceMinor !== null && `${formatMoney(value.renewalPriceMinor, DEFAULT_CURRENCY)} a year`,
+      value.externalRenewalsMinor !== null &&
+        `${formatMoney(value.externalRenewalsMinor, currency)} in renewals elsewhere`,
+      value.renewalPriceMinor !== null &&
+        `${formatMoney(value.renewalPriceMinor, DEFAULT_CURRENCY)} a year`,
     ];
     return parts.filter(Boolean).join(', ') || 'None';
   },
