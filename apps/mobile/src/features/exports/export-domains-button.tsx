@@ -10,8 +10,10 @@ import { useCsvExport } from './use-csv-export';
 /** Exports every name that matches `filter`. */
 export function ExportDomainsButton({ filter }: { filter: DomainFilter }): ReactNode {
   const { isDesktop } = useTheme();
+  const { autoRenew, forSale, locked } = filter;
+  const query = { ...toFilterQuery(filter), autoRenew, forSale, locked };
   const exportDomains = useCsvExport('domains.csv', (options) =>
-    api.get('/v1/exports/domains.csv', { ...options, params: { query: toFilterQuery(filter) } }),
+    api.get('/v1/exports/domains.csv', { ...options, params: { query } }),
   );
   const props = {
     label: 'Export CSV',

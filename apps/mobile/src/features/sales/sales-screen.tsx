@@ -6,10 +6,9 @@ import Download from 'lucide-react-native/icons/download';
 import Landmark from 'lucide-react-native/icons/landmark';
 import { useState, type ReactNode } from 'react';
 import { api } from '@/api/client';
-import { usePlatform } from '@/platform/platform-context';
+import { useCsvExport } from '@/features/exports/use-csv-export';
 import { PagedList } from '@/query/paged-list';
 import { ErrorBanner } from '@/query/query-boundary';
-import { useApiMutation } from '@/query/use-api-mutation';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { formatCount } from '@/ui/format-count';
@@ -34,22 +33,14 @@ const tabs = [
 ] as const;
 
 export function SalesScreen(): ReactNode {
-  const { files } = usePlatform();
   const [tab, setTab] = useState<(typeof tabs)[number]['value']>('sales');
   const balanceQuery = useBalanceQuery();
   const salesQuery = useSalesQuery();
   const payoutsQuery = usePayoutsQuery();
   const updatePayoutDetails = usePayoutOnboarding();
-  const exportSales = useApiMutation({
-    async mutationFn() {
-      const content = await api.get('/v1/exports/sales.csv', { parseAs: 'arrayBuffer' });
-      await files.saveFile({
-        name: 'sales.csv',
-        mimeType: 'text/csv',
-        content: new Uint8Array(content),
-      });
-    },
-  });
+  const exportSales = useCsvExport('sales.csv', (options) =>
+    api.get('/v1/exports/sales.csv', options),
+  );
   const balance = balanceQuery.data;
   const hasListError = (tab === 'sales' ? salesQuery : payoutsQuery).isError;
 

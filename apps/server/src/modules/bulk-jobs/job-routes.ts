@@ -4,6 +4,7 @@ import { z } from 'zod';
 import type { Context } from '../../infrastructure/context';
 import type { Transaction } from '../../infrastructure/database/database';
 import type { Api } from '../../infrastructure/http/api';
+import { csvResponses, sendCsv } from '../../infrastructure/http/csv-response';
 import { createPageSchema, pageQuerySchema } from '../../infrastructure/http/pagination';
 import { CHANGE_ROUTE_CONFIG } from '../domains/changes/authorize-changes';
 import { cancelJob } from './cancel-job';
@@ -138,7 +139,7 @@ export function registerJobRoutes(api: Api, context: Context): void {
         summary: "Export a job's failures",
         tags,
         params,
-        response: { 200: { description: 'CSV', content: { 'text/csv': { schema: z.string() } } } },
+        response: csvResponses,
       },
     },
     async ({ userId, params: { id } }, reply) => {
@@ -149,15 +150,14 @@ export function registerJobRoutes(api: Api, context: Context): void {
           { result: 'failed', limit: MAX_BULK_DOMAIN_COUNT },
         ),
       );
-      return reply
-        .type('text/csv; charset=utf-8')
-        .header('content-disposition', 'attachment; filename="failures.csv"')
-        .send(
-          formatCsv(
-            ['Domain', 'Reason', 'Code'],
-            items.map(({ name, error, errorCode }) => [name, error, errorCode]),
-          ),
-        );
+      return sendCsv(
+        reply,
+        'failures.csv',
+        formatCsv(
+          ['Domain', 'Reason', 'Code'],
+          items.map(({ name, error, errorCode }) => [name, error, errorCode]),
+        ),
+      );
     },
   );
 }

@@ -8,6 +8,7 @@ import {
 import { exceedsUploadLimits, MAX_UPLOAD_ROW_COUNT } from '@domain-manager/core/text/upload-limits';
 import { maxBy } from 'es-toolkit';
 import { ProblemError } from '../../infrastructure/http/problem';
+import { estimateTableSize } from './estimate-table-size';
 import { assertCellLimit, createFileLimitError, createUnreadableFileError } from './file-errors';
 import { readWorkbook } from './read-workbook';
 
@@ -19,20 +20,17 @@ interface PortfolioFile extends Portfolio {
 }
 
 const ZIP_SIGNATURE = Buffer.from('PK\x03\x04');
-
-function countDelimiters(text: string): number {
-  const delimiter = /[\t;,|]/g;
-  let delimiterCount = 0;
-  while (delimiter.test(text)) delimiterCount += 1;
-  return delimiterCount;
-}
+/** Leaves room for title rows and the header. */
+const MAX_INPUT_ROW_COUNT = SAMPLE_ROW_COUNT + MAX_UPLOAD_ROW_COUNT;
 
 function readTextRows(file: Buffer): DelimitedRow[] {
   if (file.includes(0)) throw createUnreadableFileError();
+  const { rowCount, cellCount } = estimateTableSize(file);
+  if (rowCount > MAX_INPUT_ROW_COUNT) throw createFileLimitError();
+  assertCellLimit(cellCount);
   const text = new TextDecoder().decode(file);
   if (exceedsUploadLimits(text)) throw createFileLimitError();
-  assertCellLimit(countDelimiters(text));
-  return readDelimitedText(text, SAMPLE_ROW_COUNT + MAX_UPLOAD_ROW_COUNT + 1);
+  return readDelimitedText(text, MAX_INPUT_ROW_COUNT + 1);
 }
 
 /** Parses XLSX or delimited text. Without `options.sheet`, it reads the longest list of names. */

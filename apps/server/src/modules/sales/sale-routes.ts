@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { Context } from '../../infrastructure/context';
 import type { Api } from '../../infrastructure/http/api';
+import { csvResponses, sendCsv } from '../../infrastructure/http/csv-response';
 import { createPageSchema, fetchPage, pageQuerySchema } from '../../infrastructure/http/pagination';
 import { createNotFoundError } from '../../infrastructure/http/problem';
 import { requireRecentAuthentication } from '../accounts/guards';
@@ -86,17 +87,14 @@ export function registerSaleRoutes(api: Api, context: Context): void {
       schema: {
         summary: 'Export sales',
         tags,
-        response: { 200: { description: 'CSV', content: { 'text/csv': { schema: z.string() } } } },
+        response: csvResponses,
       },
     },
     async ({ userId }, reply) => {
       const sales = await runAsUser(userId, (transaction) =>
         selectSales(transaction, userId).execute(),
       );
-      return reply
-        .type('text/csv; charset=utf-8')
-        .header('content-disposition', 'attachment; filename="sales.csv"')
-        .send(formatSalesCsv(sales));
+      return sendCsv(reply, 'sales.csv', formatSalesCsv(sales));
     },
   );
 }
