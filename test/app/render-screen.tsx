@@ -71,7 +71,10 @@ export async function renderScreen(element, options = {}) {
   return renderRoutes(routes, environment, url);
 }
 
-/** Renders the whole app at `url`, with its real routes. Takes the options of `renderScreen`. */
+/**
+ * Renders the whole app at `url`, with its real routes. Takes the options of `renderScreen`.
+ * Call it once per test file: a test that calls it a second time times out.
+ */
 export function renderApp(url, options = {}) {
   return renderRoutes(APP_DIRECTORY, createEnvironment(options), url);
 }

@@ -1,11 +1,14 @@
-import { notifyManager, timeoutManager } from '@tanstack/react-query';
-import { act, configure } from '@testing-library/react-native';
+import { timeoutManager } from '@tanstack/react-query';
+import { configure } from '@testing-library/react-native';
 
 process.env.EXPO_PUBLIC_API_URL = 'https://api.test';
 
 configure({ asyncUtilTimeout: 15_000 });
 
-notifyManager.setNotifyFunction((notify) => act(notify));
+// Responses, debounces and FlashList update state on real timers; tests await their results.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
 
 // Cache eviction timers run for days, and must not keep jest alive.
 timeoutManager.setTimeoutProvider({

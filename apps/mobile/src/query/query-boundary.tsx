@@ -7,6 +7,7 @@ import { EmptyState } from '@/ui/empty-state';
 import { Column } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { Skeleton } from '@/ui/skeleton';
+import { gutter } from '@/ui/tokens';
 import { useIsOffline } from './connectivity';
 
 type QueryState = Pick<UseQueryResult, 'error' | 'isFetching'> & { refetch: () => unknown };
@@ -26,7 +27,7 @@ export function ErrorBanner({ query, inset }: ErrorBannerProps): ReactNode {
   }, [error, monitoring]);
   if (!error) return null;
   return (
-    <Column padding={inset ? 12 : 0}>
+    <Column style={inset && { paddingHorizontal: gutter, paddingVertical: 8 }}>
       <Notice
         tone="danger"
         title="Couldn't load this data"

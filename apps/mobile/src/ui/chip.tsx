@@ -33,7 +33,9 @@ export function Chip({
   return (
     <Touchable
       {...props}
-      aria-label={accessibilityLabel}
+      aria-label={
+        accessibilityLabel ?? (count === undefined ? label : `${label} ${formatCount(count)}`)
+      }
       aria-pressed={selected}
       accessibilityState={{ selected }}
       feedback="opacity"

@@ -33,7 +33,7 @@ export function DomainDetailScreen(): ReactNode {
         <DomainName
           role="heading"
           aria-level={1}
-          variant="title"
+          variant={name.length > 40 ? 'heading' : 'title'}
           name={row?.name ?? name}
           showPunycode
           selectable

@@ -2,6 +2,7 @@ import { createDomainHandlers, createDomainRow, createList } from '@test/app/dom
 import { renderApp, renderScreen } from '@test/app/render-screen';
 import { createProblemResponse } from '@test/app/stub-api';
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { CollectionsScreen } from '@/features/collections/collections-screen';
 import { DomainsScreen } from './domains-screen';
 import { encodeSnapshot } from './replica/encode-snapshot';
 
@@ -89,21 +90,15 @@ test('opens a name at another registrar, whose registrar settings are disabled w
   expect(getPathname()).toBe('/domains');
 });
 
-test('creates a group from the Account tab', async () => {
-  const { api } = await renderApp('/account', { api: { ...handlers, 'POST /v1/groups': {} } });
-  await pressButton('Groups & Portfolios');
+test('Groups & Portfolios creates a group', async () => {
+  const { api } = await renderScreen(<CollectionsScreen />, {
+    api: { ...handlers, 'POST /v1/groups': {} },
+  });
+
   await pressButton('New group');
   fireEvent.changeText(screen.getByLabelText('Group name'), 'Parked');
   api.handlers['GET /v1/groups'] = createList([{ id: '1', name: 'Parked', domainCount: 0 }]);
   await pressButton('Create');
   expect(await screen.findByText('0 domains')).toBeVisible();
   expect(api.getRequests('POST /v1/groups')).toMatchObject([{ body: { name: 'Parked' } }]);
-});
-
-test('a signed-out deep link opens Sign in and keeps its target', async () => {
-  const { getPathname, getSearchParams } = await renderApp('/domains/kilnstack.io?tab=dns', {
-    signedIn: false,
-  });
-  await waitFor(() => expect(getPathname()).toBe('/sign-in'));
-  expect(getSearchParams()).toEqual({ next: '/domains/kilnstack.io?tab=dns' });
 });

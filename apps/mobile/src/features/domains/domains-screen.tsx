@@ -137,6 +137,8 @@ function DomainList(): ReactNode {
 }
 
 function AddDomainButtons(): ReactNode {
+  // The sidebar has both destinations, and a narrow header needs its width for the text filter.
+  if (useWindowDimensions().width < 960) return null;
   return (
     <>
       <Button

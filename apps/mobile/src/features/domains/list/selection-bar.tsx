@@ -5,6 +5,7 @@ import { openBulkUpdate } from '@/features/bulk/open-bulk-update';
 import { RenewButton } from '@/features/renewals/renew-button';
 import { Button } from '@/ui/button';
 import { formatCount } from '@/ui/format-count';
+import { Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { createStyles, useTheme } from '@/ui/theme';
 import { gutter } from '@/ui/tokens';
@@ -47,18 +48,20 @@ export function SelectionBar({ matchCount }: { matchCount: number }): ReactNode 
           )}
         </View>
       </View>
-      {isDesktop && (isFilterTarget ? <SortMenu /> : <SelectionMenu matchCount={matchCount} />)}
-      {!isFilterTarget && (
-        <RenewButton label="Renew" selection={selection} disabled={selectedCount === 0} />
-      )}
-      <Button
-        variant={isFilterTarget ? 'secondary' : 'primary'}
-        label={isDesktop ? `Bulk update ${formatCount(targetCount)}` : 'Bulk update'}
-        icon={isDesktop ? ListChecks : undefined}
-        requiresNetwork
-        disabled={targetCount === 0}
-        onPress={() => openBulkUpdate(isFilterTarget ? { filter } : selection)}
-      />
+      <Row>
+        {isDesktop && (isFilterTarget ? <SortMenu /> : <SelectionMenu matchCount={matchCount} />)}
+        {!isFilterTarget && (
+          <RenewButton label="Renew" selection={selection} disabled={selectedCount === 0} />
+        )}
+        <Button
+          variant={isFilterTarget ? 'secondary' : 'primary'}
+          label={isDesktop ? `Bulk update ${formatCount(targetCount)}` : 'Bulk update'}
+          icon={isDesktop ? ListChecks : undefined}
+          requiresNetwork
+          disabled={targetCount === 0}
+          onPress={() => openBulkUpdate(isFilterTarget ? { filter } : selection)}
+        />
+      </Row>
     </View>
   );
 }
@@ -70,12 +73,14 @@ const useStyles = createStyles(({ colors, isDesktop }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 8,
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     borderTopWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.canvas,
   },
   summary: isDesktop
-    ? { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 16 }
-    : { flex: 1 },
+    ? { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: 16 }
+    : { flexGrow: 1 },
   links: { flexDirection: 'row', gap: 16, marginVertical: isDesktop ? 0 : -12 },
 }));
