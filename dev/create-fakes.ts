@@ -14,6 +14,10 @@ import {
   createFakePushSender,
   type FakePushSender,
 } from './fakes/push-sender/create-fake-push-sender';
+import {
+  createFakeRdapClient,
+  type FakeRdapClient,
+} from './fakes/rdap-client/create-fake-rdap-client';
 import { createFakeRegistry, type FakeRegistry } from './fakes/registry/create-fake-registry';
 
 const POOL_SIZE = 6;
@@ -28,6 +32,7 @@ export interface Fakes extends FakeHooks {
   dnsResolver: FakeDnsResolver;
   paymentGateway: FakePaymentGateway;
   pushSender: FakePushSender;
+  rdapClient: FakeRdapClient;
   registry: FakeRegistry;
 }
 
@@ -40,6 +45,7 @@ export async function createFakes({ databaseUrl, publicUrl }: Configuration): Pr
     dnsResolver: await createFakeDnsResolver(environment),
     paymentGateway: await createFakePaymentGateway(environment),
     pushSender: await createFakePushSender(environment),
+    rdapClient: await createFakeRdapClient(environment),
     registry: await createFakeRegistry(environment),
   };
   const providerHooks = Object.values<Partial<FakeHooks>>(providers);

@@ -1,4 +1,5 @@
 import { subHours } from 'date-fns';
+import { selectListings } from '@domain-manager/server/modules/inquiries/listing-rows';
 import { CompiledQuery, sql } from 'kysely';
 import type { Context } from '@domain-manager/server/infrastructure/context';
 import {
@@ -60,10 +61,8 @@ function seedDemand(context: Context, userId: string): Promise<void> {
         view_count = exp(abs(hashtext(name) % 640) / 100.0)
       WHERE user_id = ${userId} AND active
     `.execute(transaction);
-    const listings = await transaction
-      .selectFrom('listings')
+    const listings = await selectListings(transaction)
       .innerJoin('domains', 'domains.id', 'listings.domainId')
-      .selectAll('listings')
       .where('listings.userId', '=', userId)
       .where(sql<boolean>`active AND NOT auto_renew AND listings.price_minor >= 90000`)
       .orderBy('expiresAt')

@@ -4,7 +4,10 @@ import { createLeaseSchedule } from '@domain-manager/core/sales/create-lease-sch
 import type { Context } from '@domain-manager/server/infrastructure/context';
 import { findOpenLink } from '@domain-manager/server/modules/inquiries/checkout-links';
 import { getInquiry } from '@domain-manager/server/modules/inquiries/inquiry-rows';
-import type { Listing } from '@domain-manager/server/modules/inquiries/listing-rows';
+import {
+  selectListings,
+  type Listing,
+} from '@domain-manager/server/modules/inquiries/listing-rows';
 import { setUnread } from '@domain-manager/server/modules/inquiries/read-state';
 import {
   startPayoutOnboarding,
@@ -194,9 +197,7 @@ export async function seedDemoSales(
   { email, password }: { email: string; password: string },
 ): Promise<void> {
   const listings = await context.database.runAsUser(userId, (transaction) =>
-    transaction
-      .selectFrom('listings')
-      .selectAll()
+    selectListings(transaction)
       .where('userId', '=', userId)
       .where('active', '=', true)
       .where(sql<boolean>`price_minor BETWEEN 120000 AND 1000000 AND min_offer_minor <= 30000`)

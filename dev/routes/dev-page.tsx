@@ -19,6 +19,11 @@ const DEV_REQUESTS: DevRequest[] = [
   ['Reject a transfer in', 'POST /dev/registry/reject-transfer-in', { name: '' }],
   ['Start a transfer out', 'POST /dev/registry/start-transfer-out', { name: '' }],
   ['Set public DNS answers', 'PUT /dev/public-dns/example.com', { txt: [], mx: [], addresses: [] }],
+  [
+    'Set an RDAP reply',
+    'PUT /dev/rdap/example.com',
+    { registrar: 'Porkbun', nameservers: ['ns1.example.net'], statuses: ['active'] },
+  ],
   ['List charges and refunds', 'GET /dev/payments'],
   ['List push messages', 'GET /dev/push-messages'],
 ];

@@ -4,7 +4,7 @@ CREATE TABLE notifications (
   sequence_number bigint GENERATED ALWAYS AS IDENTITY,
   user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
   category text NOT NULL CHECK (category IN (
-    'security', 'renewals', 'transfers', 'orders', 'payments', 'inquiries', 'sales', 'bulk_jobs')),
+    'security', 'renewals', 'transfers', 'orders', 'payments', 'inquiries', 'sales', 'bulk_jobs', 'watch_list')),
   title text NOT NULL,
   body text NOT NULL,
   link text NOT NULL,

@@ -27,6 +27,8 @@ CREATE TABLE sales (
   disputed boolean NOT NULL DEFAULT false,
   refund_requested_at timestamptz,
   created_at timestamptz NOT NULL,
+  -- Set for a name at another registrar: the deadline for starting its transfer in.
+  delivery_due_at timestamptz,
   delivered_at timestamptz,
   CHECK (fee_minor BETWEEN 0 AND price_minor),
   CHECK (num_nonnulls(checkout_link_id, order_item_id) = 1),
@@ -36,7 +38,8 @@ CREATE TABLE sales (
   FOREIGN KEY (user_id, domain_id) REFERENCES domains (user_id, id) ON DELETE CASCADE
 );
 -- A returned name gets a new row in `domains`, so each row is sold at most once.
-CREATE UNIQUE INDEX sales_one_per_domain ON sales (user_id, domain_id) WHERE status <> 'cancelled';
+CREATE UNIQUE INDEX sales_one_per_domain ON sales (user_id, domain_id)
+  WHERE status IN ('pending', 'paid') OR delivered_at IS NOT NULL;
 CREATE INDEX sales_by_date ON sales (user_id, created_at DESC);
 CREATE INDEX sales_by_inquiry ON sales (inquiry_id);
 CREATE INDEX sales_by_buyer ON sales (buyer_user_id);

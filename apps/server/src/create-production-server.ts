@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { createExpoPushSender } from './adapters/expo-push';
 import { createNodeDnsResolver } from './adapters/node-dns-resolver';
+import { createRdapClient, IANA_BOOTSTRAP_URL } from './adapters/rdap/create-rdap-client';
 import { createRegistry } from './adapters/registry/create-registry';
 import { registrySettings } from './adapters/registry/registry-settings';
 import { createSentryErrorReporter } from './adapters/sentry-error-reporter';
@@ -22,6 +23,7 @@ const WEB_DIRECTORY = new URL('../../mobile/dist/web', import.meta.url);
 export const processSettings = z.object({
   EXPO_ACCESS_TOKEN: z.string().optional(),
   METRICS_PORT: z.coerce.number().int().min(1).max(65_535).optional(),
+  RDAP_BOOTSTRAP_URL: z.url().default(IANA_BOOTSTRAP_URL),
   SENTRY_DSN: z.url().optional(),
 });
 
@@ -47,6 +49,7 @@ export async function createProductionServer(environment: Environment): Promise<
       mailer: createSmtpMailer(smtpSettings.parse(environment)),
       paymentGateway: createStripeGateway(stripeSettings.parse(environment)),
       pushSender: createExpoPushSender({ accessToken: settings.EXPO_ACCESS_TOKEN }),
+      rdapClient: createRdapClient({ bootstrapUrl: settings.RDAP_BOOTSTRAP_URL }),
       registry,
     },
   });

@@ -6,6 +6,7 @@ import { buyerPagesModule } from './modules/buyer-pages/module';
 import { contactsModule } from './modules/contacts/module';
 import { dnsModule } from './modules/dns/module';
 import { domainsModule } from './modules/domains/module';
+import { externalDomainsModule } from './modules/external-domains/module';
 import { importsModule } from './modules/imports/module';
 import { inquiriesModule } from './modules/inquiries/module';
 import { listingsModule } from './modules/listings/module';
@@ -30,6 +31,7 @@ export const serverModules: ServerModule[] = [
   domainsModule,
   dnsModule,
   authCodesModule,
+  externalDomainsModule,
   listingsModule,
   searchModule,
   transfersModule,

@@ -7,6 +7,7 @@ import type { ErrorReporter } from '../interfaces/error-reporter';
 import type { Mailer } from '../interfaces/mailer';
 import type { PaymentGateway } from '../interfaces/payment-gateway';
 import type { PushSender } from '../interfaces/push-sender';
+import type { RdapClient } from '../interfaces/rdap-client';
 import type { Registry } from '../interfaces/registry';
 import { serverSettings, type Configuration, type Environment } from './configuration';
 import { createDatabase, type Database } from './database/database';
@@ -21,6 +22,7 @@ export interface Providers {
   mailer: Mailer;
   paymentGateway: PaymentGateway;
   pushSender: PushSender;
+  rdapClient: RdapClient;
   registry: Registry;
 }
 

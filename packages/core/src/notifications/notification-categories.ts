@@ -7,6 +7,7 @@ export const NOTIFICATION_CATEGORIES = [
   'inquiries',
   'sales',
   'bulk_jobs',
+  'watch_list',
 ] as const;
 
 export type NotificationCategory = (typeof NOTIFICATION_CATEGORIES)[number];

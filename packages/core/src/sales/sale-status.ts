@@ -14,7 +14,7 @@ export type SaleStatus = (typeof SALE_STATUSES)[number];
 /** `pending` reserves the name until the payment is captured. `paid` awaits delivery. */
 export const SALE_TRANSITIONS: Record<SaleStatus, readonly SaleStatus[]> = {
   pending: ['paid', 'cancelled'],
-  paid: ['completed', 'leasing', 'cancelled'],
+  paid: ['completed', 'leasing', 'cancelled', 'refunded', 'charged_back'],
   leasing: ['completed', 'defaulted', 'refunded', 'charged_back'],
   completed: ['refunded', 'charged_back'],
   cancelled: [],

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { AuthCodeRow } from '@/features/auth-codes/auth-code-row';
 import { CostsSection } from '@/features/costs/costs-section';
+import { TrackingSection } from '@/features/external-domains/tracking-section';
 import { SaleSummarySection } from '@/features/listings/sale-summary-section';
 import { isRegisteredHere } from '@/features/renewals/renewal-queries';
 import { OwnershipSection } from '@/features/transfers/ownership-section';
@@ -28,6 +29,12 @@ export function OverviewTab({
         <>
           <RegistrationSection row={row} domain={domain} />
           <Divider />
+          {row.registrar !== null && (
+            <>
+              <TrackingSection name={row.name} />
+              <Divider />
+            </>
+          )}
           <Section title="Security" gap={0}>
             <SettingSwitchRow row={row} domain={domain} field="locked" />
             {isRegisteredHere(row) && <AuthCodeRow domain={row} />}

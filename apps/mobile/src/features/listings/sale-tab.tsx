@@ -8,6 +8,7 @@ import Tag from 'lucide-react-native/icons/tag';
 import { useState, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { api } from '@/api/client';
+import { VerifyOwnershipSheet } from '@/features/external-domains/verify-ownership-sheet';
 import { usePlatform } from '@/platform/platform-context';
 import { QueryBoundary } from '@/query/query-boundary';
 import { useApiMutation } from '@/query/use-api-mutation';
@@ -141,6 +142,7 @@ function ListingDetails({ listing, onEdit }: { listing: Listing; onEdit: () => v
 export function SaleTab({ domain: { name } }: { domain: { name: string } }): ReactNode {
   const query = useDomainSaleQuery(name);
   const [isEditing, setIsEditing] = useState(false);
+  const [isVerifying, setIsVerifying] = useState(false);
   const startEditing = (): void => setIsEditing(true);
   return (
     <ScrollView keyboardShouldPersistTaps="handled">
@@ -159,6 +161,14 @@ export function SaleTab({ domain: { name } }: { domain: { name: string } }): Rea
                     'List it to get a sale page where buyers can pay or make an offer.'
                   }
                 >
+                  {sale.requiresOwnershipProof && (
+                    <Button
+                      variant="primary"
+                      label="Verify ownership"
+                      requiresNetwork
+                      onPress={() => setIsVerifying(true)}
+                    />
+                  )}
                   {sale.unavailableReason === null && (
                     <Button
                       variant="primary"
@@ -168,6 +178,12 @@ export function SaleTab({ domain: { name } }: { domain: { name: string } }): Rea
                     />
                   )}
                 </EmptyState>
+              )}
+              {isVerifying && (
+                <VerifyOwnershipSheet
+                  selection={{ names: [name] }}
+                  onClose={() => setIsVerifying(false)}
+                />
               )}
               {isEditing && (
                 <ListingSheet name={name} sale={sale} onClose={() => setIsEditing(false)} />

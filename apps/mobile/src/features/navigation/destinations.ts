@@ -6,6 +6,7 @@ import ChartColumn from 'lucide-react-native/icons/chart-column';
 import CircleUser from 'lucide-react-native/icons/circle-user';
 import Contact from 'lucide-react-native/icons/contact';
 import CreditCard from 'lucide-react-native/icons/credit-card';
+import Eye from 'lucide-react-native/icons/eye';
 import Folder from 'lucide-react-native/icons/folder';
 import Globe from 'lucide-react-native/icons/globe';
 import Inbox from 'lucide-react-native/icons/inbox';
@@ -37,6 +38,7 @@ const insights = { href: '/insights', label: 'Insights', icon: ChartColumn };
 const transfers = { href: '/transfers', label: 'Transfers', icon: ArrowDownToLine };
 const bulkJobs = { href: '/bulk-jobs', label: 'Bulk jobs', icon: ListChecks };
 const marketplace = { href: '/marketplace', label: 'Marketplace', icon: Store };
+const watchList = { href: '/watch-list', label: 'Watch list', icon: Eye };
 const cart = { href: '/cart', label: 'Cart', icon: ShoppingCart };
 const orders = { href: '/orders', label: 'Orders', icon: Receipt };
 const sales = { href: '/sales', label: 'Sales and payouts', icon: Banknote };
@@ -59,7 +61,10 @@ export const SIDEBAR_DESTINATIONS: Destination[] = [
 /** The Account screen. On a desktop, the account menu lists those that the sidebar lacks. */
 export const ACCOUNT_SECTIONS: { title: string; destinations: Destination[] }[] = [
   { title: 'Your domains', destinations: [notifications, insights, groups, transfers, bulkJobs] },
-  { title: 'Buying and selling', destinations: [marketplace, cart, orders, sales, leases] },
+  {
+    title: 'Buying and selling',
+    destinations: [marketplace, watchList, cart, orders, sales, leases],
+  },
   {
     title: 'Settings',
     destinations: [

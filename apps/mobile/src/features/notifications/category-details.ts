@@ -2,6 +2,7 @@ import type { NotificationCategory } from '@domain-manager/core/notifications/no
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CreditCard from 'lucide-react-native/icons/credit-card';
+import Eye from 'lucide-react-native/icons/eye';
 import Inbox from 'lucide-react-native/icons/inbox';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Receipt from 'lucide-react-native/icons/receipt';
@@ -25,4 +26,5 @@ export const CATEGORY_DETAILS: Record<
   inquiries: { label: 'Inquiries', description: 'Offers and messages', icon: Inbox },
   sales: { label: 'Sales', description: 'Listings, leases, payouts', icon: Tag },
   bulk_jobs: { label: 'Bulk jobs', description: 'Finished updates', icon: ListChecks },
+  watch_list: { label: 'Watch list', description: 'Names that become available', icon: Eye },
 };

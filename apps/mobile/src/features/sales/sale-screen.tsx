@@ -18,6 +18,7 @@ import { describePayoutDate } from './describe-payout-date';
 import { RefundRequestNotice } from './refund-request-notice';
 import { useSaleQuery, type SaleDetail } from './sale-queries';
 import { PayoutStatusBadge, SaleStatusBadge } from './status-badges';
+import { TransferDeliveryNotice } from './transfer-delivery-notice';
 
 const statusMessages: Partial<Record<SaleStatus, string>> = {
   refunded: 'The buyer was refunded, and the name went back to you.',
@@ -37,7 +38,11 @@ function SaleDetails({ sale }: { sale: SaleDetail }): ReactNode {
           message="The name and your payout are frozen until their bank decides."
         />
       )}
-      {statusMessage && <Notice message={statusMessage} />}
+      {sale.deliveryDueAt && !sale.deliveredAt ? (
+        <TransferDeliveryNotice sale={sale} dueAt={sale.deliveryDueAt} />
+      ) : (
+        statusMessage && <Notice message={statusMessage} />
+      )}
       {sale.refundRequestedAt && isDelivered(status) && !sale.disputed && (
         <RefundRequestNotice saleId={id} />
       )}

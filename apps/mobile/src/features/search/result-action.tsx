@@ -6,6 +6,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactNode } from 'react';
 import { useAddToCart, useRemoveFromCart } from '@/features/cart/cart-queries';
+import { WatchButton } from '@/features/watch-list/watch-button';
 import { IconButton } from '@/ui/icon-button';
 import type { SearchResult } from './search-queries';
 
@@ -42,7 +43,7 @@ export function ResultAction({ result, cartItemId, onRetry }: ResultActionProps)
       />
     );
   }
-  if (!result.available) return null;
+  if (!result.available) return <WatchButton name={name} />;
   return (
     <IconButton
       variant={cartItemId ? 'primary' : 'secondary'}

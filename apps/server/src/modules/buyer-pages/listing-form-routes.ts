@@ -43,7 +43,13 @@ export function registerListingFormRoutes(api: Api, context: Context): void {
       if (!terms)
         throw new ProblemError(404, 'not_found', "This name isn't offered on these terms.");
       const restriction = await findTermsRestriction(context, transaction, listing, terms);
-      return renderBuyPage(context, { name, terms, restriction: restriction?.message, form });
+      return renderBuyPage(context, {
+        name,
+        terms,
+        isExternal: listing.isExternal,
+        restriction: restriction?.message,
+        form,
+      });
     });
   }
 

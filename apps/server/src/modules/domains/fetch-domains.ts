@@ -15,7 +15,7 @@ const TIMESTAMP_FIELDS = [
 const FIELDS = [
   ...TIMESTAMP_FIELDS,
   ...(['id', 'userId', 'name', 'unicodeName', 'tld', 'status', 'hidden', 'predecessorId'] as const),
-  ...(['registrar', 'autoRenew', 'locked', 'contactId', 'privacy'] as const),
+  ...(['registrar', 'autoRenew', 'locked', 'contactId', 'privacy', 'ownershipVerified'] as const),
   ...(['nameservers', 'dnsZoneId', 'dnsSerial'] as const),
   ...(['forwardingUrl', 'forwardingType', 'forwardingKeepsPath'] as const),
   ...(['groupId', 'portfolioId', 'notes', 'forSale', 'priceMinor', 'currency'] as const),

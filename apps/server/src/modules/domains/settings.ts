@@ -5,6 +5,8 @@ import type { Context } from '../../infrastructure/context';
 
 export const domainSettings = z.object({
   NAMESERVERS: commaSeparatedSchema.pipe(nameserversSchema),
+  /** Days after a registration or transfer during which a name cannot change registrar. */
+  TRANSFER_LOCK_DAYS: z.coerce.number().int().min(0).default(60),
 });
 
 /** Returns our own nameservers, which new names get. */
@@ -15,8 +17,10 @@ export function getDefaultNameservers(context: Context): string[] {
 /** Tells whether our DNS records answer for the domain, from our servers or the provider's. */
 export function usesOurNameservers(
   context: Context,
-  domain: { tld: string; nameservers: readonly string[] },
+  domain: { tld: string; nameservers: readonly string[]; registrar?: string | null },
 ): boolean {
+  // The zone of a name at another registrar is not served, whatever its delegation.
+  if (domain.registrar) return false;
   const defaultNameservers = getDefaultNameservers(context);
   if (domain.nameservers.some((hostname) => defaultNameservers.includes(hostname))) return true;
   const suffix = context.registry.getCapabilities(domain.tld).hostedDns?.nameserverSuffix;

@@ -5,6 +5,7 @@ import type { Domain } from '../domains/domain';
 import { findAccountRestrictions } from '../domains/find-departure-restrictions';
 import { formatUtcDate } from '../domains/format-utc-date';
 import { getStatusRestriction, type Refusal } from '../domains/restrictions';
+import { domainSettings } from '../domains/settings';
 import { findTlds } from '../tlds/read-tlds';
 import { findRegistrations } from './rdap/refresh-domains';
 
@@ -39,8 +40,8 @@ export async function findExternalSaleRestriction(
   if (restriction) return restriction;
   if ((await findTlds(transaction, [domain.tld])).size === 0) return UNSUPPORTED_TLD;
 
-  const { transferLockDays } = context.registry.getCapabilities(domain.tld);
-  const lockEndsAt = getTransferLockEnd(domain, transferLockDays, context.clock.now());
+  const { TRANSFER_LOCK_DAYS } = context.getSettings(domainSettings);
+  const lockEndsAt = getTransferLockEnd(domain, TRANSFER_LOCK_DAYS, context.clock.now());
   if (lockEndsAt) {
     const message = `This name can't be transferred, and so can't be sold, until ${formatUtcDate(lockEndsAt)}.`;
     return { code: 'not_transferable', message };

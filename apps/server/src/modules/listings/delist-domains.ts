@@ -8,11 +8,11 @@ import type { DomainTransition } from '../domains/domain-transitions';
 import { DELISTED_FIELDS, readStoredListings } from './listing';
 import { writeListings } from './write-listings';
 
-/** Delists the names that expired, were frozen or suspended, or left their account. */
+/** Delists the names that expired, were frozen or suspended, lost their proof or left their account. */
 export async function delistDomains(
   context: Context,
   transaction: Transaction,
-  transitions: DomainTransition[],
+  transitions: Pick<DomainTransition, 'domain'>[],
 ): Promise<void> {
   const candidates = uniqBy(
     transitions.map(({ domain }) => domain),

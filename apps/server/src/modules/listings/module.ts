@@ -1,6 +1,7 @@
 import type { ServerModule } from '../../infrastructure/server-module';
 import { domainActions } from '../domains/changes/domain-action';
 import { domainTransitionHooks } from '../domains/domain-transitions';
+import { proofRevocationHooks } from '../external-domains/proofs/revoke-proofs';
 import { delistAction, listForSaleAction } from './actions/list-actions';
 import { adjustPriceAction, importPricesAction, setPriceAction } from './actions/price-actions';
 import { delistDomains } from './delist-domains';
@@ -22,5 +23,6 @@ export const listingsModule: ServerModule = {
   extensions: [
     ...actions.map((action) => domainActions.provide(action)),
     domainTransitionHooks.provide(delistDomains),
+    proofRevocationHooks.provide(delistDomains),
   ],
 };

@@ -34,6 +34,7 @@ const saleSchema = z.object({
   isForwarded: z.boolean(),
   usage: z.string().nullable().describe('What the name is in use for, such as "2 MX records".'),
   unavailableReason: z.string().nullable().describe('Why the name cannot be listed.'),
+  requiresOwnershipProof: z.boolean(),
 });
 
 export function registerListingRoutes(api: Api, context: Context): void {
@@ -125,6 +126,7 @@ export function registerListingRoutes(api: Api, context: Context): void {
       context.database.runAsUser(userId, async (transaction) => {
         const scope = { context, transaction, userId };
         const domain = await getDomain(transaction, userId, name);
+        const restriction = getListingRestriction(domain, context);
         return {
           listing: await findListing(scope, domain),
           defaults: await getSaleDefaults(transaction, userId),
@@ -132,7 +134,8 @@ export function registerListingRoutes(api: Api, context: Context): void {
           usesOurNameservers: usesOurNameservers(context, domain),
           isForwarded: domain.forwardingUrl !== null,
           usage: (await findUsage(scope, [domain])).detailById.get(domain.id) ?? null,
-          unavailableReason: getListingRestriction(domain)?.message ?? null,
+          unavailableReason: restriction?.message ?? null,
+          requiresOwnershipProof: restriction?.code === 'ownership_not_verified',
         };
       }),
   );

@@ -9,6 +9,7 @@ import { lockDomains } from '../domains/read-domains';
 import { marketSettings } from '../inquiries/settings';
 import { getPayment } from '../payments/payment-rows';
 import { sendClaimLink } from './claim-links';
+import { awaitTransfer } from './external/await-transfer';
 import { createInstallments } from './leases/installments';
 import { moveToBuyer } from './move-sold-name';
 import { addThreadNotice, notifyBuyer, notifySeller } from './sale-messages';
@@ -77,8 +78,9 @@ export async function deliverSale(
 export function deliverOrRefundSale(context: Context, { saleId }: SalePayload): Promise<void> {
   return context.database.runAsSystem(async (transaction) => {
     const sale = await lockSale(transaction, saleId);
-    if (sale.status !== 'paid') return;
+    if (sale.status !== 'paid' || sale.deliveryDueAt) return;
     const domains = await lockDomains(transaction, [sale.domainId]);
+    if (domains[0]?.registrar) return awaitTransfer(context, transaction, sale, domains[0]);
     const restrictions = await findDepartureRestrictions(context, transaction, domains, 'account');
     if (restrictions.size === 0) return deliverSale(context, transaction, sale);
 

@@ -10,7 +10,9 @@ export async function findDeletionBlocker(
     .selectFrom('sales')
     .select('id')
     .where('userId', '=', userId)
-    .where(isInCustody)
+    .where(({ eb, or }) => or([isInCustody, eb('status', '=', 'paid')]))
     .executeTakeFirst();
-  return sale && 'One of your sales is still being leased, disputed or claimed by its buyer.';
+  return (
+    sale && 'One of your sales is still being delivered, leased, disputed or claimed by its buyer.'
+  );
 }

@@ -2,12 +2,15 @@ import type { ServerModule } from '../../infrastructure/server-module';
 import { accountDeletionHooks } from '../accounts/delete-account';
 import { cancelLinkPaymentsTask } from '../inquiries/tasks';
 import { paymentListeners } from '../payments/tasks';
+import { deliverArrivedNamesTask } from '../transfers/tasks';
 import { cancelLinkPayments } from './checkout/link-payments';
 import { settleLinkPayment } from './checkout/settle-link-payment';
 import { registerClaimRoutes } from './claim-routes';
 import { settleCustodyCharge } from './custody/bill-custody-renewals';
 import { renewNamesInCustody } from './custody/renew-names-in-custody';
 import { deliverOrRefundSale } from './deliver-sale';
+import { enqueueExternalSales } from './external/await-transfer';
+import { settleExternalSale } from './external/settle-external-sale';
 import { findDeletionBlocker } from './find-deletion-blocker';
 import { handleSaleDispute } from './handle-dispute';
 import { collectLease, enqueueDueLeases } from './leases/collect-lease';
@@ -25,6 +28,7 @@ import {
   handleSaleDisputeTask,
   LEASE_INSTALLMENT_PURPOSE,
   settleCustodyChargeTask,
+  settleExternalSaleTask,
   settleLeasePaymentTask,
   settleLinkPaymentTask,
 } from './tasks';
@@ -41,6 +45,8 @@ export const salesModule: ServerModule = {
     settleLinkPaymentTask.createHandler(settleLinkPayment),
     cancelLinkPaymentsTask.createHandler(cancelLinkPayments),
     deliverSaleTask.createHandler(deliverOrRefundSale),
+    deliverArrivedNamesTask.createHandler(enqueueExternalSales),
+    settleExternalSaleTask.createHandler(settleExternalSale),
     collectLeaseTask.createHandler(collectLease),
     settleLeasePaymentTask.createHandler(settleLeasePayment),
     handleSaleDisputeTask.createHandler(handleSaleDispute),
@@ -48,6 +54,11 @@ export const salesModule: ServerModule = {
   ],
   schedules: [
     { name: 'release-payouts', cron: '*/10 * * * *', run: (context) => releaseDuePayouts(context) },
+    {
+      name: 'enqueue-external-sales',
+      cron: '*/10 * * * *',
+      run: (context) => enqueueExternalSales(context),
+    },
     { name: 'enqueue-due-leases', cron: '*/10 * * * *', run: enqueueDueLeases },
     { name: 'renew-names-in-custody', cron: '25 * * * *', run: renewNamesInCustody },
   ],

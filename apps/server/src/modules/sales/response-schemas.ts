@@ -18,6 +18,11 @@ export const saleSchema = commonSaleSchema.extend({
   feeMinor: z.number(),
   leaseMonthCount: z.number().nullable(),
   buyerEmail: z.string(),
+  deliveryDueAt: z
+    .date()
+    .nullable()
+    .describe('For a name at another registrar, the deadline for starting its transfer in'),
+  deliveredAt: z.date().nullable(),
   claimedAt: z.date().nullable(),
   refundRequestedAt: z.date().nullable(),
 });

@@ -38,6 +38,7 @@ export function findConfirmedSale(
     .selectAll()
     .where('inquiryId', '=', inquiryId)
     .where('status', 'not in', UNCONFIRMED_SALE_STATUSES)
+    .orderBy('createdAt', 'desc')
     .executeTakeFirst();
 }
 

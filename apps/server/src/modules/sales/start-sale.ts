@@ -24,6 +24,10 @@ function getReservation({ id, domainId }: Pick<Sale, 'id' | 'domainId'>): Reserv
   return { domainId, kind: 'sale', ownerKey: `sale:${id}` };
 }
 
+export async function releaseSaleReservation(transaction: Transaction, sale: Sale): Promise<void> {
+  await releaseDomains(transaction, [getReservation(sale)]);
+}
+
 /** A payment waits while the name is `busy` with a short operation, but not for a transfer out. */
 export async function getAvailability(
   transaction: Transaction,
@@ -87,7 +91,7 @@ export async function cancelSale(
   transaction: Transaction,
   sale: Sale,
 ): Promise<void> {
-  await releaseDomains(transaction, [getReservation(sale)]);
+  await releaseSaleReservation(transaction, sale);
   await cancelPayments(context, transaction, [sale.paymentId]);
   await updateSale(transaction, sale, { status: 'cancelled' });
 }

@@ -18,4 +18,5 @@ export const settleLeasePaymentTask = defineTask<PaymentPayload>('settle-lease-p
 export const settleCustodyChargeTask = defineTask<PaymentPayload>('settle-custody-charge');
 export const handleSaleDisputeTask = defineTask<PaymentPayload>('handle-sale-dispute');
 export const deliverSaleTask = defineTask<SalePayload>('deliver-sale');
+export const settleExternalSaleTask = defineTask<SalePayload>('settle-external-sale');
 export const collectLeaseTask = defineTask<SalePayload>('collect-lease');

@@ -8,8 +8,6 @@ export const transferSettings = z.object({
     .string()
     .transform((text) => attempt((): unknown => JSON.parse(text))[1] ?? text)
     .pipe(contactSchema),
-  /** Days after a registration or transfer during which a name cannot change registrar. */
-  TRANSFER_LOCK_DAYS: z.coerce.number().int().min(0).default(60),
   /** Days for which a recipient can accept a push. */
   DOMAIN_PUSH_EXPIRY_DAYS: z.coerce.number().int().min(1).default(7),
 });

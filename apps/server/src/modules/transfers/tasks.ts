@@ -4,6 +4,9 @@ import type { ChangeRequest } from '../domains/changes/change-request';
 /** Applies the registry's state to the transfers in of these names that await approval. */
 export const syncTransfersInTask = defineTask<{ names: string[] }>('sync-transfers-in');
 
+/** Handled by the sales module, which delivers any of these names that a buyer has paid for. */
+export const deliverArrivedNamesTask = defineTask<{ names: string[] }>('deliver-arrived-names');
+
 export interface ConfigureDomainsPayload {
   request: ChangeRequest;
   domainIds: string[];

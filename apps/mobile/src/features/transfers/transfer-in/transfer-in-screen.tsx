@@ -3,7 +3,6 @@ import {
   transferListSchema,
   transferRequestSchema,
 } from '@domain-manager/core/transfers/transfer-schemas';
-import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { api } from '@/api/client';
 import { StepLabel } from '@/features/bulk/step-label';
@@ -17,6 +16,7 @@ import { Text } from '@/ui/text';
 import { UnsavedChangesGuard } from '@/ui/unsaved-changes-guard';
 import { DnsStep } from './dns-step';
 import { ListField, type ListValues } from './list-field';
+import { usePrefilledNames } from './open-transfer-in';
 import { PairFields } from './pair-fields';
 import { ReviewStep, type TransferPreview } from './review-step';
 
@@ -25,7 +25,8 @@ const INPUT_TABS = [
   { value: 'list', label: 'Paste or import a list' },
 ] as const;
 
-const EMPTY_LIST: ListValues = { text: '', file: null };
+/** More names than this are prefilled as a list, rather than as one pair of fields each. */
+const MAX_PREFILLED_PAIR_COUNT = 10;
 
 function ReviewButton<Values>({ form }: { form: SchemaForm<Values> }): ReactNode {
   const requestError = form.messages[''];
@@ -37,10 +38,10 @@ function ReviewButton<Values>({ form }: { form: SchemaForm<Values> }): ReactNode
   );
 }
 
-/** The query parameter `names` prefills names, separated by commas. */
 export function TransferInScreen(): ReactNode {
-  const { names = '' } = useLocalSearchParams<{ names?: string }>();
-  const [inputTab, setInputTab] = useState<'pairs' | 'list'>('pairs');
+  const names = usePrefilledNames();
+  const prefillsList = names.length > MAX_PREFILLED_PAIR_COUNT;
+  const [inputTab, setInputTab] = useState<'pairs' | 'list'>(prefillsList ? 'list' : 'pairs');
   const [preview, setPreview] = useState<TransferPreview>();
   const [isCreated, setIsCreated] = useState(false);
 
@@ -54,13 +55,20 @@ export function TransferInScreen(): ReactNode {
   const pairsForm = useSchemaForm({
     schema: transferRequestSchema,
     defaultValues: {
-      items: names.split(',').map((name) => ({ name: toDisplayName(name), authCode: '' })),
+      items: (prefillsList ? [''] : names).map((name) => ({
+        name: toDisplayName(name),
+        authCode: '',
+      })),
     },
     onSubmit: ({ items }) => openPreview({ rows: items, rejectedRows: [] }),
   });
+  const listValues: ListValues = {
+    text: prefillsList ? names.map((name) => `${toDisplayName(name)}, `).join('\n') : '',
+    file: null,
+  };
   const listForm = useSchemaForm({
     schema: transferListSchema,
-    defaultValues: EMPTY_LIST,
+    defaultValues: listValues,
     toInput: (values) => values.file ?? values,
     onSubmit: openPreview,
   });

@@ -7,13 +7,14 @@ import { EmailField, Notice, renderBuyerPage } from './page-parts';
 interface BuyPageProps {
   name: string;
   terms: PurchaseTerms;
+  isExternal: boolean;
   restriction?: string;
   form: FormState;
 }
 
 export function renderBuyPage(
   context: Context,
-  { name, terms, restriction, form }: BuyPageProps,
+  { name, terms, isExternal, restriction, form }: BuyPageProps,
 ): string {
   return renderBuyerPage(
     { title: terms.leaseMonthCount ? 'Lease to own' : 'Buy now', name },
@@ -30,7 +31,7 @@ export function renderBuyPage(
         Check the address: after you pay, we send the link that gives you the name there.
       </small>
       <button className="button primary">Continue to payment</button>
-      <OrderConditions context={context} terms={terms} />
+      <OrderConditions context={context} terms={terms} isExternal={isExternal} />
     </form>,
   );
 }

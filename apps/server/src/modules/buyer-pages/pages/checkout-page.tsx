@@ -81,7 +81,7 @@ export function renderCheckoutPage(
         Pay by {formatUtcTime(link.expiresAt)}. We then send the link that gives you the name to{' '}
         <strong>{inquiry.buyerEmail}</strong>.
       </small>
-      <OrderConditions context={context} terms={terms} />
+      <OrderConditions context={context} terms={terms} isExternal={listing.isExternal} />
     </section>,
   );
 }

@@ -31,11 +31,22 @@ export function OrderSummary({ context, terms }: TermsProps): ReactNode {
   );
 }
 
-export function OrderConditions({ context, terms }: TermsProps): ReactNode {
-  const { cardTransferHoldDays, leaseDefaultDays } = context.getSettings(marketSettings);
+export function OrderConditions({
+  context,
+  terms,
+  isExternal,
+}: TermsProps & { isExternal: boolean }): ReactNode {
+  const { cardTransferHoldDays, leaseDefaultDays, transferDeliveryDays } =
+    context.getSettings(marketSettings);
   const isCard = getPaymentMethod(context, getAmountDue(terms)) === 'card';
   return (
     <>
+      {isExternal && (
+        <small>
+          This name is at another registrar. We hold your payment until the seller has moved it to
+          us, and refund you in full if that hasn't started within {transferDeliveryDays} days.
+        </small>
+      )}
       {terms.leaseMonthCount && (
         <small>
           You can use the name from the first payment, and own it after the last.{' '}

@@ -23,8 +23,15 @@ export interface ReceiptProps {
   error?: string;
 }
 
+function describeStatus({ status, deliveryDueAt, deliveredAt }: Sale): string | undefined {
+  if (!deliveryDueAt || deliveredAt) return STATUS_MESSAGES[status];
+  return status === 'paid'
+    ? `We are holding your payment while the seller moves the name to us from another registrar. We e-mail you when it arrives, and refund you in full if the move hasn't started by ${formatUtcDate(deliveryDueAt)}.`
+    : "The name wasn't delivered, so your payment was returned in full.";
+}
+
 export function DeliveryStatus({ sale, pageUrl, isClaimLinkResent }: ReceiptProps): ReactNode {
-  if (!isDelivered(sale.status)) return <Notice>{STATUS_MESSAGES[sale.status]}</Notice>;
+  if (!isDelivered(sale.status)) return <Notice>{describeStatus(sale)}</Notice>;
   if (sale.claimedAt)
     return <Notice tone="success">The name is in your Domain Manager account.</Notice>;
   return (
@@ -73,7 +80,11 @@ export function Receipt({ sale, salePayments }: ReceiptProps): ReactNode {
 
 export function renderReceiptPage(props: ReceiptProps): string {
   return renderBuyerPage(
-    { title: 'Payment received', name: props.sale.name, refreshes: props.sale.status === 'paid' },
+    {
+      title: 'Payment received',
+      name: props.sale.name,
+      refreshes: props.sale.status === 'paid' && !props.sale.deliveryDueAt,
+    },
     <>
       <Notice tone="error">{props.error}</Notice>
       <DeliveryStatus {...props} />

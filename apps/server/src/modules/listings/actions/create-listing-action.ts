@@ -1,5 +1,6 @@
 import { describeListingTerms } from '@domain-manager/core/listings/listing';
 import type { z } from 'zod';
+import type { Context } from '../../../infrastructure/context';
 import { createUpsertCall, getHostedRecordTypes } from '../../dns/hosted-zones';
 import {
   CHANGED_SINCE,
@@ -13,6 +14,7 @@ import {
   getRegistrarRestriction,
   type Refusal,
 } from '../../domains/restrictions';
+import { getExternalListingRestriction } from '../../external-domains/sale-restrictions';
 import { DELISTED_FIELDS, LISTING_FIELD_NAMES, type ListingFields } from '../listing';
 import { planListingRecords } from '../plan-listing-records';
 import { getPurchasableAt, notifyOfPriceHolds } from '../price-holds';
@@ -35,7 +37,8 @@ interface ListingActionDefinition<Params> {
   ): ListingUpdater | Promise<ListingUpdater>;
 }
 
-export function getListingRestriction(domain: Domain): Refusal | undefined {
+export function getListingRestriction(domain: Domain, context: Context): Refusal | undefined {
+  if (domain.registrar !== null) return getExternalListingRestriction(context, domain);
   return getRegistrarRestriction(domain, ['active']) ?? getOwnershipRestriction(domain);
 }
 

@@ -31,7 +31,12 @@ export function getCartRestriction(
   const terms = getListedTerms(listing, false);
   if (!terms)
     return { code: 'offers_only', message: 'This name has no fixed price. Make an offer instead.' };
-  if (terms.currency === DEFAULT_CURRENCY && getPaymentMethod(context, terms.priceMinor) === 'card')
+  // An order cannot hold a payment while a name is transferred in.
+  if (
+    !listing.isExternal &&
+    terms.currency === DEFAULT_CURRENCY &&
+    getPaymentMethod(context, terms.priceMinor) === 'card'
+  )
     return undefined;
   return {
     code: 'checkout_required',

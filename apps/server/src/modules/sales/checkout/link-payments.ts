@@ -2,16 +2,18 @@ import type { Context } from '../../../infrastructure/context';
 import { getCheckoutUrl } from '../../inquiries/buyer-links';
 import { cancelPayments } from '../../payments/request-payment';
 import { startCheckout } from '../../payments/start-checkout';
+import { confirmOwnership } from '../external/confirm-ownership';
 import { hasFailed, listPayments } from '../payment-attempts';
 import { CHECKOUT_LINK_PURPOSE } from '../tasks';
 import { getAmountDue, getCheckoutTerms, getPaymentMethod, type Checkout } from './checkout';
 
 /** Opens the gateway's page for a link. Whether the payment wins is decided when it is confirmed. */
-export function startLinkPayment(
+export async function startLinkPayment(
   context: Context,
   checkout: Checkout,
 ): Promise<{ paymentId: string; url: string }> {
-  const { link, inquiry } = checkout;
+  const { link, inquiry, listing } = checkout;
+  if (listing.isExternal) await confirmOwnership(context, listing);
   const amountMinor = getAmountDue(getCheckoutTerms(checkout));
   const checkoutUrl = getCheckoutUrl(context, link);
   const method = getPaymentMethod(context, amountMinor);

@@ -10,7 +10,7 @@ import { updateDomains } from '../../domains/update-domains';
 import { createNotifications } from '../../notifications/create-notifications';
 import { createTransferEvent } from '../create-transfer-event';
 import { updateTransfers, type Transfer } from '../transfer-rows';
-import { enqueueAction } from './configure-domains';
+import { enqueueAction, enqueueArrivalTasks } from './configure-domains';
 
 export interface TransferCompletion {
   /** Locked and `pending_approval`. */
@@ -68,6 +68,10 @@ export async function completeTransfers(
       actionName: setNameserversAction.name,
       params: { nameservers: getDefaultNameservers(context) },
     },
+  );
+  await enqueueArrivalTasks(
+    transaction,
+    completions.map(({ transfer }) => transfer.domainName),
   );
   await createNotifications(
     context,

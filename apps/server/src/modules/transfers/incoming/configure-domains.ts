@@ -7,9 +7,14 @@ import { getRetryDelayMs, type ChangeResult } from '../../domains/changes/change
 import { getDomainAction } from '../../domains/changes/domain-action';
 import { runChanges } from '../../domains/changes/run-changes';
 import { findDomains } from '../../domains/read-domains';
+import { revokeSupersededProofsTask } from '../../external-domains/tasks';
 import { createNotifications } from '../../notifications/create-notifications';
 import { createTransferEvent } from '../create-transfer-event';
-import { configureDomainsTask, type ConfigureDomainsPayload } from '../tasks';
+import {
+  configureDomainsTask,
+  deliverArrivedNamesTask,
+  type ConfigureDomainsPayload,
+} from '../tasks';
 import type { Transfer } from '../transfer-rows';
 
 /** Serializes the actions, which would otherwise compete for each domain's reservation. */
@@ -39,6 +44,20 @@ export function enqueueAction(
         },
       }),
     ),
+  );
+}
+
+/** Ends what depended on `names` being at another registrar, after the actions enqueued so far. */
+export async function enqueueArrivalTasks(
+  transaction: Transaction,
+  names: string[],
+): Promise<void> {
+  if (names.length === 0) return;
+  await revokeSupersededProofsTask.enqueue(transaction, { names });
+  await deliverArrivedNamesTask.enqueue(
+    transaction,
+    { names },
+    { queueName: QUEUE_NAME, priority: 1 },
   );
 }
 

@@ -6,7 +6,7 @@ import { findDepartureRestrictions } from '../../domains/find-departure-restrict
 import { formatUtcDate } from '../../domains/format-utc-date';
 import { findReservations } from '../../domains/reservations';
 import type { Refusal } from '../../domains/restrictions';
-import { transferSettings } from '../settings';
+import { domainSettings } from '../../domains/settings';
 
 /** Returns, by domain id, why each name may not move to another registrar. The others may. */
 export async function findTransferRestrictions(
@@ -14,7 +14,7 @@ export async function findTransferRestrictions(
   transaction: Transaction,
   domains: readonly Domain[],
 ): Promise<Map<string, Refusal>> {
-  const { TRANSFER_LOCK_DAYS } = context.getSettings(transferSettings);
+  const { TRANSFER_LOCK_DAYS } = context.getSettings(domainSettings);
   const refusals = await findDepartureRestrictions(context, transaction, domains, 'registrar');
   const reservations = await findReservations(
     transaction,

@@ -1,0 +1,20 @@
+import { toDisplayName } from '@domain-manager/core/names/display-name';
+import type { ReactNode } from 'react';
+import { Card } from '@/ui/card';
+import { formatCount } from '@/ui/format-count';
+import { ListRow } from '@/ui/list-row';
+
+const MAX_ROW_COUNT = 50;
+
+export function NameIssues({ issues }: { issues: { name: string; message: string }[] }): ReactNode {
+  if (issues.length === 0) return null;
+  const omittedCount = issues.length - MAX_ROW_COUNT;
+  return (
+    <Card divided>
+      {issues.slice(0, MAX_ROW_COUNT).map(({ name, message }) => (
+        <ListRow key={name} title={toDisplayName(name)} subtitle={message} />
+      ))}
+      {omittedCount > 0 && <ListRow title={`And ${formatCount(omittedCount)} more`} />}
+    </Card>
+  );
+}
