@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { text } from 'node:stream/consumers';
-import { sumBy } from 'es-toolkit';
+import { groupBy, sumBy } from 'es-toolkit';
 import { generatePortfolioFile } from '../../dev/seed/generate-portfolio-file';
 import { DESKTOP_VIEWPORT, expect, openAs, test } from '../support/browser-test';
 import { expectNoAccessibilityViolations } from '../support/expect-no-accessibility-violations';
@@ -39,7 +39,9 @@ test('a new account imports 10,000 rows, and Insights shows their totals', async
     const name = `${label}: ${matches.length.toLocaleString('en-US')} names, ${formatTotal(matches, 'renewalPriceMinor')} a year`;
     await expect(getButton(page.getByTestId(cardId), name)).toBeVisible();
   }
-  for (const [year, purchases] of Map.groupBy(rows, ({ acquiredOn }) => acquiredOn.slice(0, 4)))
+  for (const [year, purchases] of Object.entries(
+    groupBy(rows, ({ acquiredOn }) => acquiredOn.slice(0, 4)),
+  ))
     await expect(
       getButton(page, `Spend in ${year}: ${formatTotal(purchases, 'acquisitionPriceMinor')}`),
     ).toBeVisible();

@@ -1,15 +1,18 @@
 import { router } from 'expo-router';
 import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
+import FileUp from 'lucide-react-native/icons/file-up';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ExportDomainsButton } from '@/features/exports/export-domains-button';
 import { deferComponent } from '@/features/navigation/defer-component';
 import { QueryBoundary } from '@/query/query-boundary';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { formatCount } from '@/ui/format-count';
+import { IconButton } from '@/ui/icon-button';
 import { Row } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { Skeleton } from '@/ui/skeleton';
@@ -91,6 +94,7 @@ function DomainList(): ReactNode {
         ) : (
           <>
             <SelectionMenu matchCount={matchCount ?? 0} />
+            <FileButtons />
             <SelectButton />
           </>
         ))
@@ -136,11 +140,35 @@ function DomainList(): ReactNode {
   );
 }
 
+function ImportButton(): ReactNode {
+  return (
+    <IconButton
+      icon={FileUp}
+      label="Import names"
+      requiresNetwork
+      onPress={() => router.push('/import')}
+    />
+  );
+}
+
+function FileButtons(): ReactNode {
+  const filter = useListState((state) => state.filter);
+  const isSelecting = useListState((state) => state.isSelecting);
+  if (isSelecting) return null;
+  return (
+    <>
+      <ImportButton />
+      <ExportDomainsButton filter={filter} />
+    </>
+  );
+}
+
 function AddDomainButtons(): ReactNode {
   // The sidebar has both destinations, and a narrow header needs its width for the text filter.
   if (useWindowDimensions().width < 960) return null;
   return (
     <>
+      <ImportButton />
       <Button
         label="Transfer in"
         icon={ArrowDownToLine}

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
+import FileUp from 'lucide-react-native/icons/file-up';
 import Globe from 'lucide-react-native/icons/globe';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
@@ -26,9 +27,10 @@ export function NoDomains(): ReactNode {
         icon={ArrowDownToLine}
         onPress={() => router.push('/transfer-in')}
       />
+      <Button label="Import names" icon={FileUp} onPress={() => router.push('/import')} />
       <Column padding={12}>
         <Text variant="base" color="secondary" align="center">
-          Moving many? Transfer in also takes a pasted CSV of names and auth codes.
+          Importing is free. It tracks your names here and leaves them at their registrar.
         </Text>
       </Column>
     </EmptyState>

@@ -16,6 +16,8 @@ export { SavedFiltersSheet } from '@/features/domains/filters/saved-filters-shee
 export { TransferCostSheet } from '@/features/external-domains/transfer-cost-sheet';
 export { UntrackDialog } from '@/features/external-domains/untrack-dialog';
 export { VerifyOwnershipSheet } from '@/features/external-domains/verify-ownership-sheet';
+export { CalendarFeedScreen } from '@/features/exports/calendar-feed-screen';
+export { ImportScreen } from '@/features/imports/import-screen';
 export { InquiriesScreen } from '@/features/inquiries/inquiries-screen';
 export { InquiryThreadScreen } from '@/features/inquiries/inquiry-thread-screen';
 export { InsightsScreen } from '@/features/insights/insights-screen';

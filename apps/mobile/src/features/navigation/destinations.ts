@@ -3,10 +3,12 @@ import Banknote from 'lucide-react-native/icons/banknote';
 import Bell from 'lucide-react-native/icons/bell';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import CircleUser from 'lucide-react-native/icons/circle-user';
 import Contact from 'lucide-react-native/icons/contact';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import Eye from 'lucide-react-native/icons/eye';
+import FileUp from 'lucide-react-native/icons/file-up';
 import Folder from 'lucide-react-native/icons/folder';
 import Globe from 'lucide-react-native/icons/globe';
 import Inbox from 'lucide-react-native/icons/inbox';
@@ -37,6 +39,7 @@ const groups = { href: '/groups', label: 'Groups & Portfolios', icon: Folder };
 const insights = { href: '/insights', label: 'Insights', icon: ChartColumn };
 const transfers = { href: '/transfers', label: 'Transfers', icon: ArrowDownToLine };
 const bulkJobs = { href: '/bulk-jobs', label: 'Bulk jobs', icon: ListChecks };
+const importNames = { href: '/import', label: 'Import names', icon: FileUp };
 const marketplace = { href: '/marketplace', label: 'Marketplace', icon: Store };
 const watchList = { href: '/watch-list', label: 'Watch list', icon: Eye };
 const cart = { href: '/cart', label: 'Cart', icon: ShoppingCart };
@@ -60,7 +63,10 @@ export const SIDEBAR_DESTINATIONS: Destination[] = [
 
 /** The Account screen. On a desktop, the account menu lists those that the sidebar lacks. */
 export const ACCOUNT_SECTIONS: { title: string; destinations: Destination[] }[] = [
-  { title: 'Your domains', destinations: [notifications, insights, groups, transfers, bulkJobs] },
+  {
+    title: 'Your domains',
+    destinations: [notifications, insights, groups, importNames, transfers, bulkJobs],
+  },
   {
     title: 'Buying and selling',
     destinations: [marketplace, watchList, cart, orders, sales, leases],
@@ -72,6 +78,7 @@ export const ACCOUNT_SECTIONS: { title: string; destinations: Destination[] }[] 
       { href: '/contacts', label: 'Contacts', icon: Contact },
       { href: '/sale-defaults', label: 'Sale defaults', icon: Settings2 },
       { href: '/security', label: 'Security', icon: ShieldCheck },
+      { href: '/calendar-feed', label: 'Calendar feed', icon: CalendarDays },
       { href: '/api-tokens', label: 'API tokens', icon: KeyRound },
     ],
   },

@@ -3,6 +3,7 @@ import type { SaleMethod } from '@domain-manager/core/listings/listing';
 import { DEFAULT_CURRENCY, type Currency } from '@domain-manager/core/money/currency';
 import { areNameserversEqual } from '@domain-manager/core/names/nameservers';
 import type { Domain, DomainFields } from '../domains/domain';
+import type { StoredRegistration } from '../external-domains/rdap/registration';
 import type { InactiveListing } from '../listings/save-inactive-listings';
 
 export interface ImportDefaults {
@@ -45,6 +46,23 @@ export function getOwnerFields(
       acquisitionPriceMinor === undefined
         ? undefined
         : (row.acquisitionCurrency ?? row.currency ?? defaults.currency),
+  };
+}
+
+/** Removes what RDAP has reported, which is fresher than a file. A later expiry is a renewal. */
+export function omitReportedFacts(
+  row: PortfolioRow,
+  domain: Domain,
+  { registrar, nameservers, statuses }: StoredRegistration,
+): PortfolioRow {
+  const storedExpiry = domain.expiresAt?.toISOString() ?? '';
+  return {
+    ...row,
+    ...(registrar && { registrar }),
+    ...(nameservers && { nameservers: null }),
+    ...(statuses && { locked: null }),
+    ...(domain.registeredAt && { registeredOn: null }),
+    ...(row.expiresOn && row.expiresOn < storedExpiry && { expiresOn: null }),
   };
 }
 

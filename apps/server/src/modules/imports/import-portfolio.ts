@@ -14,12 +14,15 @@ import { fetchDomains } from '../domains/fetch-domains';
 import { insertDomains, type NewDomain } from '../domains/insert-domains';
 import { selectListedDomains } from '../domains/read-domains';
 import { updateDomains } from '../domains/update-domains';
+import { findRegistrations } from '../external-domains/rdap/refresh-domains';
+import { enqueueExternalRefresh } from '../external-domains/tasks';
 import { saveInactiveListings } from '../listings/save-inactive-listings';
 import { classifyRow } from './classify-row';
 import {
   getInactiveListing,
   getOwnerFields,
   getRegistrarFields,
+  omitReportedFacts,
   type ImportDefaults,
 } from './convert-row';
 
@@ -68,6 +71,10 @@ async function importBatch(
       .forNoKeyUpdate(),
   );
   const domainByName = new Map(existingDomains.map((domain) => [domain.name, domain]));
+  const registrationById = await findRegistrations(
+    transaction,
+    existingDomains.map(({ id }) => id),
+  );
   const acceptedRows = rows.filter(
     (row) => classifyRow(row, domainByName.get(row.name)) !== 'skipped',
   );
@@ -77,10 +84,12 @@ async function importBatch(
   for (const row of acceptedRows) {
     const category = classifyRow(row, domainByName.get(row.name));
     const domain = category === 'new' ? undefined : domainByName.get(row.name);
+    const registration = domain && registrationById.get(domain.id);
+    const facts = registration ? omitReportedFacts(row, domain, registration) : row;
     const fields = pickChangedFields(
       {
         ...getOwnerFields(row, defaults, domain),
-        ...(category !== 'registeredHere' && getRegistrarFields(row, defaults, domain)),
+        ...(category !== 'registeredHere' && getRegistrarFields(facts, defaults, domain)),
       },
       domain,
     );
@@ -134,6 +143,7 @@ export async function importPortfolio(
     };
     for (const batch of chunk(rows, BATCH_SIZE))
       await importBatch({ context, transaction, userId, defaults, counts }, batch);
+    if (counts.addedCount > 0) await enqueueExternalRefresh(transaction);
     return counts;
   });
 }

@@ -149,6 +149,18 @@ describe('import', () => {
     ]);
   });
 
+  test('starts an RDAP look-up, whose facts a repeated import keeps', async () => {
+    const holder = await server.createAccount({ names: ['looked-up.com'] });
+    const { expiresAt, nameservers } = await getDomain(holder, 'looked-up.com');
+    const owner = await server.createAccount();
+    const file =
+      'Domain,Expires,Nameservers,Registrar\nlooked-up.com,2020-01-20,ns.example.org,Gandi';
+    await importFile(owner, file);
+    await server.waitForTasks();
+    expect((await importFile(owner, file)).body.unchangedCount).toBe(1);
+    expect(await getDomain(owner, 'looked-up.com')).toMatchObject({ expiresAt, nameservers });
+  });
+
   test('stores asking prices without putting a name on sale', async () => {
     const owner = await server.createAccount();
     await importFile(owner, readSample('afternic-upload.csv'));

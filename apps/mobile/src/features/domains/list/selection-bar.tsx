@@ -2,6 +2,7 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { openBulkUpdate } from '@/features/bulk/open-bulk-update';
+import { ExportDomainsButton } from '@/features/exports/export-domains-button';
 import { RenewButton } from '@/features/renewals/renew-button';
 import { Button } from '@/ui/button';
 import { formatCount } from '@/ui/format-count';
@@ -50,6 +51,7 @@ export function SelectionBar({ matchCount }: { matchCount: number }): ReactNode 
       </View>
       <Row>
         {isDesktop && (isFilterTarget ? <SortMenu /> : <SelectionMenu matchCount={matchCount} />)}
+        {isFilterTarget && <ExportDomainsButton filter={filter} />}
         {!isFilterTarget && (
           <RenewButton label="Renew" selection={selection} disabled={selectedCount === 0} />
         )}

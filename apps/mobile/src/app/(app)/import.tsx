@@ -1,0 +1,3 @@
+import { deferComponent } from '@/features/navigation/defer-component';
+
+export default deferComponent('ImportScreen');
