@@ -1,10 +1,14 @@
 import { createHash } from 'node:crypto';
 import { addUtcDays } from '@domain-manager/core/lifecycle/lifecycle-dates';
 import type { Context } from '@domain-manager/server/infrastructure/context';
+import { listDomains } from '@domain-manager/server/modules/domains/list-domains';
+import { waitForTasks } from '../control-tasks';
 import type { Fakes } from '../create-fakes';
-import { seedDomains } from '../seed/seed-domains';
+import { seedDomains, type SeedFields } from '../seed/seed-domains';
 
 const DOMAIN_COUNT = 10_000;
+/** Below DOMAIN_COUNT by more than the other demo seeds add. */
+const INITIAL_DOMAIN_COUNT = 9900;
 const INTERNATIONAL_NAMES = ['bücherwinkel.com', 'cafédelaplage.com', 'mañanaviajes.net'];
 const PARKING_NAMESERVERS = ['park1.example.com', 'park2.example.com'];
 
@@ -52,44 +56,45 @@ async function seedCollections(
   };
 }
 
+/** Returns the function that brings the account to DOMAIN_COUNT after the other seeds have run. */
 export async function seedDemoDomains(
   context: Context,
   fakes: Fakes,
   userId: string,
   contactId: string,
-): Promise<void> {
+): Promise<() => Promise<void>> {
   const now = context.clock.now();
   const getGroupId = await seedCollections(context, userId, 'groups', GROUP_SHARES);
   const getPortfolioId = await seedCollections(context, userId, 'portfolios', PORTFOLIO_SHARES);
 
+  function getFields(index: number): SeedFields {
+    const getFraction = (property: string): number => getRandomFraction(index, property);
+    // Only names that their owner is dropping are close to expiry; the others would have renewed.
+    const isDropping = getFraction('dropping') < 0.012;
+    const expiresAt = addUtcDays(
+      now,
+      isDropping ? getFraction('expiry') * 31 - 1 : 35 + getFraction('expiry') * 329,
+    );
+    const isAftermarket = getFraction('aftermarket') < 0.08;
+    return {
+      contactId,
+      expiresAt,
+      status: expiresAt > now ? 'active' : 'expired',
+      autoRenew: !isDropping && getFraction('autoRenew') < 0.95,
+      locked: getFraction('locked') < 0.98,
+      groupId: getGroupId(getFraction('group')),
+      portfolioId: getPortfolioId(getFraction('portfolio')),
+      acquiredAt: addUtcDays(expiresAt, -730),
+      acquisitionPriceMinor: isAftermarket ? 500 * Math.ceil(10 + getFraction('price') * 90) : 1299,
+      acquisitionCurrency: 'USD',
+      ...(getFraction('parking') < 0.15 && { nameservers: PARKING_NAMESERVERS }),
+    };
+  }
+
   await seedDomains(context, fakes, userId, {
     names: INTERNATIONAL_NAMES,
-    domainCount: DOMAIN_COUNT - INTERNATIONAL_NAMES.length,
-    getFields(index) {
-      const getFraction = (property: string): number => getRandomFraction(index, property);
-      // Only names that their owner is dropping are close to expiry; the others would have renewed.
-      const isDropping = getFraction('dropping') < 0.012;
-      const expiresAt = addUtcDays(
-        now,
-        isDropping ? getFraction('expiry') * 31 - 1 : 35 + getFraction('expiry') * 329,
-      );
-      const isAftermarket = getFraction('aftermarket') < 0.08;
-      return {
-        contactId,
-        expiresAt,
-        status: expiresAt > now ? 'active' : 'expired',
-        autoRenew: !isDropping && getFraction('autoRenew') < 0.95,
-        locked: getFraction('locked') < 0.98,
-        groupId: getGroupId(getFraction('group')),
-        portfolioId: getPortfolioId(getFraction('portfolio')),
-        acquiredAt: addUtcDays(expiresAt, -730),
-        acquisitionPriceMinor: isAftermarket
-          ? 500 * Math.ceil(10 + getFraction('price') * 90)
-          : 1299,
-        acquisitionCurrency: 'USD',
-        ...(getFraction('parking') < 0.15 && { nameservers: PARKING_NAMESERVERS }),
-      };
-    },
+    domainCount: INITIAL_DOMAIN_COUNT,
+    getFields,
   });
 
   await context.database.runAsSystem(async (transaction) => {
@@ -107,4 +112,17 @@ export async function seedDemoDomains(
       })
       .execute();
   });
+
+  return async function seedRemainingDomains() {
+    await waitForTasks(context);
+    const { totalCount } = await context.database.runAsUser(userId, (transaction) =>
+      listDomains(transaction, userId, { sort: 'name', limit: 1 }),
+    );
+    if (totalCount > DOMAIN_COUNT)
+      throw new Error(`The demo account has ${totalCount} domains; reduce INITIAL_DOMAIN_COUNT`);
+    await seedDomains(context, fakes, userId, {
+      domainCount: DOMAIN_COUNT - totalCount,
+      getFields,
+    });
+  };
 }

@@ -27,9 +27,10 @@ export async function seedDemoAccount(context: Context, fakes: Fakes): Promise<v
   const contactId = await seedContact(context, userId);
   await seedPaymentProfile(context, fakes, userId);
   await seedDemoPayments(context, fakes, userId);
-  await seedDemoDomains(context, fakes, userId, contactId);
+  const seedRemainingDomains = await seedDemoDomains(context, fakes, userId, contactId);
   await seedDemoZonesAndListings(context, userId);
   await seedDemoSales(context, fakes, userId, DEMO_CREDENTIALS);
   await seedDemoInsights(context, userId);
   await seedDemoTransfers(context, fakes, { userId, email: DEMO_CREDENTIALS.email });
+  await seedRemainingDomains();
 }

@@ -16,7 +16,7 @@ import { generateName } from './generate-name';
 const CHUNK_SIZE = 10_000;
 
 type Term = { registeredAt: Date; expiresAt: Date };
-type SeedFields = Partial<Omit<DomainFields, keyof Term> & Term>;
+export type SeedFields = Partial<Omit<DomainFields, keyof Term> & Term>;
 
 interface DomainSeed {
   /** Registered 100 days ago for one year. */

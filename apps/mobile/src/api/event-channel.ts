@@ -17,8 +17,8 @@ export interface ServerEvent {
 const listeners = new Set<(event: ServerEvent) => void>();
 
 /**
- * Calls `listener` with each server event, and with `{ type: 'reconnected' }` after an interval in
- * which events may have been lost. Returns the unsubscriber.
+ * Calls `listener` with each server event, and with the type `connected` or `reconnected` when the
+ * socket becomes ready, since earlier events were not delivered. Returns the unsubscriber.
  */
 export function subscribeToEvents(listener: (event: ServerEvent) => void): () => void {
   listeners.add(listener);
@@ -70,7 +70,7 @@ export function connectEventChannel(): () => void {
   function handleMessage({ data }: MessageEvent<string>): void {
     const event = JSON.parse(data) as ServerEvent;
     if (event.type !== 'ready') return emitEvent(event);
-    if (failureCount > 0) emitEvent({ type: 'reconnected' });
+    emitEvent({ type: failureCount > 0 ? 'reconnected' : 'connected' });
     failureCount = 0;
   }
 

@@ -7,6 +7,8 @@ declare module '@tanstack/react-query' {
       persist?: boolean;
       /** Server event types that refetch the query, besides the first element of its key. */
       refetchOn?: readonly string[];
+      /** Each fetch uses a provider's quota, so it is not repeated when the socket first connects. */
+      usesQuota?: boolean;
     };
   }
 }

@@ -35,6 +35,6 @@ export function useSearchQuery(names: string[]): UseQueryResult<SearchProgress> 
     subscribed: useIsFocused(),
     refetchOnWindowFocus: false,
     staleTime: (query) => (query.state.data?.isComplete ? STALE_TIME_MS : 0),
-    meta: { refetchOn: ['orders'] },
+    meta: { refetchOn: ['orders'], usesQuota: true },
   });
 }
