@@ -4,6 +4,7 @@ import { seedContact } from '../seed/seed-contact';
 import { seedPaymentProfile } from '../seed/seed-payment-profile';
 import { seedUser } from '../seed/seed-user';
 import { seedDemoDomains } from './domains';
+import { seedDemoExternalDomains } from './external-domains';
 import { seedDemoInsights } from './insights';
 import { seedDemoPayments } from './payments';
 import { seedDemoSales } from './sales';
@@ -31,6 +32,7 @@ export async function seedDemoAccount(context: Context, fakes: Fakes): Promise<v
   await seedDemoZonesAndListings(context, userId);
   await seedDemoSales(context, fakes, userId, DEMO_CREDENTIALS);
   await seedDemoInsights(context, userId);
+  await seedDemoExternalDomains(context, fakes, userId);
   await seedDemoTransfers(context, fakes, { userId, email: DEMO_CREDENTIALS.email });
   await seedRemainingDomains();
 }
