@@ -126,7 +126,8 @@ describe('costs', () => {
   test('a cost can be entered after the sale, and a refund removes the sale but keeps the cost', async () => {
     const listing = await market.listName();
     const { seller, name } = listing;
-    await market.payLink((await market.sendCheckout(listing, 100_000)).link);
+    const { link, threadUrl } = await market.sendCheckout(listing, 100_000);
+    await market.payLink(link);
     const getSale = async () => (await getBody(seller, '/v1/insights/sales', { year })).items[0];
     const { id, profitMinor, receivedMinor } = await getSale();
     expect(profitMinor).toBeNull();
@@ -139,7 +140,8 @@ describe('costs', () => {
     expect((await seller.patch(`/v1/domains/${name}/costs`, changes)).status).toBe(200);
     expect((await getSale()).profitMinor).toBe(receivedMinor - 8000);
 
-    expect((await seller.post(`/v1/sales/${id}/refund`, {})).status).toBeLessThan(300);
+    await market.submitForm(`${threadUrl}/purchase/refund-request`, { requested: true });
+    expect((await seller.post(`/v1/sales/${id}/refund`)).status).toBe(204);
     await server.waitForTasks();
     expect((await getBody(seller, '/v1/insights')).years).toMatchObject([
       { year: 2022, purchaseMinor: 7000 },
