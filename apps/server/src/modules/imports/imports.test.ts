@@ -150,15 +150,19 @@ describe('import', () => {
   });
 
   test('starts an RDAP look-up, whose facts a repeated import keeps', async () => {
-    const holder = await server.createAccount({ names: ['looked-up.com'] });
-    const { expiresAt, nameservers } = await getDomain(holder, 'looked-up.com');
+    const reply = {
+      expiresAt: '2035-06-01T08:00:00.000Z',
+      nameservers: ['ns.example.net'],
+      registrar: 'Gandi SAS',
+    };
+    await server.fakes.rdapClient.setReply('looked-up.com', reply);
     const owner = await server.createAccount();
     const file =
       'Domain,Expires,Nameservers,Registrar\nlooked-up.com,2020-01-20,ns.example.org,Gandi';
     await importFile(owner, file);
     await server.waitForTasks();
     expect((await importFile(owner, file)).body.unchangedCount).toBe(1);
-    expect(await getDomain(owner, 'looked-up.com')).toMatchObject({ expiresAt, nameservers });
+    expect(await getDomain(owner, 'looked-up.com')).toMatchObject(reply);
   });
 
   test('stores asking prices without putting a name on sale', async () => {
