@@ -31,6 +31,10 @@ async function createOwnerResources() {
     params: { record: { type: 'TXT', host: 'note', value: 'private', ttl: 300 } },
   });
   expect((await owner.post('/v1/bulk-jobs', { planId: plan.body.id })).body.totalCount).toBe(1);
+  // The demo data has a refund that the gateway confirms later.
+  await expect
+    .poll(() => server.queryRows(`SELECT id FROM refunds WHERE status <> 'succeeded'`))
+    .toEqual([]);
   await server.waitForTasks();
 }
 
