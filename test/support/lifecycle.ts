@@ -1,3 +1,5 @@
+import { enqueueDueDeliveries } from '@domain-manager/server/modules/notifications/deliver-notifications';
+import { addMinutes } from 'date-fns';
 import { seedDomains } from '../../dev/seed/seed-domains';
 
 /** Creates an account with one domain per entry of `fieldsByName`. `expiresAt` is an ISO string. */
@@ -14,10 +16,17 @@ export async function createOwner(server, fieldsByName) {
   return account;
 }
 
-/** Runs the schedules at `time`, and again a minute later to mail the resulting digests. */
+/** Moves the clock past the digests' debounce period and runs only their schedule. */
+export async function deliverDigests({ context, fakes, waitForTasks }) {
+  await fakes.clock.setTime(addMinutes(context.clock.now(), 1));
+  await enqueueDueDeliveries(context);
+  await waitForTasks();
+}
+
+/** Runs the schedules at `time`, and mails the resulting digests. */
 export async function advanceTo(server, time) {
   await server.advanceClock({ seconds: (new Date(time) - server.context.clock.now()) / 1000 });
-  await server.advanceClock({ minutes: 1 });
+  await deliverDigests(server);
 }
 
 /** Returns and forgets the mail that the account has received. */

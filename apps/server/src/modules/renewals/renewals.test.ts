@@ -1,3 +1,4 @@
+import { chunk } from 'es-toolkit';
 import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, test, vi } from 'vitest';
 import { seedPaymentProfile } from '../../../../../dev/seed/seed-payment-profile';
 import {
@@ -11,6 +12,7 @@ import {
 } from '../../../../../test/support/lifecycle';
 import { addToCart, orderNames, readOrder } from '../../../../../test/support/orders';
 import { startTestServer } from '../../../../../test/support/test-server';
+import { renewalSettings } from './settings';
 
 const reportedErrors = [];
 const expiresAt = '2027-06-30T12:00:00.000Z';
@@ -230,6 +232,18 @@ describe('auto-renewal', () => {
     },
   );
 
+  test('sends the reminders that precede the first attempt', async ({ onTestFinished }) => {
+    const settings = server.context.getSettings(renewalSettings);
+    const { AUTO_RENEW_DAYS } = settings;
+    onTestFinished(() => Object.assign(settings, { AUTO_RENEW_DAYS }));
+    settings.AUTO_RENEW_DAYS = [14];
+    const owner = await createOwner(server, { 'later.com': { expiresAt } });
+    await expectTimeline(owner, 'later.com', [
+      ['2027-05-31T12:01', 'active', [], ['later.com expires on 30 Jun 2027']],
+      ['2027-06-16T12:01', 'active', [priceMinor], ['later.com was renewed']],
+    ]);
+  });
+
   test("counts from the provider's renewal deadline", async () => {
     server.fakes.registry.configure({ capabilities: { renewalLeadDays: 20 } });
     const owner = await createOwner(server, { 'deadline.com': { expiresAt } });
@@ -375,14 +389,18 @@ describe('reconciliation', () => {
     expect((await owner.get('/v1/domains')).body.totalCount).toBe(0);
   });
 
-  test('removes nothing when many locked names are missing at once', async () => {
-    const names = Array.from({ length: 6 }, (_, index) => `missing-${index}.com`);
-    const owner = await server.createAccount({ names });
-    for (const name of names) await server.fakes.registry.updateDomain(name, null);
-    await server.advanceClock({ days: 2 });
-    expect((await owner.get('/v1/domains?status=active')).body.totalCount).toBe(6);
-    expect(reportedErrors.splice(0)).toMatchObject([
-      { message: expect.stringContaining('credentials') },
-    ]);
-  });
+  test.each([1, 3])(
+    'removes nothing when 6 locked names of %i accounts are missing',
+    async (accountCount) => {
+      const names = Array.from({ length: 6 }, (_, index) => `missing-${index}.com`);
+      for (const accountNames of chunk(names, names.length / accountCount))
+        await server.createAccount({ names: accountNames });
+      for (const name of names) await server.fakes.registry.updateDomain(name, null);
+      await server.advanceClock({ days: 2 });
+      expect(await server.queryRows("SELECT FROM domains WHERE status = 'active'")).toHaveLength(6);
+      expect(reportedErrors.splice(0)).toMatchObject(
+        Array(accountCount).fill({ message: expect.stringContaining('credentials') }),
+      );
+    },
+  );
 });

@@ -4,6 +4,7 @@ import { SAMPLE_CONTACT } from '../../../../../dev/seed/seed-contact';
 import expectedSamples from '../../../../../test/samples/expected.json';
 import {
   createOwner,
+  deliverDigests,
   listRegistryCalls,
   readDomain,
   takeSubjects,
@@ -28,7 +29,14 @@ afterAll(() => server.stop());
 beforeEach(async () => {
   takePayments = await watchPayments(server);
 });
-afterEach(() => registry.clearFaults());
+afterEach(async () => {
+  await server.waitForTasks();
+  // Otherwise each later advance of the clock would poll and reconcile these names again.
+  await server.queryRows('DELETE FROM transfers');
+  await server.queryRows('DELETE FROM domain_pushes');
+  await server.queryRows('DELETE FROM domains');
+  registry.clearFaults();
+});
 
 const runSchedules = () => server.advanceClock({ minutes: 1 });
 
@@ -230,7 +238,7 @@ describe('transfer out', () => {
     await registry.updateDomain(name, { locked: false, registeredAt: new Date(0) });
     await registry.startTransferOut(name);
     await runSchedules();
-    await runSchedules();
+    await deliverDigests(server);
     return { account, transfer: await readTransfer(account) };
   }
 

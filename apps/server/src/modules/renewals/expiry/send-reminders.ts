@@ -15,6 +15,8 @@ import { renewalSettings } from '../settings';
 const MAX_OVERDUE_DAYS = 5;
 
 function describeRenewal(cycle: RenewalCycle): string {
+  if (isAutoRenewing(cycle))
+    return "Auto-renew is on, so we'll charge your default card before then.";
   return isRegisteredHere(cycle)
     ? `Auto-renew is off. Renew it by ${formatUtcDate(cycle.renewalDeadline)} to keep it.`
     : `We can't renew it for you. Check that it is renewed at ${cycle.registrar ?? 'its current registrar'}.`;
@@ -33,17 +35,22 @@ function createReminder(cycle: RenewalCycle, now: Date): NotificationEvent {
 }
 
 /**
- * Reminds the user of names that we will not renew. An auto-renewing name is reported on each
- * attempt instead, and the last reminder for a name registered here is the notice that it expired.
+ * Reminds the user of names that expire. Once auto-renewal has started, the report of each attempt
+ * is the reminder. The last reminder for a name registered here is the notice that it expired.
  */
 export async function sendReminders(
   context: Context,
   cycles: readonly RenewalCycle[],
 ): Promise<void> {
-  const offsetDays = context.getSettings(renewalSettings).EXPIRY_REMINDER_DAYS;
+  const { EXPIRY_REMINDER_DAYS: offsetDays, AUTO_RENEW_DAYS } =
+    context.getSettings(renewalSettings);
   const now = context.clock.now();
+  // The extra day covers the attempts that are due later on the same day.
+  const attemptWindowEnd = addUtcDays(now, Math.max(...AUTO_RENEW_DAYS) + 1);
+  const isReportedByAttempts = (cycle: RenewalCycle): boolean =>
+    isAutoRenewing(cycle) && cycle.renewalDeadline <= attemptWindowEnd;
   const [upcomingCycles, overdueCycles] = partition(
-    cycles.filter((cycle) => !isAutoRenewing(cycle) && !cycle.orderedAt),
+    cycles.filter((cycle) => !isReportedByAttempts(cycle) && !cycle.orderedAt),
     (cycle) => cycle.expiresAt > now,
   );
   const dueCycles = [

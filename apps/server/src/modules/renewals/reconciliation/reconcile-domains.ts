@@ -1,7 +1,6 @@
 import { isEqual, keyBy, partition } from 'es-toolkit';
 import type { Context } from '../../../infrastructure/context';
 import type { Transaction } from '../../../infrastructure/database/database';
-import type { DomainInfo, RegistryResult } from '../../../interfaces/registry';
 import type { Domain, DomainUpdate } from '../../domains/domain';
 import { lockDomains } from '../../domains/read-domains';
 import { isTransientFailure } from '../../domains/registry-results';
@@ -16,25 +15,11 @@ import { openTransfersOut } from '../../transfers/outgoing/open-transfers-out';
 import { createRenewalEvent } from '../create-renewal-event';
 import { lapseDomains } from '../expiry/lapse-domains';
 import { findDifferences, isDeleted } from './compare-domain';
-
-interface Lookup {
-  domain: Domain;
-  result: RegistryResult<{ domain: DomainInfo }>;
-}
-
-/**
- * A locked, unexpired name cannot leave a registrar. This many in one batch means that the
- * credentials belong to another provider account, and removing names is irreversible.
- */
-const MAX_UNEXPECTED_DEPARTURE_COUNT = 5;
+import { isMissing, lookUpDomains, verifyDepartures, type Lookup } from './look-up-domains';
 
 function isUnchanged(domain: Domain, currentDomain: Domain | undefined): boolean {
   const fields = ['status', 'expiresAt', 'nameservers', 'locked'] as const;
   return fields.every((field) => isEqual(domain[field], currentDomain?.[field]));
-}
-
-function isMissing({ result }: Lookup): boolean {
-  return result.error?.code === 'not_found' || result.error?.code === 'not_sponsored';
 }
 
 async function removeMissingDomains(
@@ -42,13 +27,6 @@ async function removeMissingDomains(
   transaction: Transaction,
   lookups: Lookup[],
 ): Promise<void> {
-  const unexpectedCount = lookups.filter(
-    ({ domain }) => domain.locked && domain.status === 'active',
-  ).length;
-  if (unexpectedCount > MAX_UNEXPECTED_DEPARTURE_COUNT) {
-    const message = `The registry lacks ${unexpectedCount} locked domains of one batch, so none was removed. Check the provider's credentials.`;
-    return context.reportError(new Error(message), { module: 'renewals' });
-  }
   const [released, transferred] = partition(
     lookups,
     ({ domain: { status }, result }) =>
@@ -116,12 +94,8 @@ export async function reconcileDomains(
   context: Context,
   domains: readonly Domain[],
 ): Promise<string[]> {
-  const lookups = await Promise.all(
-    domains.map(async (domain) => ({
-      domain,
-      result: await context.registry.getDomainInfo(domain.name, { priority: 'background' }),
-    })),
-  );
+  const lookups = await lookUpDomains(context, domains);
+  const areDeparturesVerified = await verifyDepartures(context, lookups);
   const skippedLookups = await context.database.runAsSystem(async (transaction) => {
     const ids = domains.map(({ id }) => id);
     const currentById = keyBy(await lockDomains(transaction, ids), ({ id }) => id);
@@ -133,7 +107,8 @@ export async function reconcileDomains(
         isUnchanged(lookup.domain, currentById[id]) && kind !== 'change' && kind !== 'renewal';
       return isStable && !isTransientFailure(lookup.result);
     });
-    await removeMissingDomains(context, transaction, usable.filter(isMissing));
+    if (areDeparturesVerified)
+      await removeMissingDomains(context, transaction, usable.filter(isMissing));
     await correctDomains(context, transaction, usable);
     return skipped;
   });

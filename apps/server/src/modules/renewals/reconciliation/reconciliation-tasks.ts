@@ -34,16 +34,20 @@ function enqueueBatches(
   );
 }
 
-/** Starts a pass for each account whose last one, or whose creation, was a day ago. */
+/** Starts a pass for each account with domains whose last one, or whose creation, was a day ago. */
 export function enqueueDueReconciliations(context: Context): Promise<void> {
   const now = context.clock.now();
   return context.database.runAsSystem(async (transaction) => {
     const { rows } = await sql<{ userId: string }>`
-      INSERT INTO reconciliations (user_id, started_at)
-      SELECT users.id, ${now} FROM users LEFT JOIN reconciliations ON user_id = users.id
-      WHERE coalesce(started_at, users.created_at) <= ${addUtcDays(now, -1)}
-      ON CONFLICT (user_id) DO UPDATE SET started_at = excluded.started_at
-      RETURNING user_id
+      WITH due AS (
+        INSERT INTO reconciliations (user_id, started_at)
+        SELECT users.id, ${now} FROM users LEFT JOIN reconciliations ON user_id = users.id
+        WHERE coalesce(started_at, users.created_at) <= ${addUtcDays(now, -1)}
+        ON CONFLICT (user_id) DO UPDATE SET started_at = excluded.started_at
+        RETURNING user_id
+      )
+      SELECT user_id FROM due
+      WHERE EXISTS (SELECT FROM domains WHERE user_id = due.user_id AND NOT hidden AND registrar IS NULL)
     `.execute(transaction);
     await enqueueBatches(
       transaction,
