@@ -1,5 +1,6 @@
 import type { ItemRateLimit } from '@domain-manager/core/bulk/estimate-duration';
 import { sql, type Selectable, type SelectQueryBuilder, type Updateable } from 'kysely';
+import { acquireAdvisoryLock } from '../../infrastructure/database/advisory-lock';
 import type { Transaction } from '../../infrastructure/database/database';
 import type { BulkJobs, DB } from '../../infrastructure/database/schema.generated';
 import { publishUserEvent } from '../../infrastructure/events';
@@ -46,7 +47,5 @@ export async function updateJob(
 
 /** Serializes the creation, start, cancellation and end of one user's jobs. */
 export async function lockJobQueue(transaction: Transaction, userId: string): Promise<void> {
-  await sql`SELECT pg_advisory_xact_lock(hashtextextended(${`bulk-jobs:${userId}`}, 0))`.execute(
-    transaction,
-  );
+  await acquireAdvisoryLock(transaction, `bulk-jobs:${userId}`);
 }

@@ -1,7 +1,7 @@
 import type { Contact } from '@domain-manager/core/contacts/contact';
 import { isEqual } from 'es-toolkit';
-import { sql } from 'kysely';
 import type { Context } from '../../infrastructure/context';
+import { acquireAdvisoryLock } from '../../infrastructure/database/advisory-lock';
 import type { Transaction } from '../../infrastructure/database/database';
 import { publishUserEvent } from '../../infrastructure/events';
 import { ProblemError } from '../../infrastructure/http/problem';
@@ -17,9 +17,7 @@ const MAX_CONTACT_COUNT = 100;
 
 /** Serializes the user's contact changes, so that exactly one contact is the default. */
 async function beginContactChange(transaction: Transaction, userId: string): Promise<void> {
-  await sql`SELECT pg_advisory_xact_lock(hashtextextended(${`contacts:${userId}`}, 0))`.execute(
-    transaction,
-  );
+  await acquireAdvisoryLock(transaction, `contacts:${userId}`);
   await publishUserEvent(transaction, userId, { type: 'contacts' });
 }
 

@@ -1,4 +1,5 @@
 import { sql, type Selectable } from 'kysely';
+import { acquireAdvisoryLock } from '../../infrastructure/database/advisory-lock';
 import type { Transaction } from '../../infrastructure/database/database';
 import type { CartItems } from '../../infrastructure/database/schema.generated';
 import { publishUserEvent } from '../../infrastructure/events';
@@ -8,9 +9,7 @@ export type CartItem = Selectable<CartItems>;
 
 /** Serializes changes to the cart of `userId` with its checkout, and announces the change. */
 export async function beginCartChange(transaction: Transaction, userId: string): Promise<void> {
-  await sql`SELECT pg_advisory_xact_lock(hashtextextended(${`cart:${userId}`}, 0))`.execute(
-    transaction,
-  );
+  await acquireAdvisoryLock(transaction, `cart:${userId}`);
   await publishUserEvent(transaction, userId, { type: 'cart' });
 }
 

@@ -1,6 +1,6 @@
 import type { PaymentProfileDetails } from '@domain-manager/core/payments/payment-profile-schema';
-import { sql } from 'kysely';
 import type { Context } from '../../infrastructure/context';
+import { acquireAdvisoryLock } from '../../infrastructure/database/advisory-lock';
 import type { Transaction } from '../../infrastructure/database/database';
 import { publishUserEvent } from '../../infrastructure/events';
 import { ProblemError } from '../../infrastructure/http/problem';
@@ -16,9 +16,7 @@ import { deleteGatewayCardTask } from './tasks';
 
 /** Serializes changes to the profiles of `userId`, so that exactly one of them is the default. */
 async function beginProfileChange(transaction: Transaction, userId: string): Promise<void> {
-  await sql`SELECT pg_advisory_xact_lock(hashtextextended(${`payment-profiles:${userId}`}, 0))`.execute(
-    transaction,
-  );
+  await acquireAdvisoryLock(transaction, `payment-profiles:${userId}`);
   await publishUserEvent(transaction, userId, { type: 'payment-profiles' });
 }
 
