@@ -64,6 +64,10 @@ test('a new user signs up, searches, adds a card and owner details, and buys a n
   await page.getByLabel('State or region').fill('TAS');
   await page.getByLabel('Postal code').fill('7000');
   await clickButton(page, 'Continue');
+  await page.getByRole('link', { name: /Cancel/ }).click();
+  await clickButton(page, 'Continue to add a card');
+  await expect(page.getByLabel('Street address')).toHaveValue('12 Wattle Street');
+  await clickButton(page, 'Continue');
   await clickButton(page, 'Save card');
 
   await clickButton(page, 'Continue to owner details');

@@ -38,7 +38,9 @@ export function useAddToCart(): UseMutationResult<
     mutationFn: (items: CartItemInput[]) =>
       api.post('/v1/cart/items', { body: { items }, timeoutMs: getQuoteTimeoutMs(items.length) }),
     invalidates: [['cart']],
-    onSuccess: ({ rejectedItems }) => useCartStore.setState({ rejectedItems }),
+    // A key left by a lost response would return that earlier order instead of ordering these items.
+    onSuccess: ({ rejectedItems }) =>
+      useCartStore.setState({ rejectedItems, idempotencyKey: null }),
   });
 }
 

@@ -9,7 +9,7 @@ interface CartState {
   draftYears: Partial<Record<string, number>>;
   /** What the last request could not add. */
   rejectedItems: { name: string; message: string }[];
-  /** Kept until an order is returned, so that a retry after a lost response charges once. */
+  /** Kept until an order is returned or items are added, so that a retry charges once. */
   idempotencyKey: string | null;
 }
 

@@ -1,4 +1,5 @@
 import { formatCardExpiry } from '@domain-manager/core/payments/card-expiry';
+import type { PaymentProfileDetails } from '@domain-manager/core/payments/payment-profile-schema';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { ApiResponse } from '@/api/api-response';
 import { api } from '@/api/client';
@@ -12,6 +13,15 @@ export function usePaymentProfilesQuery(): UseQueryResult<PaymentProfile[]> {
     queryFn: async ({ signal }) => (await api.get('/v1/payment-profiles', { signal })).items,
     meta: { persist: true },
   });
+}
+
+/** What the user entered before leaving the gateway's card page without saving a card. */
+export function useDraftDetails(): PaymentProfileDetails | undefined {
+  const { data } = useQuery({
+    queryKey: ['payment-profiles', 'draft'],
+    queryFn: ({ signal }) => api.get('/v1/payment-profile-setups/draft', { signal }),
+  });
+  return data?.details ?? undefined;
 }
 
 export function describeCard(profile: PaymentProfile): string {

@@ -96,6 +96,7 @@ export function PaymentProfileRow({ profile, successor }: PaymentProfileRowProps
           description={describeCard(profile)}
           submitLabel="Save"
           initialValues={profile}
+          canChooseDefault={!profile.isDefault}
           onSubmit={updateProfile.mutateAsync}
           onClose={closeDialog}
         />

@@ -14,6 +14,7 @@ interface PaymentProfileSheetProps {
   description: string;
   submitLabel: string;
   initialValues: PaymentProfileDetails;
+  canChooseDefault: boolean;
   onSubmit: (details: PaymentProfileDetails) => Promise<unknown>;
   onClose: () => void;
 }
@@ -21,6 +22,7 @@ interface PaymentProfileSheetProps {
 export function PaymentProfileSheet({
   description,
   initialValues,
+  canChooseDefault,
   onSubmit,
   ...sheetProps
 }: PaymentProfileSheetProps): ReactNode {
@@ -41,7 +43,7 @@ export function PaymentProfileSheet({
         autoCapitalize="words"
       />
       <AddressFields form={form} name="billingAddress" />
-      {!initialValues.isDefault && (
+      {canChooseDefault && (
         <FormSwitch
           form={form}
           name="isDefault"

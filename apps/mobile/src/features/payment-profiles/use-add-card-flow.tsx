@@ -6,7 +6,11 @@ import { api } from '@/api/client';
 import { EMPTY_ADDRESS } from '@/features/contacts/address-fields';
 import { usePlatform } from '@/platform/platform-context';
 import { useApiMutation } from '@/query/use-api-mutation';
-import { usePaymentProfilesQuery, type PaymentProfile } from './payment-profile-queries';
+import {
+  useDraftDetails,
+  usePaymentProfilesQuery,
+  type PaymentProfile,
+} from './payment-profile-queries';
 import { PaymentProfileSheet } from './payment-profile-sheet';
 
 interface AddCardFlow {
@@ -27,6 +31,7 @@ export function useAddCardFlow(
   const { setupId } = useLocalSearchParams<{ setupId?: string }>();
   const [isOpen, setIsOpen] = useState(false);
   const defaultProfile = usePaymentProfilesQuery().data?.[0];
+  const draftDetails = useDraftDetails();
   const completeSetup = useApiMutation({
     mutationFn: (id: string) =>
       api.post('/v1/payment-profile-setups/{id}/complete', { params: { path: { id } } }),
@@ -68,7 +73,9 @@ export function useAddCardFlow(
           billingName: defaultProfile?.billingName ?? '',
           billingAddress: defaultProfile?.billingAddress ?? EMPTY_ADDRESS,
           isDefault: !defaultProfile,
+          ...draftDetails,
         }}
+        canChooseDefault={defaultProfile !== undefined}
         onSubmit={startSetup}
         onClose={() => setIsOpen(false)}
       />

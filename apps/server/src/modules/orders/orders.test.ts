@@ -175,6 +175,13 @@ describe('checkout', () => {
     ]);
   });
 
+  test('orders at the quoted price when the check at checkout times out', async () => {
+    const { body: cart } = await addToCart(owner, ['unchecked.com']);
+    registry.injectFault({ method: 'checkDomains', kind: 'timeout_before', count: 1 });
+    const order = await readOrder(server, owner, (await submitOrder(owner)).body);
+    expect(order).toMatchObject({ status: 'paid', totalMinor: cart.totalMinor });
+  });
+
   test("refuses a missing contact, another user's profile and a foreign return URL", async () => {
     const other = await server.createAccount();
     const paymentProfileId = (await other.get('/v1/payment-profiles')).body.items[0].id;

@@ -97,6 +97,8 @@ export async function refreshCartQuotes(context: Context, userId: string): Promi
     );
   if (staleItems.length === 0) return;
   const { quotedItems, rejectedItems } = await quoteItems(context, userId, staleItems);
+  // An unanswered check keeps the earlier quote, so that a registry outage does not empty the cart.
+  const unavailableItems = rejectedItems.filter(({ code }) => code !== 'availability_unknown');
   const quoteTimes = new Map(staleItems.map((item) => [item.id, item.quotedAt.getTime()]));
 
   await context.database.runAsUser(userId, async (transaction) => {
@@ -111,7 +113,7 @@ export async function refreshCartQuotes(context: Context, userId: string): Promi
     await upsertCartItems(context, transaction, userId, quotedItems.filter(isUnchanged));
     await sql`
       UPDATE cart_items SET unavailable_reason = item.message
-      FROM json_to_recordset(${JSON.stringify(rejectedItems.filter(isUnchanged))}) AS item(name text, message text)
+      FROM json_to_recordset(${JSON.stringify(unavailableItems.filter(isUnchanged))}) AS item(name text, message text)
       WHERE user_id = ${userId} AND cart_items.name = item.name
     `.execute(transaction);
   });

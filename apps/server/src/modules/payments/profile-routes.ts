@@ -4,7 +4,7 @@ import { z } from 'zod';
 import type { Context } from '../../infrastructure/context';
 import type { Api } from '../../infrastructure/http/api';
 import { createPageSchema } from '../../infrastructure/http/pagination';
-import { startProfileSetup, syncProfileSetup } from './profile-setups';
+import { findDraftDetails, startProfileSetup, syncProfileSetup } from './profile-setups';
 import { getPaymentProfile, listPaymentProfiles, type PaymentProfile } from './read-profiles';
 import { deletePaymentProfile, updatePaymentProfile } from './write-profiles';
 
@@ -57,6 +57,22 @@ export function registerProfileRoutes(api: Api, context: Context): void {
     },
     async ({ userId, body }, reply) =>
       reply.status(201).send(await startProfileSetup(context, userId, body)),
+  );
+
+  api.get(
+    '/v1/payment-profile-setups/draft',
+    {
+      schema: {
+        summary: 'Get the details entered for a card that was not added',
+        tags,
+        response: { 200: z.object({ details: paymentProfileDetailsSchema.nullable() }) },
+      },
+    },
+    async ({ userId }) => ({
+      details: await database.runAsUser(userId, (transaction) =>
+        findDraftDetails(transaction, userId),
+      ),
+    }),
   );
 
   api.post(

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { PaymentProfileDetails } from '@domain-manager/core/payments/payment-profile-schema';
 import type { Context } from '../../infrastructure/context';
+import type { Transaction } from '../../infrastructure/database/database';
 import { ProblemError } from '../../infrastructure/http/problem';
 import { consumeRateLimit } from '../../infrastructure/rate-limit';
 import { callGateway } from './call-gateway';
@@ -61,6 +62,24 @@ export async function startProfileSetup(
       .execute(),
   );
   return { id, url };
+}
+
+/** Returns the details of the latest unfinished setup, unless a card has been added since. */
+export async function findDraftDetails(
+  transaction: Transaction,
+  userId: string,
+): Promise<PaymentProfileDetails | null> {
+  const setup = await transaction
+    .selectFrom('paymentProfileSetups')
+    .select(['details', 'createdAt'])
+    .where('userId', '=', userId)
+    .orderBy('createdAt', 'desc')
+    .limit(1)
+    .$castTo<{ details: PaymentProfileDetails; createdAt: Date }>()
+    .executeTakeFirst();
+  if (!setup) return null;
+  const profiles = await listPaymentProfiles(transaction, userId);
+  return profiles.some(({ createdAt }) => createdAt > setup.createdAt) ? null : setup.details;
 }
 
 /** Replaces a completed setup with a profile of the same id, and deletes an expired one. */
