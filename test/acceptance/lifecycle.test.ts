@@ -1,6 +1,8 @@
+import { subDays } from 'date-fns';
+import { SAMPLE_CONTACT } from '../../dev/seed/seed-contact';
 import { seedPaymentProfile } from '../../dev/seed/seed-payment-profile';
 import { DESKTOP_VIEWPORT, expect, openAs, test } from '../support/browser-test';
-import { readDomain } from '../support/lifecycle';
+import { createOwner, readDomain } from '../support/lifecycle';
 
 const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
 const findText = (page, text) => page.getByText(text).filter({ visible: true }).first();
@@ -118,4 +120,44 @@ test('a name moves to the account that accepts it', async ({ page, server }) => 
   await pressButton(page, 'Accept 1 name');
   await expect(findText(page, 'Accepted')).toBeVisible();
   expect((await readDomain(recipient, 'handover.com')).status).toBe('active');
+});
+
+test('an open name warns of a transfer out, which the owner rejects', async ({ page, server }) => {
+  const account = await createOwner(server, { 'requested.com': { locked: false } });
+  await openAs(page, account, '/domains/requested.com');
+  await expect(findText(page, 'Allowed')).toBeVisible();
+  await server.fakes.registry.startTransferOut('requested.com');
+  await server.advanceClock({ seconds: 1 });
+
+  await expect(findText(page, 'Someone asked to transfer this name away')).toBeVisible();
+  await pressButton(page, 'Answer the request');
+  await pressButton(page, /requested\.com.*Needs your answer/);
+  await pressButton(page, 'Reject and keep the name');
+  await expect(findText(page, 'regenerate its auth code')).toBeVisible();
+});
+
+test('a name is restored from redemption and given another owner', async ({ page, server }) => {
+  const expiresAt = subDays(server.context.clock.now(), 35);
+  const account = await createOwner(server, { 'restored.com': { expiresAt, autoRenew: false } });
+  const { body: contact } = await account.post('/v1/contacts', {
+    ...SAMPLE_CONTACT,
+    organization: 'Ellery Holdings',
+  });
+  await server.advanceClock({ seconds: 1 });
+  await openAs(page, account, '/domains/restored.com');
+  await pressButton(page, 'Restore now');
+  await payCart(page, /^Paid$/);
+
+  await pressButton(page, /restored\.com.*Restored/);
+  await page
+    .getByLabel(/^Registered owner/)
+    .filter({ visible: true })
+    .click();
+  await findText(page, 'Ellery Holdings').click();
+  await pressButton(page, 'Change owner');
+  await expect(findText(page, 'Owner changed')).toBeVisible();
+  expect(await readDomain(account, 'restored.com')).toMatchObject({
+    status: 'active',
+    contactId: contact.id,
+  });
 });

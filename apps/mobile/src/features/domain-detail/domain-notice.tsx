@@ -37,6 +37,19 @@ const STATUS_NOTICES: Partial<Record<DomainStatus, { tone: Tone; message: string
 
 /** Explains any state other than an active name that is registered here. */
 export function DomainNotice({ row, domain }: DomainViewProps): ReactNode {
+  if (domain?.pendingOperation === 'transfer') {
+    return (
+      <Notice
+        tone="danger"
+        title="Someone asked to transfer this name away"
+        message="It leaves your account within days unless you reject the request."
+      >
+        <Button label="Answer the request" onPress={() => router.push('/transfers')} />
+      </Notice>
+    );
+  }
+  if (domain?.pendingOperation === 'sale')
+    return <Notice tone="accent" message="A buyer is paying for this name." />;
   if (domain?.pendingOperation)
     return (
       <Notice

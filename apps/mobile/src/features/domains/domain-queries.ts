@@ -19,7 +19,7 @@ export function useDomainQuery(name: string): UseQueryResult<Domain> {
   return useQuery({
     queryKey: ['domains', 'detail', name],
     queryFn: ({ signal }) => api.get('/v1/domains/{name}', { params: { path: { name } }, signal }),
-    meta: { persist: true },
+    meta: { persist: true, refetchOn: ['transfers'] },
   });
 }
 

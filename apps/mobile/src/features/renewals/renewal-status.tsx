@@ -14,7 +14,7 @@ function describeRenewal({ status }: DomainRow, renewal: Renewal): string | null
   if (renewal.totalMinor === null) return renewal.unavailableReason;
   const price = formatMoney(renewal.totalMinor, renewal.currency);
   if (status === 'redemption')
-    return `You can restore it for ${price} until ${formatDate(renewal.redemptionEndsAt)}.`;
+    return `Auto-renew no longer applies. You can restore it for ${price} until ${formatDate(renewal.redemptionEndsAt)}.`;
   if (status === 'expired')
     return `You can renew it for ${price} until ${formatDate(renewal.graceEndsAt)}.`;
   if (!renewal.nextAttemptAt) return null;

@@ -90,13 +90,7 @@ export function OwnershipSection({ domain }: { domain: Domain }): ReactNode {
         />
       </KeyValueRow>
       {domain.pendingOperation === 'transfer' ? (
-        <KeyValueRow label="Transfer out">
-          <Button
-            variant="link"
-            label="Answer the request"
-            onPress={() => router.push('/transfers')}
-          />
-        </KeyValueRow>
+        <KeyValueRow label="Transfer out" value="Requested" />
       ) : (
         restrictions && (
           <>

@@ -9,6 +9,9 @@ import { lockTransfer, requireTransferStatus } from '../transfer-rows';
 import { closeTransfersOut } from './close-transfers-out';
 import { findTransferRestrictions } from './find-transfer-restrictions';
 
+const REJECTION_REASON =
+  "You rejected the transfer. If you didn't ask for it, lock the name and regenerate its auth code.";
+
 async function getRequestedDomain(
   transaction: Transaction,
   userId: string,
@@ -50,11 +53,6 @@ export async function rejectTransfer(
   const result = await context.registry.rejectTransfer(name);
   if (!result.ok) throw createRegistryProblem(result);
   await context.database.runAsUser(userId, (transaction) =>
-    closeTransfersOut(
-      context,
-      transaction,
-      'rejected',
-      new Map([[name, 'You rejected the transfer.']]),
-    ),
+    closeTransfersOut(context, transaction, 'rejected', new Map([[name, REJECTION_REASON]])),
   );
 }
