@@ -12,13 +12,12 @@ export async function waitForTasks({ database }: Context): Promise<void> {
   while ((await database.pool.query(query)).rowCount) await sleep(10);
 }
 
-/** Moves the clock, brings delayed tasks forward equally, and runs every schedule to completion. */
-export async function advanceClock(
+/** Moves the clock, brings delayed tasks forward equally, and enqueues every schedule. */
+export async function moveClock(
   context: Context,
   clock: FakeClock,
   seconds: number,
 ): Promise<void> {
-  await waitForTasks(context);
   await clock.setTime(new Date(clock.now().getTime() + seconds * 1000));
   await context.database.pool.query(
     `SELECT graphile_worker.reschedule_jobs(ARRAY[id], run_at - $1 * interval '1 second')
@@ -30,5 +29,15 @@ export async function advanceClock(
       await defineTask(name).enqueue(transaction, {}, { key: name, queueName: name });
     }
   });
+}
+
+/** Moves the clock while no task runs, and waits for every task that becomes due. */
+export async function advanceClock(
+  context: Context,
+  clock: FakeClock,
+  seconds: number,
+): Promise<void> {
+  await waitForTasks(context);
+  await moveClock(context, clock, seconds);
   await waitForTasks(context);
 }

@@ -17,7 +17,7 @@ const SAMPLE_BY_PROPERTY = {
 };
 
 /** Builds the smallest valid value of a JSON Schema. */
-function createSample(document, schema) {
+export function createSample(document, schema) {
   if (schema.$ref)
     return createSample(document, document.components.schemas[schema.$ref.split('/').at(-1)]);
   if (schema.allOf)

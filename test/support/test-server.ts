@@ -42,7 +42,11 @@ export function createHttpClient(baseUrl, getAccessToken = async () => undefined
 
 /** Starts the real server with stand-ins on its own database. Options are createDevServer's. */
 export async function startTestServer(options) {
-  const server = await startTemporaryServer(options);
+  return addTestControls(await startTemporaryServer(options));
+}
+
+/** Adds seeding, clock and SQL methods to a development server that has a `url`. */
+export function addTestControls(server) {
   const { context, fakes } = server;
 
   /** Returns an HTTP client for a new account. It starts a new session after the clock advances. */

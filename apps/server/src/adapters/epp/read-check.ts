@@ -25,9 +25,10 @@ function readFee(command: Element): Fee | undefined {
   const costMinor = sumBy(amounts, (amount) =>
     Math.round(Number.parseFloat(getElementText(amount)) * MINOR_UNITS_PER_MAJOR_UNIT),
   );
-  if (amounts.length === 0 || Number.isNaN(costMinor)) return undefined;
+  if (amounts.length === 0 || !Number.isSafeInteger(costMinor) || costMinor < 0) return undefined;
   const period = findElement(command, 'fee:period');
   const length = period ? Number(getElementText(period)) : 1;
+  if (!Number.isSafeInteger(length) || length < 1) return undefined;
   return {
     costMinor,
     years: period?.getAttribute('unit') === 'm' ? length / MONTHS_PER_YEAR : length,

@@ -1,6 +1,14 @@
 import type { Element } from '@xmldom/xmldom';
 import type { DomainInfo, DsRecord } from '../../interfaces/registry';
-import { findDate, findElement, findElements, getElementText, requireText } from './xml';
+import {
+  findDate,
+  findElement,
+  findElements,
+  getElementText,
+  requireDate,
+  requireInteger,
+  requireText,
+} from './xml';
 
 export const LOCK_STATUS = 'clientTransferProhibited';
 
@@ -36,8 +44,8 @@ export function readDomain(root: Element): EppDomain {
     info: {
       name: requireText(root, 'domain:name').toLowerCase(),
       phase: PHASES_BY_STATUS.find(([status]) => statuses.has(status))?.[1] ?? 'active',
-      registeredAt: new Date(requireText(root, 'domain:crDate')),
-      expiresAt: new Date(requireText(root, 'domain:exDate')),
+      registeredAt: requireDate(root, 'domain:crDate'),
+      expiresAt: requireDate(root, 'domain:exDate'),
       transferredAt: findDate(root, 'domain:trDate'),
       nameservers: hosts.map((host) => getElementText(host).toLowerCase()),
       locked: statuses.has(LOCK_STATUS),
@@ -50,9 +58,9 @@ export function readDomain(root: Element): EppDomain {
       id: getElementText(contact),
     })),
     dsRecords: findElements(root, 'secDNS:dsData').map((record) => ({
-      keyTag: Number(requireText(record, 'secDNS:keyTag')),
-      algorithm: Number(requireText(record, 'secDNS:alg')),
-      digestType: Number(requireText(record, 'secDNS:digestType')),
+      keyTag: requireInteger(record, 'secDNS:keyTag'),
+      algorithm: requireInteger(record, 'secDNS:alg'),
+      digestType: requireInteger(record, 'secDNS:digestType'),
       digest: requireText(record, 'secDNS:digest').toUpperCase(),
     })),
     authCode: findElement(root, 'domain:pw')?.textContent ?? '',

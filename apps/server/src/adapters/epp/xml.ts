@@ -93,9 +93,23 @@ export function requireText(parent: Element, name: ElementName): string {
   return text;
 }
 
+/** Returns null when the element is absent or is not a date. */
 export function findDate(parent: Element, name: ElementName): Date | null {
-  const text = findText(parent, name);
-  return text ? new Date(text) : null;
+  const text = findText(parent, name) ?? '';
+  // `Date` alone also accepts text such as "0".
+  return /^\d{4}-\d\d-\d\d/.test(text) && !Number.isNaN(Date.parse(text)) ? new Date(text) : null;
+}
+
+export function requireDate(parent: Element, name: ElementName): Date {
+  const date = findDate(parent, name);
+  if (!date) throw new Error(`The frame has no date in ${name}`);
+  return date;
+}
+
+export function requireInteger(parent: Element, name: ElementName): number {
+  const text = requireText(parent, name);
+  if (!/^\+?\d{1,9}$/.test(text)) throw new Error(`The frame has no integer in ${name}`);
+  return Number(text);
 }
 
 /** Reads an xsd:boolean attribute. Returns undefined when it is absent. */

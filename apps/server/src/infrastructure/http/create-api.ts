@@ -16,6 +16,7 @@ import { routeByHost } from './customer-hosts';
 import { convertToProblem, sendProblem } from './error-handler';
 import { registerOpenApi } from './openapi';
 import { createNotFoundError } from './problem';
+import { refuseUnstorableText } from './unstorable-text';
 
 /** Creates the Fastify instance with the behaviour that all routes share. */
 export async function createApi(context: Context): Promise<Api> {
@@ -48,6 +49,7 @@ export async function createApi(context: Context): Promise<Api> {
   await api.register(compress, { threshold: 8192, globalDecompression: false });
   await api.register(websocket, { options: { maxPayload: 8192 } });
   refuseWritesDuringHold(api, context);
+  refuseUnstorableText(api);
   const { requestDuration } = context.getService(createMetrics);
   api.addHook('onResponse', async ({ method, routeOptions }, { statusCode, elapsedTime }) => {
     requestDuration.observe(

@@ -3,6 +3,7 @@ import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import pg from 'pg';
 import type { Context } from '../context';
 import { ProblemError } from './problem';
+import { createUnstorableTextError } from './unstorable-text';
 
 const MAX_FIELD_ERROR_COUNT = 100;
 
@@ -31,11 +32,7 @@ function convertClientError(
     );
   }
   if (error instanceof pg.DatabaseError && INVALID_CHARACTER_CODES.includes(error.code)) {
-    return new ProblemError(
-      400,
-      'validation_failed',
-      'The text contains a control character. Remove it and try again.',
-    );
+    return createUnstorableTextError();
   }
   if (error.statusCode && error.statusCode >= 400 && error.statusCode < 500) {
     // A vendor SDK's error also has a statusCode, which describes our request to the vendor.

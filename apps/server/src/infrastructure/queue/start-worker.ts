@@ -1,68 +1,48 @@
-import { EventEmitter } from 'node:events';
-import { Logger, parseCronItems, run, type TaskList, type WorkerEvents } from 'graphile-worker';
+import { once } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { Context } from '../context';
-import { createPool } from '../database/pool';
-import { createMetrics } from '../metrics';
-import { waitForHoldRelease } from '../restore-hold';
 import type { StopFunction } from '../server-module';
-import { startCrashRecovery } from './crash-recovery';
+import { startWorkerPool, type WorkerPool } from './start-worker-pool';
 import type { Schedule, TaskHandler } from './tasks';
 
-const QUEUE_POOL_SIZE = 4;
+const RESTART_DELAY_MS = 250;
 
-function createTaskList(context: Context, handlers: TaskHandler[]): TaskList {
-  const { taskDuration } = context.getService(createMetrics);
-  const taskList: TaskList = {};
-  for (const handler of handlers) {
-    if (handler.name in taskList) throw new Error(`Task "${handler.name}" has two handlers`);
-    taskList[handler.name] = async (payload, { abortSignal }) => {
-      await waitForHoldRelease(context, abortSignal);
-      const stopTimer = taskDuration.startTimer({ task: handler.name });
-      try {
-        await handler.run(context, payload);
-        stopTimer({ outcome: 'succeeded' });
-      } catch (error) {
-        stopTimer({ outcome: 'failed' });
-        context.reportError(error, { task: handler.name });
-        throw error;
-      }
-    };
-  }
-  return taskList;
-}
-
-/** Runs `handlers` for queued tasks, and enqueues each of `schedules` at its cron times. */
+/**
+ * Runs `handlers` for queued tasks, and enqueues each of `schedules` at its cron times.
+ * A pool that loses a database reply is replaced, because it no longer knows which tasks it holds.
+ */
 export async function startWorker(
   context: Context,
   handlers: TaskHandler[],
   schedules: Schedule[],
 ): Promise<StopFunction> {
-  const { configuration, logger } = context;
-  const pgPool = createPool(configuration.databaseUrl, QUEUE_POOL_SIZE, logger);
-  const events = new EventEmitter() as WorkerEvents;
-  const workerPoolId = new Promise<string>((resolve) => {
-    events.once('pool:create', ({ workerPool }) => resolve(workerPool.id));
-  });
-  const runner = await run({
-    pgPool,
-    events,
-    taskList: createTaskList(context, handlers),
-    parsedCronItems: parseCronItems(
-      schedules.map(({ name, cron }) => ({
-        task: name,
-        match: cron,
-        options: { backfillPeriod: 24 * 60 * 60 * 1000, jobKey: name, queueName: name },
-      })),
-    ),
-    concurrency: configuration.workerConcurrency,
-    pollInterval: 1000,
-    noHandleSignals: true,
-    logger: new Logger(() => (_level, message) => logger.debug(message)),
-  });
-  const stopCrashRecovery = await startCrashRecovery(context, await workerPoolId);
-  return async () => {
-    await runner.stop();
-    await stopCrashRecovery();
-    await pgPool.end();
+  const controller = new AbortController();
+  const stopRequest = once(controller.signal, 'abort');
+
+  function logFailure(error: unknown): undefined {
+    context.logger.warn({ err: error }, 'Restarting the worker pool');
+  }
+
+  async function supervisePools(firstPool: WorkerPool): Promise<void> {
+    const shutdowns: Promise<void>[] = [];
+    let pool: WorkerPool | undefined = firstPool;
+    for (;;) {
+      if (pool) {
+        const error = await Promise.race([pool.failure, stopRequest]);
+        if (!controller.signal.aborted) logFailure(error);
+        // The next pool starts while this one finishes its running tasks.
+        shutdowns.push(pool.stop());
+      }
+      if (controller.signal.aborted) break;
+      await sleep(RESTART_DELAY_MS);
+      pool = await startWorkerPool(context, handlers, schedules).catch(logFailure);
+    }
+    await Promise.all(shutdowns);
+  }
+
+  const supervision = supervisePools(await startWorkerPool(context, handlers, schedules));
+  return () => {
+    controller.abort();
+    return supervision;
   };
 }

@@ -1,6 +1,7 @@
 import { runInNewContext } from 'node:vm';
 import EmailReplyParser from 'email-reply-parser';
 import { simpleParser, type ParsedMail } from 'mailparser';
+import { createValidationError } from '../../../infrastructure/http/problem';
 import { redactBuyerTokens } from '../buyer-links';
 
 const PARSER_TIMEOUT_MS = 500;
@@ -36,7 +37,15 @@ function removeQuotations(text: string): string {
 
 /** Reads an RFC 5322 message. Returns null for an automatic response. Attachments are ignored. */
 export async function extractReply(rawMessage: Buffer): Promise<MailedReply | null> {
-  const mail = await simpleParser(rawMessage, { skipTextToHtml: true, skipImageLinks: true });
+  const mail = await simpleParser(rawMessage, { skipTextToHtml: true, skipImageLinks: true }).catch(
+    () => {
+      // Parsing is deterministic, so the sending server must not retry.
+      throw createValidationError(
+        'message',
+        "We couldn't read this message. Send it again as plain text.",
+      );
+    },
+  );
   if (isAutomaticMail(mail)) return null;
   const mailText = redactBuyerTokens((mail.text ?? '').replaceAll('\0', '')).trim();
   return { body: removeQuotations(mailText).trim() || mailText, mailText };

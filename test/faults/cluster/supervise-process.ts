@@ -1,0 +1,80 @@
+import { fork } from 'node:child_process';
+import { once } from 'node:events';
+import { rm } from 'node:fs/promises';
+import { fileURLToPath } from 'node:url';
+import { build } from 'esbuild';
+import { buildOptions } from '../../../apps/server/build-options';
+
+/** Inside apps/server, where the server's dependencies resolve. */
+const BUNDLE_URL = new URL(
+  `../../../apps/server/node_modules/.cache/faults/${process.pid}.mjs`,
+  import.meta.url,
+);
+
+/** Returns the function that deletes the bundle. */
+export async function bundleServerProcess() {
+  await build({
+    ...buildOptions,
+    entryPoints: [fileURLToPath(new URL('server-process.ts', import.meta.url))],
+    outfile: fileURLToPath(BUNDLE_URL),
+    sourcemap: false,
+  });
+  return () => rm(BUNDLE_URL);
+}
+
+/** Runs server-process.ts and restarts it after any exit, as a service manager does. */
+export function superviseProcess({
+  name,
+  role,
+  environment,
+  providerDatabaseUrl,
+  getSettings,
+  onMessage,
+  onCrash,
+}) {
+  let child;
+  let startCount = 0;
+  let isStopped = false;
+  const supervisor = {
+    role,
+    port: Number(environment.PORT),
+    isReady: false,
+    sendSettings() {
+      // A process that exits before delivery gets the settings after its restart.
+      if (supervisor.isReady) child.send(getSettings(), () => undefined);
+    },
+    kill() {
+      supervisor.isReady = false;
+      return child.kill('SIGKILL');
+    },
+    async stop() {
+      isStopped = true;
+      if (supervisor.kill()) await once(child, 'exit');
+    },
+  };
+
+  function startChild() {
+    let errorOutput = '';
+    child = fork(BUNDLE_URL, [role, `${name} ${startCount++}`, providerDatabaseUrl], {
+      env: environment,
+      execArgv: [],
+      stdio: ['ignore', 'ignore', 'pipe', 'ipc'],
+    });
+    child.stderr.on('data', (chunk) => (errorOutput += chunk));
+    child.on('message', (message) => {
+      if (!message.isReady) return onMessage(message);
+      supervisor.isReady = true;
+      supervisor.sendSettings();
+    });
+    child.on('close', (exitCode) => {
+      supervisor.lastExit = `${name} exited with code ${exitCode}: ${errorOutput}`;
+      // Exiting is the intended response to a database error during startup.
+      if (supervisor.isReady) onCrash(supervisor.lastExit);
+      supervisor.isReady = false;
+      if (!isStopped) startChild();
+    });
+  }
+
+  startChild();
+  return supervisor;
+}
