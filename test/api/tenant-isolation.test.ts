@@ -32,6 +32,10 @@ async function createOwnerResources() {
   });
   expect((await owner.post('/v1/bulk-jobs', { planId: plan.body.id })).body.totalCount).toBe(1);
   // The demo data has a refund that the gateway confirms later.
+  await server.fakes.clock.setTime(new Date(Date.now() + 60_000));
+  await server.context.database.pool.query(
+    'SELECT graphile_worker.reschedule_jobs(array_agg(id), now()) FROM graphile_worker.jobs',
+  );
   await expect
     .poll(() => server.queryRows(`SELECT id FROM refunds WHERE status <> 'succeeded'`))
     .toEqual([]);
