@@ -134,3 +134,50 @@ test('a pasted list protects names in use, and failures are exported and retried
   await getButton(page, 'Done').click();
   await expect(getButton(page, /Set nameservers/)).toHaveText([/^Retry.*Finished/, /1 failed/]);
 });
+
+test('the DNS, template and forwarding actions change the selected zones', async ({
+  page,
+  server,
+}) => {
+  const names = ['bulk-zone-one.com', 'bulk-zone-two.net'];
+  const account = await server.createAccount({ names });
+  await openAs(page, account, '/bulk-update');
+  const getField = (label) => page.getByLabel(label, { exact: true });
+  async function selectRecordType(type) {
+    await getButton(page, /^Type/).click();
+    await page.getByText(type, { exact: true }).click();
+  }
+  async function runAction(title, fillForm) {
+    await page.goto('/bulk-update');
+    await getField('Domain names').fill(names.join('\n'));
+    await getButton(page, 'Confirm selection of 2').click();
+    await getButton(page, title).click();
+    await fillForm();
+    await getButton(page, 'Review changes').click();
+    await getButton(page, 'Confirm 2 changes').click();
+    await expect(getFigure(page, '2 succeeded')).toBeVisible();
+  }
+
+  await runAction(/^Apply a DNS template/, () => page.getByText('Sends no mail').click());
+  await runAction(/^Add a DNS record/, async () => {
+    await selectRecordType('TXT');
+    await getField('Text').fill('verification=1');
+  });
+  await runAction(/^Replace a DNS record/, async () => {
+    await selectRecordType('TXT');
+    await getField('Text').fill('v=spf1 mx -all');
+  });
+  await runAction(/^Delete DNS records/, () => selectRecordType('MX'));
+  await runAction(/^Set forwarding/, () => getField('Forward to').fill('example.org/shop'));
+
+  for (const name of names) {
+    const { items } = (await account.get(`/v1/domains/${name}/dns-records`)).body;
+    const apexRecords = items.filter(({ host, managedBy }) => host === '@' && !managedBy);
+    expect(apexRecords.map(({ value }) => value).sort()).toEqual([
+      'v=spf1 mx -all',
+      'verification=1',
+    ]);
+    const { forwardingUrl } = (await account.get(`/v1/domains/${name}`)).body;
+    expect(forwardingUrl).toBe('https://example.org/shop');
+  }
+});

@@ -13,12 +13,14 @@ export interface NameList {
   names: string[];
   invalidEntries: { line: number; input: string; message: string }[];
   duplicateCount: number;
+  /** One-based. Set when a table without a header has names in other columns too. */
+  inferredColumnNumber?: number;
 }
 
 export type NameListResult = ({ ok: true } & NameList) | { ok: false; message: string };
 
 const SAMPLE_ROW_COUNT = 100;
-const TOKEN_SEPARATOR = /[\s,;|"'`“”‘’<>()[\]]+/;
+const TOKEN_SEPARATOR = /[\s,;，；、|•*"'`“”‘’<>()[\]]+|:(?=\s|$)/;
 const BINARY_FILE_MESSAGE = "This file isn't plain text. Save it as CSV (UTF-8) and try again.";
 
 /**
@@ -39,6 +41,25 @@ function inferNameColumnIndex(rows: DelimitedRow[]): number | undefined {
   return columnIndex >= 0 && scores.some((score) => score < -1) ? columnIndex : undefined;
 }
 
+/**
+ * Removes the header and any title rows. A header with one cell heads a list rather than a column,
+ * so the names beside and above it count too.
+ */
+function selectDataRows(allRows: DelimitedRow[]): {
+  rows: DelimitedRow[];
+  headerColumnIndex?: number;
+} {
+  const header = findNameColumn(allRows);
+  if (!header) return { rows: allRows };
+  const rows = allRows.slice(header.headerRowIndex + 1);
+  if (allRows[header.headerRowIndex]?.cells.length !== 1)
+    return { rows, headerColumnIndex: header.columnIndex };
+  const precedingRows = allRows
+    .slice(0, header.headerRowIndex)
+    .filter(({ cells: [cell = ''] }) => resemblesName(cell) && normalizeNameSyntax(cell).ok);
+  return { rows: [...precedingRows, ...rows] };
+}
+
 /** Drops bullets, numbering and remarks beside a name. Text without any name is kept whole. */
 function extractEntries(text: string): string[] {
   const entries = text.replace(/\s#.*/, '').split(TOKEN_SEPARATOR).filter(resemblesName);
@@ -51,10 +72,9 @@ export function parseNameList(text: string): NameListResult {
   if (text.slice(0, 8).includes('\0')) return { ok: false, message: BINARY_FILE_MESSAGE };
 
   const allRows = readDelimitedText(text, MAX_UPLOAD_ROW_COUNT + SAMPLE_ROW_COUNT);
-  const header = findNameColumn(allRows);
-  const rows = header ? allRows.slice(header.headerRowIndex + 1) : allRows;
+  const { rows, headerColumnIndex } = selectDataRows(allRows);
   if (rows.length > MAX_UPLOAD_ROW_COUNT) return { ok: false, message: UPLOAD_LIMIT_MESSAGE };
-  const columnIndex = header?.columnIndex ?? inferNameColumnIndex(rows);
+  const columnIndex = headerColumnIndex ?? inferNameColumnIndex(rows);
 
   const names = new Set<string>();
   const invalidEntries: NameList['invalidEntries'] = [];
@@ -72,5 +92,12 @@ export function parseNameList(text: string): NameListResult {
     }
   }
   const duplicateCount = entryCount - invalidEntries.length - names.size;
-  return { ok: true, names: [...names], invalidEntries, duplicateCount };
+  const isAmbiguous =
+    headerColumnIndex === undefined &&
+    columnIndex !== undefined &&
+    rows.some(({ cells }) =>
+      cells.some((cell, index) => index !== columnIndex && resemblesName(cell)),
+    );
+  const inferredColumnNumber = isAmbiguous ? columnIndex + 1 : undefined;
+  return { ok: true, names: [...names], invalidEntries, duplicateCount, inferredColumnNumber };
 }

@@ -14,6 +14,9 @@ const TTL_UNIT_SECONDS: Partial<Record<string, number>> = { m: 60, h: 3600, d: 8
 // cli53 writes Route 53 aliases with the class AWS.
 const RECORD_CLASS = /^(?:IN|CH|CS|HS|AWS)$/i;
 
+const NO_BREAK_SPACE_WARNING =
+  'The text has a no-break space, as copying from a web page or e-mail can leave. Retype its spaces';
+
 interface ParserState extends ZonePreview {
   zoneName: string;
   origin: string;
@@ -117,6 +120,9 @@ function appendRecord(state: ParserState, entry: ZoneEntry): Rejection | null {
 
   state.rows.push({ ...record, ttl, ...(ttl !== record.ttl && { ttlOutOfRange: true }) });
   if (data.warning) state.warnings.push({ line: entry.line, message: data.warning });
+  if (tokens.some(({ text }) => text.includes('\u00A0'))) {
+    state.warnings.push({ line: entry.line, message: NO_BREAK_SPACE_WARNING });
+  }
   return null;
 }
 

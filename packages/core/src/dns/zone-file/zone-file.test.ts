@@ -34,6 +34,11 @@ test('warns about a dotted target without a trailing dot', () => {
   expect(warnings.map((warning) => warning.line)).toEqual([1, 2]);
 });
 
+test('warns about a no-break space in a value, but not between fields', () => {
+  const { warnings } = parseLines('@\u00A0TXT\u00A0"a b"', '@ TXT "v=spf1\u00A0-all"');
+  expect(warnings).toEqual([{ line: 2, message: expect.stringContaining('no-break space') }]);
+});
+
 test('reads inherited owners, TTL units, either field order, numeric hosts and continuations', () => {
   const { rows, rejectedRows } = parseLines(
     '$TTL 1h30m',

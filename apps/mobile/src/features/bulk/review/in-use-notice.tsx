@@ -111,6 +111,6 @@ export function UncheckedNotice(props: InclusionProps): ReactNode {
 }
 
 const useStyles = createStyles(() => ({
-  usage: { maxWidth: '40%' },
+  usage: { maxWidth: '40%', flexShrink: 0 },
   sheetRow: { paddingHorizontal: 16, paddingVertical: 2 },
 }));

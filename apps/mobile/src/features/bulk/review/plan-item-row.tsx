@@ -8,28 +8,51 @@ import { createStyles } from '@/ui/theme';
 import type { BulkAction } from '../bulk-action';
 import type { PlanItem } from './plan-queries';
 
+/** A longer value would wrap in half of a phone's row, so both values get the full width. */
+const MAX_INLINE_VALUE_LENGTH = 20;
+
+interface ValueChangeProps {
+  before: string;
+  after: string;
+  action: BulkAction;
+}
+
+function ValueChange({ before, after, action }: ValueChangeProps): ReactNode {
+  const styles = useStyles();
+  const { isMonospace, summarizeValue = String } = action;
+  const beforeText = summarizeValue(before);
+  const afterText = summarizeValue(after);
+  const variant = isMonospace ? 'mono' : 'base';
+  const isInline = Math.max(beforeText.length, afterText.length) <= MAX_INLINE_VALUE_LENGTH;
+  const Container = isInline ? Row : Column;
+  return (
+    <Container
+      accessible
+      role="group"
+      aria-label={`From ${before} to ${after}`}
+      gap={isInline ? 8 : 2}
+    >
+      <Text variant={variant} color="secondary" style={styles.value}>
+        {beforeText}
+      </Text>
+      <Row style={styles.value}>
+        <Icon icon={ArrowRight} color="secondary" size={14} />
+        <Text variant={variant} style={styles.value}>
+          {afterText}
+        </Text>
+      </Row>
+    </Container>
+  );
+}
+
 export function PlanItemRow({ item, action }: { item: PlanItem; action: BulkAction }): ReactNode {
   const styles = useStyles();
   const { name, before, after, reason, warning } = item;
-  const { isMonospace, summarizeValue = String } = action;
-  const valueProps = {
-    variant: isMonospace ? 'mono' : 'base',
-    numberOfLines: 3,
-    style: styles.value,
-  } as const;
   return (
     <Column gap={2} style={styles.row}>
       <DomainName name={name} />
       {before !== undefined && after !== undefined && (
-        <Row accessible role="group" aria-label={`From ${before} to ${after}`}>
-          <Text {...valueProps} color="secondary">
-            {summarizeValue(before)}
-          </Text>
-          <Icon icon={ArrowRight} color="secondary" size={14} />
-          <Text {...valueProps} align="right">
-            {summarizeValue(after)}
-          </Text>
-        </Row>
+        <ValueChange before={before} after={after} action={action} />
       )}
       {reason !== undefined && (
         <Text variant="base" color="secondary">
@@ -47,5 +70,5 @@ export function PlanItemRow({ item, action }: { item: PlanItem; action: BulkActi
 
 const useStyles = createStyles(() => ({
   row: { paddingHorizontal: 12, paddingVertical: 8 },
-  value: { flex: 1 },
+  value: { flexShrink: 1 },
 }));

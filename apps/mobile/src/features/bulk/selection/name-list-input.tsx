@@ -96,6 +96,14 @@ export function NameListInput({ draft, list, onChange }: NameListInputProps): Re
       {list.ok && list.invalidEntries.length > 0 && (
         <InvalidEntries entries={list.invalidEntries} />
       )}
+      {list.ok && draft.file && list.names.length + list.invalidEntries.length === 0 && (
+        <Notice tone="warning" message="We found no domain names in this file." />
+      )}
+      {list.ok && list.inferredColumnNumber !== undefined && (
+        <Notice
+          message={`This looks like a table, so we read only column ${list.inferredColumnNumber}. To use the other names too, put one on each line.`}
+        />
+      )}
       {list.ok && list.duplicateCount > 0 && (
         <Notice message={`${formatCount(list.duplicateCount, 'duplicate')} removed.`} />
       )}
