@@ -93,10 +93,11 @@ test('a change made before the event channel is ready appears without a refresh'
   server,
 }) => {
   const account = await server.createAccount({ names: ['early-change.com'] });
-  const changeApplied = Promise.withResolvers();
+  let releaseMessages;
+  const changeApplied = new Promise((resolve) => (releaseMessages = resolve));
   await page.routeWebSocket('**/v1/events', (socket) => {
     const serverSocket = socket.connectToServer();
-    socket.onMessage((message) => changeApplied.promise.then(() => serverSocket.send(message)));
+    socket.onMessage((message) => changeApplied.then(() => serverSocket.send(message)));
   });
   await openAs(page, account, '/domains/early-change.com');
   const autoRenewSwitch = page.getByRole('switch', { name: 'Auto-renew' });
@@ -104,7 +105,7 @@ test('a change made before the event channel is ready appears without a refresh'
   await page.waitForLoadState('networkidle');
 
   await account.patch('/v1/domains/early-change.com', { autoRenew: false });
-  changeApplied.resolve();
+  releaseMessages();
   await expect(autoRenewSwitch).not.toBeChecked();
 });
 
