@@ -1,4 +1,5 @@
 import { EventEmitter } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { Logger, parseCronItems, run, type TaskList, type WorkerEvents } from 'graphile-worker';
 import type { Context } from '../context';
 import { createPool } from '../database/pool';
@@ -8,6 +9,7 @@ import { startCrashRecovery } from './crash-recovery';
 import type { Schedule, TaskHandler } from './tasks';
 
 const QUEUE_POOL_SIZE = 4;
+const RESULT_FLUSH_TIMEOUT_MS = 2000;
 const QUEUE_UNLOCK_DELAY_MS = 20;
 
 function createTaskList(context: Context, handlers: TaskHandler[]): TaskList {
@@ -66,6 +68,8 @@ export async function startWorkerPool(
     events.once('pool:fatalError', ({ error }) => resolve(error));
     events.once('stop', () => resolve(new Error('The queue runner stopped')));
   });
+  const workerExits: Promise<void>[] = [];
+  events.on('worker:create', ({ worker }) => workerExits.push(worker.promise));
   nudgeAfterNamedQueueTasks(events);
   const runner = await run({
     pgPool,
@@ -93,7 +97,10 @@ export async function startWorkerPool(
     failure,
     async stop() {
       // `stop` rejects if the runner has already stopped itself.
-      await Promise.allSettled([runner.stop(), runner.promise]);
+      const shutdown = Promise.allSettled([runner.stop(), runner.promise]);
+      await Promise.allSettled(workerExits);
+      // graphile-worker 0.17 can fail to complete its shutdown after a batch of results has failed.
+      await Promise.race([shutdown, sleep(RESULT_FLUSH_TIMEOUT_MS, undefined, { ref: false })]);
       await stopCrashRecovery();
       await pgPool.end();
     },
