@@ -1,4 +1,4 @@
-import { utc } from '@date-fns/utc';
+import { addUtcYears } from '@domain-manager/core/lifecycle/add-utc-years';
 import { addUtcDays } from '@domain-manager/core/lifecycle/lifecycle-dates';
 import { splitName, toUnicodeName } from '@domain-manager/core/names/display-name';
 import { nameSchema } from '@domain-manager/core/names/name-schema';
@@ -7,7 +7,6 @@ import { ProblemError } from '@domain-manager/server/infrastructure/http/problem
 import type { DomainFields } from '@domain-manager/server/modules/domains/domain';
 import { getDefaultNameservers } from '@domain-manager/server/modules/domains/settings';
 import { createRecordSets } from '@domain-manager/server/modules/domains/write-domain-fields';
-import { addYears } from 'date-fns';
 import { range, uniq } from 'es-toolkit';
 import { sql } from 'kysely';
 import type { Fakes } from '../create-fakes';
@@ -69,10 +68,6 @@ async function getNextNameIndex({ database }: Context): Promise<number> {
     'SELECT last_value AS index FROM domains_dns_zone_id_seq',
   );
   return rows[0]?.index ?? 0;
-}
-
-function addUtcYears(date: Date, yearCount: number): Date {
-  return new Date(addYears(date, yearCount, { in: utc }));
 }
 
 /** Creates domains in our tables and in the registry stand-in. */

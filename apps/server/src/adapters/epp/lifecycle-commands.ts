@@ -1,6 +1,5 @@
-import { utc } from '@date-fns/utc';
+import { addUtcYears } from '@domain-manager/core/lifecycle/add-utc-years';
 import type { Element } from '@xmldom/xmldom';
-import { addYears } from 'date-fns/addYears';
 import { isRefusal, ProviderError, rejectUnsupported, type Provider } from '../registry/provider';
 import type { EppClient } from './client';
 import {
@@ -30,10 +29,6 @@ const RESTORE_STATEMENTS = [
 
 function formatUtcDate(date: Date): string {
   return date.toISOString().slice(0, 'YYYY-MM-DD'.length);
-}
-
-function addUtcYears(date: Date, years: number): Date {
-  return new Date(addYears(date, years, { in: utc }));
 }
 
 function createRestoreReport({ info, contacts, updatedAt }: EppDomain): Element {
