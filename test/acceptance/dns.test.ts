@@ -69,3 +69,39 @@ test('a zone is imported, given a mail template, forwarded and exported', async 
   await chooseMenuItem(page, 'More DNS actions', 'Export zone file');
   expect(await readFile(await (await download).path(), 'utf8')).toContain('MX\t1 smtp.google.com.');
 });
+
+test('a DS record is added, edited and deleted, and guards the nameservers meanwhile', async ({
+  page,
+  server,
+}) => {
+  const owner = await server.createAccount({ names: ['signed-zone.com'] });
+  await owner.patch('/v1/domains/signed-zone.com', {
+    nameservers: ['ns1.example.net', 'ns2.example.net'],
+  });
+  const readRecords = async () =>
+    (await owner.get('/v1/domains/signed-zone.com/ds-records')).body.records;
+  await openAs(page, owner, '/domains/signed-zone.com?tab=nameservers');
+  await getButton(page, 'Add DS record').click();
+  await getTextbox(page, 'Key tag').fill('2371');
+  await getTextbox(page, 'Digest').fill('1F98');
+  await getButton(page, 'Save').click();
+  await expect(page.getByText('A digest of type 2 has 64 characters.')).toBeVisible();
+  await getTextbox(page, 'Digest').fill('1F987CC6 '.repeat(8));
+  await getButton(page, 'Save').click();
+
+  await page.getByText('Key tag 2371, algorithm 13').click();
+  await getTextbox(page, 'Key tag').fill('2372');
+  await getButton(page, 'Save').click();
+  await expect.poll(readRecords).toMatchObject([{ keyTag: 2372 }]);
+
+  await getButton(page, 'Use Our nameservers').click();
+  await page.getByRole('button', { name: /^Save/ }).click();
+  await expect(page.getByRole('dialog').getByText(/DS record/)).toBeVisible();
+  await page.reload();
+
+  await page.getByText('Key tag 2372, algorithm 13').click();
+  await getButton(page, 'Delete DS record').click();
+  await getButton(page, 'Delete').click();
+  await expect(page.getByText('Off. If your DNS provider')).toBeVisible();
+  expect(await readRecords()).toEqual([]);
+});
