@@ -2,13 +2,15 @@ import { randomUUID } from 'node:crypto';
 import { API_SCOPES } from '@domain-manager/core/accounts/api-scopes';
 import { decodeJwt, SignJWT, UnsecuredJWT } from 'jose';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { createTokenClient, signIn } from '../support/accounts';
+import { createTokenClient, getMailedLink, signIn } from '../support/accounts';
+import { createOwner } from '../support/lifecycle';
 import { startTestServer } from '../support/test-server';
 
 const PUBLIC_OPERATIONS = [
   'GET /health',
   'GET /health/live',
   'GET /market/{name}',
+  'GET /v1/auth/policy',
   'GET /v1/openapi.json',
   'GET /v1/payment-return',
   'POST /v1/auth/forgot-password',
@@ -102,7 +104,7 @@ test('an unsigned access token, or one under another key, is refused', async () 
 
 test('protected actions need authentication within the last 15 minutes', async () => {
   const owner = await server.createAccount({ names: ['protected.com', 'listed.com'] });
-  const listing = { method: 'buy_now', priceMinor: 90_000, currency: 'USD' };
+  const listing = { method: 'lease_to_own', priceMinor: 90_000, currency: 'USD' };
   await owner.put('/v1/domains/listed.com/listing', listing);
   const session = await signIn(server, owner);
   await server.advanceClock({ minutes: 15 });
@@ -113,6 +115,13 @@ test('protected actions need authentication within the last 15 minutes', async (
     ['patch', '/v1/domains/protected.com', { nameservers: ['ns1.example.net', 'ns2.example.net'] }],
     ['put', '/v1/domains/protected.com/listing', listing],
     ['put', '/v1/domains/listed.com/listing', { ...listing, priceMinor: 80_000 }],
+    ['put', '/v1/domains/listed.com/listing', { ...listing, leaseMonthCount: 60 }],
+    [
+      'post',
+      '/v1/domain-pushes',
+      { recipientEmail: 'other@example.com', selection: { filter: {} } },
+    ],
+    ['post', `/v1/inquiries/${id}/counters`, { amountMinor: 50_000 }],
     ['post', `/v1/inquiries/${id}/checkout-links`, { amountMinor: 50_000 }],
     ['post', `/v1/transfers/${id}/approve`, {}],
     ['post', '/v1/api-tokens', { name: 'Script', scopes: [], expiresInDays: 1 }],
@@ -126,9 +135,43 @@ test('protected actions need authentication within the last 15 minutes', async (
     ['post', '/v1/account/email', { email: 'other@example.com' }],
     ['put', '/v1/account/password', { currentPassword: owner.password, password: owner.password }],
     ['get', '/v1/account/export'],
+    ['post', '/v1/calendar-feed'],
   ].map(([method, url, body]) => ({ method, url, body }));
   expect(await findUnrefused(session, actions, 'reauthentication_required')).toEqual([]);
   expect((await session.patch('/v1/domains/protected.com', { autoRenew: false })).status).toBe(200);
+});
+
+async function resetPassword({ email }) {
+  await server.anonymous.post('/v1/auth/forgot-password', { email });
+  const { token } = await getMailedLink(server, email);
+  const password = 'quartz lantern 58 orbit';
+  await server.anonymous.post('/v1/auth/reset-password', { token, password });
+  await server.waitForTasks();
+  return signIn(server, { email, password });
+}
+
+test('a password reset rejects a pending transfer out before the registry approves it', async () => {
+  const name = 'departing.com';
+  const owner = await createOwner(server, { [name]: { locked: false } });
+  await server.fakes.registry.updateDomain(name, { locked: false, registeredAt: new Date(0) });
+  await server.fakes.registry.startTransferOut(name);
+  await server.advanceClock({ minutes: 1 });
+  expect((await owner.get('/v1/transfers')).body.items).toMatchObject([
+    { status: 'pending_approval' },
+  ]);
+
+  const session = await resetPassword(owner);
+  expect((await session.get('/v1/transfers')).body.items).toMatchObject([
+    { status: 'rejected', reason: expect.stringContaining('account recovery') },
+  ]);
+});
+
+test('a password reset revokes the calendar link', async () => {
+  const owner = await server.createAccount();
+  const { pathname, search } = new URL((await owner.post('/v1/calendar-feed')).body.url);
+  expect((await server.anonymous.get(pathname + search)).status).toBe(200);
+  await resetPassword(owner);
+  expect((await server.anonymous.get(pathname + search)).status).toBe(404);
 });
 
 test('responses carry security headers, also when refused', async () => {

@@ -51,6 +51,7 @@ test.each([
   [{ priceMinor: 1000 }, 'Below its cost of $12'],
   [{ floorPriceMinor: 2000 }, null],
   [{ floorPriceMinor: 2000, autoAccept: true }, 'Cut by more than half'],
+  [{ floorPriceMinor: 2000, autoCounterMinor: 2000 }, 'Cut by more than half'],
 ])('findPriceWarning after %j is %j', (override, expected) => {
   const cost = { amountMinor: 1200, currency: 'USD' };
   expect(findPriceWarning(terms, { ...terms, ...override }, cost)).toBe(expected);

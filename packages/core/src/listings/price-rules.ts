@@ -34,20 +34,26 @@ export function applyPrice<Terms extends ListingTerms>(terms: Terms, priceMinor:
   };
 }
 
-type PriceTerms = Partial<Pick<ListingTerms, 'priceMinor' | 'floorPriceMinor' | 'autoAccept'>>;
+type PriceTerms = Partial<
+  Pick<ListingTerms, 'priceMinor' | 'floorPriceMinor' | 'autoAccept' | 'autoCounterMinor'>
+>;
 
 function getAskingPrice(terms: PriceTerms): number | null {
   return terms.priceMinor ?? null;
 }
 
 function getLowestPrice(terms: PriceTerms): number | null {
-  return (terms.autoAccept ? terms.floorPriceMinor : terms.priceMinor) ?? null;
+  return (
+    (terms.autoAccept ? terms.floorPriceMinor : (terms.autoCounterMinor ?? terms.priceMinor)) ??
+    null
+  );
 }
 
 /**
  * Describes a new price that is probably a mistake: below `cost`, or less than half the previous
- * one. With automatic acceptance, the floor counts as a price. Currencies compare at face value,
- * which is close enough for USD, EUR and GBP to detect a misplaced digit.
+ * one. An automatic counter counts as a price, and so does the floor with automatic acceptance.
+ * Currencies compare at face value, which is close enough for USD, EUR and GBP to detect a
+ * misplaced digit.
  */
 export function findPriceWarning(
   before: PriceTerms | null,

@@ -4,7 +4,7 @@ export const SCOPE_DESCRIPTIONS: Record<ApiScope, { label: string; description: 
   read: { label: 'Read', description: 'See names, DNS, orders and inquiries, and search.' },
   domains: {
     label: 'Domain settings',
-    description: 'Change auto-renew, groups and notes, and lock names.',
+    description: 'Change auto-renew, groups, notes and costs. Import and lock names.',
   },
   dns: { label: 'DNS', description: 'Edit DNS records and forwarding.' },
   nameservers: { label: 'Nameservers', description: 'Point names at other nameservers.' },

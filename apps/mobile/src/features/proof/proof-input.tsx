@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { FormTextField } from '@/ui/form/form-fields';
 import type { SchemaForm } from '@/ui/form/use-schema-form';
 import { Notice } from '@/ui/notice';
+import { useRecoveryHoldText } from './account-policy';
 import { PasswordField, TotpCodeField } from './credential-fields';
 import type { ProofMethod } from './proof-methods';
 
@@ -16,6 +17,7 @@ interface ProofInputProps {
 }
 
 export function ProofInput({ method, ...props }: ProofInputProps): ReactNode {
+  const recoveryHoldText = useRecoveryHoldText();
   switch (method) {
     case 'biometric':
       return (
@@ -50,7 +52,7 @@ export function ProofInput({ method, ...props }: ProofInputProps): ReactNode {
           label={
             method === 'recoveryCode' ? 'Recovery code' : 'Recovery code for the authenticator'
           }
-          hint="Each code works once. Afterwards, names can't leave your account for 72 hours."
+          hint={`Each code works once. Afterwards, names can't leave your account for ${recoveryHoldText}.`}
           autoCapitalize="characters"
           autoComplete="off"
           monospace

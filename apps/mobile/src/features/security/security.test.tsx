@@ -5,6 +5,8 @@ import { ApiTokensScreen } from '@/features/api-tokens/api-tokens-screen';
 import { AuthCodeExportSheet } from '@/features/auth-codes/auth-code-export-sheet';
 import { AuthCodeRow } from '@/features/auth-codes/auth-code-row';
 import { ReauthenticationSheet } from '@/features/proof/reauthentication-sheet';
+import { ResetPasswordScreen } from '@/features/sign-in/reset-password-screen';
+import { SignInScreen } from '@/features/sign-in/sign-in-screen';
 import { BiometricError } from '@/platform/biometrics-types';
 import { DevicesScreen } from './devices-screen';
 import { SecurityLogScreen } from './security-log-screen';
@@ -175,4 +177,18 @@ test('a new API token has the chosen scopes and is shown', async () => {
     scopes: ['read', 'dns'],
     expiresInDays: 90,
   });
+});
+
+test("the sign-in screens follow the server's policy", async () => {
+  await renderScreen(
+    <>
+      <SignInScreen />
+      <ResetPasswordScreen />
+    </>,
+    {
+      api: { 'GET /v1/auth/policy': { isSignUpEnabled: false, recoveryHoldHours: 24 } },
+    },
+  );
+  expect(await screen.findByText(/for 24 hours afterwards/)).toBeOnTheScreen();
+  expect(screen.queryByText('Create an account')).toBeNull();
 });

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { signOut } from '@/api/session';
 import { publicApi } from '@/api/transport';
+import { useRecoveryHoldText } from '@/features/proof/account-policy';
 import { PasswordField } from '@/features/proof/credential-fields';
 import { usePlatform } from '@/platform/platform-context';
 import { Button } from '@/ui/button';
@@ -14,6 +15,7 @@ import { useLinkToken } from './use-link-token';
 export function ResetPasswordScreen(): ReactNode {
   const token = useLinkToken();
   const { toasts } = usePlatform();
+  const recoveryHoldText = useRecoveryHoldText();
   const form = useSchemaForm({
     schema: passwordResetSchema,
     defaultValues: { password: '' },
@@ -27,7 +29,7 @@ export function ResetPasswordScreen(): ReactNode {
   return (
     <AuthFrame
       title="Choose a new password"
-      description="This signs out every device and revokes your API tokens. Names can't leave your account for 72 hours afterwards."
+      description={`This signs out every device and revokes your API tokens and calendar link. Names can't leave your account for ${recoveryHoldText} afterwards.`}
     >
       <PasswordField form={form} name="password" label="New password" isNew autoFocus />
       <FormError form={form} />

@@ -1,8 +1,10 @@
 import { signInSchema } from '@domain-manager/core/accounts/credential-schemas';
+import { useQuery } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { getClientOptions, saveSessionTokens } from '@/api/session';
 import { publicApi } from '@/api/transport';
+import { accountPolicyQuery } from '@/features/proof/account-policy';
 import { EmailField, PasswordField } from '@/features/proof/credential-fields';
 import { LockoutNotice, useLockout } from '@/features/proof/lockout';
 import { Button } from '@/ui/button';
@@ -16,6 +18,7 @@ export function SignInScreen(): ReactNode {
   const params = useLocalSearchParams<{ next?: string }>();
   const [challenge, setChallenge] = useState<SignInChallenge>();
   const { remainingTime, catchLockout } = useLockout();
+  const isSignUpEnabled = useQuery(accountPolicyQuery).data?.isSignUpEnabled ?? true;
 
   async function signIn(credentials: { email: string; password: string }): Promise<void> {
     const result = await publicApi.post('/v1/auth/sign-in', {
@@ -43,11 +46,13 @@ export function SignInScreen(): ReactNode {
       <FormError form={form} />
       <SubmitButton form={form} label="Sign in" requiresNetwork={false} />
       <Row justify="space-between" wrap>
-        <Button
-          variant="link"
-          label="Create an account"
-          onPress={() => router.replace({ pathname: '/sign-up', params })}
-        />
+        {isSignUpEnabled && (
+          <Button
+            variant="link"
+            label="Create an account"
+            onPress={() => router.replace({ pathname: '/sign-up', params })}
+          />
+        )}
         <Button
           variant="link"
           label="Forgot password?"

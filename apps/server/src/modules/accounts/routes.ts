@@ -1,4 +1,5 @@
 import { proofSchema } from '@domain-manager/core/accounts/proof-schema';
+import { pick } from 'es-toolkit';
 import { z } from 'zod';
 import type { Context } from '../../infrastructure/context';
 import type { Api } from '../../infrastructure/http/api';
@@ -8,10 +9,26 @@ import { exportAccountData } from './export-account-data';
 import { verifyFreshProof } from './factors/verify-proof';
 import { getRecentSessionActor, getSessionActor } from './guards';
 import { listSecurityEvents, securityEventSchema } from './list-security-events';
+import { accountSettings } from './settings';
 
 const tags = ['Account'];
 
 export function registerAccountRoutes(api: Api, context: Context): void {
+  api.get(
+    '/v1/auth/policy',
+    {
+      config: { public: true },
+      schema: {
+        summary: 'Get the settings that the sign-in screens state',
+        tags,
+        response: {
+          200: z.object({ isSignUpEnabled: z.boolean(), recoveryHoldHours: z.number() }),
+        },
+      },
+    },
+    () => pick(context.getSettings(accountSettings), ['isSignUpEnabled', 'recoveryHoldHours']),
+  );
+
   api.get(
     '/v1/security/events',
     {

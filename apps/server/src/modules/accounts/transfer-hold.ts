@@ -2,8 +2,12 @@ import { addHours } from 'date-fns';
 import type { Context } from '../../infrastructure/context';
 import type { Transaction } from '../../infrastructure/database/database';
 import { ProblemError } from '../../infrastructure/http/problem';
+import { defineTask } from '../../infrastructure/queue/tasks';
 import { formatUtcTime } from './format-utc-time';
 import { accountSettings } from './settings';
+
+/** Handled by the transfers module, which rejects the user's pending transfers out. */
+export const recheckTransfersOutTask = defineTask<{ userId: string }>('recheck-transfers-out');
 
 /** Prevents names from leaving the account after a password reset or a recovery code. */
 export async function startTransferHold(
@@ -17,6 +21,7 @@ export async function startTransferHold(
     .set({ transferHoldUntil: addHours(context.clock.now(), recoveryHoldHours) })
     .where('id', '=', userId)
     .execute();
+  await recheckTransfersOutTask.enqueue(transaction, { userId });
 }
 
 /** Returns the end of the user's hold, or null if none is in effect. */

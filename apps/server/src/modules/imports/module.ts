@@ -1,4 +1,6 @@
 import type { ServerModule } from '../../infrastructure/server-module';
+import { passwordResetHooks } from '../accounts/credentials/reset-password';
+import { revokeCalendarFeed } from './calendar/revoke-calendar-feed';
 import { registerCalendarRoutes } from './calendar/routes';
 import { registerExportRoutes } from './exports/routes';
 import { registerImportRoutes } from './import-routes';
@@ -12,5 +14,5 @@ export const importsModule: ServerModule = {
     registerExportRoutes,
     registerCalendarRoutes,
   ],
-  extensions: [portfolioPreviewer],
+  extensions: [portfolioPreviewer, passwordResetHooks.provide(revokeCalendarFeed)],
 };

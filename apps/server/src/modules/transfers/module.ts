@@ -1,5 +1,6 @@
 import type { ServerModule } from '../../infrastructure/server-module';
 import { accountDeletionHooks } from '../accounts/delete-account';
+import { recheckTransfersOutTask } from '../accounts/transfer-hold';
 import { publishRegistrantsTask } from '../contacts/tasks';
 import { domainActions } from '../domains/changes/domain-action';
 import { domainTransitionHooks } from '../domains/domain-transitions';
@@ -10,6 +11,7 @@ import { enqueueTransferSyncs, syncTransfersIn } from './incoming/sync-transfers
 import { transferPreviewer } from './incoming/transfer-previewer';
 import { summarizeTransfers } from './list-transfers';
 import { completeTransfersOut } from './outgoing/close-transfers-out';
+import { recheckTransfersOut } from './outgoing/recheck-transfers-out';
 import { registerTransferOutRoutes } from './outgoing/routes';
 import { expirePushes } from './pushes/close-push';
 import { registerPushRoutes } from './pushes/routes';
@@ -33,6 +35,7 @@ export const transfersModule: ServerModule = {
     syncTransfersInTask.createHandler(syncTransfersIn),
     configureDomainsTask.createHandler(configureDomains),
     publishRegistrantsTask.createHandler(publishRegistrants),
+    recheckTransfersOutTask.createHandler(recheckTransfersOut),
   ],
   schedules: [
     { name: 'enqueue-transfer-syncs', cron: '20 * * * *', run: enqueueTransferSyncs },

@@ -1,5 +1,7 @@
 import { sql } from 'kysely';
 import type { Context } from '../../../infrastructure/context';
+import type { Transaction } from '../../../infrastructure/database/database';
+import { defineExtensionPoint } from '../../../infrastructure/extensions';
 import { enqueueMail } from '../../../infrastructure/mail/outbox';
 import { defineTask } from '../../../infrastructure/queue/tasks';
 import { consumeRateLimit } from '../../../infrastructure/rate-limit';
@@ -11,6 +13,10 @@ import { startTransferHold } from '../transfer-hold';
 import { replacePasswordHash } from './change-password';
 import { hashPassword } from './password-hash';
 import { requireStrongPassword } from './password-strength';
+
+/** Revokes another module's credentials, in the transaction of a password reset. */
+export const passwordResetHooks =
+  defineExtensionPoint<(transaction: Transaction, userId: string) => Promise<void>>();
 
 const sendResetLinkTask = defineTask<{ email: string }>('send-password-reset-link');
 
@@ -70,6 +76,9 @@ export async function resetPassword(
       .where('id', '=', userId)
       .execute();
     await transaction.deleteFrom('apiTokens').where('userId', '=', userId).execute();
+    for (const runHook of context.getExtensions(passwordResetHooks)) {
+      await runHook(transaction, userId);
+    }
     await startTransferHold(context, transaction, userId);
     await recordSecurityEvent(
       context,

@@ -3,7 +3,9 @@ import type { Context } from '../../../infrastructure/context';
 import type { Api } from '../../../infrastructure/http/api';
 import { createNotFoundError } from '../../../infrastructure/http/problem';
 import { generateToken, hashToken } from '../../../infrastructure/secret-tokens';
+import { requireRecentAuthentication } from '../../accounts/guards';
 import { renderCalendar } from './render-calendar';
+import { revokeCalendarFeed } from './revoke-calendar-feed';
 
 const tags = ['Exports'];
 const FEED_PATH = '/v1/exports/expiries.ics';
@@ -42,7 +44,10 @@ export function registerCalendarRoutes(api: Api, context: Context): void {
         response: { 200: z.object({ url: z.string() }) },
       },
     },
-    async ({ userId }) => {
+    async (request) => {
+      // The link outlives the session that creates it.
+      requireRecentAuthentication(request);
+      const { userId } = request;
       const token = generateToken();
       const feed = { userId, tokenHash: hashToken(token), createdAt: context.clock.now() };
       await database.runAsUser(userId, (transaction) =>
@@ -60,9 +65,7 @@ export function registerCalendarRoutes(api: Api, context: Context): void {
     '/v1/calendar-feed',
     { schema: { summary: 'Revoke the calendar link', tags, response: { 204: z.null() } } },
     async ({ userId }, reply) => {
-      await database.runAsUser(userId, (transaction) =>
-        transaction.deleteFrom('calendarFeeds').where('userId', '=', userId).execute(),
-      );
+      await database.runAsUser(userId, (transaction) => revokeCalendarFeed(transaction, userId));
       return reply.status(204).send(null);
     },
   );

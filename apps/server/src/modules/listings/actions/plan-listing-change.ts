@@ -22,6 +22,7 @@ function isEasierToBuy(previous: ListingFields, listing: ListingFields): boolean
     !previous.active ||
     previous.currency !== listing.currency ||
     (previous.method !== listing.method && listing.method !== 'make_offer') ||
+    (listing.method === 'lease_to_own' && listing.leaseMonthCount > previous.leaseMonthCount) ||
     (listing.autoAccept && !previous.autoAccept) ||
     (['priceMinor', 'floorPriceMinor', 'autoCounterMinor'] as const).some(
       (name) => (listing[name] ?? Infinity) < (previous[name] ?? Infinity),
