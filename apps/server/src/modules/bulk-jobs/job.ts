@@ -1,5 +1,5 @@
 import type { ItemRateLimit } from '@domain-manager/core/bulk/estimate-duration';
-import { sql, type Selectable, type SelectQueryBuilder, type Updateable } from 'kysely';
+import type { Selectable, SelectQueryBuilder, Updateable } from 'kysely';
 import { acquireAdvisoryLock } from '../../infrastructure/database/advisory-lock';
 import type { Transaction } from '../../infrastructure/database/database';
 import type { BulkJobs, DB } from '../../infrastructure/database/schema.generated';
