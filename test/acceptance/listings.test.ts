@@ -36,6 +36,43 @@ test('a name is listed, repriced in place, and repriced from a list with a warni
   await pollLandingPage().toContain('$520<');
 });
 
+test('names are listed, priced, repriced by a percentage and delisted in bulk', async ({
+  page,
+  server,
+}) => {
+  const names = ['bulk-sale-alder.com', 'bulk-sale-birch.net'];
+  const seller = await server.createAccount({ names });
+  const priceField = page.getByRole('textbox', { name: 'Price', exact: true });
+  async function openAction(title) {
+    await page.goto('/domains');
+    await getButton(page, 'Select').click();
+    for (const name of names)
+      await page.getByTestId('domain-row').filter({ hasText: name }).click();
+    await getButton(page, 'Bulk update').click();
+    await getButton(page, title).click();
+  }
+  async function confirmAndListPrices() {
+    await getButton(page, 'Review changes').click();
+    await getButton(page, 'Confirm 2 changes').click();
+    await expect(page.getByText('Finished')).toBeVisible();
+    return (await seller.get('/v1/listings')).body.items.map(({ priceMinor }) => priceMinor);
+  }
+
+  await openAs(page, seller);
+  await openAction(/^List for sale/);
+  await priceField.fill('2,500');
+  expect(await confirmAndListPrices()).toEqual([250_000, 250_000]);
+  await openAction(/^Set a price/);
+  await priceField.fill('3000');
+  expect(await confirmAndListPrices()).toEqual([300_000, 300_000]);
+  await openAction(/^Change prices/);
+  await page.getByRole('radio', { name: 'Lower prices' }).click();
+  await page.getByLabel('Percentage', { exact: true }).fill('10');
+  expect(await confirmAndListPrices()).toEqual([270_000, 270_000]);
+  await openAction(/^Stop selling/);
+  expect(await confirmAndListPrices()).toEqual([]);
+});
+
 test('every landing theme is accessible, fits a phone and makes no further request', async ({
   page,
   server,

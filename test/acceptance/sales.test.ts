@@ -137,7 +137,7 @@ test('a stranger goes from the landing page to the claim, and the seller is paid
   });
 });
 
-test('a user finds a name in the marketplace, makes an offer, and buys it through the cart', async ({
+test('a user finds a name in the marketplace and in search, makes an offer, and buys it through the cart', async ({
   page,
   server,
 }) => {
@@ -148,6 +148,12 @@ test('a user finds a name in the marketplace, makes an offer, and buys it throug
   await page.getByLabel('Search names for sale').fill(name);
   await expect(getText(page, '1 name')).toBeVisible();
   await getButton(page, new RegExp(name)).click();
+  await expect(page).toHaveURL(`/marketplace/${name}`);
+
+  await page.goto('/search');
+  await page.getByLabel('Name or keyword').fill(name);
+  await page.getByLabel('Name or keyword').press('Enter');
+  await getButton(page, `View the listing of ${name}`).click();
   await getButton(page, 'Make offer').click();
   await page.getByLabel('Offer in USD').fill('700');
   await getButton(page, 'Send offer').click();

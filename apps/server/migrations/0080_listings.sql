@@ -41,4 +41,6 @@ CREATE TABLE listings (
   CONSTRAINT listings_price_by_method CHECK (NOT active OR method = 'make_offer' OR price_minor IS NOT NULL)
 ) WITH (fillfactor = 70);
 CREATE UNIQUE INDEX listings_active_name ON listings (name) WHERE active;
+-- Serves the market's default order. Prices have no index, so that repricing updates none.
+CREATE INDEX listings_active_created_at ON listings (created_at DESC, name) WHERE active;
 CALL enable_user_policy('listings');

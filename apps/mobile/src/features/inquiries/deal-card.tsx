@@ -1,6 +1,7 @@
 import { formatAskingPrice } from '@domain-manager/core/listings/listing';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { api } from '@/api/client';
 import { usePlatform } from '@/platform/platform-context';
 import { useApiMutation } from '@/query/use-api-mutation';
@@ -16,6 +17,9 @@ import type { InquiryThread } from './inquiry-queries';
 import { ProceedsSummary } from './proceeds-summary';
 import { ProposalSheet, type ProposalDraft } from './proposal-sheet';
 
+/** In a narrower window, the checkout button's label would wrap if it included the price. */
+const PRICE_LABEL_MIN_WIDTH = 375;
+
 function describeOffer({ offerMinor, currency, listing }: InquiryThread): string {
   if (listing.priceMinor === null || listing.currency !== currency) return 'Latest offer';
   return `Latest offer, ${Math.round((100 * offerMinor) / listing.priceMinor)}% of asking`;
@@ -27,6 +31,10 @@ export function DealCard({ thread }: { thread: InquiryThread }): ReactNode {
   const { clipboard } = usePlatform();
   const [draft, setDraft] = useState<ProposalDraft>();
   const { id, checkoutLink, offerMinor, saleId, saleRestriction } = thread;
+  const checkoutLabel =
+    useWindowDimensions().width < PRICE_LABEL_MIN_WIDTH
+      ? 'Send checkout'
+      : `Send checkout · ${formatAskingPrice(offerMinor, thread.currency)}`;
   const copyLink = useApiMutation({
     mutationFn: async () => {
       const { url } = await api.get('/v1/inquiries/{id}/checkout-links/open', {
@@ -80,7 +88,7 @@ export function DealCard({ thread }: { thread: InquiryThread }): ReactNode {
           <Button
             fill
             variant="primary"
-            label={`Send checkout · ${formatAskingPrice(offerMinor, thread.currency)}`}
+            label={checkoutLabel}
             requiresNetwork
             onPress={() => setDraft({ kind: 'checkout', amountMinor: offerMinor })}
           />

@@ -77,9 +77,12 @@ function ListingDetails({ listing, onEdit }: { listing: Listing; onEdit: () => v
       )}
       <StatTiles
         tiles={[
-          { label: 'views', value: formatCount(listing.viewCount) },
           {
-            label: 'offers',
+            label: listing.viewCount === 1 ? 'view' : 'views',
+            value: formatCount(listing.viewCount),
+          },
+          {
+            label: listing.offerCount === 1 ? 'offer' : 'offers',
             value: formatCount(listing.offerCount),
             onPress: () => router.dismissTo(`/inquiries?name=${listing.name}`),
           },

@@ -1,7 +1,4 @@
-import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
-import { createDevServer } from '../../../../../dev/create-dev-server';
-import { createDevEnvironment } from '../../../../../dev/dev-environment';
-import { findFreePort } from '../../../../../dev/start-temporary-server';
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import {
   enableSecurityMode,
   generateTotpCode,
@@ -10,7 +7,8 @@ import {
   getMailSubjects,
   signIn,
 } from '../../../../../test/support/accounts';
-import { createHttpClient, startTestServer } from '../../../../../test/support/test-server';
+import { startSecondInstance } from '../../../../../test/support/start-second-instance';
+import { startTestServer } from '../../../../../test/support/test-server';
 import { createEncryption } from '../../infrastructure/encryption';
 import { reencryptSecrets } from '../../infrastructure/reencrypt-secrets';
 
@@ -21,22 +19,6 @@ beforeAll(async () => {
   server = await startTestServer();
 });
 afterAll(() => server.stop());
-
-/** Starts another API instance that shares nothing with `server` but the database. */
-async function startSecondInstance(environment = {}) {
-  const instance = await createDevServer({
-    environment: {
-      ...createDevEnvironment(server.context.configuration.databaseUrl, await findFreePort()),
-      INBOUND_SMTP_PORT: String(await findFreePort()),
-      ...environment,
-    },
-    providers: { mailer: server.context.mailer },
-  });
-  await instance.startApi();
-  onTestFinished(() => instance.stop());
-  const url = instance.context.configuration.publicUrl;
-  return { ...instance, url, anonymous: createHttpClient(url) };
-}
 
 async function createProtectedAccount(mode) {
   const account = await server.createAccount();
@@ -208,7 +190,7 @@ describe('recovery codes', () => {
 describe('lockout', () => {
   test('20 parallel wrong codes on two instances get five attempts and a 15-minute lock', async () => {
     const account = await createProtectedAccount('totp');
-    const instances = [server, await startSecondInstance()];
+    const instances = [server, await startSecondInstance(server)];
     const body = {
       ...(await signIn(server, account)).body,
       totpCode: generateWrongTotpCode(account.secret),
@@ -259,7 +241,9 @@ describe('lockout', () => {
 
 describe('configuration', () => {
   test('the address limit uses the address that the trusted proxy appended, by IPv6 prefix', async () => {
-    const { anonymous } = await startSecondInstance({ AUTH_REQUEST_LIMIT_PER_ADDRESS: '1' });
+    const { anonymous } = await startSecondInstance(server, {
+      AUTH_REQUEST_LIMIT_PER_ADDRESS: '1',
+    });
     const statuses = [];
     for (const addresses of [
       '192.0.2.1',
@@ -280,7 +264,7 @@ describe('configuration', () => {
   });
 
   test('closed sign-up still lets existing users sign in', async () => {
-    const instance = await startSecondInstance({ SIGN_UP_ENABLED: 'false' });
+    const instance = await startSecondInstance(server, { SIGN_UP_ENABLED: 'false' });
     const account = await server.createAccount();
     const { body } = await instance.anonymous.post('/v1/auth/sign-up', {
       email: 'closed@example.com',
@@ -299,7 +283,9 @@ describe('configuration', () => {
     const [oldKey] = server.context.configuration.encryptionKeys;
     const newKey = Buffer.alloc(32, 'rotated').toString('base64');
 
-    const { context } = await startSecondInstance({ ENCRYPTION_KEYS: `${newKey},${oldKey}` });
+    const { context } = await startSecondInstance(server, {
+      ENCRYPTION_KEYS: `${newKey},${oldKey}`,
+    });
     expect(await reencryptSecrets(context)).toBeGreaterThanOrEqual(2);
     expect(await reencryptSecrets(context)).toBe(0);
 

@@ -31,7 +31,6 @@ function completeUpdate(domain: Domain, update: DomainUpdate, now: Date): Domain
   if (isPastStatus(status)) return { ...PAST_RECORD_FIELDS, leftAt: now, ...update };
   if (status === 'leased') return { ...update, underLease: true };
   if (status !== 'active') return update;
-  if (domain.status === 'leased') return { ...update, underLease: false };
   return (update.underLease ?? domain.underLease) ? { ...update, status: 'leased' } : update;
 }
 
@@ -101,7 +100,7 @@ export async function applyDomainUpdates(
 /**
  * Changes domains on behalf of the system: checks status transitions, records history, tells the
  * app and runs the transition hooks. It calls no registry and ignores reservations.
- * Status `active` ends a lease, except that an expired name under lease becomes `leased` again.
+ * Only `underLease: false` ends a lease; without it, status `active` is stored as `leased`.
  */
 export async function updateDomains(
   context: Context,

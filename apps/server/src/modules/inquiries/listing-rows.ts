@@ -7,6 +7,7 @@ import { findDepartureRestrictions } from '../domains/find-departure-restriction
 import { findDomains } from '../domains/read-domains';
 import type { Refusal } from '../domains/restrictions';
 import { findExternalSaleRestriction } from '../external-domains/sale-restrictions';
+import { isPublicListing } from '../listings/listing';
 
 /** Includes the private floor price, so it must not be passed to a buyer's page or response. */
 export type Listing = Selectable<Listings> & {
@@ -41,7 +42,7 @@ export function findActiveListing(
 ): Promise<Listing | undefined> {
   return selectListings(transaction)
     .where('name', '=', name)
-    .where('active', '=', true)
+    .where(isPublicListing)
     .executeTakeFirst();
 }
 

@@ -21,6 +21,10 @@ export interface StoredListing extends ListingFields {
   purchasableAt: Date | null;
 }
 
+/** Matches the rows of `listings` that a buyer may see. Requires the system scope. */
+export const isPublicListing = sql<boolean>`(listings.active AND NOT EXISTS (
+  SELECT FROM users WHERE users.id = listings.user_id AND users.suspended_at IS NOT NULL))`;
+
 export const DELISTED_FIELDS = {
   active: false,
   showsLandingPage: false,

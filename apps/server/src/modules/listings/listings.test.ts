@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { planBulkJob, revertBulkJob, runBulkJob } from '../../../../../test/support/run-bulk-job';
 import { requestHost } from '../../../../../test/support/request-host';
+import { startSecondInstance } from '../../../../../test/support/start-second-instance';
 import { startTestServer } from '../../../../../test/support/test-server';
 import { updateDomains } from '../domains/update-domains';
 
@@ -308,6 +309,18 @@ describe('landing pages', () => {
     await seller.delete(`/v1/domains/${seller.name}/listing`);
     await pollPage().toContain('no website');
     expect((await server.anonymous.get(`/market/${seller.name}`)).status).toBe(404);
+  });
+
+  test('show a single or bulk price change on a second instance', async () => {
+    const seller = await createSeller();
+    const { anonymous } = await startSecondInstance(server);
+    const getPage = async () => (await anonymous.get(`/market/${seller.name}`)).body;
+    await seller.saveListing();
+    expect(await getPage()).toContain('$4,800');
+    await seller.saveListing({ priceMinor: 510_000 });
+    await expect.poll(getPage).toContain('$5,100');
+    await runBulkJob(seller, seller.names, 'adjust_price', { percent: 10 });
+    await expect.poll(getPage).toContain('$5,610');
   });
 
   test('count views, but not crawlers, HEAD requests or files', async () => {

@@ -4,6 +4,7 @@ import type { ListingTerms } from '@domain-manager/core/listings/listing';
 import { INITIAL_SALE_DEFAULTS } from '@domain-manager/core/listings/listing-schemas';
 import type { Transaction } from '../../infrastructure/database/database';
 import { getForwarding, readForwardingChain } from '../dns/forwarding';
+import { isPublicListing } from '../listings/listing';
 
 /** What a buyer may see of a listing, with the seller's defaults applied. */
 export interface PublicListing extends Omit<
@@ -25,7 +26,6 @@ export async function readPublicListing(
 ): Promise<(PublicListing & { id: string; userId: string }) | undefined> {
   return transaction
     .selectFrom('listings')
-    .innerJoin('users', 'users.id', 'listings.userId')
     .leftJoin('saleDefaults', 'saleDefaults.userId', 'listings.userId')
     .select(({ fn, val }) => [
       'listings.id',
@@ -42,8 +42,7 @@ export async function readPublicListing(
         .as('theme'),
     ])
     .where('listings.name', '=', name)
-    .where('listings.active', '=', true)
-    .where('users.suspendedAt', 'is', null)
+    .where(isPublicListing)
     .executeTakeFirst();
 }
 

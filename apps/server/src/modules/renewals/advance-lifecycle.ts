@@ -48,8 +48,9 @@ const EXPIRY_STAGES: ExpiryStage[] = [
     apply: (context, cycles) => setStatus(context, cycles, 'expired'),
   },
   {
-    isDue: ({ status, graceEndsAt, orderedAt }, now) =>
-      status === 'expired' && graceEndsAt <= now && !orderedAt,
+    // The sales module renews a leased name, so it is never deleted.
+    isDue: ({ status, graceEndsAt, orderedAt, underLease }, now) =>
+      status === 'expired' && graceEndsAt <= now && !orderedAt && !underLease,
     apply: endGracePeriods,
   },
   {

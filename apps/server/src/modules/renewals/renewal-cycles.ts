@@ -9,7 +9,7 @@ import { getDomainDates, getWindowDays } from './settings';
 
 interface CycleRow extends Pick<
   Domain,
-  'userId' | 'name' | 'tld' | 'status' | 'autoRenew' | 'registrar'
+  'userId' | 'name' | 'tld' | 'status' | 'autoRenew' | 'registrar' | 'underLease'
 > {
   domainId: string;
   expiresAt: Date;
@@ -40,7 +40,7 @@ export async function listCycles(
 ): Promise<RenewalCycle[]> {
   const { rows } = await sql<CycleRow>`
     SELECT domains.user_id, domains.id AS domain_id, domains.expires_at,
-      name, tld, status, auto_renew, registrar, payment_profile_id, failure_reason,
+      name, tld, status, auto_renew, registrar, under_lease, payment_profile_id, failure_reason,
       coalesce(attempt_count, 0) AS attempt_count, coalesce(reminder_count, 0) AS reminder_count,
       (SELECT max(orders.created_at)
        FROM order_items AS item JOIN orders ON orders.id = item.order_id

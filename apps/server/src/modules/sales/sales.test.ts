@@ -1,19 +1,22 @@
-import { addHours } from 'date-fns';
-import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { addHours, addYears, differenceInDays } from 'date-fns';
+import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
+import { SAMPLE_CONTACT } from '../../../../../dev/seed/seed-contact';
 import { createMarketDriver } from '../../../../../test/support/market';
 import { addToCart, orderNames, readOrder } from '../../../../../test/support/orders';
 import { startTestServer } from '../../../../../test/support/test-server';
-
+import { setAccountSuspended } from '../accounts/suspend-account';
 import { collectLease } from './leases/collect-lease';
 import { refundSaleByName } from './refund-sale';
 
 let server;
 let market;
 
-beforeAll(async () => {
+async function startMarketServer() {
   server = await startTestServer();
   market = createMarketDriver(server);
-});
+}
+
+beforeAll(startMarketServer);
 afterAll(() => server.stop());
 
 const SOLD_FOR_500 = { gateway_cash: 50000, seller_payable: -47500, marketplace_fees: -2500 };
@@ -37,6 +40,10 @@ async function getHolderRow(name) {
   ]);
   expect(rows).toHaveLength(1);
   return rows[0];
+}
+
+function advanceClockTo(time) {
+  return server.advanceClock({ seconds: (new Date(time) - server.context.clock.now()) / 1000 + 1 });
 }
 
 /** Returns the amounts that the gateway moved while `action` ran. */
@@ -93,6 +100,29 @@ describe('payment and delivery', () => {
     expect(Math.round(holdDayCount)).toBe(60);
     const token = await market.getClaimToken(inquiry.email);
     expect((await seller.post('/v1/claims', { token })).body.code).toBe('claim_claimed');
+  });
+
+  test("a sale removes the seller's contact from the registry, and a claim adds the buyer's", async () => {
+    const { registry } = server.fakes;
+    const listing = await market.listName();
+    const sellerContact = { ...SAMPLE_CONTACT, email: 'seller-contact@example.com' };
+    await registry.updateDomain(listing.name, {
+      contacts: { registrant: sellerContact, privacy: true },
+    });
+    const getRegistrantEmail = async () =>
+      (await registry.readDomain(listing.name)).contacts.registrant.email;
+    const inquiry = await market.sendCheckout(listing);
+    await market.payLink(inquiry.link);
+    expect(await getRegistrantEmail()).not.toBe(sellerContact.email);
+
+    const buyer = await server.createAccount();
+    await server.queryRows('UPDATE contacts SET details = details || $2 WHERE user_id = $1', [
+      buyer.userId,
+      { email: buyer.email },
+    ]);
+    await buyer.post('/v1/claims', { token: await market.getClaimToken(inquiry.email) });
+    await server.waitForTasks();
+    expect(await getRegistrantEmail()).toBe(buyer.email);
   });
 
   test('twenty buyers who pay at once give one owner and one charge', async () => {
@@ -251,6 +281,21 @@ describe('market and cart', () => {
     ]);
   });
 
+  test("a suspended seller's name is not offered anywhere", async () => {
+    const { seller, name } = await market.listName();
+    const buyer = await server.createAccount();
+    await server.context.database.runAsSystem((transaction) =>
+      setAccountSuspended(server.context, transaction, seller.userId, true),
+    );
+    const offer = { email: 'suspended@example.com', offerMinor: 40000, message: '' };
+    expect((await buyer.get(`/v1/market?nameContains=${name}`)).body.items).toEqual([]);
+    expect((await buyer.post(`/v1/market/${name}/offers`, offer)).status).toBe(404);
+    expect((await buyer.get(`/market/${name}`)).status).toBe(404);
+    expect((await buyer.get(`/v1/search?query=${name}&tlds=com`)).body.items).toMatchObject([
+      { available: false, source: 'registry' },
+    ]);
+  });
+
   test('one order buys from two sellers, and one of the sales is refunded', async () => {
     const [kept, refunded] = [
       await market.listName({ priceMinor: 50000 }),
@@ -352,11 +397,11 @@ describe('payouts, refunds and disputes', () => {
 });
 
 describe('lease to own', () => {
-  async function startLease() {
+  async function startLease(leaseMonthCount = 4) {
     const listing = await market.listName({
       method: 'lease_to_own',
       priceMinor: 100001,
-      leaseMonthCount: 4,
+      leaseMonthCount,
     });
     const email = `lessee-${listing.name}@example.com`;
     const { location } = await market.submitForm(`/market/${listing.name}/lease`, {
@@ -448,9 +493,7 @@ describe('lease to own', () => {
     const { seller, buyer, name, path, email } = lease;
     await declineCard(lease);
     const { dueAt } = (await buyer.get(path)).body.nextInstallment;
-    await server.advanceClock({
-      seconds: (new Date(dueAt) - server.context.clock.now()) / 1000 + 1,
-    });
+    await advanceClockTo(dueAt);
     await server.advanceClock({ days: 13, hours: 23 });
     expect(await getDomainStatus(buyer, name)).toBe('leased');
     await server.advanceClock({ hours: 1 });
@@ -491,25 +534,96 @@ describe('lease to own', () => {
     await server.waitForTasks();
     expect((await buyer.get(path)).body).toMatchObject({ status: 'leasing', paidMinor: 50001 });
   });
-});
 
-test('an unclaimed name is renewed, and billed to the buyer after the claim', async () => {
-  const { name, inquiry } = await sellName();
-  const { expiresAt } = await getHolderRow(name);
-  await server.advanceClock({ days: 240 });
-  expect((await getHolderRow(name)).expiresAt.getUTCFullYear()).toBe(
-    expiresAt.getUTCFullYear() + 1,
-  );
-  expect(await market.getLedgerBalances(name)).toEqual(SOLD_FOR_500);
+  test('a renewal does not end the lease', async () => {
+    const { buyer, name } = await startLease();
+    expect((await orderNames(server, buyer, [name], { kind: 'renew' })).status).toBe('paid');
+    expect(await getDomainStatus(buyer, name)).toBe('leased');
+    expect((await buyer.patch(`/v1/domains/${name}`, { locked: false })).body.code).toBe(
+      'domain_leased',
+    );
+  });
 
-  await market.submitForm(`${inquiry.link.url}/claim-link`);
-  const buyer = await market.claimName(inquiry.email);
-  await server.advanceClock({ hours: 1 });
-  await server.advanceClock({ days: 8 });
-  const [{ renewPriceMinor }] = await server.queryRows(
-    "SELECT renew_price_minor FROM tlds WHERE code = 'com'",
-  );
-  expect((await market.getLedgerBalances(name)).domain_revenue).toBe(-renewPriceMinor);
-  expect(server.sentMail.filter(({ to }) => to.startsWith('escrow@'))).toEqual([]);
-  expect(await market.listMail(buyer.email, /We renewed/)).toHaveLength(1);
+  test('no installment is collected for a name that the registry has removed', async () => {
+    const { buyer, name, path } = await startLease();
+    await server.fakes.registry.updateDomain(name, null);
+    await server.advanceClock({ days: 2 });
+    await server.advanceClock({ days: 30 });
+    expect((await buyer.get(path)).body.paidMinor).toBe(25001);
+  });
+
+  describe('names in custody', () => {
+    // These tests advance the clock by months, which would process every earlier test's sales.
+    beforeEach(async () => {
+      await server.stop();
+      await startMarketServer();
+    });
+
+    test('an unclaimed name is renewed, and billed to the buyer after the claim', async () => {
+      const { name, inquiry } = await sellName();
+      const { expiresAt } = await getHolderRow(name);
+      await server.advanceClock({ days: 240 });
+      expect((await getHolderRow(name)).expiresAt.getUTCFullYear()).toBe(
+        expiresAt.getUTCFullYear() + 1,
+      );
+      expect(await market.getLedgerBalances(name)).toEqual(SOLD_FOR_500);
+
+      await market.submitForm(`${inquiry.link.url}/claim-link`);
+      const buyer = await market.claimName(inquiry.email);
+      await server.advanceClock({ hours: 1 });
+      await server.advanceClock({ days: 8 });
+      const [{ renewPriceMinor }] = await server.queryRows(
+        "SELECT renew_price_minor FROM tlds WHERE code = 'com'",
+      );
+      expect((await market.getLedgerBalances(name)).domain_revenue).toBe(-renewPriceMinor);
+      expect(server.sentMail.filter(({ to }) => to.startsWith('escrow@'))).toEqual([]);
+      expect(await market.listMail(buyer.email, /We renewed/)).toHaveLength(1);
+    });
+
+    test("a leased name without auto-renew is renewed before the provider's deadline", async () => {
+      server.fakes.registry.configure({ capabilities: { renewalLeadDays: 5 } });
+      const { buyer, name } = await startLease(24);
+      await buyer.patch(`/v1/domains/${name}`, { autoRenew: false });
+      const { expiresAt } = await getHolderRow(name);
+      await advanceClockTo(addHours(expiresAt, -6 * 24));
+      expect((await getHolderRow(name)).expiresAt).toEqual(expiresAt);
+      await advanceClockTo(addHours(expiresAt, -5 * 24 - 1));
+      expect(await getHolderRow(name)).toMatchObject({
+        status: 'leased',
+        expiresAt: addYears(expiresAt, 1),
+      });
+      expect(await market.listMail(buyer.email, /We renewed/)).toHaveLength(1);
+    });
+
+    test.each([
+      ['has put them into redemption', {}],
+      ['has renewed them automatically', { autoRenewRefundDays: 45 }],
+    ])('survive downtime after which the registry %s', async (_, capabilities) => {
+      server.fakes.registry.configure({ capabilities });
+      const [leased, autoRenewing] = [await startLease(24), await startLease(24)];
+      await leased.buyer.patch(`/v1/domains/${leased.name}`, { autoRenew: false });
+      const [unclaimed, frozen] = [await sellName(), await sellName()];
+      await market.claimName(frozen.inquiry.email);
+      await server.fakes.paymentGateway.openDispute(frozen.payment.paymentRef);
+      await advanceClockTo(addHours((await getHolderRow(leased.name)).expiresAt, 40 * 24));
+      await server.advanceClock({ hours: 1 });
+
+      for (const [{ name }, status] of [
+        [leased, 'leased'],
+        [autoRenewing, 'leased'],
+        [unclaimed, 'active'],
+        [frozen, 'active'],
+      ]) {
+        const row = await getHolderRow(name);
+        expect(row.status).toBe(status);
+        expect(differenceInDays(row.expiresAt, server.context.clock.now())).toBeCloseTo(325, -1);
+        expect((await server.fakes.registry.readDomain(name)).expiresAt).toBe(
+          row.expiresAt.getTime(),
+        );
+        expect(server.fakes.registry.calls).not.toContainEqual(
+          expect.objectContaining({ method: 'deleteDomain', name }),
+        );
+      }
+    });
+  });
 });

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import type { Transaction } from '../../infrastructure/database/database';
 import { createDomainCheck } from '../../interfaces/registry-results';
+import { isPublicListing } from '../listings/listing';
 import type { Tld } from '../tlds/read-tlds';
 import { createSearchResult, type SearchResult } from './search-result';
 
@@ -22,7 +23,7 @@ export async function findLocalResults(
       join
         .onRef('listings.userId', '=', 'domains.userId')
         .onRef('listings.domainId', '=', 'domains.id')
-        .on('listings.active', '=', true),
+        .on(isPublicListing),
     )
     .select(['domains.name', 'domains.tld', 'domains.userId', 'domains.renewalPriceMinor'])
     .select(['listings.priceMinor', 'listings.currency as listingCurrency'])

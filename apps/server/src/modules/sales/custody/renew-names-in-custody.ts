@@ -1,89 +1,122 @@
-import { utc } from '@date-fns/utc';
 import { calculateItemTotal } from '@domain-manager/core/pricing/calculate-total';
-import { addDays } from 'date-fns';
+import { subHours } from 'date-fns';
 import { sql } from 'kysely';
 import type { Context } from '../../../infrastructure/context';
+import type { Transaction } from '../../../infrastructure/database/database';
+import type { Domain } from '../../domains/domain';
+import { lockDomains } from '../../domains/read-domains';
 import { renewDomains } from '../../domains/renew-domains';
+import { restoreDomains } from '../../domains/restore-domains';
+import { updateDomains } from '../../domains/update-domains';
 import { quoteNames } from '../../tlds/quote-names';
-import { isInCustody } from '../sale-rows';
+import { isInCustody, type Sale } from '../sale-rows';
 import { billCustodyRenewals } from './bill-custody-renewals';
 
-const RENEWAL_LEAD_DAYS = 30;
+const RENEWAL_LEAD_HOURS = 30 * 24;
+/** Later than the lessee's last auto-renewal attempt, which is at least a day before the deadline. */
+const LEASED_RENEWAL_LEAD_HOURS = 12;
+const CALL_OPTIONS = { priority: 'background' } as const;
 
-async function requestDueRenewals(context: Context): Promise<void> {
-  const now = context.clock.now();
-  const domains = await context.database.runAsSystem((transaction) =>
+interface CustodyDomain
+  extends
+    Pick<Domain, 'id' | 'name' | 'tld' | 'status' | 'renewalPriceMinor'>,
+    Pick<Sale, 'claimedAt' | 'disputed'> {
+  saleId: string;
+  expiresAt: Date;
+}
+
+function listCustodyDomains(transaction: Transaction): Promise<CustodyDomain[]> {
+  return transaction
+    .selectFrom('sales')
+    .innerJoin('domains', 'domains.id', 'deliveredDomainId')
+    .select(['sales.id as saleId', 'claimedAt', 'disputed'])
+    .select([
+      'domains.id',
+      'domains.name',
+      'domains.status',
+      'tld',
+      'expiresAt',
+      'renewalPriceMinor',
+    ])
+    .where(isInCustody)
+    .where('domains.status', 'in', ['active', 'leased', 'expired', 'redemption'])
+    .$narrowType<{ expiresAt: Date }>()
+    .execute();
+}
+
+function isRenewalDue(context: Context, domain: CustodyDomain): boolean {
+  const { renewalLeadDays } = context.registry.getCapabilities(domain.tld);
+  const leadHours =
+    domain.claimedAt && !domain.disputed ? LEASED_RENEWAL_LEAD_HOURS : RENEWAL_LEAD_HOURS;
+  return subHours(domain.expiresAt, renewalLeadDays * 24 + leadHours) <= context.clock.now();
+}
+
+/** Stores a redemption that the registry began during downtime. Returns the resulting status. */
+async function syncRedemption(context: Context, domain: CustodyDomain): Promise<Domain['status']> {
+  const { id, name, status, expiresAt } = domain;
+  if (status === 'redemption' || expiresAt > context.clock.now()) return status;
+  const info = await context.registry.getDomainInfo(name, CALL_OPTIONS);
+  if (!info.ok || info.domain.phase !== 'redemption') return status;
+  return context.database.runAsSystem(async (transaction) => {
+    const [current] = await lockDomains(transaction, [id]);
+    if (current?.leftAt || current?.expiresAt?.getTime() !== expiresAt.getTime()) return status;
+    await updateDomains(context, transaction, [{ id, status: 'redemption' }]);
+    return 'redemption';
+  });
+}
+
+async function requestRenewal(context: Context, domain: CustodyDomain): Promise<void> {
+  const { saleId, id, name, tld, expiresAt, renewalPriceMinor } = domain;
+  const kind = (await syncRedemption(context, domain)) === 'redemption' ? 'restore' : 'renew';
+  const [quote] = await quoteNames(context, [
+    { name, tld, kind, years: 1, premiumRenewPriceMinor: renewalPriceMinor },
+  ]);
+  if (!quote?.ok) {
+    const error = new Error(`No ${kind} price for ${name}: ${quote?.code}`);
+    return context.reportError(error, { saleId });
+  }
+  const request = { domainId: id, amountMinor: calculateItemTotal({ ...quote, years: 1 }) };
+  await context.database.runAsSystem((transaction) =>
     transaction
-      .selectFrom('sales')
-      .innerJoin('domains', 'domains.id', 'deliveredDomainId')
-      .select([
-        'sales.id as saleId',
-        'domains.id',
-        'domains.name',
-        'tld',
-        'expiresAt',
-        'renewalPriceMinor',
-      ])
-      .where(isInCustody)
-      .where('domains.status', 'in', ['active', 'leased', 'expired'])
-      // A lessee gets every chance to renew first; the seller's name is rescued only at expiry.
-      .where(
-        'expiresAt',
-        '<=',
-        sql<Date>`CASE WHEN claimed_at IS NULL OR disputed
-          THEN ${addDays(now, RENEWAL_LEAD_DAYS, { in: utc })}::timestamptz ELSE ${now} END`,
+      .insertInto('custodyRenewals')
+      .values({
+        ...request,
+        saleId,
+        expectedExpiresAt: expiresAt,
+        nextChargeAt: context.clock.now(),
+      })
+      .onConflict((conflict) =>
+        conflict
+          .columns(['saleId', 'expectedExpiresAt'])
+          .doUpdateSet(request)
+          .where('custodyRenewals.status', '=', 'requested'),
       )
-      .$narrowType<{ expiresAt: Date }>()
       .execute(),
   );
-  for (const { saleId, id, name, tld, expiresAt, renewalPriceMinor } of domains) {
-    const [quote] = await quoteNames(context, [
-      { name, tld, kind: 'renew', years: 1, premiumRenewPriceMinor: renewalPriceMinor },
-    ]);
-    if (!quote?.ok) {
-      context.reportError(new Error(`No renewal price for ${name}: ${quote?.code}`), { saleId });
-      continue;
-    }
-    await context.database.runAsSystem((transaction) =>
-      transaction
-        .insertInto('custodyRenewals')
-        .values({
-          saleId,
-          domainId: id,
-          expectedExpiresAt: expiresAt,
-          amountMinor: calculateItemTotal({ ...quote, years: 1 }),
-          nextChargeAt: now,
-        })
-        .onConflict((conflict) => conflict.doNothing())
-        .execute(),
-    );
-  }
 }
 
 async function sendRequestedRenewals(context: Context): Promise<void> {
   const renewals = await context.database.runAsSystem((transaction) =>
     transaction
       .selectFrom('custodyRenewals')
-      .selectAll()
-      .where('status', '=', 'requested')
+      .leftJoin('domains', 'domains.id', 'domainId')
+      .selectAll('custodyRenewals')
+      .select('domains.status as domainStatus')
+      .where('custodyRenewals.status', '=', 'requested')
       .execute(),
   );
-  for (const { id, saleId, domainId, expectedExpiresAt, amountMinor } of renewals) {
-    const [result] = await renewDomains(
-      context,
-      [
-        {
-          domainId,
-          ownerKey: `custody-renewal:${id}`,
-          years: 1,
-          expectedExpiresAt,
-          maxTotalMinor: amountMinor,
-        },
-      ],
-      { priority: 'background' },
-    );
+  for (const { id, saleId, domainId, domainStatus, expectedExpiresAt, amountMinor } of renewals) {
+    const item = {
+      domainId,
+      ownerKey: `custody-renewal:${id}`,
+      years: 1,
+      expectedExpiresAt,
+      maxTotalMinor: amountMinor,
+    };
+    const extendDomains = domainStatus === 'redemption' ? restoreDomains : renewDomains;
+    const [result] = await extendDomains(context, [item], CALL_OPTIONS);
     if (!result || result.outcome === 'pending') continue;
-    if (result.outcome === 'failed') {
+    if (result.outcome === 'failed' && result.code !== 'already_renewed') {
       context.reportError(new Error(`Renewal of domain ${domainId} failed: ${result.code}`), {
         saleId,
       });
@@ -105,7 +138,9 @@ async function sendRequestedRenewals(context: Context): Promise<void> {
 
 /** Keeps unclaimed, frozen and leased names from lapsing, and bills their eventual holders. */
 export async function renewNamesInCustody(context: Context): Promise<void> {
-  await requestDueRenewals(context);
+  for (const domain of await context.database.runAsSystem(listCustodyDomains)) {
+    if (isRenewalDue(context, domain)) await requestRenewal(context, domain);
+  }
   await sendRequestedRenewals(context);
   await billCustodyRenewals(context);
 }

@@ -8,7 +8,7 @@ import type { Transaction } from '../../../infrastructure/database/database';
 import { fetchPage, type Page, type PageQuery } from '../../../infrastructure/http/pagination';
 import type { Listing } from '../../inquiries/listing-rows';
 import { marketSettings } from '../../inquiries/settings';
-import { getListingPageUrl } from '../../listings/listing';
+import { getListingPageUrl, isPublicListing } from '../../listings/listing';
 import { getCartRestriction } from '../checkout/cart-purchases';
 import { findTermsRestriction, getListedTerms } from '../checkout/checkout';
 
@@ -58,7 +58,8 @@ export function listMarket(
   let query = transaction
     .selectFrom('listings')
     .select(marketItemSchema.keyof().options)
-    .where((builder) => builder.and({ active: true, tld, method, currency }))
+    .where(isPublicListing)
+    .where((builder) => builder.and({ tld, method, currency }))
     .orderBy(ORDER_EXPRESSIONS[sort]);
   if (nameContains) {
     query = query.where(sql<boolean>`(strpos(name, ${nameContains}) > 0 OR (strpos(name, 'xn--') > 0
