@@ -1,6 +1,8 @@
 import { EventEmitter } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { once } from 'es-toolkit';
 import { Logger, parseCronItems, run, type TaskList, type WorkerEvents } from 'graphile-worker';
+import type pg from 'pg';
 import type { Context } from '../context';
 import { createPool } from '../database/pool';
 import { createMetrics } from '../metrics';
@@ -44,6 +46,15 @@ function nudgeAfterNamedQueueTasks(events: WorkerEvents): void {
   });
 }
 
+/** graphile-worker 0.17 releases its LISTEN connection twice if it is lost during a shutdown. */
+function allowRepeatedRelease(pool: pg.Pool): void {
+  const connect = pool.connect.bind(pool);
+  pool.connect = ((callback?: Parameters<pg.Pool['connect']>[0]) =>
+    callback
+      ? connect((error, client, release) => callback(error, client, release && once(release)))
+      : connect()) as pg.Pool['connect'];
+}
+
 export interface WorkerPool {
   /** Resolves when a query of the queue fails, after which the pool can hold tasks that it does not run. */
   failure: Promise<unknown>;
@@ -59,6 +70,7 @@ export async function startWorkerPool(
 ): Promise<WorkerPool> {
   const { configuration, logger } = context;
   const pgPool = createPool(configuration.databaseUrl, QUEUE_POOL_SIZE, logger);
+  allowRepeatedRelease(pgPool);
   const events = new EventEmitter() as WorkerEvents;
   const workerPoolId = new Promise<string>((resolve) => {
     events.once('pool:create', ({ workerPool }) => resolve(workerPool.id));
