@@ -38,6 +38,9 @@ test('acceptance check 10: offline, every domain is readable and nothing is edit
   await page.getByTestId('domain-row').first().click();
   await expect(getButton(page, 'Bulk update')).toBeDisabled();
 
+  await page.goto('/groups');
+  await expect(getOfflineBanner(page)).toContainText('Last updated');
+  await page.goto('/domains');
   await page.reload();
   await expect(getOfflineBanner(page)).toContainText('Last updated');
   await page.getByLabel('Filter by name').fill('zzyzx-off');

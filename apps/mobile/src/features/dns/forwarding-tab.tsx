@@ -1,3 +1,5 @@
+import { isAddressRecord } from '@domain-manager/core/dns/dns-record';
+import { MANAGED_RECORD_HINTS } from '@domain-manager/core/dns/find-record-conflict';
 import { forwardingParamsSchema } from '@domain-manager/core/dns/forwarding-schema';
 import { selectReplacedWebRecords } from '@domain-manager/core/dns/web-records';
 import type { ReactNode } from 'react';
@@ -20,6 +22,9 @@ import { ZoneNotice } from './zone-notice';
 
 function ForwardingForm({ zone }: { zone: DomainZone }): ReactNode {
   const { forwarding } = zone;
+  const showsSalePage = zone.records.some(
+    (record) => record.managedBy === 'listing' && isAddressRecord(record),
+  );
   const saveForwarding = useApiMutation({
     mutationFn: (body: z.output<typeof forwardingParamsSchema>) =>
       api.patch('/v1/domains/{name}', { params: { path: { name: zone.origin } }, body }),
@@ -44,6 +49,9 @@ function ForwardingForm({ zone }: { zone: DomainZone }): ReactNode {
           title="Forwarding is on"
           message={`Visitors go to ${forwarding.url}`}
         />
+      )}
+      {showsSalePage && (
+        <Notice title="This name shows its sale page" message={MANAGED_RECORD_HINTS.listing} />
       )}
       <ForwardingFields form={form} />
       <RecordPreview verb="Replaces" records={selectReplacedWebRecords(zone.records)} />

@@ -71,6 +71,9 @@ export function NameserversTab({ row, domain }: DomainViewProps): ReactNode {
           }
         >
           <ErrorBanner query={setsQuery} />
+          {setsQuery.isPaused && !setsQuery.data && (
+            <Text color="secondary">Saved sets load when you are connected again.</Text>
+          )}
           {sets.length > 0 && (
             <Card divided>
               {sets.map((set) => (

@@ -2,9 +2,11 @@ import { Redirect, useGlobalSearchParams, usePathname, useSegments, type Href } 
 import { useEffect, useState, type ReactNode } from 'react';
 import { connectEventChannel } from '@/api/event-channel';
 import { useSession } from '@/api/session';
+import { useReplica } from '@/features/domains/replica/use-replica';
 import { ReauthenticationSheet } from '@/features/proof/reauthentication-sheet';
 import { usePushNotifications } from '@/features/notifications/use-push-notifications';
 import { AccountQueryProvider } from '@/query/account-query-provider';
+import { useIsOffline } from '@/query/connectivity';
 import { Column, Row } from '@/ui/layout';
 import { useTheme } from '@/ui/theme';
 import { TopLayer } from '@/ui/top-layer';
@@ -28,10 +30,12 @@ export function SignedInLayout(): ReactNode {
 
 function AccountFrame(): ReactNode {
   const { isDesktop } = useTheme();
+  const isOffline = useIsOffline();
   useEffect(() => connectEventChannel(), []);
   usePushNotifications();
   return (
     <TopLayer content={<ReauthenticationSheet />}>
+      {isOffline && <StoredReplicaLoader />}
       <Row fill gap={0} align="stretch">
         {isDesktop && <Sidebar />}
         <Column fill role="main">
@@ -40,6 +44,12 @@ function AccountFrame(): ReactNode {
       </Row>
     </TopLayer>
   );
+}
+
+/** Gives the Offline banner its sync time on a screen that does not read the replica. */
+function StoredReplicaLoader(): ReactNode {
+  useReplica({ isSyncEnabled: false });
+  return null;
 }
 
 /** Opens Sign in, which then returns to the requested route. */
