@@ -12,7 +12,7 @@ import type { Fakes } from '../create-fakes';
  * Pays a link in the stand-in and returns the payment's id. A closed link is paid too, as by a buyer
  * who had opened the gateway's page earlier.
  */
-export async function payCheckoutLink(context: Context, fakes: Fakes, id: string): Promise<string> {
+async function payCheckoutLink(context: Context, fakes: Fakes, id: string): Promise<string> {
   const { runAsSystem } = context.database;
   const checkout = await runAsSystem((transaction) => findCheckout(transaction, { id }));
   if (!checkout) throw createNotFoundError('checkout link');

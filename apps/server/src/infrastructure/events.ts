@@ -12,7 +12,7 @@ export interface UserEvent {
   id?: string;
 }
 
-/** Delivers committed messages to every API process, through PostgreSQL NOTIFY. */
+/** Delivers each committed NOTIFY payload, `[topic, message]` in JSON, to every API process. */
 export interface MessageBus {
   /**
    * The listener receives null after a reconnect, when messages may have been lost.
@@ -42,18 +42,6 @@ export function createMessageBus(databaseUrl: string, logger: Logger): MessageBu
   };
 }
 
-/** Sends `message` to each topic when the transaction commits. Its JSON must be under 7,900 bytes. */
-export async function publishMessage(
-  transaction: Transaction,
-  topics: string[],
-  message: unknown,
-): Promise<void> {
-  await sql`
-    SELECT pg_notify(${CHANNEL}, json_build_array(topic, ${JSON.stringify(message)}::json)::text)
-    FROM unnest(${topics}::text[]) AS topic
-  `.execute(transaction);
-}
-
 export function getUserTopic(userId: string): string {
   return `user:${userId}`;
 }
@@ -64,5 +52,8 @@ export async function publishUserEvent(
   userIds: string | string[],
   event: UserEvent,
 ): Promise<void> {
-  await publishMessage(transaction, [...new Set([userIds].flat())].map(getUserTopic), event);
+  const payloads = [...new Set([userIds].flat())].map((userId) =>
+    JSON.stringify([getUserTopic(userId), event]),
+  );
+  await sql`SELECT pg_notify(${CHANNEL}, unnest(${payloads}::text[]))`.execute(transaction);
 }

@@ -72,7 +72,7 @@ const FILTER_FIELDS: {
   status: (value) => ({ operator: 'oneOf', field: 'status', value }),
 };
 
-export const DOMAIN_FILTER_KEYS = Object.keys(FILTER_FIELDS) as (keyof DomainFilter)[];
+const DOMAIN_FILTER_KEYS = Object.keys(FILTER_FIELDS) as (keyof DomainFilter)[];
 
 function createConditions<Key extends keyof FilterValues>(
   key: Key,

@@ -5,7 +5,7 @@ import { normalizeHostname } from './normalize-hostname';
 /** Matches a last label that is not numeric, which excludes IPv4 addresses and single labels. */
 const ALPHABETIC_TLD = /\.[a-z][^.]*$/;
 
-export const nameserverSchema = z.string().transform((input, context) => {
+const nameserverSchema = z.string().transform((input, context) => {
   const result = normalizeHostname(input);
   if (result.ok && ALPHABETIC_TLD.test(result.name)) return result.name;
   const message =

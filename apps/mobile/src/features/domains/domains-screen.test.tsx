@@ -65,6 +65,19 @@ test('keeps the rows below the error banner and reports the failure', async () =
   );
 });
 
+test('Groups & Portfolios creates a group', async () => {
+  const { api } = await renderScreen(<CollectionsScreen />, {
+    api: { ...handlers, 'POST /v1/groups': {} },
+  });
+
+  await pressButton('New group');
+  fireEvent.changeText(screen.getByLabelText('Group name'), 'Parked');
+  api.handlers['GET /v1/groups'] = createList([{ id: '1', name: 'Parked', domainCount: 0 }]);
+  await pressButton('Create');
+  expect(await screen.findByText('0 domains')).toBeVisible();
+  expect(api.getRequests('POST /v1/groups')).toMatchObject([{ body: { name: 'Parked' } }]);
+});
+
 test('opens a name at another registrar, whose registrar settings are disabled with the reason', async () => {
   const reason = 'This name is at Porkbun.';
   const domain = {
@@ -88,17 +101,4 @@ test('opens a name at another registrar, whose registrar settings are disabled w
   expect(screen.getByText(reason)).toBeVisible();
   await pressButton('Back');
   expect(getPathname()).toBe('/domains');
-});
-
-test('Groups & Portfolios creates a group', async () => {
-  const { api } = await renderScreen(<CollectionsScreen />, {
-    api: { ...handlers, 'POST /v1/groups': {} },
-  });
-
-  await pressButton('New group');
-  fireEvent.changeText(screen.getByLabelText('Group name'), 'Parked');
-  api.handlers['GET /v1/groups'] = createList([{ id: '1', name: 'Parked', domainCount: 0 }]);
-  await pressButton('Create');
-  expect(await screen.findByText('0 domains')).toBeVisible();
-  expect(api.getRequests('POST /v1/groups')).toMatchObject([{ body: { name: 'Parked' } }]);
 });

@@ -2,7 +2,7 @@ import { toFilterQuery, type DomainFilter } from '@domain-manager/core/domains/d
 import { DOMAIN_SORTS, type DomainSort } from '@domain-manager/core/domains/domain-sort';
 import { DOMAIN_STATUSES } from '@domain-manager/core/domains/domain-status';
 
-export const DEFAULT_SORT: DomainSort = 'name';
+const DEFAULT_SORT: DomainSort = 'name';
 
 /** The part of the list's state that its URL holds. */
 export interface ListView {
