@@ -4,6 +4,7 @@ import type { Context } from '../infrastructure/context';
 import type { DomainInfo } from '../interfaces/registry';
 import { importDsRecordsTask } from '../modules/dns/tasks';
 import { insertDomains } from '../modules/domains/insert-domains';
+import { revokeSupersededProofs } from '../modules/external-domains/proofs/revoke-proofs';
 import { findHeldDomainIds, findUserId, parseName } from './find-records';
 
 /** Lists the providers' names that no account holds, or undefined if no provider can list names. */
@@ -63,7 +64,9 @@ export async function assignDomains(
       transaction,
       domains.map(({ id }) => ({ payload: { domainId: id } })),
     );
-    return new Set(domains.map(({ name }) => name));
+    const names = domains.map(({ name }) => name);
+    await revokeSupersededProofs(context, transaction, names);
+    return new Set(names);
   });
   const heldDomains = activeDomains.filter(({ name }) => !insertedNames.has(name));
   return [...failures, ...heldDomains.map(({ name }) => `${name}: already in an account`)];

@@ -179,13 +179,16 @@ describe('ownership proof', () => {
     expect((await readDomain(failing.seller, failing.name)).forSale).toBe(false);
   });
 
-  test.each(['proof', 'transfer'])(
+  test.each(['proof', 'transfer', 'registration'])(
     "a new owner's %s ends the former owner's listing",
     async (kind) => {
       const { seller, name } = await listTrackedName(server, `resold-${kind}.com`);
       const owner = await createTracker(server, [name]);
       if (kind === 'transfer') {
         await transferIn(server, owner, name);
+      } else if (kind === 'registration') {
+        await registry.updateDomain(name, null);
+        await orderNames(server, owner, [name]);
       } else {
         await publishProof(server, owner, name);
         await verifyNames(owner, [name]);
@@ -194,6 +197,18 @@ describe('ownership proof', () => {
       expect((await readDomain(seller, name)).forSale).toBe(false);
     },
   );
+
+  test('a transfer in ends the listing and keeps its terms for relisting', async () => {
+    const { seller, name } = await listTrackedName(server, 'priced.com');
+    await transferIn(server, seller, name);
+    expect((await seller.get(`/v1/domains/${name}/sale`)).body.listing).toMatchObject({
+      active: false,
+      method: 'buy_now',
+      priceMinor: 480000,
+      minOfferMinor: 10000,
+    });
+    expect((await putListing(seller, name)).status).toBe(200);
+  });
 });
 
 describe('watch list', () => {

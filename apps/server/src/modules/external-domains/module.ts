@@ -3,7 +3,11 @@ import { recheckDueProofs } from './proofs/recheck-proofs';
 import { revokeSupersededProofs } from './proofs/revoke-proofs';
 import { refreshDueDomains } from './rdap/refresh-domains';
 import { registerExternalDomainRoutes } from './routes';
-import { enqueueExternalRefresh, refreshExternalDomainsTask, revokeSupersededProofsTask } from './tasks';
+import {
+  enqueueExternalRefresh,
+  refreshExternalDomainsTask,
+  revokeSupersededProofsTask,
+} from './tasks';
 import { checkWatchedNames } from './watch-list/check-watched-names';
 import { registerWatchListRoutes } from './watch-list/routes';
 
@@ -11,7 +15,11 @@ export const externalDomainsModule: ServerModule = {
   routes: [registerExternalDomainRoutes, registerWatchListRoutes],
   tasks: [
     refreshExternalDomainsTask.createHandler(refreshDueDomains),
-    revokeSupersededProofsTask.createHandler(revokeSupersededProofs),
+    revokeSupersededProofsTask.createHandler((context, { names }) =>
+      context.database.runAsSystem((transaction) =>
+        revokeSupersededProofs(context, transaction, names),
+      ),
+    ),
   ],
   schedules: [
     {

@@ -41,7 +41,7 @@ export async function recheckProofs(context: Context, domains: Domain[]): Promis
 
 export async function recheckDueProofs(context: Context): Promise<void> {
   const { runAsSystem } = context.database;
-  await revokeSupersededProofs(context);
+  await runAsSystem((transaction) => revokeSupersededProofs(context, transaction));
   const proofs = await runAsSystem((transaction) =>
     transaction
       .selectFrom('ownershipProofs')

@@ -68,14 +68,16 @@ export async function revokeProofs(
   );
 }
 
-/** Revokes the proofs of names that are now registered here, among `names` or among all. */
+/**
+ * Revokes the proofs of names that are now registered here, among `names` or among all, so that
+ * their listings cannot block the holder's. Requires the system scope.
+ */
 export function revokeSupersededProofs(
   context: Context,
-  { names }: { names?: string[] } = {},
+  transaction: Transaction,
+  names?: readonly string[],
 ): Promise<void> {
   const isSelected = names ? sql`name = ANY(${names}::text[])` : sql`true`;
   const condition = sql<boolean>`${isSelected} AND ${isRegisteredHere('ownershipProofs.name')}`;
-  return context.database.runAsSystem((transaction) =>
-    revokeProofs(context, transaction, condition, 'registered_here'),
-  );
+  return revokeProofs(context, transaction, condition, 'registered_here');
 }

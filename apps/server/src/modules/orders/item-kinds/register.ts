@@ -8,6 +8,7 @@ import type { Domain } from '../../domains/domain';
 import { discardDomains, insertDomains } from '../../domains/insert-domains';
 import { findDomainsByName } from '../../domains/read-domains';
 import { updateDomains } from '../../domains/update-domains';
+import { revokeSupersededProofs } from '../../external-domains/proofs/revoke-proofs';
 import { quoteNames } from '../../tlds/quote-names';
 import { findTlds } from '../../tlds/read-tlds';
 import type {
@@ -110,6 +111,8 @@ async function fulfilItems(
   });
   return async (transaction) => {
     await updateDomains(context, transaction, updates);
+    const names = batch.items.map(({ name }) => name);
+    await revokeSupersededProofs(context, transaction, names);
     return results.map(({ registration }) => registration);
   };
 }

@@ -4,6 +4,7 @@ import type { Transaction } from '../../../infrastructure/database/database';
 import { writeZones } from '../../dns/write-zones';
 import { insertDomains } from '../../domains/insert-domains';
 import { findDomainsByName } from '../../domains/read-domains';
+import { copyPredecessorListings } from '../../listings/copy-predecessor-listings';
 import type { Transfer } from '../transfer-rows';
 
 /** What a name that was tracked at its previous registrar keeps. */
@@ -44,6 +45,8 @@ export async function insertIncomingDomains(
       };
     }),
   );
+  const successorIds = domains.filter(({ name }) => name in trackedByName).map(({ id }) => id);
+  await copyPredecessorListings(transaction, successorIds);
   await writeZones(
     { context, transaction },
     domains.map((domain) => ({
