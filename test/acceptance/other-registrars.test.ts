@@ -26,6 +26,7 @@ test('a name at another registrar is refreshed, verified, listed and paid for', 
   await getButton(page, 'Done').click();
   await getButton(page, 'List for sale').click();
   await page.getByRole('textbox', { name: 'Price', exact: true }).fill('4,800');
+  await expect(page.getByText('you pay $12.17 to transfer it in')).toBeVisible();
   await page.getByRole('textbox', { name: /^Minimum offer/ }).fill('100');
   await getButton(page, 'Publish listing').click();
   await expect(getButton(page, 'Edit listing')).toBeVisible();

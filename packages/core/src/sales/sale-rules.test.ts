@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { MAX_AMOUNT_MINOR } from '../money/currency';
 import { createLeaseSchedule } from './create-lease-schedule';
+import { formatNetProceeds } from './format-net-proceeds';
 import {
   calculateFirstInstallment,
   calculateInstallmentAmounts,
@@ -19,6 +20,14 @@ test.each([
   [60, 60, 0],
 ])('a price of %i has a fee of %i and nets %i', (priceMinor, feeMinor, netMinor) => {
   expect(calculateSaleProceeds(priceMinor, policy)).toEqual({ feeMinor, netMinor });
+});
+
+test.each([
+  ['USD', null, '$475.00'],
+  ['USD', 1217, '$462.83'],
+  ['EUR', 1217, '€475.00 − $12.17'],
+])('net proceeds in %s with transfer price %s are %s', (currency, transferPriceMinor, expected) => {
+  expect(formatNetProceeds(47500, currency, transferPriceMinor)).toBe(expected);
 });
 
 test('installments sum to the price, and their fee shares to the fee', () => {

@@ -1,9 +1,7 @@
 import { formatMoney } from '@domain-manager/core/money/format-money';
-import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { api } from '@/api/client';
-import { getQuoteTimeoutMs } from '@/features/cart/cart-queries';
 import { openTransferIn } from '@/features/transfers/transfer-in/open-transfer-in';
+import { useTransferQuotesQuery } from '@/features/transfers/transfer-quote-queries';
 import { QueryBoundary } from '@/query/query-boundary';
 import { Button } from '@/ui/button';
 import { formatCount } from '@/ui/format-count';
@@ -15,17 +13,7 @@ import { TrackedSelectionSheet } from './tracked-selection-sheet';
 import type { SelectionDialogProps } from './tracking-queries';
 
 function TransferCost({ names, onClose }: { names: string[]; onClose: () => void }): ReactNode {
-  const query = useQuery({
-    queryKey: ['transfer-quotes', names],
-    queryFn: ({ signal }) =>
-      api.post('/v1/transfers/quotes', {
-        body: { names },
-        timeoutMs: getQuoteTimeoutMs(names.length),
-        signal,
-      }),
-    staleTime: Infinity,
-    gcTime: 0,
-  });
+  const query = useTransferQuotesQuery(names);
   return (
     <QueryBoundary query={query}>
       {({ items, currency }) => {

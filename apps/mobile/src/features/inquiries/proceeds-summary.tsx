@@ -1,6 +1,9 @@
+import { DEFAULT_CURRENCY } from '@domain-manager/core/money/currency';
 import { formatMoney } from '@domain-manager/core/money/format-money';
+import { formatNetProceeds } from '@domain-manager/core/sales/format-net-proceeds';
 import { calculateSaleProceeds } from '@domain-manager/core/sales/sale-fee';
 import type { ReactNode } from 'react';
+import { useTransferPrice } from '@/features/transfers/transfer-quote-queries';
 import { KeyValueRow } from '@/ui/key-value-row';
 import { Column, Divider, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
@@ -35,8 +38,15 @@ interface ProceedsSummaryProps {
 }
 
 export function ProceedsSummary({ thread, label, priceMinor }: ProceedsSummaryProps): ReactNode {
-  const { currency, feePolicy, costMinor } = thread;
+  const { name, listing, currency, feePolicy, costMinor } = thread;
   const { feeMinor, netMinor } = calculateSaleProceeds(priceMinor, feePolicy);
+  const transferPriceMinor = useTransferPrice(name, listing.isExternal);
+  const isTransferPriceUnknown = listing.isExternal && transferPriceMinor === null;
+  const hasMixedCurrencies = listing.isExternal && currency !== DEFAULT_CURRENCY;
+  const profitMinor =
+    costMinor === null || isTransferPriceUnknown || hasMixedCurrencies
+      ? null
+      : netMinor - (transferPriceMinor ?? 0) - costMinor;
   return (
     <Column gap={6}>
       <AmountLine label={label} amount={formatMoney(priceMinor, currency)} />
@@ -44,13 +54,27 @@ export function ProceedsSummary({ thread, label, priceMinor }: ProceedsSummaryPr
         label={feeMinor > feePolicy.minFeeMinor ? `Fee, ${feePolicy.feePercent}%` : 'Minimum fee'}
         amount={`−${formatMoney(feeMinor, currency)}`}
       />
-      <Divider />
-      <KeyValueRow emphasized label="Net proceeds" value={formatMoney(netMinor, currency)} />
-      {costMinor !== null && (
+      {listing.isExternal && (
         <AmountLine
-          label={`${netMinor < costMinor ? 'Loss' : 'Profit'} after ${formatMoney(costMinor, currency)} lifetime cost`}
-          amount={formatMoney(Math.abs(netMinor - costMinor), currency)}
-          color={netMinor < costMinor ? 'danger' : 'success'}
+          label="Transfer in, paid by you"
+          amount={
+            transferPriceMinor === null
+              ? 'Not known yet'
+              : `−${formatMoney(transferPriceMinor, DEFAULT_CURRENCY)}`
+          }
+        />
+      )}
+      <Divider />
+      <KeyValueRow
+        emphasized
+        label={isTransferPriceUnknown ? 'Net before the transfer' : 'Net proceeds'}
+        value={formatNetProceeds(netMinor, currency, transferPriceMinor)}
+      />
+      {costMinor !== null && profitMinor !== null && (
+        <AmountLine
+          label={`${profitMinor < 0 ? 'Loss' : 'Profit'} after ${formatMoney(costMinor, currency)} lifetime cost`}
+          amount={formatMoney(Math.abs(profitMinor), currency)}
+          color={profitMinor < 0 ? 'danger' : 'success'}
         />
       )}
     </Column>

@@ -4,14 +4,18 @@ import {
   formatAskingPrice,
 } from '@domain-manager/core/listings/listing';
 import { listingParamsSchema } from '@domain-manager/core/listings/listing-schemas';
+import { DEFAULT_CURRENCY } from '@domain-manager/core/money/currency';
+import { formatMoney } from '@domain-manager/core/money/format-money';
 import { toDisplayName } from '@domain-manager/core/names/display-name';
 import { getPurchaseOptions } from '@domain-manager/core/sales/purchase-options';
 import { calculateSaleProceeds } from '@domain-manager/core/sales/sale-fee';
 import type { ReactNode } from 'react';
+import { useTransferPrice } from '@/features/transfers/transfer-quote-queries';
 import { FormCheckbox, FormMoneyField, FormSelect, FormTextField } from '@/ui/form/form-fields';
 import { FormSheet } from '@/ui/form/form-sheet';
 import { useSchemaForm } from '@/ui/form/use-schema-form';
 import { Divider } from '@/ui/layout';
+import { Notice } from '@/ui/notice';
 import { Section } from '@/ui/section';
 import { FOR_SALE_RECORD_FIELD, THEME_OPTIONS } from './listing-options';
 import { useSaleFeeQuery, type DomainSale } from './listing-queries';
@@ -48,6 +52,11 @@ function describeLandingChoice({ usesOurNameservers, isForwarded, usage }: Domai
     : `This name is in use (${usage}). The sale page would replace its website, but not its mail.`;
 }
 
+function describeTransferPrice(priceMinor: number | null): string {
+  const price = priceMinor === null ? 'the usual price' : formatMoney(priceMinor, DEFAULT_CURRENCY);
+  return `When it sells, you pay ${price} to transfer it in.`;
+}
+
 interface ListingSheetProps {
   name: string;
   sale: DomainSale;
@@ -69,6 +78,7 @@ export function ListingSheet({ name, sale, onClose }: ListingSheetProps): ReactN
   });
   const { currency, priceMinor, floorPriceMinor, autoAccept, autoCounterMinor } = form.values;
   const { data: feePolicy } = useSaleFeeQuery();
+  const transferPriceMinor = useTransferPrice(name, sale.isExternal);
   const proceedsHint =
     feePolicy && priceMinor
       ? `You receive ${formatAskingPrice(calculateSaleProceeds(priceMinor, feePolicy).netMinor, currency)} after our fee.`
@@ -83,6 +93,7 @@ export function ListingSheet({ name, sale, onClose }: ListingSheetProps): ReactN
       onClose={onClose}
     >
       <SaleTermsFields form={form} priceHint={proceedsHint} />
+      {sale.isExternal && <Notice message={describeTransferPrice(transferPriceMinor)} />}
       <Divider />
       <Section title="Sale page" gap={12}>
         <FormTextField

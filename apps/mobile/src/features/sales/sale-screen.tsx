@@ -1,4 +1,6 @@
+import { DEFAULT_CURRENCY } from '@domain-manager/core/money/currency';
 import { formatMoney } from '@domain-manager/core/money/format-money';
+import { formatNetProceeds } from '@domain-manager/core/sales/format-net-proceeds';
 import { isDelivered, type SaleStatus } from '@domain-manager/core/sales/sale-status';
 import { router, useLocalSearchParams } from 'expo-router';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
@@ -27,7 +29,8 @@ const statusMessages: Partial<Record<SaleStatus, string>> = {
 };
 
 function SaleDetails({ sale }: { sale: SaleDetail }): ReactNode {
-  const { id, status, priceMinor, feeMinor, currency, claimedAt, payouts } = sale;
+  const { id, status, priceMinor, feeMinor, currency, claimedAt, payouts, transferPriceMinor } =
+    sale;
   const statusMessage = statusMessages[status];
   return (
     <>
@@ -60,14 +63,22 @@ function SaleDetails({ sale }: { sale: SaleDetail }): ReactNode {
           {!statusMessage && (
             <KeyValueRow label="Fee" value={`−${formatMoney(feeMinor, currency)}`} />
           )}
+          {transferPriceMinor !== null && !statusMessage && (
+            <KeyValueRow
+              label="Transfer in, paid by you"
+              value={`−${formatMoney(transferPriceMinor, DEFAULT_CURRENCY)}`}
+            />
+          )}
         </Column>
         {!statusMessage && (
           <>
             <Divider />
             <KeyValueRow
               emphasized
-              label="Net proceeds"
-              value={formatMoney(priceMinor - feeMinor, currency)}
+              label={
+                sale.deliveryDueAt && !sale.deliveredAt ? 'Net before the transfer' : 'Net proceeds'
+              }
+              value={formatNetProceeds(priceMinor - feeMinor, currency, transferPriceMinor)}
             />
           </>
         )}

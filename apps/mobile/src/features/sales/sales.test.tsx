@@ -19,6 +19,7 @@ const sale = {
   leaseMonthCount: null,
   createdAt,
   payouts: [],
+  transferPriceMinor: null,
 };
 const installments = [1, 2, 3].map((number) => ({
   number,

@@ -54,6 +54,9 @@ export const inquiryThreadSchema = inquirySchema.extend({
     priceMinor: z.number().nullable(),
     minOfferMinor: z.number().nullable(),
     currency: currencySchema,
+    isExternal: z
+      .boolean()
+      .describe('The name is at another registrar, so the seller pays for its transfer in'),
   }),
   messages: z.array(messageSchema),
   // The app stores threads on the device, so the link's URL is omitted.

@@ -7,6 +7,7 @@ import { createNotFoundError } from '../../infrastructure/http/problem';
 import { requireRecentAuthentication } from '../accounts/guards';
 import { feePolicySchema } from '../inquiries/response-schemas';
 import { marketSettings } from '../inquiries/settings';
+import { findTransferPrice } from './external/find-transfer-price';
 import { formatSalesCsv, selectPayouts, selectSales } from './read-sales';
 import { approveRefund } from './refund-sale';
 import { payoutSchema, saleSchema } from './response-schemas';
@@ -14,6 +15,14 @@ import { payoutSchema, saleSchema } from './response-schemas';
 const tags = ['Sales'];
 const params = z.object({ id: z.uuid() });
 const readConfig = { apiScopes: ['read'] } as const;
+
+const saleDetailSchema = saleSchema.extend({
+  payouts: z.array(payoutSchema),
+  transferPriceMinor: z
+    .number()
+    .nullable()
+    .describe('What the seller paid, in USD, for the transfer in that delivered the name'),
+});
 
 export function registerSaleRoutes(api: Api, context: Context): void {
   const { runAsUser } = context.database;
@@ -52,16 +61,22 @@ export function registerSaleRoutes(api: Api, context: Context): void {
         summary: 'Get a sale',
         tags,
         params,
-        response: { 200: saleSchema.extend({ payouts: z.array(payoutSchema) }) },
+        response: { 200: saleDetailSchema },
       },
     },
     ({ userId, params }) =>
-      runAsUser(userId, async (transaction) => ({
-        ...(await selectSales(transaction, userId)
+      runAsUser(userId, async (transaction) => {
+        const sale = await selectSales(transaction, userId)
           .where('id', '=', params.id)
-          .executeTakeFirstOrThrow(() => createNotFoundError('sale'))),
-        payouts: await selectPayouts(transaction, userId).where('saleId', '=', params.id).execute(),
-      })),
+          .executeTakeFirstOrThrow(() => createNotFoundError('sale'));
+        return {
+          ...sale,
+          transferPriceMinor: await findTransferPrice(transaction, sale),
+          payouts: await selectPayouts(transaction, userId)
+            .where('saleId', '=', params.id)
+            .execute(),
+        };
+      }),
   );
 
   api.post(

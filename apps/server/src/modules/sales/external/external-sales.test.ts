@@ -34,6 +34,7 @@ test('holds the payment until the name has transferred in, then delivers it', as
     deliveryDueAt: expect.any(String),
   });
   expect(await market.getLedgerBalances(name)).toEqual(HELD_BALANCES);
+  expect((await seller.get(inquiry.path)).body.listing.isExternal).toBe(true);
   expect(await readPage(inquiry.link.url)).toContain('We are holding your payment');
   expect(await market.listMail(inquiry.email, /^Claim /)).toEqual([]);
   expect((await readDomain(seller, name)).forSale).toBe(false);
@@ -43,7 +44,11 @@ test('holds the payment until the name has transferred in, then delivers it', as
   expect(untracking.body).toEqual({ removedCount: 0, reservedCount: 1 });
 
   await transferIn(server, seller, name);
-  expect((await readSale(seller)).status).toBe('completed');
+  const { id } = await readSale(seller);
+  expect((await seller.get(`/v1/sales/${id}`)).body).toMatchObject({
+    status: 'completed',
+    transferPriceMinor: 1217,
+  });
   const balances = await market.getLedgerBalances(name);
   expect(balances).toMatchObject({ seller_payable: -47500, marketplace_fees: -2500 });
   expect(balances).not.toHaveProperty('customer_prepayments');
