@@ -59,6 +59,18 @@ describe('RDAP refresh', () => {
     expect(await advanceAndTakeSubjects(account, { days: 1 })).toEqual([]);
   });
 
+  test('alerts on a change that follows a reply without that fact', async () => {
+    const name = 'partial.com';
+    const account = await createTracker(server, [name]);
+    for (const registrar of ['Dynadot Inc', null, 'Other']) {
+      await rdapClient.setReply(name, { ...REGISTRATION, registrar });
+      await account.post(`/v1/domains/${name}/tracking/refresh`);
+    }
+    expect(await advanceAndTakeSubjects(account, { minutes: 1 })).toEqual([
+      `The registrar of ${name} changed`,
+    ]);
+  });
+
   test('one failed look-up in five blocks no other, and is retried', async () => {
     const names = [1, 2, 3, 4, 5].map((index) => `batch-${index}.com`);
     const account = await createTracker(server, names);

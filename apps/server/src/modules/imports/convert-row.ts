@@ -91,9 +91,9 @@ export function getRegistrarFields(
   };
 }
 
-function getSaleMethod(row: PortfolioRow): SaleMethod {
-  if (!row.priceMinor) return 'make_offer';
-  return row.leaseToOwn ? 'lease_to_own' : (row.method ?? 'buy_now');
+function getSaleMethod(row: PortfolioRow): SaleMethod | null {
+  if (row.leaseToOwn) return 'lease_to_own';
+  return row.method ?? (row.priceMinor && row.leaseToOwn === false ? 'buy_now' : null);
 }
 
 export function getInactiveListing(

@@ -177,6 +177,30 @@ describe('import', () => {
     expect(await getExportRecords(owner, 'afternic.csv')).toEqual([]);
   });
 
+  test('a repeated import keeps the sale terms that it omits, unless the currency changes', async () => {
+    const owner = await server.createAccount();
+    async function importTerms(file) {
+      await importFile(owner, file);
+      return (await owner.get('/v1/domains/terms.com/sale')).body.listing;
+    }
+    await importTerms('Domain,Price,Floor,Lease to own,Lease months\nterms.com,900,500,Y,24');
+    const expected = { method: 'lease_to_own', floorPriceMinor: 50_000, leaseMonthCount: 24 };
+    expect(await importTerms('Domain,Min offer\nterms.com,100')).toMatchObject({
+      ...expected,
+      priceMinor: 90_000,
+    });
+    expect(await importTerms('Domain,Price,Floor\nterms.com,800,')).toMatchObject({
+      ...expected,
+      priceMinor: 80_000,
+      minOfferMinor: 10_000,
+    });
+    expect(await importTerms('Domain,Price\nterms.com,€700')).toMatchObject({
+      method: 'buy_now',
+      currency: 'EUR',
+      floorPriceMinor: null,
+    });
+  });
+
   test('skips names that the file marks as sold, or that were sold here', async () => {
     const owner = await server.createAccount({ names: ['sold-here.com'] });
     await server.queryRows(

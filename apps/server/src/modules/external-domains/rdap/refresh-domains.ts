@@ -26,7 +26,7 @@ interface Lookup {
   result: RdapResult;
 }
 
-/** Returns the last successful reply by domain id. */
+/** Returns the last reported value of each fact, by domain id. */
 export async function findRegistrations(
   transaction: Transaction,
   domainIds: readonly string[],
@@ -60,7 +60,9 @@ async function writeLookups(transaction: Transaction, lookups: Lookup[], now: Da
       outcome = excluded.outcome,
       next_lookup_at = excluded.next_lookup_at,
       refreshed_at = coalesce(excluded.refreshed_at, existing.refreshed_at),
-      registration = coalesce(excluded.registration, existing.registration)
+      registration = coalesce(
+        existing.registration || jsonb_strip_nulls(excluded.registration),
+        excluded.registration, existing.registration)
   `.execute(transaction);
 }
 
