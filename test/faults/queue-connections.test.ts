@@ -62,13 +62,13 @@ test('a worker finishes its queue while its connections are cut repeatedly', asy
   const { context } = server;
   const random = createRandom('connection cuts');
   await context.database.runAsSystem((transaction) =>
-    task.enqueueMany(transaction, Array(400).fill({ payload: {} })),
+    task.enqueueMany(transaction, Array(1000).fill({ payload: {} })),
   );
   const handler = task.createHandler(() => sleep(random.getInteger(0, 50)));
   const schedule = { name: 'test-schedule', cron: '* * * * *', run: async () => undefined };
-  for (let index = 0; index < 4; index++)
+  for (let index = 0; index < 8; index++)
     onTestFinished(await startWorker(context, [handler, schedule], [schedule]));
-  for (let cutCount = 0; cutCount < 80; cutCount++) {
+  for (let cutCount = 0; cutCount < 150; cutCount++) {
     await sleep(random.getInteger(0, 100));
     proxy.cutConnections(() => random.getFraction() < 0.5);
   }
