@@ -7,7 +7,8 @@ CREATE TABLE sales (
   domain_id uuid NOT NULL,
   name text COLLATE "C" NOT NULL,
   status text NOT NULL DEFAULT 'pending' CHECK (status IN (
-    'pending', 'paid', 'leasing', 'completed', 'cancelled', 'refunded', 'charged_back', 'defaulted')),
+    'pending', 'paid', 'leasing', 'completed', 'cancelled', 'refunded', 'charged_back', 'defaulted',
+    'terminated')),
   price_minor bigint NOT NULL CHECK (price_minor > 0),
   fee_minor bigint NOT NULL,
   currency text NOT NULL CHECK (currency IN ('USD', 'EUR', 'GBP')),

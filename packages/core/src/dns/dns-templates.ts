@@ -1,6 +1,9 @@
 import {
+  APEX_HOST,
   DEFAULT_TTL,
+  getRecordKey,
   isAddressRecord,
+  isMailRecord,
   type DnsRecord,
   type DnsRecordType,
   type ZoneRecord,
@@ -27,6 +30,14 @@ function createRecord(
 ): DnsRecord {
   return { type, host, value, ttl: DEFAULT_TTL, priority };
 }
+
+const NO_MAIL_SPF = 'v=spf1 -all';
+
+/** These make receivers reject the domain's mail, at hosts that a mail template does not replace. */
+const NO_MAIL_POLICY_RECORDS = [
+  createRecord('TXT', '_dmarc', 'v=DMARC1; p=reject; sp=reject; adkim=s; aspf=s'),
+  createRecord('TXT', '*._domainkey', 'v=DKIM1; p='),
+];
 
 export const BUILT_IN_TEMPLATES: readonly DnsTemplate[] = [
   {
@@ -88,9 +99,8 @@ export const BUILT_IN_TEMPLATES: readonly DnsTemplate[] = [
     description: 'Refuse incoming mail and stop others from forging this name.',
     records: [
       createRecord('MX', '@', '.', 0),
-      createRecord('TXT', '@', 'v=spf1 -all'),
-      createRecord('TXT', '_dmarc', 'v=DMARC1; p=reject; sp=reject; adkim=s; aspf=s'),
-      createRecord('TXT', '*._domainkey', 'v=DKIM1; p='),
+      createRecord('TXT', '@', NO_MAIL_SPF),
+      ...NO_MAIL_POLICY_RECORDS,
     ],
   },
 ];
@@ -115,6 +125,13 @@ function isReplacedBy(existing: ZoneRecord, record: DnsRecord): boolean {
   return versionTag !== undefined && versionTag === getTxtVersionTag(existing.value)?.toLowerCase();
 }
 
+/** Tells whether `record` names a mail server or authorizes a sender for the apex. */
+function isMailServiceRecord(record: DnsRecord): boolean {
+  if (record.host !== APEX_HOST) return false;
+  if (record.type !== 'TXT') return isMailRecord(record);
+  return getTxtVersionTag(record.value)?.toLowerCase() === 'v=spf1' && record.value !== NO_MAIL_SPF;
+}
+
 /** Adds the template's records and removes those that have the same purpose or conflict. */
 export function planTemplate(zone: Zone, template: DnsTemplate, parameter = ''): ZonePlan {
   if (template.parameter && parameter.trim() === '') {
@@ -128,8 +145,13 @@ export function planTemplate(zone: Zone, template: DnsTemplate, parameter = ''):
       return template.parameter ? parameter.trim() : placeholder;
     }),
   }));
-  const removed = zone.records.filter((existing) =>
-    added.some((record) => isReplacedBy(existing, record)),
+  const obsoleteKeys = added.some(isMailServiceRecord)
+    ? NO_MAIL_POLICY_RECORDS.map(getRecordKey)
+    : [];
+  const removed = zone.records.filter(
+    (existing) =>
+      obsoleteKeys.includes(getRecordKey(existing)) ||
+      added.some((record) => isReplacedBy(existing, record)),
   );
   return planZoneChange(zone, { removed, added });
 }

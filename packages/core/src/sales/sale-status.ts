@@ -7,20 +7,25 @@ export const SALE_STATUSES = [
   'refunded',
   'charged_back',
   'defaulted',
+  'terminated',
 ] as const;
 
 export type SaleStatus = (typeof SALE_STATUSES)[number];
 
-/** `pending` reserves the name until the payment is captured. `paid` awaits delivery. */
+/**
+ * `pending` reserves the name until the payment is captured. `paid` awaits delivery. `terminated`
+ * is a lease whose name the registry has removed.
+ */
 export const SALE_TRANSITIONS: Record<SaleStatus, readonly SaleStatus[]> = {
   pending: ['paid', 'cancelled'],
   paid: ['completed', 'leasing', 'cancelled', 'refunded', 'charged_back'],
-  leasing: ['completed', 'defaulted', 'refunded', 'charged_back'],
+  leasing: ['completed', 'defaulted', 'terminated', 'refunded', 'charged_back'],
   completed: ['refunded', 'charged_back'],
   cancelled: [],
   refunded: [],
   charged_back: [],
   defaulted: [],
+  terminated: ['refunded'],
 };
 
 export const SALE_STATUS_LABELS: Record<SaleStatus, string> = {
@@ -32,6 +37,7 @@ export const SALE_STATUS_LABELS: Record<SaleStatus, string> = {
   refunded: 'Refunded',
   charged_back: 'Dispute lost',
   defaulted: 'Lease ended',
+  terminated: 'Name removed',
 };
 
 /** Whether the name has moved to the buyer, or awaits the buyer's claim. */

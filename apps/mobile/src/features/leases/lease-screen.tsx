@@ -34,6 +34,9 @@ function LeaseDetails({ lease }: { lease: Lease }): ReactNode {
           message={`Unless it is paid by ${formatDateTime(defaultsAt)}, the name goes back to ${seller}.`}
         />
       )}
+      {lease.status === 'terminated' && (
+        <Notice message="The registry removed the name, so the lease ended and nothing more is owed." />
+      )}
       {lease.status === 'defaulted' && (
         <Notice message={`A payment was missed, so the name went back to ${seller}.`} />
       )}

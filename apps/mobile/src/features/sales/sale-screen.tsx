@@ -23,9 +23,10 @@ import { PayoutStatusBadge, SaleStatusBadge } from './status-badges';
 import { TransferDeliveryNotice } from './transfer-delivery-notice';
 
 const statusMessages: Partial<Record<SaleStatus, string>> = {
-  refunded: 'The buyer was refunded, and the name went back to you.',
+  refunded: 'The buyer was refunded, and the name went back to you if the buyer still had it.',
   charged_back: "The buyer's bank reversed a payment, so its payout is reversed too.",
   defaulted: 'The buyer stopped paying. The name went back to you, and you keep what was paid.',
+  terminated: 'The registry removed the name, so the lease ended and nothing more is owed.',
 };
 
 function SaleDetails({ sale }: { sale: SaleDetail }): ReactNode {

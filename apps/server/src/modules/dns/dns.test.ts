@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
+import { BUILT_IN_TEMPLATES, planTemplate } from '@domain-manager/core/dns/dns-templates';
 import fc from 'fast-check';
 import { afterAll, afterEach, beforeAll, describe, expect, test, vi } from 'vitest';
 import { planBulkJob, revertBulkJob, runBulkJob } from '../../../../../test/support/run-bulk-job';
@@ -181,6 +182,48 @@ describe('zone files and templates', () => {
   });
 });
 
+describe('a template applied after no-mail', () => {
+  const parameter = 'tenant.example';
+  const applyTemplate = (owner, templateId) =>
+    owner.post(`${owner.path}/zone/template`, { templateId, parameter });
+  const getZone = async (owner) => (await owner.get(`${owner.path}/zone`)).body;
+
+  test.each([
+    ['google-workspace', 4],
+    ['microsoft-365', 4],
+    ['fastmail', 4],
+    ['github-pages', 0],
+  ])('%s previews and removes %i of its records', async (templateId, expectedCount) => {
+    const owner = await createOwner();
+    await applyTemplate(owner, 'no-mail');
+    const noMailRecords = await owner.listRecords();
+    const template = BUILT_IN_TEMPLATES.find(({ id }) => id === templateId);
+    expect(planTemplate(await getZone(owner), template, parameter).removed).toHaveLength(
+      expectedCount,
+    );
+
+    expect((await applyTemplate(owner, templateId)).status).toBe(204);
+    const records = await owner.listRecords();
+    expect(noMailRecords.filter((record) => !records.includes(record))).toHaveLength(expectedCount);
+  });
+
+  test("keeps the owner's DMARC record", async () => {
+    const owner = await createOwner();
+    await applyTemplate(owner, 'no-mail');
+    const { id, type, host, ttl } = (await getZone(owner)).records.find(
+      ({ host }) => host === '_dmarc',
+    );
+    const value = 'v=DMARC1; p=reject; rua=mailto:reports@example.org';
+    await owner.put(`${owner.path}/dns-records/${id}`, { type, host, ttl, value });
+    await applyTemplate(owner, 'google-workspace');
+    expect(await owner.listRecords()).toEqual([
+      'MX @ smtp.google.com',
+      'TXT @ v=spf1 include:_spf.google.com ~all',
+      `TXT _dmarc ${value}`,
+    ]);
+  });
+});
+
 describe('forwarding', () => {
   test('replaces the website records, keeps mail, and is served for the apex and www', async () => {
     const owner = await createOwner();
@@ -255,6 +298,37 @@ describe('bulk actions', () => {
     expect(await owner.listRecords()).toContain('TXT @ v=spf1 mx -all');
     expect(await owner.listRecords(owner.names[1])).toEqual(['TXT @ v=spf1 a -all']);
   });
+
+  test.each([1, 2])(
+    'an undo of %i forwards skips the one that would close a loop',
+    async (forwardCount) => {
+      const owner = await createOwner(3);
+      const setForward = (index) =>
+        owner.patch(`/v1/domains/${owner.names[index]}`, {
+          forwardingUrl: owner.names[(index + 1) % 3],
+        });
+      await setForward(0);
+      await setForward(1);
+      const job = await runBulkJob(
+        owner,
+        owner.names.slice(0, forwardCount),
+        'set_forwarding',
+        { forwardingUrl: null },
+        { includeInUse: 'all' },
+      );
+      expect((await setForward(2)).status).toBe(200);
+
+      expect(await revertBulkJob(owner, job)).toMatchObject({
+        succeededCount: forwardCount - 1,
+        failedCount: 1,
+      });
+      const forwards = await server.queryRows(
+        'SELECT name FROM domains WHERE name = ANY($1) AND forwarding_url IS NOT NULL',
+        [owner.names],
+      );
+      expect(forwards).toHaveLength(2);
+    },
+  );
 
   test('a job followed by its undo restores records and forwarding', async () => {
     const owner = await createOwner(3);

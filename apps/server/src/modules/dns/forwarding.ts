@@ -1,5 +1,6 @@
 import type { Forwarding } from '@domain-manager/core/dns/forwarding';
 import { getWebDomainName } from '@domain-manager/core/dns/web-records';
+import { sql } from 'kysely';
 import type { Transaction } from '../../infrastructure/database/database';
 import type { Domain } from '../domains/domain';
 
@@ -14,26 +15,55 @@ export function getForwarding({
   return url !== null && type !== null ? { url, type, keepsPath } : null;
 }
 
+/** Maps a domain name to its forwarding URL, or to null if it has none. */
+export type ForwardingGraph = Map<string, string | null>;
+
+function getTargetName(url: string): string {
+  return getWebDomainName(new URL(url).hostname);
+}
+
 /**
- * Returns the names that a visit to `url` passes through, following the forwards that the
- * transaction's scope can see. Forwarding one of them to `url` makes a loop.
+ * Reads the forwards that are reachable from `urls` and visible in the transaction's scope, with
+ * one statement per hop.
  */
+export async function readForwardingGraph(
+  transaction: Transaction,
+  urls: readonly string[],
+): Promise<ForwardingGraph> {
+  const graph: ForwardingGraph = new Map();
+  let nextUrls = urls;
+  for (let hopCount = 0; hopCount < MAX_CHAIN_LENGTH; hopCount++) {
+    const names = [...new Set(nextUrls.map(getTargetName))].filter((name) => !graph.has(name));
+    if (names.length === 0) break;
+    const domains = await transaction
+      .selectFrom('servedDomains')
+      .select(['name', 'forwardingUrl'])
+      .where('name', '=', sql<string>`ANY(${names}::text[])`)
+      .$narrowType<{ name: string }>()
+      .execute();
+    for (const name of names) graph.set(name, null);
+    for (const { name, forwardingUrl } of domains) graph.set(name, forwardingUrl);
+    nextUrls = domains.flatMap(({ forwardingUrl }) => forwardingUrl ?? []);
+  }
+  return graph;
+}
+
+/** Returns the names that a visit to `url` passes through. Forwarding one to `url` makes a loop. */
+export function getForwardingChain(graph: ForwardingGraph, url: string): Set<string> {
+  const names = new Set<string>();
+  let nextUrl: string | null | undefined = url;
+  while (nextUrl && names.size < MAX_CHAIN_LENGTH) {
+    const name = getTargetName(nextUrl);
+    if (names.has(name)) break;
+    names.add(name);
+    nextUrl = graph.get(name);
+  }
+  return names;
+}
+
 export async function readForwardingChain(
   transaction: Transaction,
   url: string,
 ): Promise<Set<string>> {
-  const names = new Set<string>();
-  let nextUrl: string | null | undefined = url;
-  while (nextUrl && names.size < MAX_CHAIN_LENGTH) {
-    const name = getWebDomainName(new URL(nextUrl).hostname);
-    if (names.has(name)) break;
-    names.add(name);
-    const domain = await transaction
-      .selectFrom('servedDomains')
-      .select('forwardingUrl')
-      .where('name', '=', name)
-      .executeTakeFirst();
-    nextUrl = domain?.forwardingUrl;
-  }
-  return names;
+  return getForwardingChain(await readForwardingGraph(transaction, [url]), url);
 }

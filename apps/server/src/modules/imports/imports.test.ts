@@ -44,6 +44,18 @@ describe('preview', () => {
     }
   });
 
+  test.each([
+    'Domain,BIN,Currency\noak.com,€900,USD\nelm.com,€900,EUR',
+    'Domain,Currency,BIN\noak.com,USD,€900\nelm.com,EUR,€900',
+  ])('rejects a row whose currency symbol contradicts its currency column in %j', async (file) => {
+    expect((await previewFile(await server.createAccount(), file)).body).toMatchObject({
+      rows: [{ name: 'elm.com', priceMinor: 90_000 }],
+      rejectedRows: [
+        { line: 2, reason: 'oak.com: This row has two different currencies for one price.' },
+      ],
+    });
+  });
+
   test('reads typed cells from the longest worksheet, or from the chosen one', async () => {
     const owner = await server.createAccount();
     const file = createWorkbook({

@@ -5,6 +5,7 @@ import { sql } from 'kysely';
 import type { Context } from '../../infrastructure/context';
 import type { Transaction } from '../../infrastructure/database/database';
 import { publishUserEvent } from '../../infrastructure/events';
+import { ESCROW_USER_ID } from '../accounts/escrow-user';
 import { deliverNotificationsTask } from './tasks';
 
 export interface NotificationEvent {
@@ -97,12 +98,14 @@ async function upsertNotifications(
 /**
  * Adds the events to the users' in-app lists, and sends mail and push according to their
  * preferences if the transaction commits. Notifying another user requires the system scope.
+ * Events for the escrow account are discarded, because it has no mailbox and no reader.
  */
 export async function createNotifications(
   context: Context,
   transaction: Transaction,
-  events: readonly NotificationEvent[],
+  requestedEvents: readonly NotificationEvent[],
 ): Promise<void> {
+  const events = requestedEvents.filter(({ userId }) => userId !== ESCROW_USER_ID);
   if (events.length === 0) return;
   const now = context.clock.now();
   const userIds = uniq(events.map((event) => event.userId));

@@ -1,5 +1,6 @@
 import type { ServerModule } from '../../infrastructure/server-module';
 import { accountDeletionHooks } from '../accounts/delete-account';
+import { domainTransitionHooks } from '../domains/domain-transitions';
 import { cancelLinkPaymentsTask } from '../inquiries/tasks';
 import { paymentListeners } from '../payments/tasks';
 import { deliverArrivedNamesTask } from '../transfers/tasks';
@@ -16,6 +17,7 @@ import { handleSaleDispute } from './handle-dispute';
 import { collectLease, enqueueDueLeases } from './leases/collect-lease';
 import { registerLeaseRoutes } from './leases/lease-routes';
 import { settleLeasePayment } from './leases/settle-lease-payment';
+import { enqueueLeaseTerminations } from './leases/terminate-lease';
 import { registerMarketRoutes } from './market/market-routes';
 import { registerPayoutRoutes } from './payout-routes';
 import { releaseDuePayouts } from './release-payouts';
@@ -68,6 +70,7 @@ export const salesModule: ServerModule = {
     paymentListeners.provide({ purpose: LEASE_INSTALLMENT_PURPOSE, task: settleLeasePaymentTask }),
     paymentListeners.provide({ purpose: LEASE_INSTALLMENT_PURPOSE, task: handleSaleDisputeTask }),
     paymentListeners.provide({ purpose: CUSTODY_RENEWAL_PURPOSE, task: settleCustodyChargeTask }),
+    domainTransitionHooks.provide(enqueueLeaseTerminations),
     accountDeletionHooks.provide({ findBlocker: findDeletionBlocker }),
   ],
 };

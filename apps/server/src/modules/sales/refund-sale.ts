@@ -8,6 +8,7 @@ import type { Transaction } from '../../infrastructure/database/database';
 import { createNotFoundError, ProblemError } from '../../infrastructure/http/problem';
 import { cancelPayments } from '../payments/request-payment';
 import { refundOrderItemsTask } from '../payments/tasks';
+import { waiveCustodyRenewals } from './custody/bill-custody-renewals';
 import { moveToSeller } from './move-sold-name';
 import { addThreadNotice, notifyBuyer, notifySeller } from './sale-messages';
 import {
@@ -31,18 +32,27 @@ export function isRefundableByAgreement(sale: Sale, salePayments: SalePayment[])
   );
 }
 
-/** Returns the name to the seller and every payment, with our fee, to the buyer. */
+/**
+ * Returns every payment, with our fee, to the buyer, and the name to the seller unless the registry
+ * has removed it from a lease.
+ */
 async function refundSale(context: Context, transaction: Transaction, sale: Sale): Promise<Money> {
   const salePayments = await listSalePayments(transaction, sale);
   if (salePayments.some(hasUnresolvedDispute))
     throw createRefusal("A disputed sale can't be refunded.");
-  if (!(await moveToSeller(context, transaction, sale)))
+  const isNameRemoved = sale.status === 'terminated';
+  // The renewals of a refunded sale are billed to the seller, who does not get a removed name back.
+  if (isNameRemoved) await waiveCustodyRenewals(transaction, sale.id);
+  else if (!(await moveToSeller(context, transaction, sale)))
     throw createRefusal('The buyer no longer has the name.');
 
   for (const salePayment of salePayments) {
     await reverseSalePayment(context, transaction, sale, salePayment, 'customer_prepayments');
   }
-  const notice = 'The sale was refunded, and the name went back to the seller.';
+  const nameOutcome = isNameRemoved
+    ? 'The registry had removed the name.'
+    : 'The name went back to the seller.';
+  const notice = `The sale was refunded. ${nameOutcome}`;
   if (sale.orderItemId) {
     await refundOrderItemsTask.enqueue(transaction, {
       orderItemIds: [sale.orderItemId],
@@ -62,11 +72,11 @@ async function refundSale(context: Context, transaction: Transaction, sale: Sale
   await addThreadNotice(context, transaction, sale, 'add_notice', notice);
   await notifySeller(context, transaction, sale, {
     title,
-    body: 'The name is back in your account.',
+    body: isNameRemoved ? nameOutcome : 'The name is back in your account.',
   });
   await notifyBuyer(context, transaction, sale, {
     title,
-    body: `We are returning ${formatMoney(amountMinor, sale.currency)} the way you paid. The name went back to the seller.`,
+    body: `We are returning ${formatMoney(amountMinor, sale.currency)} the way you paid. ${nameOutcome}`,
   });
   return { amountMinor, currency: sale.currency };
 }
@@ -119,7 +129,7 @@ export function refundSaleByName(context: Context, name: string): Promise<Money>
       .selectFrom('sales')
       .selectAll()
       .where('name', '=', name)
-      .where('status', 'in', ['completed', 'leasing'])
+      .where('status', 'in', ['completed', 'leasing', 'terminated'])
       .orderBy('createdAt', 'desc')
       .forNoKeyUpdate()
       .executeTakeFirstOrThrow(() => createNotFoundError('sale'));

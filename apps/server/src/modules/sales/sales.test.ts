@@ -5,6 +5,7 @@ import { createMarketDriver } from '../../../../../test/support/market';
 import { addToCart, orderNames, readOrder } from '../../../../../test/support/orders';
 import { startTestServer } from '../../../../../test/support/test-server';
 import { setAccountSuspended } from '../accounts/suspend-account';
+import { lapseDomains } from '../renewals/expiry/lapse-domains';
 import { collectLease } from './leases/collect-lease';
 import { refundSaleByName } from './refund-sale';
 
@@ -40,6 +41,13 @@ async function getHolderRow(name) {
   ]);
   expect(rows).toHaveLength(1);
   return rows[0];
+}
+
+async function releaseName(name) {
+  const domain = await getHolderRow(name);
+  await server.context.database.runAsSystem((transaction) =>
+    lapseDomains(server.context, transaction, [domain], 'released'),
+  );
 }
 
 function advanceClockTo(time) {
@@ -245,6 +253,15 @@ describe('payment and delivery', () => {
     const buyer = await server.createAccount();
     await addToCart(buyer, [name], { kind: 'market_buy' });
     expect((await buyer.get('/v1/cart')).body.items).toEqual([]);
+  });
+
+  test('a lapse notice is mailed to an owner, but not to the escrow account', async () => {
+    const [unclaimed, claimed] = [await sellName(), await sellName()];
+    const buyer = await market.claimName(claimed.inquiry.email);
+    for (const { name } of [unclaimed, claimed]) await releaseName(name);
+    await server.advanceClock({ minutes: 2 });
+    const notices = server.sentMail.filter(({ subject }) => subject.endsWith('was released'));
+    expect(notices.map(({ to }) => to)).toEqual([buyer.email]);
   });
 
   test('an expired claim link can be sent again, to the payer', async () => {
@@ -544,12 +561,38 @@ describe('lease to own', () => {
     );
   });
 
-  test('no installment is collected for a name that the registry has removed', async () => {
-    const { buyer, name, path } = await startLease();
+  test('a lease whose name the registry has removed takes no payment and can be refunded', async () => {
+    const { seller, buyer, name, path, email } = await startLease();
+    const startPayment = () =>
+      buyer.post(`${path}/payments`, { scope: 'next', returnUrl: server.url });
     await server.fakes.registry.updateDomain(name, null);
     await server.advanceClock({ days: 2 });
+    expect((await buyer.get(path)).body).toMatchObject({
+      status: 'terminated',
+      nextInstallment: null,
+    });
+    expect((await startPayment()).body.code).toBe('lease_ended');
     await server.advanceClock({ days: 30 });
     expect((await buyer.get(path)).body.paidMinor).toBe(25001);
+    expect(await market.listMail(email, /has ended/)).toHaveLength(1);
+
+    const amounts = await recordGatewayAmounts(() => refundSaleByName(server.context, name));
+    expect(amounts).toEqual({ charges: [], refunds: [25001] });
+    expect((await seller.get(path)).body.status).toBe('refunded');
+    expect(await getDomainStatus(seller, name)).toBe('sold');
+    expect(await market.getLedgerBalances(name)).toEqual({});
+  });
+
+  test('a payment page opened before the registry has removed the name charges nothing', async () => {
+    const { buyer, name, path } = await startLease();
+    const { body: page } = await buyer.post(`${path}/payments`, {
+      scope: 'payoff',
+      returnUrl: server.url,
+    });
+    await releaseName(name);
+    const amounts = await recordGatewayAmounts(() => market.payHostedPage(page.url));
+    expect(amounts).toEqual({ charges: [], refunds: [] });
+    expect((await buyer.get(path)).body).toMatchObject({ status: 'terminated', paidMinor: 25001 });
   });
 
   describe('names in custody', () => {

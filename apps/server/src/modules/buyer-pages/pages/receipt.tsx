@@ -9,9 +9,11 @@ import { ActionButton, Detail, Notice, renderBuyerPage } from './page-parts';
 
 const STATUS_MESSAGES: Partial<Record<SaleStatus, string>> = {
   paid: 'We received your payment and are delivering the name.',
-  refunded: 'This purchase was refunded, and the name went back to the seller.',
+  refunded: 'This purchase was refunded.',
   charged_back: 'Your bank reversed a payment, so the name went back to the seller.',
   defaulted: 'A payment was missed, so the lease ended and the name went back to the seller.',
+  terminated:
+    'The registry removed the name, so the lease ended and you owe nothing more. Contact support about the payments you have made.',
 };
 
 export interface ReceiptProps {

@@ -4,7 +4,7 @@ import { DEFAULT_FORWARDING_TYPE, type Forwarding } from '@domain-manager/core/d
 import { forwardingParamsSchema } from '@domain-manager/core/dns/forwarding-schema';
 import { planZoneRevert, type ZonePlan } from '@domain-manager/core/dns/plan-zone-change';
 import { createWebRecords, planManagedRecords } from '@domain-manager/core/dns/web-records';
-import { isEqual } from 'es-toolkit';
+import { compact, isEqual } from 'es-toolkit';
 import type { z } from 'zod';
 import type { Context } from '../../../infrastructure/context';
 import {
@@ -15,7 +15,12 @@ import {
 } from '../../domains/changes/domain-action';
 import type { Domain } from '../../domains/domain';
 import { usesOurNameservers } from '../../domains/settings';
-import { getForwarding, readForwardingChain } from '../forwarding';
+import {
+  getForwarding,
+  getForwardingChain,
+  readForwardingGraph,
+  type ForwardingGraph,
+} from '../forwarding';
 import { createUpsertCall } from '../hosted-zones';
 import { readZones, type ZoneLookup } from '../read-zones';
 import { dnsSettings } from '../settings';
@@ -33,6 +38,8 @@ interface ForwardingState {
   getZone: ZoneLookup;
   /** The names that the requested URL leads through. */
   chainNames: Set<string>;
+  /** `planRevert` adds each forward that it restores, since several can form a loop together. */
+  graph: ForwardingGraph;
 }
 
 function createPlan(
@@ -83,11 +90,16 @@ export const setForwardingAction: DomainAction<
   apiTokenScope: 'dns',
   ignoresTransfers: true,
   getRestriction: getZoneRestriction,
-  loadState: async ({ context, transaction }, domains, { forwardingUrl }) => ({
-    context,
-    getZone: await readZones(transaction, domains),
-    chainNames: forwardingUrl ? await readForwardingChain(transaction, forwardingUrl) : new Set(),
-  }),
+  async loadState({ context, transaction }, domains, { forwardingUrl }, revertedChanges) {
+    const restoredUrls = revertedChanges.map(({ before }) => before.forwarding?.url);
+    const graph = await readForwardingGraph(transaction, compact([forwardingUrl, ...restoredUrls]));
+    return {
+      context,
+      getZone: await readZones(transaction, domains),
+      chainNames: forwardingUrl ? getForwardingChain(graph, forwardingUrl) : new Set(),
+      graph,
+    };
+  },
   planChange(domain, params, { context, getZone, chainNames }) {
     const { forwardingUrl: url = domain.forwardingUrl } = params;
     if (chainNames.has(domain.name)) {
@@ -109,13 +121,18 @@ export const setForwardingAction: DomainAction<
     const zonePlan = planManagedRecords(getZone(domain), 'forwarding', records);
     return createPlan(context, domain, url ? { url, type, keepsPath } : null, zonePlan);
   },
-  planRevert(domain, { before, after }, { context, getZone }) {
+  planRevert(domain, { before, after }, { context, getZone, graph }) {
     const change =
       isEqual(getForwarding(domain), after.forwarding) &&
       planZoneRevert(getZone(domain), { removed: before.records, added: after.records });
-    return change
-      ? createPlan(context, domain, before.forwarding, { ok: true, ...change })
-      : CHANGED_SINCE;
+    if (!change) return CHANGED_SINCE;
+    const url = before.forwarding?.url ?? null;
+    if (url && getForwardingChain(graph, url).has(domain.name)) {
+      const message = 'Skipped: its earlier address now leads back to it, which would make a loop.';
+      return { outcome: 'refused', code: 'validation_failed', message };
+    }
+    graph.set(domain.name, url);
+    return createPlan(context, domain, before.forwarding, { ok: true, ...change });
   },
   createRegistryCall: (change, state) =>
     createUpsertCall(state.context, createWrite(change, state)),

@@ -72,9 +72,14 @@ export interface DomainAction<Params = unknown, Value = unknown, State = unknown
   getRestriction?(domain: Domain, context: Context): Refusal | undefined;
   /**
    * Reads what planning needs, in a constant number of statements. An undo passes the params of
-   * the original job. A ProblemError refuses every domain.
+   * the original job and its changes as `revertedChanges`. A ProblemError refuses every domain.
    */
-  loadState?(scope: ChangeScope, domains: Domain[], params: Params): Promise<State>;
+  loadState?(
+    scope: ChangeScope,
+    domains: Domain[],
+    params: Params,
+    revertedChanges: ValueChange<Value>[],
+  ): Promise<State>;
   planChange(domain: Domain, params: Params, state: State): ChangePlan<Value>;
   /** Plans the inverse of `original`, or returns CHANGED_SINCE. */
   planRevert(domain: Domain, original: ValueChange<Value>, state: State): ChangePlan<Value>;

@@ -58,7 +58,11 @@ export async function planChanges(
 ): Promise<{ plans: DomainPlan[]; state: unknown }> {
   const restrictions = inputs.map((input) => getActionRestriction(scope.context, action, input));
   const domains = inputs.filter((_, index) => !restrictions[index]).map(({ domain }) => domain);
-  const state = domains.length > 0 ? await action.loadState?.(scope, domains, params) : undefined;
+  const revertedChanges = inputs.flatMap(({ revertedChange }) => revertedChange ?? []);
+  const state =
+    domains.length > 0
+      ? await action.loadState?.(scope, domains, params, revertedChanges)
+      : undefined;
 
   const protectedPlans: Extract<DomainPlan, { outcome: 'change' }>[] = [];
   const plans = inputs.map(({ domain, revertedChange, allowsCutOff }, index): DomainPlan => {

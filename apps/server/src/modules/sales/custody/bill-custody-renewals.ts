@@ -47,7 +47,7 @@ function notifyHolder(
 /** Charges each renewal once it is known who keeps the name: the buyer, or the seller after a return. */
 export function billCustodyRenewals(context: Context): Promise<void> {
   const now = context.clock.now();
-  const holderId = sql<string>`CASE WHEN sales.status IN ('completed', 'leasing') THEN buyer_user_id ELSE sales.user_id END`;
+  const holderId = sql<string>`CASE WHEN sales.status IN ('completed', 'leasing', 'terminated') THEN buyer_user_id ELSE sales.user_id END`;
   return context.database.runAsSystem(async (transaction) => {
     const bills = await transaction
       .selectFrom('custodyRenewals as renewal')
@@ -85,6 +85,17 @@ export function billCustodyRenewals(context: Context): Promise<void> {
       });
     }
   });
+}
+
+export async function waiveCustodyRenewals(
+  transaction: Transaction,
+  saleId: string,
+): Promise<void> {
+  await transaction
+    .deleteFrom('custodyRenewals')
+    .where('saleId', '=', saleId)
+    .where('status', '=', 'unbilled')
+    .execute();
 }
 
 export function settleCustodyCharge(

@@ -11,16 +11,11 @@ import { hasFailed, isInProgress, listPayments } from '../payment-attempts';
 import { moveToSeller } from '../move-sold-name';
 import { addThreadNotice, notifyBuyer, notifySeller } from '../sale-messages';
 import { listSalePayments } from '../sale-payments';
-import {
-  lockDeliveredDomain,
-  lockSale,
-  publishSaleEvent,
-  updateSale,
-  type Sale,
-} from '../sale-rows';
+import { publishSaleEvent, updateSale, type Sale } from '../sale-rows';
 import { collectLeaseTask, LEASE_INSTALLMENT_PURPOSE, type SalePayload } from '../tasks';
 import { getDefaultDeadline, listPayableInstallments, type Installment } from './installments';
 import { createInstallmentRequest } from './start-lease-payment';
+import { lockAndSyncLease } from './terminate-lease';
 
 const CHARGE_INTERVAL_HOURS = 72;
 
@@ -38,11 +33,9 @@ async function lockArrears(
   saleId: string,
   now: Date,
 ): Promise<Arrears | undefined> {
-  const sale = await lockSale(transaction, saleId);
+  const sale = await lockAndSyncLease(context, transaction, saleId);
   const [installment] = await listPayableInstallments(transaction, sale);
   if (!installment || installment.dueAt > now) return undefined;
-  // Nothing is owed for a name that the registry has removed.
-  if (!(await lockDeliveredDomain(transaction, sale))) return undefined;
   const { id, dueAt, noticeSentAt } = installment;
   return {
     sale,

@@ -10,9 +10,10 @@ import { cancelPayments, requestCapture } from '../../payments/request-payment';
 import { cancelOrphanedPayment, isConfirmed } from '../payment-attempts';
 import { addThreadNotice, notifyBuyer, notifySeller } from '../sale-messages';
 import { getTransferHoldEnd, listSalePayments, recordSalePayment } from '../sale-payments';
-import { lockDeliveredDomain, lockSale, updateSale, type Sale } from '../sale-rows';
+import { lockDeliveredDomain, updateSale, type Sale } from '../sale-rows';
 import { collectLeaseTask, type PaymentPayload } from '../tasks';
 import { listPayableInstallments, type Installment } from './installments';
+import { lockAndSyncLease } from './terminate-lease';
 
 /** Returns none if the payment came too late or another payment covered its installment first. */
 function selectCoveredInstallments(payable: Installment[], payment: Payment): Installment[] {
@@ -96,7 +97,7 @@ export function settleLeasePayment(context: Context, { paymentId }: PaymentPaylo
       .where('id', '=', payment.referenceId)
       .executeTakeFirst();
     if (!installment) return cancelOrphanedPayment(context, transaction, paymentId);
-    const sale = await lockSale(transaction, installment.saleId);
+    const sale = await lockAndSyncLease(context, transaction, installment.saleId);
     // After a decline this sends the notice; after downtime it charges the next overdue installment.
     await collectLeaseTask.enqueue(transaction, { saleId: sale.id });
 

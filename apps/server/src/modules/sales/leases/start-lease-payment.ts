@@ -10,6 +10,7 @@ import { getPaymentMethod } from '../checkout/checkout';
 import type { Sale } from '../sale-rows';
 import { LEASE_INSTALLMENT_PURPOSE } from '../tasks';
 import { listPayableInstallments, type Installment } from './installments';
+import { lockAndSyncLease } from './terminate-lease';
 
 export const paymentScopeSchema = z.enum(['next', 'payoff']);
 
@@ -31,8 +32,8 @@ export async function startLeasePayment(
   { scope, returnUrl }: { scope: z.output<typeof paymentScopeSchema>; returnUrl: string },
 ): Promise<string> {
   await consumeRateLimit(context, BUYER_ACTION_LIMIT, sale.id);
-  const installments = await context.database.runAsSystem((transaction) =>
-    listPayableInstallments(transaction, sale),
+  const installments = await context.database.runAsSystem(async (transaction) =>
+    listPayableInstallments(transaction, await lockAndSyncLease(context, transaction, sale.id)),
   );
   if (!installments[0])
     throw new ProblemError(409, 'lease_ended', 'Nothing is left to pay on this lease.');
