@@ -25,6 +25,8 @@ function defineAppProject(platform) {
       '^@test/(.*)$': '<rootDir>/test/$1',
     },
     setupFilesAfterEnv: ['<rootDir>/test/app/setup.ts'],
+    // Passing a fake immediate to the real clearImmediate, as StatusBar would, stalls Node's event loop.
+    fakeTimers: { doNotFake: ['setImmediate', 'clearImmediate'] },
   };
 }
 

@@ -1,12 +1,10 @@
 import type { ExpoConfig } from 'expo/config';
 
-const {
-  APP_IDENTIFIER = 'com.example.domainmanager',
-  EAS_BUILD,
-  EAS_PROJECT_ID,
-  EXPO_PUBLIC_API_URL,
-  GOOGLE_SERVICES_JSON,
-} = process.env;
+const APP_IDENTIFIER = process.env.APP_IDENTIFIER ?? 'com.example.domainmanager';
+const EAS_BUILD = process.env.EAS_BUILD;
+const EAS_PROJECT_ID = process.env.EAS_PROJECT_ID;
+const EXPO_PUBLIC_API_URL = process.env.EXPO_PUBLIC_API_URL;
+const GOOGLE_SERVICES_JSON = process.env.GOOGLE_SERVICES_JSON;
 
 const apiUrl = EXPO_PUBLIC_API_URL ? new URL(EXPO_PUBLIC_API_URL) : undefined;
 const linkHost = apiUrl?.protocol === 'https:' ? apiUrl.hostname : undefined;

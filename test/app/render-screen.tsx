@@ -73,7 +73,6 @@ export async function renderScreen(element, options = {}) {
 
 /**
  * Renders the whole app at `url`, with its real routes. Takes the options of `renderScreen`.
- * Call it only in the last test of a file: any later render in that file never finishes.
  */
 export function renderApp(url, options = {}) {
   return renderRoutes(APP_DIRECTORY, createEnvironment(options), url);

@@ -87,7 +87,7 @@ function PendingNotice({ order }: { order: Order }): ReactNode {
 
 function describeRefunds({ refunds, refundedMinor, currency, billing }: Order): string {
   if (refunds.some((refund) => refund.status === 'failed')) {
-    return "We couldn't return the money to your card. We still owe it to you, and our team has been alerted.";
+    return "We couldn't return the money to your card. We still owe it to you.";
   }
   return `${formatMoney(refundedMinor, currency)} goes back to your card ending ${billing.cardLast4}. Banks can take up to 10 days to show it.`;
 }

@@ -106,7 +106,10 @@ test("a reset sends the link's token and returns to Sign in", async () => {
   });
   await submitForm({ 'New password': PASSWORD }, 'Save password');
   await waitFor(() => expect(getPathname()).toBe('/sign-in'));
-  expect(api.requests[0].body).toEqual({ token: 'link-token', password: PASSWORD });
+  expect(api.getRequests('POST /v1/auth/reset-password')[0].body).toEqual({
+    token: 'link-token',
+    password: PASSWORD,
+  });
 });
 
 test('an expired verification link says so', async () => {
