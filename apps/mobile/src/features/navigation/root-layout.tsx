@@ -1,5 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useLayoutEffect, type ReactNode } from 'react';
 import { restoreSession } from '@/api/session';
 import { usePlatform } from '@/platform/platform-context';
 import { registerServiceWorker } from '@/platform/register-service-worker';
@@ -21,7 +21,7 @@ export function RootLayout(): ReactNode {
     }, PRELOAD_DELAY_MS);
     return () => clearTimeout(timer);
   }, []);
-  useEffect(() => {
+  useLayoutEffect(() => {
     restoreSession(platform).catch(platform.monitoring.captureError);
   }, [platform]);
   return (

@@ -6,7 +6,12 @@ import {
   type DomainSort,
 } from '@domain-manager/core/domains/domain-sort';
 import { filterDomainRows } from '@domain-manager/core/domains/filter-domain-rows';
-import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
+import {
+  infiniteQueryOptions,
+  keepPreviousData,
+  useInfiniteQuery,
+  usePrefetchInfiniteQuery,
+} from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useMemo } from 'react';
 import { api } from '@/api/client';
 import { useCollections } from '@/features/collections/collection-queries';
@@ -73,7 +78,7 @@ export function useDomainList(filter: DomainFilter, sort: DomainSort): DomainLis
     sort,
     limit: PAGE_SIZE,
   };
-  const pagesQuery = useInfiniteQuery({
+  const pagesOptions = infiniteQueryOptions({
     queryKey: ['domains', 'pages', query],
     queryFn: ({ pageParam, signal }) =>
       api.get('/v1/domains', { params: { query: { ...query, cursor: pageParam } }, signal }),
@@ -82,6 +87,9 @@ export function useDomainList(filter: DomainFilter, sort: DomainSort): DomainLis
     placeholderData: keepPreviousData,
     gcTime: 0,
   });
+  // Requests the first page before other queries, without waiting for the offline cache.
+  usePrefetchInfiniteQuery(pagesOptions);
+  const pagesQuery = useInfiniteQuery(pagesOptions);
   const pages = pagesQuery.data?.pages;
   const firstPage = pages?.[0];
   // The first download waits until the first page, which is all that the user needs, is painted.
