@@ -17,7 +17,9 @@ export const costChangesSchema = z
       .date('Enter the date as year-month-day, such as 2024-03-14.')
       .refine((date) => date >= '1985', 'Enter a date in 1985 or later.')
       .nullable(),
-    externalRenewalsMinor: costMinorSchema.describe('Paid to other registrars, in acquisitionCurrency'),
+    externalRenewalsMinor: costMinorSchema.describe(
+      'Paid to other registrars, in acquisitionCurrency',
+    ),
     renewalPriceMinor: costMinorSchema.describe('Per year in USD, for a name at another registrar'),
   })
   .partial();

@@ -12,7 +12,8 @@ export interface CostComponents {
 /** Returns one amount per currency that was paid, or none if the cost is zero or unknown. */
 export function calculateLifetimeCost(components: CostComponents): Money[] {
   const enteredCurrency = components.acquisitionCurrency ?? DEFAULT_CURRENCY;
-  const enteredMinor = (components.acquisitionPriceMinor ?? 0) + (components.externalRenewalsMinor ?? 0);
+  const enteredMinor =
+    (components.acquisitionPriceMinor ?? 0) + (components.externalRenewalsMinor ?? 0);
   return CURRENCIES.map((currency) => ({
     currency,
     amountMinor:
@@ -22,7 +23,10 @@ export function calculateLifetimeCost(components: CostComponents): Money[] {
 }
 
 /** Returns null if `lifetimeCost` is unknown or any part of it is not in `currency`. */
-export function getComparableCost(lifetimeCost: readonly Money[], currency: Currency): number | null {
+export function getComparableCost(
+  lifetimeCost: readonly Money[],
+  currency: Currency,
+): number | null {
   const [cost, ...otherCosts] = lifetimeCost;
   return cost?.currency === currency && otherCosts.length === 0 ? cost.amountMinor : null;
 }

@@ -32,5 +32,7 @@ export function suggestRenewal(demand: Demand): RenewalSuggestion {
       bestOffer?.currency === DEFAULT_CURRENCY && bestOffer.amountMinor < (renewalPriceMinor ?? 0);
     return isBelowRenewalPrice ? 'review' : 'renew';
   }
-  return measuredDayCount >= MIN_MEASURED_DAY_COUNT && viewCount < LOW_VIEW_COUNT ? 'drop' : 'review';
+  return measuredDayCount >= MIN_MEASURED_DAY_COUNT && viewCount < LOW_VIEW_COUNT
+    ? 'drop'
+    : 'review';
 }

@@ -21,14 +21,23 @@ export function CostsSection({ row }: { row: Pick<DomainRow, 'name' | 'registrar
   const isOffline = useIsOffline();
   const query = useQuery({
     queryKey: ['domains', 'costs', name],
-    queryFn: ({ signal }) => api.get('/v1/domains/{name}/costs', { params: { path: { name } }, signal }),
+    queryFn: ({ signal }) =>
+      api.get('/v1/domains/{name}/costs', { params: { path: { name } }, signal }),
     meta: { refetchOn: ['orders'] },
   });
   return (
     <Section
       title="Costs"
       gap={0}
-      action={<Button variant="link" label="Edit costs" requiresNetwork disabled={!query.data} onPress={() => setIsEditing(true)} />}
+      action={
+        <Button
+          variant="link"
+          label="Edit costs"
+          requiresNetwork
+          disabled={!query.data}
+          onPress={() => setIsEditing(true)}
+        />
+      }
     >
       {isOffline && !query.data ? (
         <Text color="secondary">Costs load when you are connected again.</Text>
@@ -38,7 +47,12 @@ export function CostsSection({ row }: { row: Pick<DomainRow, 'name' | 'registrar
         </QueryBoundary>
       )}
       {isEditing && query.data && (
-        <CostsSheet name={name} costs={query.data} isExternal={row.registrar !== null} onClose={() => setIsEditing(false)} />
+        <CostsSheet
+          name={name}
+          costs={query.data}
+          isExternal={row.registrar !== null}
+          onClose={() => setIsEditing(false)}
+        />
       )}
     </Section>
   );
@@ -51,12 +65,18 @@ function CostRows({ costs }: { costs: DomainCosts }): ReactNode {
     <>
       <KeyValueRow
         label="Purchase"
-        value={acquisitionPriceMinor === null ? 'Not entered' : formatMoney(acquisitionPriceMinor, acquisitionCurrency ?? DEFAULT_CURRENCY)}
+        value={
+          acquisitionPriceMinor === null
+            ? 'Not entered'
+            : formatMoney(acquisitionPriceMinor, acquisitionCurrency ?? DEFAULT_CURRENCY)
+        }
       >
         {acquiredOn !== null && <Text color="secondary">{formatUtcDay(acquiredOn)}</Text>}
       </KeyValueRow>
       <KeyValueRow label="Renewals paid" value={formatAmounts(renewals) || 'None yet'} />
-      {costs.lifetimeCost.length > 0 && <KeyValueRow label="Lifetime cost" value={formatAmounts(costs.lifetimeCost)} />}
+      {costs.lifetimeCost.length > 0 && (
+        <KeyValueRow label="Lifetime cost" value={formatAmounts(costs.lifetimeCost)} />
+      )}
     </>
   );
 }

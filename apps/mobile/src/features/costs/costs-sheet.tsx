@@ -20,7 +20,8 @@ interface CostsSheetProps {
 
 export function CostsSheet({ name, costs, isExternal, onClose }: CostsSheetProps): ReactNode {
   const saveCosts = useApiMutation({
-    mutationFn: (body: CostChanges) => api.patch('/v1/domains/{name}/costs', { params: { path: { name } }, body }),
+    mutationFn: (body: CostChanges) =>
+      api.patch('/v1/domains/{name}/costs', { params: { path: { name } }, body }),
     invalidates: [['domains'], ['insights']],
     successMessage: 'Costs saved',
     onSuccess: onClose,
@@ -40,9 +41,25 @@ export function CostsSheet({ name, costs, isExternal, onClose }: CostsSheetProps
   const currency = form.values.acquisitionCurrency;
   return (
     <FormSheet form={form} title="Edit costs" onClose={onClose}>
-      <FormMoneyField form={form} name="acquisitionPriceMinor" label="Purchase price" currency={currency} />
-      <FormSelect form={form} name="acquisitionCurrency" label="Currency" options={CURRENCIES.map((code) => ({ value: code, label: code }))} />
-      <FormTextField form={form} name="acquiredOn" label="Purchase date" placeholder="YYYY-MM-DD" keyboardType="numbers-and-punctuation" />
+      <FormMoneyField
+        form={form}
+        name="acquisitionPriceMinor"
+        label="Purchase price"
+        currency={currency}
+      />
+      <FormSelect
+        form={form}
+        name="acquisitionCurrency"
+        label="Currency"
+        options={CURRENCIES.map((code) => ({ value: code, label: code }))}
+      />
+      <FormTextField
+        form={form}
+        name="acquiredOn"
+        label="Purchase date"
+        placeholder="YYYY-MM-DD"
+        keyboardType="numbers-and-punctuation"
+      />
       <FormMoneyField
         form={form}
         name="externalRenewalsMinor"

@@ -23,7 +23,8 @@ interface BreakdownCardProps {
 
 /** Describes the row whose share of the cost most exceeds its share of the names. */
 function describeCostliest(figures: LabelledFigure[], total: Figure): string {
-  const getExcess = (figure: Figure): number => figure.renewalMinor - (total.renewalMinor * figure.domainCount) / total.domainCount;
+  const getExcess = (figure: Figure): number =>
+    figure.renewalMinor - (total.renewalMinor * figure.domainCount) / total.domainCount;
   const [costliest] = [...figures].sort((left, right) => getExcess(right) - getExcess(left));
   if (!costliest || figures.length === 1) return 'What your names cost to keep';
   return `${costliest.label}: ${formatPercent(costliest.domainCount, total.domainCount)} of names, ${formatPercent(costliest.renewalMinor, total.renewalMinor)} of renewal cost`;
@@ -44,16 +45,34 @@ export function BreakdownCard({ dimension, figures, total }: BreakdownCardProps)
       onPress={() => openDomainList(figure)}
       style={[tableStyles.row, isTotal && tableStyles.footer]}
     >
-      <Text weight={isTotal ? 'semibold' : 'medium'} numberOfLines={1} style={{ flex: dimension === 'Registrar' ? 3 : 0.6 }}>
+      <Text
+        weight={isTotal ? 'semibold' : 'medium'}
+        numberOfLines={1}
+        style={{ flex: dimension === 'Registrar' ? 3 : 0.6 }}
+      >
         {figure.label}
       </Text>
       <Column fill>
         {!isTotal && (
-          <View style={[styles.bar, { width: `${(100 * figure.domainCount) / maxCount}%`, backgroundColor: colors.accent }]} />
+          <View
+            style={[
+              styles.bar,
+              {
+                width: `${(100 * figure.domainCount) / maxCount}%`,
+                backgroundColor: colors.accent,
+              },
+            ]}
+          />
         )}
       </Column>
-      <Text weight={isTotal ? 'semibold' : 'regular'} style={styles.count}>{formatCount(figure.domainCount)}</Text>
-      <Text weight={isTotal ? 'semibold' : 'regular'} color={isTotal ? 'text' : 'secondary'} style={styles.amount}>
+      <Text weight={isTotal ? 'semibold' : 'regular'} style={styles.count}>
+        {formatCount(figure.domainCount)}
+      </Text>
+      <Text
+        weight={isTotal ? 'semibold' : 'regular'}
+        color={isTotal ? 'text' : 'secondary'}
+        style={styles.amount}
+      >
         {formatTotal(figure.renewalMinor)}
       </Text>
     </Touchable>
@@ -66,15 +85,23 @@ export function BreakdownCard({ dimension, figures, total }: BreakdownCardProps)
       description={describeCostliest(figures, total)}
     >
       <View aria-hidden style={[tableStyles.row, tableStyles.header]}>
-        <Column fill><Text {...HEADER_TEXT_PROPS}>{dimension}</Text></Column>
-        <Text {...HEADER_TEXT_PROPS} style={styles.count}>Names</Text>
-        <Text {...HEADER_TEXT_PROPS} style={styles.amount}>Per year</Text>
+        <Column fill>
+          <Text {...HEADER_TEXT_PROPS}>{dimension}</Text>
+        </Column>
+        <Text {...HEADER_TEXT_PROPS} style={styles.count}>
+          Names
+        </Text>
+        <Text {...HEADER_TEXT_PROPS} style={styles.amount}>
+          Per year
+        </Text>
       </View>
       <View style={styles.rows}>
         {visibleFigures.map((figure) => renderRow(figure, false))}
         {visibleFigures.length < figures.length && (
           <Touchable onPress={() => setIsExpanded(true)} style={tableStyles.row}>
-            <Text color="accent" weight="medium">Show all {formatCount(figures.length)}</Text>
+            <Text color="accent" weight="medium">
+              Show all {formatCount(figures.length)}
+            </Text>
           </Touchable>
         )}
       </View>

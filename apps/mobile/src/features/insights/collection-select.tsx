@@ -19,7 +19,10 @@ export function CollectionSelect({ kind, value, onChange }: CollectionSelectProp
       label={label}
       requiresNetwork
       value={value}
-      options={[{ value: undefined, label }, ...collections.map(({ id, name }) => ({ value: id, label: name }))]}
+      options={[
+        { value: undefined, label },
+        ...collections.map(({ id, name }) => ({ value: id, label: name })),
+      ]}
       onChange={onChange}
     />
   );

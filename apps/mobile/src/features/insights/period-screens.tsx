@@ -17,7 +17,12 @@ import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { formatAmounts, formatProfit, formatUtcDay, getProfitColor } from './format-figures';
 
-const EXPENSE_LABELS = { purchase: 'Purchase', renew: 'Renewal', restore: 'Restore', transfer: 'Transfer' };
+const EXPENSE_LABELS = {
+  purchase: 'Purchase',
+  renew: 'Renewal',
+  restore: 'Restore',
+  transfer: 'Transfer',
+};
 
 interface Period {
   year: number;
@@ -28,7 +33,8 @@ interface Period {
 }
 
 function usePeriod(): { period: Period; label: string } {
-  const { year, quarter, currency, portfolioId, soldOnly } = useLocalSearchParams<Partial<Record<keyof Period, string>>>();
+  const { year, quarter, currency, portfolioId, soldOnly } =
+    useLocalSearchParams<Partial<Record<keyof Period, string>>>();
   const period = {
     year: Number(year) || new Date().getUTCFullYear(),
     quarter: Number(quarter) || undefined,
@@ -43,11 +49,17 @@ export function ExpensesScreen(): ReactNode {
   const { period, label } = usePeriod();
   const query = usePagedQuery({
     queryKey: ['insights', 'expenses', period],
-    fetchPage: (cursor, signal) => api.get('/v1/insights/expenses', { params: { query: { ...period, cursor } }, signal }),
+    fetchPage: (cursor, signal) =>
+      api.get('/v1/insights/expenses', { params: { query: { ...period, cursor } }, signal }),
     meta: { refetchOn: ['domains', 'orders'] },
   });
   return (
-    <Screen title={`Spend in ${label}`} subtitle={query.data && formatCount(query.data.totalCount, 'payment')} backHref="/insights" scroll={false}>
+    <Screen
+      title={`Spend in ${label}`}
+      subtitle={query.data && formatCount(query.data.totalCount, 'payment')}
+      backHref="/insights"
+      scroll={false}
+    >
       <PagedList
         query={query}
         emptyState={<EmptyState icon={Receipt} title={`You spent nothing in ${label}`} />}
@@ -68,7 +80,8 @@ export function SaleProfitsScreen(): ReactNode {
   const { period, label } = usePeriod();
   const query = usePagedQuery({
     queryKey: ['insights', 'sales', period],
-    fetchPage: (cursor, signal) => api.get('/v1/insights/sales', { params: { query: { ...period, cursor } }, signal }),
+    fetchPage: (cursor, signal) =>
+      api.get('/v1/insights/sales', { params: { query: { ...period, cursor } }, signal }),
     meta: { refetchOn: ['sales'] },
   });
   return (

@@ -16,7 +16,12 @@ const COLLAPSED_ROW_COUNT = 5;
 
 const SERIES = [
   { label: 'Spend', list: 'expenses', color: 'control', getAmount: calculateSpend },
-  { label: 'Sales', list: 'sales', color: 'accent', getAmount: (cashFlow: CashFlow) => cashFlow.salesMinor },
+  {
+    label: 'Sales',
+    list: 'sales',
+    color: 'accent',
+    getAmount: (cashFlow: CashFlow) => cashFlow.salesMinor,
+  },
 ] as const;
 
 interface YearProps {
@@ -34,7 +39,11 @@ export function SpendChartCard({ report, portfolioId }: YearProps): ReactNode {
     })),
   }));
   return (
-    <ReportCard title="Spend against sales" description={`${report.year}, in ${report.currency}`} accessory={<ChartLegend entries={[...SERIES]} />}>
+    <ReportCard
+      title="Spend against sales"
+      description={`${report.year}, in ${report.currency}`}
+      accessory={<ChartLegend entries={[...SERIES]} />}
+    >
       <BarChart groups={groups} currency={report.currency} />
     </ReportCard>
   );
@@ -46,7 +55,9 @@ function YearRow({ report, portfolioId, hasSales }: YearProps & { hasSales: bool
   const netMinor = calculateNet(report);
   return (
     <View style={[tableStyles.row, tableStyles.bordered]}>
-      <Text weight="medium" style={styles.year}>{year}</Text>
+      <Text weight="medium" style={styles.year}>
+        {year}
+      </Text>
       {(hasSales ? SERIES : [SERIES[0]]).map(({ label, list, getAmount }) => (
         <Touchable
           key={label}
@@ -55,7 +66,9 @@ function YearRow({ report, portfolioId, hasSales }: YearProps & { hasSales: bool
           onPress={() => openPeriodList(list, report, { portfolioId })}
           style={styles.link}
         >
-          <Text variant="base" color="accent" align="right">{formatTotal(getAmount(report), currency)}</Text>
+          <Text variant="base" color="accent" align="right">
+            {formatTotal(getAmount(report), currency)}
+          </Text>
         </Touchable>
       ))}
       {hasSales && (
@@ -67,7 +80,10 @@ function YearRow({ report, portfolioId, hasSales }: YearProps & { hasSales: bool
   );
 }
 
-function SellThroughRow({ report: { year, soldCount, heldCount }, portfolioId }: YearProps): ReactNode {
+function SellThroughRow({
+  report: { year, soldCount, heldCount },
+  portfolioId,
+}: YearProps): ReactNode {
   const tableStyles = useTableStyles();
   return (
     <Touchable
@@ -85,7 +101,10 @@ function SellThroughRow({ report: { year, soldCount, heldCount }, portfolioId }:
   );
 }
 
-export function YearsCard({ years, ...props }: YearProps & { years: YearReport[]; hasSales: boolean }): ReactNode {
+export function YearsCard({
+  years,
+  ...props
+}: YearProps & { years: YearReport[]; hasSales: boolean }): ReactNode {
   const tableStyles = useTableStyles();
   const [isExpanded, setIsExpanded] = useState(false);
   const visibleYears = isExpanded ? years : years.slice(0, COLLAPSED_ROW_COUNT);
@@ -93,12 +112,20 @@ export function YearsCard({ years, ...props }: YearProps & { years: YearReport[]
     <ReportCard
       testID="profit-by-year"
       title={props.hasSales ? 'Profit by year' : 'Spend by year'}
-      description={props.hasSales ? "Open a year's sales for the profit on each" : 'Purchases, and renewals paid here'}
+      description={
+        props.hasSales
+          ? "Open a year's sales for the profit on each"
+          : 'Purchases, and renewals paid here'
+      }
     >
       <View style={[tableStyles.row, tableStyles.header]}>
-        <Text {...HEADER_TEXT_PROPS} style={styles.year}>Year</Text>
+        <Text {...HEADER_TEXT_PROPS} style={styles.year}>
+          Year
+        </Text>
         {(props.hasSales ? ['Spend', 'Sales', 'Net'] : ['Spend']).map((label) => (
-          <Text key={label} {...HEADER_TEXT_PROPS} style={styles.amount}>{label}</Text>
+          <Text key={label} {...HEADER_TEXT_PROPS} style={styles.amount}>
+            {label}
+          </Text>
         ))}
       </View>
       <View style={styles.rows}>
@@ -107,7 +134,9 @@ export function YearsCard({ years, ...props }: YearProps & { years: YearReport[]
         ))}
         {visibleYears.length < years.length && (
           <Touchable onPress={() => setIsExpanded(true)} style={tableStyles.row}>
-            <Text color="accent" weight="medium">Show earlier years</Text>
+            <Text color="accent" weight="medium">
+              Show earlier years
+            </Text>
           </Touchable>
         )}
       </View>

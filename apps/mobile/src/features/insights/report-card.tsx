@@ -15,13 +15,24 @@ interface ReportCardProps {
   children: ReactNode;
 }
 
-export function ReportCard({ title, description, accessory, wide, testID, children }: ReportCardProps): ReactNode {
+export function ReportCard({
+  title,
+  description,
+  accessory,
+  wide,
+  testID,
+  children,
+}: ReportCardProps): ReactNode {
   return (
     <Card testID={testID} style={[styles.card, wide && styles.wideCard]}>
       <Row wrap justify="space-between" align="flex-start" style={styles.header}>
         <Column style={styles.titles}>
-          <Text role="heading" aria-level={2} weight="semibold">{title}</Text>
-          <Text variant="caption" color="secondary">{description}</Text>
+          <Text role="heading" aria-level={2} weight="semibold">
+            {title}
+          </Text>
+          <Text variant="caption" color="secondary">
+            {description}
+          </Text>
         </Column>
         {accessory}
       </Row>
@@ -32,7 +43,11 @@ export function ReportCard({ title, description, accessory, wide, testID, childr
 
 /** Places cards side by side, and stacks them where they do not fit. */
 export function ReportGrid({ children }: { children: ReactNode }): ReactNode {
-  return <Row wrap gap={16} align="stretch">{children}</Row>;
+  return (
+    <Row wrap gap={16} align="stretch">
+      {children}
+    </Row>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -18,7 +18,12 @@ function describeAverage(nameCount: number, totalMinor: number, currency?: strin
   return `${formatCount(nameCount, 'name')}, ${formatTotal(totalMinor / nameCount, currency)} on average`;
 }
 
-export function SummaryTiles({ renewals, report, hasSales, portfolioId }: SummaryTilesProps): ReactNode {
+export function SummaryTiles({
+  renewals,
+  report,
+  hasSales,
+  portfolioId,
+}: SummaryTilesProps): ReactNode {
   const openDomainList = useOpenDomainList();
   const tiles: ComponentProps<typeof StatTiles>['tiles'][number][] = [
     {

@@ -17,7 +17,10 @@ export function parseBootstrap(body: unknown): Map<string, string> {
 }
 
 /** Returns the base URL of the longest suffix of `name` that has one (RFC 9224, section 4). */
-export function findBaseUrl(baseUrlBySuffix: Map<string, string>, name: string): string | undefined {
+export function findBaseUrl(
+  baseUrlBySuffix: Map<string, string>,
+  name: string,
+): string | undefined {
   return name
     .split('.')
     .map((_label, index, labels) => baseUrlBySuffix.get(labels.slice(index).join('.')))

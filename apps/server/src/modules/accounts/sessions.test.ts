@@ -9,7 +9,7 @@ import {
   signIn,
 } from '../../../../../test/support/accounts';
 import { startTestServer } from '../../../../../test/support/test-server';
-import { ESCROW_USER_ID } from './escrow-user';
+import { ESCROW_USER_ID } from '../../infrastructure/escrow-user';
 import { setAccountSuspended } from './suspend-account';
 
 const NEW_PASSWORD = 'saffron tunnel öboe 🔑 glacier';

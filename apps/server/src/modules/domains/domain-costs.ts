@@ -1,5 +1,8 @@
 import type { Money } from '@domain-manager/core/money/currency';
-import { calculateLifetimeCost, type CostComponents } from '@domain-manager/core/reports/domain-cost';
+import {
+  calculateLifetimeCost,
+  type CostComponents,
+} from '@domain-manager/core/reports/domain-cost';
 import { sql } from 'kysely';
 import type { Transaction } from '../../infrastructure/database/database';
 

@@ -87,10 +87,17 @@ export function registerExternalDomainRoutes(api: Api, context: Context): void {
     '/v1/domains/:name/tracking/refresh',
     {
       config: { apiScopes: ['domains'] },
-      schema: { summary: 'Refresh a name from RDAP now', tags, params, response: { 200: trackingSchema } },
+      schema: {
+        summary: 'Refresh a name from RDAP now',
+        tags,
+        params,
+        response: { 200: trackingSchema },
+      },
     },
     async ({ userId, params: { name } }) => {
-      const domain = await runAsUser(userId, (transaction) => getTrackedDomain(transaction, userId, name));
+      const domain = await runAsUser(userId, (transaction) =>
+        getTrackedDomain(transaction, userId, name),
+      );
       await consumeRateLimit(context, REFRESH_LIMIT, userId);
       await refreshDomains(context, [domain]);
       return getTracking(userId, name);

@@ -5,7 +5,7 @@ import { sql } from 'kysely';
 import type { Context } from '../../infrastructure/context';
 import type { Transaction } from '../../infrastructure/database/database';
 import { publishUserEvent } from '../../infrastructure/events';
-import { ESCROW_USER_ID } from '../accounts/escrow-user';
+import { ESCROW_USER_ID } from '../../infrastructure/escrow-user';
 import { deliverNotificationsTask } from './tasks';
 
 export interface NotificationEvent {

@@ -3,7 +3,7 @@ import { pick } from 'es-toolkit';
 import { sql, type RawBuilder } from 'kysely';
 import type { Context } from '../../infrastructure/context';
 import type { Transaction } from '../../infrastructure/database/database';
-import { ESCROW_USER_ID } from '../accounts/escrow-user';
+import { ESCROW_USER_ID } from '../../infrastructure/escrow-user';
 import type { Domain } from '../domains/domain';
 import { getDomainDates, getWindowDays } from './settings';
 

@@ -19,7 +19,10 @@ function readDomainCosts(context: Context, userId: string, name: string): Promis
       SELECT ${COST_COMPONENT_COLUMNS}, renewal_price_minor,
         to_char(acquired_at AT TIME ZONE 'UTC', 'YYYY-MM-DD') AS acquired_on
       FROM domains WHERE id = ${id})`;
-    const costs = await transaction.selectFrom(relation.as('costs')).selectAll().executeTakeFirstOrThrow();
+    const costs = await transaction
+      .selectFrom(relation.as('costs'))
+      .selectAll()
+      .executeTakeFirstOrThrow();
     return { ...costs, lifetimeCost: calculateLifetimeCost(costs) };
   });
 }
@@ -27,13 +30,19 @@ function readDomainCosts(context: Context, userId: string, name: string): Promis
 export function registerCostRoutes(api: Api, context: Context): void {
   api.get(
     '/v1/domains/:name/costs',
-    { config: { apiScopes: ['read'] }, schema: { ...schema, summary: 'Get what a domain has cost' } },
+    {
+      config: { apiScopes: ['read'] },
+      schema: { ...schema, summary: 'Get what a domain has cost' },
+    },
     ({ userId, params: { name } }) => readDomainCosts(context, userId, name),
   );
 
   api.patch(
     '/v1/domains/:name/costs',
-    { config: { apiScopes: ['domains'] }, schema: { ...schema, summary: "Edit a domain's costs", body: costChangesSchema } },
+    {
+      config: { apiScopes: ['domains'] },
+      schema: { ...schema, summary: "Edit a domain's costs", body: costChangesSchema },
+    },
     async (request) => {
       const { name } = request.params;
       await changeDomain(context, request, name, { action: setCostsAction, params: request.body });

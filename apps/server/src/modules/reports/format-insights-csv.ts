@@ -2,7 +2,13 @@ import { DEFAULT_CURRENCY, MINOR_UNITS_PER_MAJOR_UNIT } from '@domain-manager/co
 import { formatCsv, type CsvCell } from '@domain-manager/core/text/format-csv';
 import type { CashFlow, Figure, Holdings, YearReport } from './report-schemas';
 
-function createRow(report: string, item: string, count: number | null, amountMinor: number, currency: string): CsvCell[] {
+function createRow(
+  report: string,
+  item: string,
+  count: number | null,
+  amountMinor: number,
+  currency: string,
+): CsvCell[] {
   return [report, item, count, amountMinor / MINOR_UNITS_PER_MAJOR_UNIT, currency];
 }
 
@@ -23,12 +29,20 @@ export function formatInsightsCsv(insights: Holdings & { years: YearReport[] }):
   return formatCsv(
     ['Report', 'Item', 'Count', 'Amount', 'Currency'],
     [
-      ...insights.months.map((figure) => createFigureRow('Renewal cost by month', figure.month, figure)),
-      ...insights.extensions.map((figure) => createFigureRow('Yearly cost by extension', figure.label, figure)),
-      ...insights.registrars.map((figure) => createFigureRow('Yearly cost by registrar', figure.label, figure)),
+      ...insights.months.map((figure) =>
+        createFigureRow('Renewal cost by month', figure.month, figure),
+      ),
+      ...insights.extensions.map((figure) =>
+        createFigureRow('Yearly cost by extension', figure.label, figure),
+      ),
+      ...insights.registrars.map((figure) =>
+        createFigureRow('Yearly cost by registrar', figure.label, figure),
+      ),
       ...insights.years.flatMap(({ year, currency, quarters, ...total }) => [
         ...createCashFlowRows(String(year), currency, total),
-        ...quarters.flatMap((quarter, index) => createCashFlowRows(`${year} Q${index + 1}`, currency, quarter)),
+        ...quarters.flatMap((quarter, index) =>
+          createCashFlowRows(`${year} Q${index + 1}`, currency, quarter),
+        ),
       ]),
     ],
   );

@@ -1,4 +1,8 @@
-import { calculateLifetimeCost, getComparableCost, type CostComponents } from '@domain-manager/core/reports/domain-cost';
+import {
+  calculateLifetimeCost,
+  getComparableCost,
+  type CostComponents,
+} from '@domain-manager/core/reports/domain-cost';
 import { sql } from 'kysely';
 import type { Transaction } from '../../infrastructure/database/database';
 import { fetchPage, type Page, type PageQuery } from '../../infrastructure/http/pagination';
@@ -7,7 +11,11 @@ import { selectAcquisitions, selectOrderedRenewals, selectSaleIncome } from './c
 import { matchCurrency, matchPeriod } from './report-conditions';
 import type { Expense, PeriodQuery, SaleProfit } from './report-schemas';
 
-export function listExpenses(transaction: Transaction, userId: string, query: PeriodQuery & PageQuery): Promise<Page<Expense>> {
+export function listExpenses(
+  transaction: Transaction,
+  userId: string,
+  query: PeriodQuery & PageQuery,
+): Promise<Page<Expense>> {
   const scope = { userId, portfolioId: query.portfolioId };
   const expenses = sql<Expense>`(
     SELECT * FROM (
@@ -17,12 +25,17 @@ export function listExpenses(transaction: Transaction, userId: string, query: Pe
     WHERE ${matchPeriod('paid_at', query)} AND ${matchCurrency(query)})`;
   return fetchPage(
     transaction,
-    transaction.selectFrom(expenses.as('expenses')).selectAll().orderBy('paidAt', 'desc').orderBy('id'),
+    transaction
+      .selectFrom(expenses.as('expenses'))
+      .selectAll()
+      .orderBy('paidAt', 'desc')
+      .orderBy('id'),
     query,
   );
 }
 
-type SaleRow = Omit<SaleProfit, 'lifetimeCost' | 'profitMinor'> & CostComponents & { incomeMinor: number };
+type SaleRow = Omit<SaleProfit, 'lifetimeCost' | 'profitMinor'> &
+  CostComponents & { incomeMinor: number };
 
 /** Lists the sales with a payment in the period. `soldOnly` omits earlier and defaulted leases. */
 export async function listSaleProfits(
@@ -48,7 +61,11 @@ export async function listSaleProfits(
   const items = page.items.map((sale) => {
     const lifetimeCost = calculateLifetimeCost(sale);
     const costMinor = getComparableCost(lifetimeCost, sale.currency);
-    return { ...sale, lifetimeCost, profitMinor: costMinor === null ? null : sale.incomeMinor - costMinor };
+    return {
+      ...sale,
+      lifetimeCost,
+      profitMinor: costMinor === null ? null : sale.incomeMinor - costMinor,
+    };
   });
   return { ...page, items };
 }

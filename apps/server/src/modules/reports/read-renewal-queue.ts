@@ -1,6 +1,9 @@
 import { MAX_BULK_DOMAIN_COUNT } from '@domain-manager/core/bulk/bulk-limit';
 import type { Currency } from '@domain-manager/core/money/currency';
-import { calculateLifetimeCost, type CostComponents } from '@domain-manager/core/reports/domain-cost';
+import {
+  calculateLifetimeCost,
+  type CostComponents,
+} from '@domain-manager/core/reports/domain-cost';
 import { suggestRenewal } from '@domain-manager/core/reports/suggest-renewal';
 import { addHours, subYears } from 'date-fns';
 import { sql } from 'kysely';
@@ -10,7 +13,8 @@ import { compileDomainFilter } from '../domains/select-matching-domains';
 import { formatIsoDate } from './format-iso-date';
 import type { QueueItem, QueueQuery } from './report-schemas';
 
-interface QueueRow extends CostComponents, Omit<QueueItem, 'bestOffer' | 'lifetimeCost' | 'suggestion'> {
+interface QueueRow
+  extends CostComponents, Omit<QueueItem, 'bestOffer' | 'lifetimeCost' | 'suggestion'> {
   totalCount: number;
   bestOfferMinor: number | null;
   currency: Currency | null;

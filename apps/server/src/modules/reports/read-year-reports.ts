@@ -54,9 +54,16 @@ async function readSubtotals(transaction: Transaction, scope: ReportScope): Prom
   return { purchases: purchases.rows, renewals: renewals.rows, sales: sales.rows };
 }
 
-function sumCashFlow(subtotals: Subtotals, currency: string, year: number, quarter: number | null): CashFlow {
+function sumCashFlow(
+  subtotals: Subtotals,
+  currency: string,
+  year: number,
+  quarter: number | null,
+): CashFlow {
   const sumField = (rows: Subtotal[], field: 'amountMinor' | 'entryCount'): number =>
-    sumBy(rows, (row) => (row.currency === currency && row.year === year && row.quarter === quarter ? row[field] : 0));
+    sumBy(rows, (row) =>
+      row.currency === currency && row.year === year && row.quarter === quarter ? row[field] : 0,
+    );
   const { purchases, renewals, sales } = subtotals;
   return {
     purchaseMinor: sumField(purchases, 'amountMinor'),
@@ -68,14 +75,19 @@ function sumCashFlow(subtotals: Subtotals, currency: string, year: number, quart
 }
 
 /** Returns a report for each UTC year and currency with spend or sales, latest year first. */
-export async function readYearReports(transaction: Transaction, scope: ReportScope): Promise<YearReport[]> {
+export async function readYearReports(
+  transaction: Transaction,
+  scope: ReportScope,
+): Promise<YearReport[]> {
   const subtotals = await readSubtotals(transaction, scope);
   const { purchases, renewals, sales } = subtotals;
   const years = uniq([...purchases, ...renewals, ...sales].flatMap(({ year }) => year ?? []));
   return years
     .sort((left, right) => right - left)
     .flatMap((year) => {
-      const soldCount = sumBy(sales, (row) => (row.quarter === null && row.year === year ? row.soldCount : 0));
+      const soldCount = sumBy(sales, (row) =>
+        row.quarter === null && row.year === year ? row.soldCount : 0,
+      );
       const heldCount = sumBy(purchases, (row) => {
         // Without an acquisition date, a name counts as held since before the first year.
         const wasHeld = (row.year ?? year) <= year && (row.leftYear ?? year) >= year;

@@ -30,7 +30,13 @@ export type Figure = z.output<typeof figureSchema>;
 
 const breakdownSchema = z.array(figureSchema.extend({ label: z.string() }));
 
-export const RISK_KINDS = ['redemption', 'expired', 'renewalOverdue', 'expiring', 'unlocked'] as const;
+export const RISK_KINDS = [
+  'redemption',
+  'expired',
+  'renewalOverdue',
+  'expiring',
+  'unlocked',
+] as const;
 export type RiskKind = (typeof RISK_KINDS)[number];
 
 const holdingsSchema = z.object({

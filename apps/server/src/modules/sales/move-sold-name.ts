@@ -1,7 +1,7 @@
 import { pick } from 'es-toolkit';
 import type { Context } from '../../infrastructure/context';
 import type { Transaction } from '../../infrastructure/database/database';
-import { ESCROW_USER_ID } from '../accounts/escrow-user';
+import { ESCROW_USER_ID } from '../../infrastructure/escrow-user';
 import { moveDomains } from '../domains/move-domains';
 import { findDomains } from '../domains/read-domains';
 import { assertUnreserved, lockDeliveredDomain, updateSale, type Sale } from './sale-rows';

@@ -16,15 +16,33 @@ export interface DecisionParams {
 const schema = z.object({ decision: z.enum(['renew', 'drop']) });
 
 const OPTIONS = [
-  { value: 'renew', label: 'Renew', description: 'Auto-renew goes on. We charge your default card once a name is within 30 days of expiry.' },
-  { value: 'drop', label: 'Drop', description: 'Auto-renew goes off. A name stays yours until it expires.' },
+  {
+    value: 'renew',
+    label: 'Renew',
+    description:
+      'Auto-renew goes on. We charge your default card once a name is within 30 days of expiry.',
+  },
+  {
+    value: 'drop',
+    label: 'Drop',
+    description: 'Auto-renew goes off. A name stays yours until it expires.',
+  },
 ] as const;
 
 function DecisionForm({ initialParams, onSubmit }: BulkActionFormProps<DecisionParams>): ReactNode {
-  const form = useSchemaForm({ schema, defaultValues: { decision: initialParams?.decision ?? 'renew' }, onSubmit });
+  const form = useSchemaForm({
+    schema,
+    defaultValues: { decision: initialParams?.decision ?? 'renew' },
+    onSubmit,
+  });
   return (
     <ActionForm form={form}>
-      <FormRadioList form={form} name="decision" label="At the next expiry" options={[...OPTIONS]} />
+      <FormRadioList
+        form={form}
+        name="decision"
+        label="At the next expiry"
+        options={[...OPTIONS]}
+      />
     </ActionForm>
   );
 }

@@ -9,14 +9,25 @@ import { Text } from '@/ui/text';
 import { CollectionSelect } from '../collection-select';
 import { formatTotal } from '../format-figures';
 import { openDecisionReview } from './decision-review-screen';
-import { QUEUE_WINDOWS, type QueueFilter, type QueueItem, type RenewalQueue } from './use-renewal-queue';
+import {
+  QUEUE_WINDOWS,
+  type QueueFilter,
+  type QueueItem,
+  type RenewalQueue,
+} from './use-renewal-queue';
 
 export function describeQueueFilter({ dayCount }: QueueFilter): string {
   const { description } = QUEUE_WINDOWS.find(({ value }) => value === dayCount) ?? QUEUE_WINDOWS[0];
   return `${description}. Offers cover the last 12 months.`;
 }
 
-export function QueueFilters({ filter, onChange }: { filter: QueueFilter; onChange: (filter: QueueFilter) => void }): ReactNode {
+export function QueueFilters({
+  filter,
+  onChange,
+}: {
+  filter: QueueFilter;
+  onChange: (filter: QueueFilter) => void;
+}): ReactNode {
   return (
     <Row wrap>
       <Select<string | undefined>
@@ -27,7 +38,11 @@ export function QueueFilters({ filter, onChange }: { filter: QueueFilter; onChan
         options={QUEUE_WINDOWS}
         onChange={(dayCount) => onChange({ ...filter, dayCount })}
       />
-      <CollectionSelect kind="groups" value={filter.groupId} onChange={(groupId) => onChange({ ...filter, groupId })} />
+      <CollectionSelect
+        kind="groups"
+        value={filter.groupId}
+        onChange={(groupId) => onChange({ ...filter, groupId })}
+      />
     </Row>
   );
 }
@@ -37,20 +52,34 @@ function formatRenewalTotal(items: QueueItem[]): string {
 }
 
 /** Submits the user's choices or, while there are none, the suggestions. */
-export function QueueSummary({ queue, variant }: { queue: RenewalQueue; variant: 'link' | 'primary' }): ReactNode {
+export function QueueSummary({
+  queue,
+  variant,
+}: {
+  queue: RenewalQueue;
+  variant: 'link' | 'primary';
+}): ReactNode {
   const items = queue.query.data?.items ?? [];
   const hasChoices = items.some(({ name }) => queue.choices.has(name));
   const selectItems = (decision: RenewalDecision): QueueItem[] =>
-    items.filter((item) => (hasChoices ? queue.choices.get(item.name) : item.suggestion) === decision);
+    items.filter(
+      (item) => (hasChoices ? queue.choices.get(item.name) : item.suggestion) === decision,
+    );
   const renewals = selectItems('renew');
   const drops = selectItems('drop');
   const decisionCount = renewals.length + drops.length;
   const reviewDecisions = useApiMutation({
-    mutationFn: () => openDecisionReview(renewals.map(({ name }) => name), drops.map(({ name }) => name)),
+    mutationFn: () =>
+      openDecisionReview(
+        renewals.map(({ name }) => name),
+        drops.map(({ name }) => name),
+      ),
   });
   const sentences = [
-    renewals.length > 0 && `Renewing ${formatCount(renewals.length)} costs ${formatRenewalTotal(renewals)}.`,
-    drops.length > 0 && `Dropping ${formatCount(drops.length)} saves ${formatRenewalTotal(drops)} a year.`,
+    renewals.length > 0 &&
+      `Renewing ${formatCount(renewals.length)} costs ${formatRenewalTotal(renewals)}.`,
+    drops.length > 0 &&
+      `Dropping ${formatCount(drops.length)} saves ${formatRenewalTotal(drops)} a year.`,
   ];
   return (
     <Row wrap justify="space-between">

@@ -1,5 +1,8 @@
 import { formatMoney } from '@domain-manager/core/money/format-money';
-import { RENEWAL_SUGGESTION_LABELS, type RenewalDecision } from '@domain-manager/core/reports/suggest-renewal';
+import {
+  RENEWAL_SUGGESTION_LABELS,
+  type RenewalDecision,
+} from '@domain-manager/core/reports/suggest-renewal';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { getExpiryColor } from '@/features/domains/describe-domain';
@@ -25,13 +28,21 @@ const METRICS: { label: string; width: number; formatValue: (item: QueueItem) =>
   {
     label: 'Best offer',
     width: 66,
-    formatValue: ({ bestOffer }) => (bestOffer ? formatMoney(bestOffer.amountMinor, bestOffer.currency, { omitZeroFraction: true }) : '–'),
+    formatValue: ({ bestOffer }) =>
+      bestOffer
+        ? formatMoney(bestOffer.amountMinor, bestOffer.currency, { omitZeroFraction: true })
+        : '–',
   },
-  { label: 'Lifetime cost', width: 82, formatValue: (item) => formatAmounts(item.lifetimeCost) || '–' },
+  {
+    label: 'Lifetime cost',
+    width: 82,
+    formatValue: (item) => formatAmounts(item.lifetimeCost) || '–',
+  },
   {
     label: 'Renewal',
     width: 62,
-    formatValue: ({ renewalPriceMinor }) => (renewalPriceMinor === null ? '–' : formatTotal(renewalPriceMinor)),
+    formatValue: ({ renewalPriceMinor }) =>
+      renewalPriceMinor === null ? '–' : formatTotal(renewalPriceMinor),
   },
 ];
 
@@ -45,12 +56,20 @@ export function QueueHeader(): ReactNode {
   if (!useIsTable()) return <Divider />;
   return (
     <View aria-hidden style={[tableStyles.row, tableStyles.header]}>
-      <Column fill><Text {...HEADER_TEXT_PROPS}>Name</Text></Column>
-      <Text {...HEADER_TEXT_PROPS} style={styles.expiry}>Expires</Text>
+      <Column fill>
+        <Text {...HEADER_TEXT_PROPS}>Name</Text>
+      </Column>
+      <Text {...HEADER_TEXT_PROPS} style={styles.expiry}>
+        Expires
+      </Text>
       {METRICS.map(({ label, width }) => (
-        <Text key={label} {...HEADER_TEXT_PROPS} align="right" style={{ width }}>{label}</Text>
+        <Text key={label} {...HEADER_TEXT_PROPS} align="right" style={{ width }}>
+          {label}
+        </Text>
       ))}
-      <Text {...HEADER_TEXT_PROPS} style={styles.suggestion}>Suggested</Text>
+      <Text {...HEADER_TEXT_PROPS} style={styles.suggestion}>
+        Suggested
+      </Text>
       <View style={styles.choices} />
     </View>
   );
@@ -70,14 +89,35 @@ export function QueueRow({ item, choice, onToggle }: QueueRowProps): ReactNode {
   const name = (
     <>
       <DomainName name={item.name} numberOfLines={1} />
-      {item.registrar !== null && <Text variant="caption" color="secondary" numberOfLines={1}>At {item.registrar}</Text>}
+      {item.registrar !== null && (
+        <Text variant="caption" color="secondary" numberOfLines={1}>
+          At {item.registrar}
+        </Text>
+      )}
     </>
   );
-  const suggestion = <Badge tone={SUGGESTION_TONES[item.suggestion]} label={RENEWAL_SUGGESTION_LABELS[item.suggestion]} />;
+  const suggestion = (
+    <Badge
+      tone={SUGGESTION_TONES[item.suggestion]}
+      label={RENEWAL_SUGGESTION_LABELS[item.suggestion]}
+    />
+  );
   const metrics = METRICS.map(({ label, width, formatValue }) => (
-    <View key={label} accessible role="group" aria-label={`${label}: ${formatValue(item)}`} style={isTable && { width }}>
-      {!isTable && <Text variant="caption" color="secondary">{label}</Text>}
-      <Text variant="base" align={isTable ? 'right' : 'left'}>{formatValue(item)}</Text>
+    <View
+      key={label}
+      accessible
+      role="group"
+      aria-label={`${label}: ${formatValue(item)}`}
+      style={isTable && { width }}
+    >
+      {!isTable && (
+        <Text variant="caption" color="secondary">
+          {label}
+        </Text>
+      )}
+      <Text variant="base" align={isTable ? 'right' : 'left'}>
+        {formatValue(item)}
+      </Text>
     </View>
   ));
   const buttons = (
@@ -91,7 +131,9 @@ export function QueueRow({ item, choice, onToggle }: QueueRowProps): ReactNode {
           onPress={() => onToggle(item.name, decision)}
           style={[styles.choice, choice === decision && styles.selectedChoice]}
         >
-          <Text weight="medium" color={choice === decision ? 'onAccent' : 'accent'}>{RENEWAL_SUGGESTION_LABELS[decision]}</Text>
+          <Text weight="medium" color={choice === decision ? 'onAccent' : 'accent'}>
+            {RENEWAL_SUGGESTION_LABELS[decision]}
+          </Text>
         </Touchable>
       ))}
     </Row>
@@ -100,7 +142,9 @@ export function QueueRow({ item, choice, onToggle }: QueueRowProps): ReactNode {
   return isTable ? (
     <View style={[tableStyles.row, tableStyles.bordered]}>
       <Column fill>{name}</Column>
-      <Text color={expiryColor} style={styles.expiry}>{formatRelativeDays(item.expiresAt)}</Text>
+      <Text color={expiryColor} style={styles.expiry}>
+        {formatRelativeDays(item.expiresAt)}
+      </Text>
       {metrics}
       <Row style={styles.suggestion}>{suggestion}</Row>
       {buttons}
@@ -111,13 +155,17 @@ export function QueueRow({ item, choice, onToggle }: QueueRowProps): ReactNode {
         <Column fill gap={2}>
           {name}
           <Row wrap>
-            <Text variant="base" color={expiryColor ?? 'secondary'}>{formatRelativeDays(item.expiresAt)}</Text>
+            <Text variant="base" color={expiryColor ?? 'secondary'}>
+              {formatRelativeDays(item.expiresAt)}
+            </Text>
             {suggestion}
           </Row>
         </Column>
         {buttons}
       </Row>
-      <Row wrap justify="space-between">{metrics}</Row>
+      <Row wrap justify="space-between">
+        {metrics}
+      </Row>
     </View>
   );
 }
@@ -126,7 +174,12 @@ const useStyles = createStyles(({ colors, sizes }) => ({
   expiry: { width: 76 },
   suggestion: { width: 64, marginLeft: 8 },
   choices: { minWidth: 108, marginRight: -8 },
-  choice: { minHeight: sizes.control, paddingHorizontal: 8, justifyContent: 'center', borderRadius: radii.control },
+  choice: {
+    minHeight: sizes.control,
+    paddingHorizontal: 8,
+    justifyContent: 'center',
+    borderRadius: radii.control,
+  },
   selectedChoice: { backgroundColor: colors.accent },
   stackedRow: { paddingHorizontal: gutter, paddingVertical: 12, gap: 8 },
 }));

@@ -22,20 +22,39 @@ export function RenewalQueueCard({ portfolioId }: Pick<QueueFilter, 'portfolioId
   const params = { ...filter, portfolioId };
   const queue = useRenewalQueue(params);
   return (
-    <ReportCard wide title="Renew or drop" description={describeQueueFilter(filter)} accessory={<QueueFilters filter={filter} onChange={setFilter} />}>
+    <ReportCard
+      wide
+      title="Renew or drop"
+      description={describeQueueFilter(filter)}
+      accessory={<QueueFilters filter={filter} onChange={setFilter} />}
+    >
       <QueryBoundary inset query={queue.query}>
         {({ items, totalCount }) =>
           totalCount === 0 ? (
-            <EmptyState icon={CircleCheck} title="Nothing to decide" message="Choose a longer period to plan further ahead." />
+            <EmptyState
+              icon={CircleCheck}
+              title="Nothing to decide"
+              message="Choose a longer period to plan further ahead."
+            />
           ) : (
             <>
               <QueueHeader />
               {items.slice(0, previewCount).map((item) => (
-                <QueueRow key={item.name} item={item} choice={queue.choices.get(item.name)} onToggle={queue.toggleChoice} />
+                <QueueRow
+                  key={item.name}
+                  item={item}
+                  choice={queue.choices.get(item.name)}
+                  onToggle={queue.toggleChoice}
+                />
               ))}
               {totalCount > previewCount && (
-                <Touchable onPress={() => router.push({ pathname: '/insights/renewals', params })} style={[tableStyles.row, tableStyles.bordered]}>
-                  <Text color="accent" weight="medium">See all {formatCount(totalCount, 'name')}</Text>
+                <Touchable
+                  onPress={() => router.push({ pathname: '/insights/renewals', params })}
+                  style={[tableStyles.row, tableStyles.bordered]}
+                >
+                  <Text color="accent" weight="medium">
+                    See all {formatCount(totalCount, 'name')}
+                  </Text>
                 </Touchable>
               )}
               <View style={styles.summary}>
@@ -50,5 +69,11 @@ export function RenewalQueueCard({ portfolioId }: Pick<QueueFilter, 'portfolioId
 }
 
 const styles = StyleSheet.create({
-  summary: { minHeight: 48, marginTop: 'auto', paddingHorizontal: gutter, paddingVertical: 8, justifyContent: 'center' },
+  summary: {
+    minHeight: 48,
+    marginTop: 'auto',
+    paddingHorizontal: gutter,
+    paddingVertical: 8,
+    justifyContent: 'center',
+  },
 });

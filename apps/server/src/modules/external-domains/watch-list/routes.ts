@@ -96,14 +96,22 @@ export function registerWatchListRoutes(api: Api, context: Context): void {
     '/v1/watched-names',
     {
       config: { apiScopes: ['domains'] },
-      schema: { summary: 'Watch a name', tags, body: watchedNameSchema, response: { 200: itemSchema } },
+      schema: {
+        summary: 'Watch a name',
+        tags,
+        body: watchedNameSchema,
+        response: { 200: itemSchema },
+      },
     },
     ({ userId, body }) => watchName(context, userId, body.name),
   );
 
   api.delete(
     '/v1/watched-names/:name',
-    { config: { apiScopes: ['domains'] }, schema: { summary: 'Stop watching a name', tags, params } },
+    {
+      config: { apiScopes: ['domains'] },
+      schema: { summary: 'Stop watching a name', tags, params },
+    },
     async ({ userId, params: { name } }, reply) => {
       await context.database.runAsUser(userId, async (transaction) => {
         await transaction

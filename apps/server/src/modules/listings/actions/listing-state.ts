@@ -22,8 +22,14 @@ export interface ListingState {
  * Returns the cost that price warnings use: the lifetime cost, its largest part if it spans
  * currencies or, where it is unknown, the price of the extension.
  */
-export async function readCosts(transaction: Transaction, domains: Domain[]): Promise<ListingState['getCost']> {
-  const costsById = await readLifetimeCosts(transaction, domains.map(({ id }) => id));
+export async function readCosts(
+  transaction: Transaction,
+  domains: Domain[],
+): Promise<ListingState['getCost']> {
+  const costsById = await readLifetimeCosts(
+    transaction,
+    domains.map(({ id }) => id),
+  );
   const codes = domains.filter(({ id }) => !costsById.get(id)?.length).map(({ tld }) => tld);
   const tldByCode = codes.length > 0 ? await findTlds(transaction, codes) : undefined;
   return (domain) => {
