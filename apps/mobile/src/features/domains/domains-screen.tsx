@@ -80,7 +80,9 @@ function DomainList(): ReactNode {
     <Screen
       title="Domains"
       subtitle={
-        matchCount === undefined || hasNoDomains ? undefined : formatCount(matchCount) + totalSuffix
+        matchCount === undefined || hasNoDomains
+          ? undefined
+          : formatCount(matchCount) + (isDesktop ? totalSuffix : '')
       }
       width="full"
       scroll={false}
