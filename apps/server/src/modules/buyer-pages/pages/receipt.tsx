@@ -53,7 +53,7 @@ export function DeliveryStatus({ sale, pageUrl, isClaimLinkResent }: ReceiptProp
 
 export function Receipt({ sale, salePayments }: ReceiptProps): ReactNode {
   if (salePayments.length === 0) return null;
-  const keptMinor = sumBy(salePayments, ({ status, amountMinor }) =>
+  const netPaidMinor = sumBy(salePayments, ({ status, amountMinor }) =>
     status === 'reversed' ? 0 : amountMinor,
   );
   return (
@@ -73,7 +73,7 @@ export function Receipt({ sale, salePayments }: ReceiptProps): ReactNode {
           </Detail>
         ))}
         <Detail label={`Paid in ${sale.currency}`} isTotal>
-          {formatMoney(keptMinor, sale.currency)}
+          {formatMoney(netPaidMinor, sale.currency)}
         </Detail>
       </dl>
     </section>
