@@ -47,8 +47,12 @@ export async function listCycles(
        WHERE item.user_id = domains.user_id AND item.name = domains.name COLLATE "default"
          AND item.status = 'pending' AND item.kind IN ('renew', 'restore')) AS ordered_at
     FROM domains
-    LEFT JOIN renewal_cycles AS cycle ON (cycle.user_id, cycle.domain_id, cycle.expires_at)
-      = (domains.user_id, domains.id, domains.expires_at)
+    -- LIMIT forces one index look-up per domain. For a user that the table's statistics lack, a
+    -- plain join is planned as a scan of all the user's cycles per domain.
+    LEFT JOIN LATERAL (
+      SELECT * FROM renewal_cycles
+      WHERE (user_id, domain_id, expires_at) = (domains.user_id, domains.id, domains.expires_at)
+      LIMIT 1) AS cycle ON true
     WHERE domains.user_id = ${userId} AND domains.expires_at IS NOT NULL AND ${condition}
     ORDER BY domains.expires_at, name
   `.execute(transaction);
