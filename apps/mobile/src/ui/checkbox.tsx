@@ -3,58 +3,24 @@ import Minus from 'lucide-react-native/icons/minus';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon } from './icon';
-import { Column } from './layout';
-import { getSpaceKeyProps } from './space-key-props';
-import { Text } from './text';
 import { createStyles } from './theme';
+import { Toggle, type ToggleProps } from './toggle';
 import { radii } from './tokens';
-import { Touchable, type ControlProps } from './touchable';
 
-export interface CheckboxProps extends ControlProps {
-  label: string;
-  /** Renders the box alone, with `label` as its accessible name. */
-  hideLabel?: boolean;
-  description?: string;
+export interface CheckboxProps extends ToggleProps<boolean | 'mixed'> {
   trailing?: ReactNode;
-  value: boolean | 'mixed';
-  onChange: (value: boolean) => void;
 }
 
-export function Checkbox({
-  label,
-  hideLabel,
-  description,
-  trailing,
-  value,
-  onChange,
-  ...props
-}: CheckboxProps): ReactNode {
+export function Checkbox(props: CheckboxProps): ReactNode {
   const styles = useStyles();
-  const toggleValue = (): void => onChange(value !== true);
   return (
-    <Touchable
+    <Toggle
       {...props}
-      {...getSpaceKeyProps(toggleValue)}
       role="checkbox"
-      aria-label={label}
-      aria-checked={value}
-      feedback="opacity"
-      onPress={toggleValue}
+      leading={<CheckboxIndicator value={props.value} />}
       style={styles.target}
-    >
-      <CheckboxIndicator value={value} />
-      {!hideLabel && (
-        <Column gap={2} style={styles.label}>
-          <Text>{label}</Text>
-          {description !== undefined && (
-            <Text variant="caption" color="secondary">
-              {description}
-            </Text>
-          )}
-        </Column>
-      )}
-      {trailing}
-    </Touchable>
+      labelStyle={styles.label}
+    />
   );
 }
 

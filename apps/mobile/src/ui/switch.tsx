@@ -1,55 +1,22 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Column } from './layout';
-import { getSpaceKeyProps } from './space-key-props';
-import { Text } from './text';
 import { createStyles } from './theme';
-import { Touchable, type ControlProps } from './touchable';
+import { Toggle, type ToggleProps } from './toggle';
 
-export interface SwitchProps extends ControlProps {
-  label: string;
-  /** Renders the switch alone, with `label` as its accessible name. */
-  hideLabel?: boolean;
-  description?: string;
-  value: boolean;
-  onChange: (value: boolean) => void;
-}
-
-export function Switch({
-  label,
-  hideLabel,
-  description,
-  value,
-  onChange,
-  ...props
-}: SwitchProps): ReactNode {
+export function Switch(props: ToggleProps): ReactNode {
   const styles = useStyles();
-  const toggleValue = (): void => onChange(!value);
   return (
-    <Touchable
+    <Toggle
       {...props}
-      {...getSpaceKeyProps(toggleValue)}
       role="switch"
-      aria-label={label}
-      aria-checked={value}
-      feedback="opacity"
-      onPress={toggleValue}
+      trailing={
+        <View style={[styles.track, props.value && styles.checkedTrack]}>
+          <View style={styles.thumb} />
+        </View>
+      }
       style={styles.target}
-    >
-      {!hideLabel && (
-        <Column fill gap={2}>
-          <Text>{label}</Text>
-          {description !== undefined && (
-            <Text variant="caption" color="secondary">
-              {description}
-            </Text>
-          )}
-        </Column>
-      )}
-      <View style={[styles.track, value && styles.checkedTrack]}>
-        <View style={styles.thumb} />
-      </View>
-    </Touchable>
+      labelStyle={styles.label}
+    />
   );
 }
 
@@ -57,6 +24,7 @@ const useStyles = createStyles(({ colors, sizes, isDesktop }) => {
   const thumbSize = isDesktop ? 14 : 22;
   return {
     target: { minHeight: sizes.control, flexDirection: 'row', alignItems: 'center', gap: 12 },
+    label: { flex: 1 },
     track: {
       width: isDesktop ? 32 : 44,
       padding: 2,

@@ -7,8 +7,9 @@ import { MoneyField, type MoneyFieldProps } from '../money-field';
 import { Notice } from '../notice';
 import { RadioList, type RadioListProps } from '../radio-list';
 import { Select, type SelectProps } from '../select';
-import { Switch, type SwitchProps } from '../switch';
+import { Switch } from '../switch';
 import { TextField, type TextFieldProps } from '../text-field';
+import type { ToggleProps } from '../toggle';
 import type { SchemaForm } from './use-schema-form';
 
 type BoundProps<Values, Props> = Omit<Props, 'value' | 'onChange' | 'error'> & {
@@ -91,7 +92,7 @@ export function FormSwitch<Values>({
   form,
   name,
   ...props
-}: BoundProps<Values, SwitchProps>): ReactNode {
+}: BoundProps<Values, ToggleProps>): ReactNode {
   const { error, ...binding } = useFieldBinding<Values, boolean>(form, name);
   return (
     <Field hideLabel label={props.label} error={error}>
