@@ -3,6 +3,7 @@ import { CompiledQuery } from 'kysely';
 import { advanceClock, waitForTasks } from '../../dev/control-tasks';
 import { seedAccount } from '../../dev/seed/seed-account';
 import { seedSession } from '../../dev/seed/seed-user';
+import { sendApiRequest } from '../../dev/send-api-request';
 import { startTemporaryServer } from '../../dev/start-temporary-server';
 
 const SESSION_REUSE_MS = 5 * 60 * 1000;
@@ -11,26 +12,7 @@ const SESSION_REUSE_MS = 5 * 60 * 1000;
 export function createHttpClient(baseUrl, getAccessToken = async () => undefined) {
   async function sendRequest(method, path, body, headers) {
     const accessToken = await getAccessToken();
-    const isFile = Buffer.isBuffer(body);
-    const response = await fetch(new URL(path, baseUrl), {
-      method,
-      redirect: 'manual',
-      headers: {
-        ...(accessToken && { authorization: `Bearer ${accessToken}` }),
-        ...(body !== undefined && {
-          'content-type': isFile ? 'application/octet-stream' : 'application/json',
-        }),
-        ...headers,
-      },
-      body: isFile ? body : JSON.stringify(body),
-    });
-    const text = await response.text();
-    const isJson = /[/+]json/.test(response.headers.get('content-type'));
-    return {
-      status: response.status,
-      headers: response.headers,
-      body: isJson && text ? JSON.parse(text) : text,
-    };
+    return sendApiRequest(new URL(path, baseUrl), { method, accessToken, body, headers });
   }
   return Object.fromEntries(
     ['get', 'post', 'put', 'patch', 'delete'].map((method) => [

@@ -18,6 +18,10 @@ export function getAddressKey(address: string): string {
   return ipaddr.process(address).toByteArray().slice(0, 8).join('.');
 }
 
+function hashCounterKey(limit: RateLimit, key: string): string {
+  return hashToken(`${limit.name} ${key}`);
+}
+
 function createRateLimitError(expiresAt: Date, now: Date): ProblemError {
   const delay = formatDistanceStrict(expiresAt, now, { roundingMethod: 'ceil' });
   return new ProblemError(429, 'rate_limited', `Too many attempts. Try again in ${delay}.`, {
@@ -36,7 +40,7 @@ export async function consumeRateLimit(
     transaction
       .insertInto('rateLimits')
       .values({
-        keyHash: hashToken(`${limit.name} ${key}`),
+        keyHash: hashCounterKey(limit, key),
         requestCount: 1,
         expiresAt: addSeconds(now, limit.windowSeconds),
       })
@@ -65,7 +69,7 @@ export async function checkRateLimit(
     transaction
       .selectFrom('rateLimits')
       .select('expiresAt')
-      .where('keyHash', '=', hashToken(`${limit.name} ${key}`))
+      .where('keyHash', '=', hashCounterKey(limit, key))
       .where('requestCount', '>=', limit.maxCount)
       .where('expiresAt', '>', now)
       .executeTakeFirst(),
