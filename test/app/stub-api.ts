@@ -41,6 +41,7 @@ export function stubApi(handlers) {
     handlers,
     requests,
     getRequests: (route) => requests.filter((request) => request.route === route),
+    getSocketCount: () => sockets.size,
     emitEvent(event) {
       for (const socket of sockets) socket.onmessage?.({ data: JSON.stringify(event) });
     },

@@ -1,7 +1,9 @@
 import { createFakeKeychain } from '@test/app/create-fake-keychain';
+import { changeAppState } from '@test/app/device-events';
 import { createProblemResponse, stubApi } from '@test/app/stub-api';
 import { waitFor } from '@testing-library/react-native';
 import { api } from './client';
+import { connectEventChannel } from './event-channel';
 import { useProofRequestStore } from './proof-request';
 import { useReachabilityStore } from './reachability';
 import { restoreSession, signOut, useSession } from './session';
@@ -123,4 +125,22 @@ test('a request times out after 15 seconds', async () => {
   expect(handleError).not.toHaveBeenCalled();
   await jest.advanceTimersByTimeAsync(1);
   expect(handleError).toHaveBeenCalledWith(expect.objectContaining({ code: 'timeout' }));
+});
+
+test('the event channel closes in the background, and reconnects on resume with a new token', async () => {
+  const { stub } = await startSession({});
+  const disconnect = connectEventChannel();
+  await waitFor(() => expect(stub.getSocketCount()).toBe(1));
+  await changeAppState('inactive');
+  expect(stub.getSocketCount()).toBe(1);
+  await changeAppState('background');
+  expect(stub.getSocketCount()).toBe(0);
+
+  useSession.setState({ accessToken: { value: 'access-1', refreshAt: 0 } });
+  useReachabilityStore.setState({ isReachable: false });
+  await changeAppState('active');
+  await waitFor(() => expect(stub.getSocketCount()).toBe(1));
+  expect(useSession.getState().accessToken.value).toBe('access-2');
+  expect(useReachabilityStore.getState().isReachable).toBe(true);
+  disconnect();
 });

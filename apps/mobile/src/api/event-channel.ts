@@ -1,5 +1,6 @@
+import { AppState, Platform, type AppStateStatus } from 'react-native';
 import { getApiUrl } from './api-url';
-import { useReachabilityStore } from './reachability';
+import { setReachable, useReachabilityStore } from './reachability';
 import { getAccessToken, replaceAccessToken, useSession } from './session';
 import { sendRequest } from './transport';
 
@@ -40,6 +41,7 @@ export function connectEventChannel(): () => void {
   let failureCount = 0;
   /** Incremented to abandon a connection attempt that is awaiting a response. */
   let attemptId = 0;
+  let isSuspended = false;
 
   function closeSocket(): void {
     attemptId += 1;
@@ -70,6 +72,7 @@ export function connectEventChannel(): () => void {
   function handleMessage({ data }: MessageEvent<string>): void {
     const event = JSON.parse(data) as ServerEvent;
     if (event.type !== 'ready') return emitEvent(event);
+    setReachable(true);
     emitEvent({ type: failureCount > 0 ? 'reconnected' : 'connected' });
     failureCount = 0;
   }
@@ -92,18 +95,33 @@ export function connectEventChannel(): () => void {
       scheduleReconnect(code === REFUSED_CLOSE_CODE ? sentToken : undefined);
   }
 
+  /** A phone drops a background app's connections without a close event. A hidden tab keeps its own. */
+  function handleAppStateChange(appState: AppStateStatus): void {
+    if (appState === 'background' && Platform.OS !== 'web') {
+      isSuspended = true;
+      closeSocket();
+    } else if (appState === 'active' && isSuspended) {
+      isSuspended = false;
+      void openSocket();
+    }
+  }
+
+  const appStateSubscription = AppState.addEventListener('change', handleAppStateChange);
   const unsubscribeFromSession = useSession.subscribe(sendAccessToken);
   // A socket can stay open, and deliver nothing, after the network was lost.
   const unsubscribeFromReachability = useReachabilityStore.subscribe(({ isReachable }) => {
     if (!isReachable && socket) scheduleReconnect();
   });
   const tokenTimer = setInterval(() => {
+    // Suspension during a refresh would lose the rotated refresh token.
+    if (isSuspended) return;
     // If the refresh fails, the server closes the socket at the token's expiry.
     getAccessToken().catch(() => undefined);
   }, TOKEN_CHECK_INTERVAL_MS);
   void openSocket();
 
   return () => {
+    appStateSubscription.remove();
     unsubscribeFromSession();
     unsubscribeFromReachability();
     clearInterval(tokenTimer);

@@ -1,5 +1,6 @@
 import { createURL } from 'expo-linking';
 import { openAuthSessionAsync, openBrowserAsync } from 'expo-web-browser';
+import { reserveReturnUrl } from './incoming-links';
 import type { BrowserService } from './platform-services';
 
 export const browser: BrowserService = {
@@ -8,6 +9,10 @@ export const browser: BrowserService = {
   },
   createReturnUrl: (path) => createURL(path),
   async openHostedPage(url, returnUrl) {
-    await openAuthSessionAsync(url, returnUrl);
+    const releaseReturnUrl = reserveReturnUrl(returnUrl);
+    // A session that shares Safari's cookies starts with a system prompt about signing in.
+    await openAuthSessionAsync(url, returnUrl, { preferEphemeralSession: true }).finally(
+      releaseReturnUrl,
+    );
   },
 };

@@ -11,6 +11,25 @@ function toPushPermission({
   return canAskAgain ? 'undetermined' : 'denied';
 }
 
+/** Creates the channel that the server names in each message. */
+async function createAndroidChannel(): Promise<void> {
+  if (Platform.OS !== 'android') return;
+  await Notifications.setNotificationChannelAsync('default', {
+    name: 'Notifications',
+    importance: Notifications.AndroidImportance.HIGH,
+  });
+}
+
+// Without a handler, a notification that arrives while the app is open is not shown.
+Notifications.setNotificationHandler({
+  handleNotification: async () => ({
+    shouldShowBanner: true,
+    shouldShowList: true,
+    shouldPlaySound: false,
+    shouldSetBadge: false,
+  }),
+});
+
 export const push: PushService = {
   async getPermission() {
     return toPushPermission(await Notifications.getPermissionsAsync());
@@ -18,18 +37,16 @@ export const push: PushService = {
 
   async requestPermission() {
     // Android 13 and later show the permission prompt only after a channel exists.
-    if (Platform.OS === 'android') {
-      await Notifications.setNotificationChannelAsync('default', {
-        name: 'Notifications',
-        importance: Notifications.AndroidImportance.DEFAULT,
-      });
-    }
+    await createAndroidChannel();
     return toPushPermission(await Notifications.requestPermissionsAsync());
   },
 
   async getToken() {
     const { granted } = await Notifications.getPermissionsAsync();
-    return granted ? (await Notifications.getExpoPushTokenAsync()).data : null;
+    if (!granted) return null;
+    // Before Android 13 the permission is granted without `requestPermission`.
+    await createAndroidChannel();
+    return (await Notifications.getExpoPushTokenAsync()).data;
   },
 
   async setBadgeCount(count) {

@@ -36,8 +36,9 @@ export function watchConnectivity(network: PlatformServices['network']): () => v
     isNetworkConnected = isConnected;
     publishState();
   });
+  // iOS is `inactive` during each system prompt, such as Face ID, which must not cause a refetch.
   const appStateSubscription = AppState.addEventListener('change', (state) =>
-    focusManager.setFocused(state === 'active'),
+    focusManager.setFocused(state !== 'background'),
   );
   return () => {
     unsubscribeFromApi();

@@ -26,6 +26,7 @@ export function PagedList<Item extends { id: string | number }>({
             data={items}
             keyExtractor={(item) => String(item.id)}
             renderItem={({ item }) => renderItem(item)}
+            keyboardShouldPersistTaps="handled"
             maintainVisibleContentPosition={{ disabled: true }}
             onEndReached={() => {
               if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false });

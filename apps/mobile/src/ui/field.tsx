@@ -3,6 +3,7 @@ import { Column } from './layout';
 import { Text } from './text';
 import { createStyles } from './theme';
 import { radii } from './tokens';
+import { useAnnouncement } from './use-announcement';
 
 export interface FieldProps {
   label: string;
@@ -23,6 +24,7 @@ export function Field({
   fill,
   children,
 }: FieldProps & { children: ReactNode }): ReactNode {
+  useAnnouncement(error);
   return (
     <Column gap={6} fill={fill}>
       {!hideLabel && (

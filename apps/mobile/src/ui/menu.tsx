@@ -65,6 +65,7 @@ export function Menu({ label, items, renderTrigger }: MenuProps): ReactNode {
       )}
       {popup && (
         <Overlay
+          transient
           label={label}
           anchor={popup.anchor}
           width={Math.max(248, popup.anchor?.width ?? 0)}

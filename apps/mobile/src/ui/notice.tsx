@@ -8,6 +8,7 @@ import { Column, Row } from './layout';
 import { Text } from './text';
 import { useTheme } from './theme';
 import { radii, toneColors, type Tone } from './tokens';
+import { useAnnouncement } from './use-announcement';
 
 const toneIcons = {
   neutral: Info,
@@ -38,6 +39,7 @@ export function Notice({
 }: NoticeProps): ReactNode {
   const { colors } = useTheme();
   const { foreground, background } = toneColors[tone];
+  useAnnouncement(tone === 'danger' ? (message ?? title) : undefined);
   return (
     <Column
       role={tone === 'danger' ? 'alert' : undefined}

@@ -1,7 +1,8 @@
-import type { ReactNode } from 'react';
+import { useIsFocused } from 'expo-router';
+import { useLayoutEffect, type ReactNode } from 'react';
 import {
+  Keyboard,
   KeyboardAvoidingView,
-  Modal,
   Platform,
   Pressable,
   StyleSheet,
@@ -11,18 +12,16 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { OverlayHost } from './overlay-host';
+import type { OverlayHostProps } from './overlay-host-props';
 import { createStyles, useTheme } from './theme';
 import { radii } from './tokens';
-import { TopLayerOutlet } from './top-layer';
 
-interface OverlayProps {
-  label: string;
-  onClose: () => void;
+interface OverlayProps extends Omit<OverlayHostProps, 'animated'> {
   /** Desktop width. */
   width: number;
   /** Window coordinates of a trigger. On a desktop the panel opens beside it, as a popover. */
   anchor?: LayoutRectangle;
-  children: ReactNode;
 }
 
 const popoverMargin = 8;
@@ -51,24 +50,33 @@ function getPopoverPosition(
 }
 
 /** A modal panel: a bottom sheet on a phone, a dialog or popover on a desktop. */
-export function Overlay({ label, onClose, width, anchor, children }: OverlayProps): ReactNode {
+export function Overlay({
+  label,
+  transient,
+  onClose,
+  width,
+  anchor,
+  children,
+}: OverlayProps): ReactNode {
   const styles = useStyles();
   const { isDesktop } = useTheme();
   const insets = useSafeAreaInsets();
   const window = useWindowDimensions();
+  const isScreenFocused = useIsFocused();
   const isPopover = isDesktop && anchor !== undefined;
+  useLayoutEffect(() => {
+    // KeyboardAvoidingView ignores a keyboard that is already open when it mounts.
+    if (Platform.OS !== 'web') Keyboard.dismiss();
+  }, []);
+
+  // A link or notification can open another screen, which the overlay must not cover.
+  if (!isScreenFocused) return null;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={label}
-      // iOS cannot present a sheet while the menu that opened it is still fading out.
-      animationType={isDesktop || Platform.OS === 'ios' ? 'none' : 'fade'}
-      onRequestClose={onClose}
-    >
+    <OverlayHost label={label} animated={!isDesktop} transient={transient} onClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
+        // The keyboard covers the panel's padding for the bottom inset.
+        keyboardVerticalOffset={isDesktop ? 0 : -insets.bottom}
         style={[styles.container, !isPopover && [styles.backdrop, { paddingTop: insets.top + 24 }]]}
       >
         <View
@@ -83,8 +91,7 @@ export function Overlay({ label, onClose, width, anchor, children }: OverlayProp
         </View>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.dismissArea} />
       </KeyboardAvoidingView>
-      <TopLayerOutlet />
-    </Modal>
+    </OverlayHost>
   );
 }
 

@@ -1,9 +1,10 @@
 import { router, type Href } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { createContext, use, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { OfflineBanner } from '@/query/offline-banner';
+import { FormScrollView } from './form-scroll-view';
 import { IconButton } from './icon-button';
 import { Row } from './layout';
 import { PauseWhenHidden } from './pause-when-hidden';
@@ -11,6 +12,7 @@ import { Text } from './text';
 import { createStyles, useTheme } from './theme';
 import { gutter } from './tokens';
 import { useDocumentTitle } from './use-document-title';
+import { useSystemBack } from './use-system-back';
 
 /** True below the tab navigator, whose bar already covers the bottom safe area. */
 export const TabBarContext = createContext(false);
@@ -25,7 +27,7 @@ interface ScreenProps {
   subtitle?: string;
   /** Shows a back button, which opens this route when there is no history. Omit it on a tab's root. */
   backHref?: Href;
-  /** Shows a back button with this handler, for a screen with steps. */
+  /** Shows a back button with this handler, for a screen with steps. Android's back button calls it too. */
   onBack?: () => void;
   actions?: ReactNode;
   /** Fixed content between the header and the body, without padding. */
@@ -63,13 +65,19 @@ export function Screen({
   const hasTabBar = use(TabBarContext);
   useDocumentTitle(title);
   const handleBack = onBack ?? (backHref === undefined ? undefined : () => navigateBack(backHref));
+  useSystemBack(handleBack, onBack !== undefined);
   const columnStyle = [styles.column, { maxWidth: maxWidths[width] }];
 
   return (
     <View
       style={[
         styles.screen,
-        { paddingTop: insets.top, paddingBottom: hasTabBar ? 0 : insets.bottom },
+        {
+          paddingTop: insets.top,
+          paddingRight: insets.right,
+          paddingBottom: hasTabBar ? 0 : insets.bottom,
+          paddingLeft: isDesktop ? 0 : insets.left,
+        },
       ]}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
@@ -103,12 +111,9 @@ export function Screen({
         </View>
         {toolbar ? <View style={columnStyle}>{toolbar}</View> : null}
         {scroll ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[columnStyle, styles.content]}
-          >
+          <FormScrollView contentContainerStyle={[columnStyle, styles.content]}>
             {children}
-          </ScrollView>
+          </FormScrollView>
         ) : (
           <View style={[columnStyle, styles.fill]}>
             <PauseWhenHidden>{children}</PauseWhenHidden>

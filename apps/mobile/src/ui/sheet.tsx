@@ -1,7 +1,8 @@
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { DiscardDialog } from './confirm-dialog';
+import { FormScrollView } from './form-scroll-view';
 import { IconButton } from './icon-button';
 import { Overlay } from './overlay';
 import { Text } from './text';
@@ -42,9 +43,7 @@ export function Sheet({
     <Overlay label={title} onClose={requestClose} width={wide ? 680 : 460}>
       <SheetHeader title={title} onClose={requestClose} />
       {scroll ? (
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          {children}
-        </ScrollView>
+        <FormScrollView contentContainerStyle={styles.content}>{children}</FormScrollView>
       ) : (
         <View style={styles.fixedBody}>{children}</View>
       )}

@@ -36,7 +36,13 @@ test('sends messages in chunks of 100 and returns tickets in input order', async
   );
 
   expect(requests.map((messages) => messages.length)).toEqual([100, 50]);
-  expect(requests[0][0]).toMatchObject({ to: 'token-0', data: { path: '/transfers' }, badge: 3 });
+  expect(requests[0][0]).toMatchObject({
+    to: 'token-0',
+    data: { path: '/transfers' },
+    badge: 3,
+    channelId: 'default',
+    priority: 'high',
+  });
   expect(tickets[120]).toEqual({ status: 'token_invalid', reason: 'DeviceNotRegistered' });
   expect(tickets[149]).toEqual({ status: 'accepted', receiptId: 'for-token-149' });
 });

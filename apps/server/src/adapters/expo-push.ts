@@ -14,7 +14,17 @@ import type {
 } from '../interfaces/push-sender';
 
 function toExpoMessage({ token, title, body, path, badgeCount }: PushMessage): ExpoPushMessage {
-  return { to: token, title, body, data: { path }, badge: badgeCount, sound: 'default' };
+  return {
+    to: token,
+    title,
+    body,
+    data: { path },
+    badge: badgeCount,
+    sound: 'default',
+    channelId: 'default',
+    // Android holds a message of normal priority while the device is idle.
+    priority: 'high',
+  };
 }
 
 function toPushFailure({ details, message }: ExpoPushErrorReceipt): PushFailure {

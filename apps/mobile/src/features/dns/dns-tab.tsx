@@ -104,6 +104,7 @@ function ZoneEditor({ zone }: { zone: DomainZone }): ReactNode {
       <FlashList
         data={records}
         keyExtractor={(record) => record.id}
+        keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
         renderItem={({ item }) => (
           <RecordRow

@@ -3,7 +3,6 @@ import { MANAGED_RECORD_HINTS } from '@domain-manager/core/dns/find-record-confl
 import { forwardingParamsSchema } from '@domain-manager/core/dns/forwarding-schema';
 import { selectReplacedWebRecords } from '@domain-manager/core/dns/web-records';
 import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
 import type { z } from 'zod';
 import { api } from '@/api/client';
 import { QueryBoundary } from '@/query/query-boundary';
@@ -11,6 +10,7 @@ import { useApiMutation } from '@/query/use-api-mutation';
 import { Button } from '@/ui/button';
 import { FormError, SubmitButton } from '@/ui/form/form-fields';
 import { useSchemaForm } from '@/ui/form/use-schema-form';
+import { FormScrollView } from '@/ui/form-scroll-view';
 import { Column } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
@@ -80,7 +80,7 @@ function ForwardingForm({ zone }: { zone: DomainZone }): ReactNode {
 export function ForwardingTab({ domain }: { domain: { name: string } }): ReactNode {
   const query = useZoneQuery(domain.name);
   return (
-    <ScrollView keyboardShouldPersistTaps="handled">
+    <FormScrollView>
       <Column padding={16} gap={16}>
         <QueryBoundary query={query}>
           {(zone) => (
@@ -96,6 +96,6 @@ export function ForwardingTab({ domain }: { domain: { name: string } }): ReactNo
           )}
         </QueryBoundary>
       </Column>
-    </ScrollView>
+    </FormScrollView>
   );
 }

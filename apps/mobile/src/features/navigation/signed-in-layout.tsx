@@ -9,7 +9,6 @@ import { AccountQueryProvider } from '@/query/account-query-provider';
 import { useIsOffline } from '@/query/connectivity';
 import { Column, Row } from '@/ui/layout';
 import { useTheme } from '@/ui/theme';
-import { TopLayer } from '@/ui/top-layer';
 import { ScreenStack } from './screen-stack';
 import { Sidebar } from './sidebar';
 
@@ -34,7 +33,7 @@ function AccountFrame(): ReactNode {
   useEffect(() => connectEventChannel(), []);
   usePushNotifications();
   return (
-    <TopLayer content={<ReauthenticationSheet />}>
+    <>
       {isOffline && <StoredReplicaLoader />}
       <Row fill gap={0} align="stretch">
         {isDesktop && <Sidebar />}
@@ -42,7 +41,8 @@ function AccountFrame(): ReactNode {
           <ScreenStack />
         </Column>
       </Row>
-    </TopLayer>
+      <ReauthenticationSheet />
+    </>
   );
 }
 

@@ -2,6 +2,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { api } from '@/api/client';
+import { useSession } from '@/api/session';
 import { usePlatform } from '@/platform/platform-context';
 import type { PushPermission } from '@/platform/push-service';
 import { useIsOffline } from '@/query/connectivity';
@@ -41,4 +42,11 @@ export function usePushNotifications(): void {
     // A system that refuses icon badges leaves the badge inside the app unaffected.
     push.setBadgeCount(unreadCount).catch(() => {});
   }, [unreadCount, push]);
+
+  useEffect(
+    () => () => {
+      if (!useSession.getState().user) push.setBadgeCount(0).catch(() => {});
+    },
+    [push],
+  );
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { FormScrollView } from '@/ui/form-scroll-view';
 import { Column, Row } from '@/ui/layout';
 import { Logo } from '@/ui/logo';
 import { Text } from '@/ui/text';
@@ -21,7 +22,7 @@ export function AuthFrame({ title, description, children }: AuthFrameProps): Rea
   return (
     <SafeAreaView role="main" style={styles.page}>
       <KeyboardAvoidingView behavior="padding" style={styles.page}>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <FormScrollView contentContainerStyle={styles.content}>
           <Column gap={24} style={styles.panel}>
             <Row>
               <Logo size={28} />
@@ -35,7 +36,7 @@ export function AuthFrame({ title, description, children }: AuthFrameProps): Rea
             </Column>
             <Column gap={16}>{children}</Column>
           </Column>
-        </ScrollView>
+        </FormScrollView>
       </KeyboardAvoidingView>
     </SafeAreaView>
   );

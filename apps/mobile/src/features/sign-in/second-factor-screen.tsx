@@ -8,6 +8,7 @@ import { ProofForm } from '@/features/proof/proof-form';
 import { SIGN_IN_FACTORS } from '@/features/proof/proof-methods';
 import { usePlatform } from '@/platform/platform-context';
 import { Button } from '@/ui/button';
+import { useSystemBack } from '@/ui/use-system-back';
 import { AuthFrame } from './auth-frame';
 
 export interface SignInChallenge {
@@ -25,6 +26,7 @@ export function SecondFactorScreen({
   onRestart,
 }: SecondFactorScreenProps): ReactNode {
   const { toasts } = usePlatform();
+  useSystemBack(onRestart);
 
   function submitProof(proof: Proof): Promise<void> {
     return publicApi

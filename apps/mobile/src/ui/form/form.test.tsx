@@ -1,6 +1,7 @@
 import { renderScreen } from '@test/app/render-screen';
 import { createProblemResponse } from '@test/app/stub-api';
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo, Modal, Platform } from 'react-native';
 import { z } from 'zod';
 import { api } from '@/api/client';
 import { FormMoneyField, FormTextField } from './form-fields';
@@ -82,4 +83,21 @@ test('disables the submit button while offline', async () => {
   expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
   act(() => platform.network.setConnected(true));
   expect(screen.getByRole('button', { name: 'Save' })).toBeEnabled();
+});
+
+test('a dialog above a sheet is a second native modal only on Android', async () => {
+  await renderScreen(<ExampleSheet />);
+  enterText('Name', 'Tea');
+  await pressButton('Close');
+  expect(screen.getByText('Discard your changes?')).toBeVisible();
+  expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(Platform.select({ ios: 1, android: 2 }));
+});
+
+test('a screen reader announces a validation error', async () => {
+  await renderScreen(<ExampleSheet />);
+  AccessibilityInfo.announceForAccessibility.mockClear();
+  await pressButton('Save');
+  await waitFor(() =>
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Enter a name.'),
+  );
 });

@@ -10,6 +10,7 @@ import { Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { createStyles, useTheme } from '@/ui/theme';
 import { gutter } from '@/ui/tokens';
+import { useSystemBack } from '@/ui/use-system-back';
 import { useListActions, useListState } from './list-store';
 import { SelectionMenu } from './selection-menu';
 import { SortMenu } from './sort-menu';
@@ -24,6 +25,7 @@ export function SelectionBar({ matchCount }: { matchCount: number }): ReactNode 
   const isSelecting = useListState((state) => state.isSelecting);
   const isAllSelected = useListState((state) => state.isAllSelected);
   const { selection, selectedCount } = useSelection(matchCount);
+  useSystemBack(isSelecting ? actions.clearSelection : undefined);
   if (!isDesktop && !isSelecting) return null;
 
   const isFilterTarget = isDesktop && selectedCount === 0;

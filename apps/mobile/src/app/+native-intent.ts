@@ -1,0 +1,1 @@
+export { redirectSystemPath } from '@/platform/incoming-links';
