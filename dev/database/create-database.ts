@@ -8,7 +8,7 @@ const MIGRATIONS_DIRECTORY = new URL('../../apps/server/migrations', import.meta
 const UNKNOWN_DATABASE = '3D000';
 const CREATE_ROLE = `"CREATE ROLE domain_manager LOGIN CREATEDB PASSWORD 'domain_manager'"`;
 
-function describeRemedy(error: unknown, role: string | undefined): string {
+function describeResolution(error: unknown, role: string | undefined): string {
   if (!(error instanceof pg.DatabaseError)) {
     return `Start PostgreSQL:
   Debian:   sudo service postgresql start
@@ -29,7 +29,7 @@ async function executeStatement(databaseUrl: string, statement: string): Promise
     const { message, code } = error as NodeJS.ErrnoException;
     throw new ConfigurationError(
       `Cannot use PostgreSQL at ${client.host}:${client.port} as "${client.user}": ${message || code}
-${describeRemedy(error, client.user)}
+${describeResolution(error, client.user)}
 Or set DATABASE_URL to a server and a role that may create databases.`,
       { cause: code },
     );

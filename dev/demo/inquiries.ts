@@ -7,7 +7,7 @@ import { createInquiry } from '@domain-manager/server/modules/inquiries/create-i
 import { expireDueLinks } from '@domain-manager/server/modules/inquiries/expire-inquiries';
 import { getInquiry, type Inquiry } from '@domain-manager/server/modules/inquiries/inquiry-rows';
 import type { Listing } from '@domain-manager/server/modules/inquiries/listing-rows';
-import { setUnread } from '@domain-manager/server/modules/inquiries/read-state';
+import { setInquiryUnread } from '@domain-manager/server/modules/inquiries/read-state';
 import {
   declineOffer,
   sendCheckout,
@@ -108,7 +108,7 @@ export function runSilently(
 }
 
 /** Plays `steps` so that the last one happens at `endsAt`. */
-export async function playConversation(
+export async function seedConversation(
   context: Context,
   transaction: Transaction,
   listing: Listing,
@@ -135,7 +135,7 @@ export async function playConversation(
       checkout: () => sendCheckout(...scope, { amountMinor, message }),
       decline: () => declineOffer(...scope, { message }),
     }[action]();
-    await setUnread(
+    await setInquiryUnread(
       transaction,
       await getInquiry(transaction, inquiry.id),
       action === 'offer' || action === 'message',
@@ -156,7 +156,7 @@ export async function seedDemoInquiries(
       const listing = listings[index % (OPEN_CONVERSATIONS.length - 2)];
       const endsAt = subHours(context.clock.now(), ageHours);
       if (listing)
-        await playConversation(context, transaction, listing, { ...conversation, endsAt });
+        await seedConversation(context, transaction, listing, { ...conversation, endsAt });
     }
     await transaction
       .insertInto('savedReplies')

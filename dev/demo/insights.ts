@@ -9,7 +9,7 @@ import {
 import { requestCharge } from '@domain-manager/server/modules/payments/request-payment';
 import { syncPayment } from '@domain-manager/server/modules/payments/sync-payment';
 import { INSERT_PAST_RENEWALS_SQL } from '../seed/past-renewals';
-import { getContextAt, playConversation, runSilently } from './inquiries';
+import { getContextAt, seedConversation, runSilently } from './inquiries';
 
 /** An eighth of the names had their last renewal here, and the others at a previous registrar. */
 async function seedPastRenewals(context: Context, userId: string): Promise<void> {
@@ -69,7 +69,7 @@ function seedDemand(context: Context, userId: string): Promise<void> {
       .limit(3)
       .execute();
     for (const [index, listing] of listings.entries()) {
-      await playConversation(context, transaction, listing, {
+      await seedConversation(context, transaction, listing, {
         email: `founder${index + 1}@example.org`,
         steps: [
           ['offer', 'Would you consider this?', 40],

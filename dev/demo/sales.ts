@@ -8,7 +8,7 @@ import {
   selectListings,
   type Listing,
 } from '@domain-manager/server/modules/inquiries/listing-rows';
-import { setUnread } from '@domain-manager/server/modules/inquiries/read-state';
+import { setInquiryUnread } from '@domain-manager/server/modules/inquiries/read-state';
 import {
   startPayoutOnboarding,
   syncPayoutAccount,
@@ -26,7 +26,7 @@ import { seedAccount } from '../seed/seed-account';
 import {
   calculateStepAmount,
   getContextAt,
-  playConversation,
+  seedConversation,
   runSilently,
   seedDemoInquiries,
   type Step,
@@ -106,7 +106,7 @@ async function seedPastSale(
   }
 
   await runSilently(context, async (transaction) => {
-    const inquiry = await playConversation(context, transaction, listing, {
+    const inquiry = await seedConversation(context, transaction, listing, {
       email: `${BUYER_NAMES[index % BUYER_NAMES.length]}@${BUYER_DOMAINS[index % BUYER_DOMAINS.length]}`,
       steps: createSteps(index, percent),
       endsAt: subHours(soldAt, 2),
@@ -128,7 +128,7 @@ async function seedPastSale(
       buyerUserId,
     });
     await deliverSale(saleContext, transaction, await confirmSale(saleContext, transaction, sale));
-    await setUnread(transaction, await getInquiry(transaction, inquiry.id), false);
+    await setInquiryUnread(transaction, await getInquiry(transaction, inquiry.id), false);
     for (const payment of laterPayments) {
       await recordSalePayment(getContextAt(context, payment.dueAt), transaction, sale, payment);
       await sql`UPDATE lease_installments SET paid_at = due_at WHERE sale_id = ${sale.id} AND due_at = ${payment.dueAt}`.execute(

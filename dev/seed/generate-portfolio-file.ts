@@ -1,3 +1,5 @@
+import { formatIsoDate } from '@domain-manager/core/lifecycle/format-iso-date';
+import { addUtcDays } from '@domain-manager/core/lifecycle/lifecycle-dates';
 import { range } from 'es-toolkit';
 
 interface GeneratedRow {
@@ -15,7 +17,7 @@ const HEADER =
   'Domain,Registrar,Expiry date,Renewal price,Purchase price,Purchase date,Auto-renew,Nameservers,Group,Portfolio';
 
 function formatDateFromToday(dayCount: number): string {
-  return new Date(Date.now() + dayCount * 86_400_000).toISOString().slice(0, 10);
+  return formatIsoDate(addUtcDays(new Date(), dayCount));
 }
 
 /** Generates an investor's spreadsheet. Purchases and expiries lie within 320 days of today. */

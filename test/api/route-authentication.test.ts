@@ -50,7 +50,7 @@ beforeAll(async () => {
 afterAll(() => server.stop());
 
 /** Returns the names of the operations that do not refuse `client` with `code`. */
-async function findUnrefused(client, candidates, code) {
+async function findAcceptedRoutes(client, candidates, code) {
   expect(candidates.length).toBeGreaterThan(0);
   const names = [];
   for (const { method, url, body, name = `${method} ${url}` } of candidates) {
@@ -61,7 +61,7 @@ async function findUnrefused(client, candidates, code) {
 
 test('every operation outside the public list requires a token', async () => {
   const expectedNames = PUBLIC_OPERATIONS.toSorted();
-  expect(await findUnrefused(server.anonymous, operations, 'invalid_credentials')).toEqual(
+  expect(await findAcceptedRoutes(server.anonymous, operations, 'invalid_credentials')).toEqual(
     expectedNames,
   );
   expect(operations.flatMap(({ isPublic, name }) => (isPublic ? name : [])).sort()).toEqual(
@@ -82,7 +82,7 @@ test('an API token is refused wherever no scope is declared, which includes all 
       (apiScopes.length === 0 || /^\/v1\/(auth|security|account|api-tokens)|auth-code/.test(url)),
   );
   expect(
-    await findUnrefused(
+    await findAcceptedRoutes(
       createTokenClient(server, body.token),
       sessionOperations,
       'insufficient_scope',
@@ -137,7 +137,7 @@ test('protected actions need authentication within the last 15 minutes', async (
     ['get', '/v1/account/export'],
     ['post', '/v1/calendar-feed'],
   ].map(([method, url, body]) => ({ method, url, body }));
-  expect(await findUnrefused(session, actions, 'reauthentication_required')).toEqual([]);
+  expect(await findAcceptedRoutes(session, actions, 'reauthentication_required')).toEqual([]);
   expect((await session.patch('/v1/domains/protected.com', { autoRenew: false })).status).toBe(200);
 });
 

@@ -61,7 +61,7 @@ function startRecordingWrites() {
 }
 
 /** Runs every flow that handles a secret, and returns the secrets by name. */
-async function exerciseFlows() {
+async function runSecretFlows() {
   const newPassword = 'planted-second-password-5512';
   const transferAuthCode = 'Planted-transfer-code-77';
   const owner = await server.createAccount({
@@ -139,7 +139,7 @@ async function exerciseFlows() {
 }
 
 test('no secret reaches logs, Sentry, task payloads or any table', async () => {
-  const secrets = Object.entries(await exerciseFlows());
+  const secrets = Object.entries(await runSecretFlows());
   await server.waitForTasks();
   await errorReporter.flushEvents();
   const { rows } = await server.context.database.pool.query('SELECT * FROM fakes.written_rows');

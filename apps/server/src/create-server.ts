@@ -9,7 +9,8 @@ import { sendMailHandler } from './infrastructure/mail/outbox';
 import { startWorker } from './infrastructure/queue/start-worker';
 import type { Schedule } from './infrastructure/queue/tasks';
 import type { StopFunction } from './infrastructure/server-module';
-import { authenticateToken, registerAuthentication } from './modules/accounts/authentication';
+import { registerAuthentication } from './modules/accounts/authentication';
+import { authenticateAccessToken } from './modules/accounts/sessions/access-tokens';
 import { serverModules } from './server-modules';
 
 export interface ServerOptions extends ContextOptions {
@@ -49,7 +50,7 @@ export async function createServer(options: ServerOptions): Promise<Server> {
   const api = await createApi(context);
   await registerAuthentication(api, context);
   registerHealthRoutes(api, context);
-  registerEventChannel(api, context, authenticateToken);
+  registerEventChannel(api, context, authenticateAccessToken);
   for (const registerRoutes of serverModules.flatMap((module) => module.routes ?? [])) {
     await api.register(async (scope: Api) => registerRoutes(scope, context));
   }

@@ -1,6 +1,6 @@
+import { formatCount } from '@domain-manager/core/text/format-count';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import { formatCount } from './format-count';
 import { Icon, type IconComponent } from './icon';
 import { Text } from './text';
 import { createStyles, useTheme } from './theme';

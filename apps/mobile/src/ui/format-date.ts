@@ -1,4 +1,4 @@
-import { formatCount } from './format-count';
+import { formatCount } from '@domain-manager/core/text/format-count';
 
 type DateInput = Date | string | number;
 

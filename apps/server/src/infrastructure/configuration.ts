@@ -4,6 +4,9 @@ export type Environment = Record<string, string | undefined>;
 
 const originSchema = z.url({ protocol: /^https?$/ }).transform((url) => new URL(url).origin);
 
+export const nonNegativeIntegerSchema = z.coerce.number().int().min(0);
+export const positiveIntegerSchema = z.coerce.number().int().min(1);
+
 export const commaSeparatedSchema = z.string().transform((text) =>
   text
     .split(',')
@@ -18,12 +21,12 @@ export const serverSettings = z
     PUBLIC_URL: originSchema,
     APP_URL: originSchema.optional(),
     HOST: z.string().default('127.0.0.1'),
-    PORT: z.coerce.number().int().min(1).max(65_535).default(3000),
+    PORT: positiveIntegerSchema.max(65_535).default(3000),
     TRUSTED_PROXIES: commaSeparatedSchema.default(['loopback']),
     ENCRYPTION_KEYS: commaSeparatedSchema.pipe(
       z.array(z.base64().length(44, 'expected 32 bytes in base64')).min(1),
     ),
-    WORKER_CONCURRENCY: z.coerce.number().int().min(1).default(24),
+    WORKER_CONCURRENCY: positiveIntegerSchema.default(24),
     LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   })
   .transform((variables) => ({

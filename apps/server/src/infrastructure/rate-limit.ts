@@ -22,10 +22,21 @@ function hashCounterKey(limit: RateLimit, key: string): string {
   return hashToken(`${limit.name} ${key}`);
 }
 
+/** Returns the time from `now` until `endsAt`, as text for the user and for Retry-After. */
+export function describeRetryDelay(
+  endsAt: Date,
+  now: Date,
+): { delay: string; retryAfterSeconds: number } {
+  return {
+    delay: formatDistanceStrict(endsAt, now, { roundingMethod: 'ceil' }),
+    retryAfterSeconds: differenceInSeconds(endsAt, now, { roundingMethod: 'ceil' }),
+  };
+}
+
 function createRateLimitError(expiresAt: Date, now: Date): ProblemError {
-  const delay = formatDistanceStrict(expiresAt, now, { roundingMethod: 'ceil' });
+  const { delay, retryAfterSeconds } = describeRetryDelay(expiresAt, now);
   return new ProblemError(429, 'rate_limited', `Too many attempts. Try again in ${delay}.`, {
-    retryAfterSeconds: differenceInSeconds(expiresAt, now, { roundingMethod: 'ceil' }),
+    retryAfterSeconds,
   });
 }
 

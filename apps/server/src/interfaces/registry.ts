@@ -137,6 +137,8 @@ export interface CallOptions {
   priority?: RegistryPriority;
 }
 
+export const BACKGROUND_CALL = { priority: 'background' } as const satisfies CallOptions;
+
 export interface CheckOptions extends CallOptions {
   /** The term to quote. Defaults to the extension's minimum. */
   years?: number;

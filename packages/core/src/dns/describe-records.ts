@@ -1,3 +1,4 @@
+import { formatCount } from '../text/format-count';
 import { isAddressRecord, isMailRecord, type DnsRecord, type ZoneRecord } from './dns-record';
 
 const MAX_DESCRIBED_RECORD_COUNT = 3;
@@ -11,7 +12,7 @@ export function formatTtl(ttl: number): string {
 /** `formatRecordCount(2, 'MX')` is "2 MX records". */
 export function formatRecordCount(count: number, qualifier?: string): string {
   const noun = count === 1 ? 'record' : 'records';
-  return [count.toLocaleString('en-US'), qualifier, noun].filter(Boolean).join(' ');
+  return [formatCount(count), qualifier, noun].filter(Boolean).join(' ');
 }
 
 export function describeRecord({ type, host, priority, value }: DnsRecord): string {

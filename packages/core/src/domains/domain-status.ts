@@ -8,8 +8,14 @@ export const CURRENT_DOMAIN_STATUSES = [
   'redemption',
 ] as const;
 
+/** Statuses in which the registry accepts a renewal or a change. */
+export const RENEWABLE_DOMAIN_STATUSES = ['active', 'leased', 'expired'] as const;
+
+/** Statuses in which the registry has the name under its current registrar. */
+export const REGISTERED_DOMAIN_STATUSES = [...RENEWABLE_DOMAIN_STATUSES, 'redemption'] as const;
+
 /** Statuses of the record that remains after a name has left. Lists omit these by default. */
-const PAST_DOMAIN_STATUSES = ['sold', 'transferred_out', 'released'] as const;
+export const PAST_DOMAIN_STATUSES = ['sold', 'transferred_out', 'released'] as const;
 
 export const DOMAIN_STATUSES = [...CURRENT_DOMAIN_STATUSES, ...PAST_DOMAIN_STATUSES] as const;
 

@@ -1,3 +1,5 @@
+import { formatCount } from '../text/format-count';
+
 export const CART_ITEM_KINDS = ['register', 'renew', 'restore', 'transfer', 'market_buy'] as const;
 export type CartItemKind = (typeof CART_ITEM_KINDS)[number];
 
@@ -29,7 +31,7 @@ export const ITEM_KIND_LABELS: Record<CartItemKind, string> = {
 };
 
 export function formatYears(years: number): string {
-  return years === 1 ? '1 year' : `${years.toLocaleString('en-US')} years`;
+  return formatCount(years, 'year');
 }
 
 /** For example, "Registration, 2 years". A marketplace purchase has no term. */

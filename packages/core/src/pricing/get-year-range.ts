@@ -21,8 +21,10 @@ export function getYearRange(
   let maxYears = Math.min(limits.maxYears, MAX_TERM_YEARS);
   if (renewal) {
     // An extension with a single term, such as 1 year, renews while the current term still runs.
-    const horizonYears = limits.minYears === limits.maxYears ? maxYears + 1 : maxYears;
-    const latestExpiry = addYears(renewal.now, Math.min(horizonYears, MAX_TERM_YEARS), { in: utc });
+    const remainingYears = limits.minYears === limits.maxYears ? maxYears + 1 : maxYears;
+    const latestExpiry = addYears(renewal.now, Math.min(remainingYears, MAX_TERM_YEARS), {
+      in: utc,
+    });
     while (maxYears > 0 && addYears(renewal.expiresAt, maxYears, { in: utc }) > latestExpiry) {
       maxYears -= 1;
     }

@@ -44,3 +44,6 @@ export const SALE_STATUS_LABELS: Record<SaleStatus, string> = {
 export function isDelivered(status: SaleStatus): boolean {
   return status === 'completed' || status === 'leasing';
 }
+
+/** In these statuses no payment was kept, so neither side is shown the sale. */
+export const UNCONFIRMED_SALE_STATUSES = ['pending', 'cancelled'] as const;

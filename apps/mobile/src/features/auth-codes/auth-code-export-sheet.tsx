@@ -1,10 +1,10 @@
 import { BULK_LIMIT_MESSAGE, MAX_BULK_DOMAIN_COUNT } from '@domain-manager/core/bulk/bulk-limit';
+import { formatCount } from '@domain-manager/core/text/format-count';
 import { useState, type ReactNode } from 'react';
 import { proofApi } from '@/api/client';
 import type { BulkSelection } from '@/features/bulk/open-bulk-update';
 import { useApiMutation } from '@/query/use-api-mutation';
 import { Button } from '@/ui/button';
-import { formatCount } from '@/ui/format-count';
 import { Notice } from '@/ui/notice';
 import { RadioList } from '@/ui/radio-list';
 import { Sheet } from '@/ui/sheet';

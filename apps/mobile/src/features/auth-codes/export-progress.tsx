@@ -1,3 +1,4 @@
+import { formatCount } from '@domain-manager/core/text/format-count';
 import { useQuery } from '@tanstack/react-query';
 import Download from 'lucide-react-native/icons/download';
 import type { ReactNode } from 'react';
@@ -6,7 +7,6 @@ import { usePlatform } from '@/platform/platform-context';
 import { QueryBoundary } from '@/query/query-boundary';
 import { useApiMutation } from '@/query/use-api-mutation';
 import { Button } from '@/ui/button';
-import { formatCount } from '@/ui/format-count';
 import { Notice } from '@/ui/notice';
 import { ProgressBar } from '@/ui/progress-bar';
 import { Skeleton } from '@/ui/skeleton';

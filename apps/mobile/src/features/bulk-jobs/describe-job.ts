@@ -1,6 +1,6 @@
+import { formatCount } from '@domain-manager/core/text/format-count';
 import { findBulkAction } from '@/features/bulk/bulk-actions';
 import { formatDuration } from '@/features/bulk/format-duration';
-import { formatCount } from '@/ui/format-count';
 import type { Tone } from '@/ui/tokens';
 import type { Job } from './job-queries';
 

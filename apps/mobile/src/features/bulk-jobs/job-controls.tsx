@@ -1,9 +1,9 @@
+import { formatCount } from '@domain-manager/core/text/format-count';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { Button } from '@/ui/button';
 import { ConfirmDialog } from '@/ui/confirm-dialog';
-import { formatCount } from '@/ui/format-count';
 import { Row } from '@/ui/layout';
 import { navigateBack } from '@/ui/screen';
 import { Text } from '@/ui/text';

@@ -1,3 +1,4 @@
+import { formatCount } from '@domain-manager/core/text/format-count';
 import { router } from 'expo-router';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Download from 'lucide-react-native/icons/download';
@@ -7,7 +8,6 @@ import { ItemPreview } from '@/features/bulk/item-preview';
 import { Button } from '@/ui/button';
 import { Checkbox } from '@/ui/checkbox';
 import { DomainName } from '@/ui/domain-name';
-import { formatCount } from '@/ui/format-count';
 import { Icon } from '@/ui/icon';
 import { Column, Row } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';

@@ -1,6 +1,6 @@
+import { formatCount } from '@domain-manager/core/text/format-count';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
-import { formatCount } from '@/ui/format-count';
 import { formatDateTime } from '@/ui/format-date';
 import { Icon } from '@/ui/icon';
 import { Column, Row } from '@/ui/layout';

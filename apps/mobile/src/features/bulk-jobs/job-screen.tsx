@@ -1,3 +1,4 @@
+import { formatCount } from '@domain-manager/core/text/format-count';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { findBulkAction } from '@/features/bulk/bulk-actions';
@@ -5,7 +6,6 @@ import { ParamsText } from '@/features/bulk/params-text';
 import { QueryBoundary } from '@/query/query-boundary';
 import { Badge } from '@/ui/badge';
 import { Button } from '@/ui/button';
-import { formatCount } from '@/ui/format-count';
 import { Row } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';

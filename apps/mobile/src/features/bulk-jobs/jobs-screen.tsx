@@ -1,3 +1,4 @@
+import { formatCount } from '@domain-manager/core/text/format-count';
 import { router } from 'expo-router';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Plus from 'lucide-react-native/icons/plus';
@@ -8,7 +9,6 @@ import { PagedList } from '@/query/paged-list';
 import { Badge } from '@/ui/badge';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
-import { formatCount } from '@/ui/format-count';
 import { formatDateTime } from '@/ui/format-date';
 import { ListRow } from '@/ui/list-row';
 import { Screen } from '@/ui/screen';

@@ -1,8 +1,8 @@
 import { MAX_BULK_DOMAIN_COUNT } from '@domain-manager/core/bulk/bulk-limit';
+import { formatCount } from '@domain-manager/core/text/format-count';
 import { Redirect } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 import { UnsavedChangesGuard } from '@/ui/unsaved-changes-guard';
-import { formatCount } from '@/ui/format-count';
 import { navigateBack } from '@/ui/screen';
 import { ActionFormContext } from './action-form';
 import { ActionStep } from './action-step';

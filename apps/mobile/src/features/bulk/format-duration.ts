@@ -1,4 +1,4 @@
-import { formatCount } from '@/ui/format-count';
+import { formatCount } from '@domain-manager/core/text/format-count';
 
 /** Rounds an estimate to "20 seconds", "3 min" or "2 h 10 min". */
 export function formatDuration(seconds: number): string {

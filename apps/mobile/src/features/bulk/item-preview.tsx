@@ -1,10 +1,10 @@
+import { formatCount } from '@domain-manager/core/text/format-count';
 import { Fragment, useState, type ReactElement, type ReactNode } from 'react';
 import { PagedList } from '@/query/paged-list';
 import { QueryBoundary } from '@/query/query-boundary';
 import type { PagedQuery } from '@/query/use-paged-query';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
-import { formatCount } from '@/ui/format-count';
 import { Divider } from '@/ui/layout';
 import { Section } from '@/ui/section';
 import { Sheet } from '@/ui/sheet';

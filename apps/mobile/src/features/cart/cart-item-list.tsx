@@ -1,8 +1,8 @@
 import { toDisplayName } from '@domain-manager/core/names/display-name';
+import { formatCount } from '@domain-manager/core/text/format-count';
 import { useState, type ReactNode } from 'react';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
-import { formatCount } from '@/ui/format-count';
 import { Column } from '@/ui/layout';
 import { SearchField } from '@/ui/search-field';
 import { Text } from '@/ui/text';
@@ -15,9 +15,9 @@ const PAGE_SIZE = 10;
 export function CartItemList({ cart: { items, currency } }: { cart: Cart }): ReactNode {
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   const [filterText, setFilterText] = useState('');
-  const needle = filterText.trim().toLowerCase();
+  const searchText = filterText.trim().toLowerCase();
   const matches = items
-    .filter(({ name }) => name.includes(needle) || toDisplayName(name).includes(needle))
+    .filter(({ name }) => name.includes(searchText) || toDisplayName(name).includes(searchText))
     .sort(
       (left, right) =>
         Number(left.unavailableReason === null) - Number(right.unavailableReason === null),

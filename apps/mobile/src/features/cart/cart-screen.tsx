@@ -1,3 +1,4 @@
+import { formatCount } from '@domain-manager/core/text/format-count';
 import { router } from 'expo-router';
 import Search from 'lucide-react-native/icons/search';
 import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
@@ -13,7 +14,6 @@ import { useAddCardFlow } from '@/features/payment-profiles/use-add-card-flow';
 import { QueryBoundary } from '@/query/query-boundary';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
-import { formatCount } from '@/ui/format-count';
 import { Screen } from '@/ui/screen';
 import { CartItemList } from './cart-item-list';
 import { useCartQuery } from './cart-queries';

@@ -1,9 +1,9 @@
+import { formatCount } from '@domain-manager/core/text/format-count';
 import { useState, type ReactNode } from 'react';
 import { api } from '@/api/client';
 import { useApiMutation } from '@/query/use-api-mutation';
 import { Button } from '@/ui/button';
 import { ConfirmDialog } from '@/ui/confirm-dialog';
-import { formatCount } from '@/ui/format-count';
 
 export function EmptyCartButton({ itemCount }: { itemCount: number }): ReactNode {
   const [isConfirming, setIsConfirming] = useState(false);

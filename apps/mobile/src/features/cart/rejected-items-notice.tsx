@@ -1,7 +1,7 @@
 import { toDisplayName } from '@domain-manager/core/names/display-name';
+import { formatCount } from '@domain-manager/core/text/format-count';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { formatCount } from '@/ui/format-count';
 import { IconButton } from '@/ui/icon-button';
 import { Notice } from '@/ui/notice';
 import { useCartStore } from './cart-store';

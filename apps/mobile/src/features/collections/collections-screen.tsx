@@ -1,3 +1,4 @@
+import { formatCount } from '@domain-manager/core/text/format-count';
 import { router } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash2 from 'lucide-react-native/icons/trash-2';
@@ -8,7 +9,6 @@ import { useApiMutation } from '@/query/use-api-mutation';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { ConfirmDialog } from '@/ui/confirm-dialog';
-import { formatCount } from '@/ui/format-count';
 import { ListRow } from '@/ui/list-row';
 import { Menu } from '@/ui/menu';
 import { Notice } from '@/ui/notice';

@@ -1,11 +1,11 @@
 import { formatAddress } from '@domain-manager/core/contacts/format-address';
 import { formatContactName } from '@domain-manager/core/contacts/format-contact-name';
+import { formatCount } from '@domain-manager/core/text/format-count';
 import { useState, type ReactNode } from 'react';
 import { api } from '@/api/client';
 import { useApiMutation } from '@/query/use-api-mutation';
 import { Badge } from '@/ui/badge';
 import { ConfirmDialog } from '@/ui/confirm-dialog';
-import { formatCount } from '@/ui/format-count';
 import { Row } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Menu } from '@/ui/menu';

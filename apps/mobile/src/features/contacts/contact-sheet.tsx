@@ -1,5 +1,6 @@
 import type { Contact } from '@domain-manager/core/contacts/contact';
 import { contactSchema } from '@domain-manager/core/contacts/contact-schema';
+import { formatCount } from '@domain-manager/core/text/format-count';
 import type { ReactNode } from 'react';
 import { api } from '@/api/client';
 import { useSession } from '@/api/session';
@@ -7,7 +8,6 @@ import { useApiMutation } from '@/query/use-api-mutation';
 import { FormTextField } from '@/ui/form/form-fields';
 import { FormSheet } from '@/ui/form/form-sheet';
 import { useSchemaForm } from '@/ui/form/use-schema-form';
-import { formatCount } from '@/ui/format-count';
 import { Row } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { AddressFields, EMPTY_ADDRESS } from './address-fields';

@@ -3,8 +3,8 @@ import {
   getImportedRecords,
   type ZonePreview,
 } from '@domain-manager/core/dns/zone-file/zone-preview';
+import { formatCount } from '@domain-manager/core/text/format-count';
 import type { ReactNode } from 'react';
-import { formatCount } from '@/ui/format-count';
 import { Notice } from '@/ui/notice';
 
 /** Lists everything that an import skips, alters or had to interpret. */

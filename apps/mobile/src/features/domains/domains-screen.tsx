@@ -1,3 +1,4 @@
+import { formatCount } from '@domain-manager/core/text/format-count';
 import { router } from 'expo-router';
 import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
 import FileUp from 'lucide-react-native/icons/file-up';
@@ -11,7 +12,6 @@ import { deferComponent } from '@/features/navigation/defer-component';
 import { QueryBoundary } from '@/query/query-boundary';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
-import { formatCount } from '@/ui/format-count';
 import { IconButton } from '@/ui/icon-button';
 import { Row } from '@/ui/layout';
 import { Screen } from '@/ui/screen';

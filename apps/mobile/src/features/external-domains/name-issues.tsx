@@ -1,7 +1,7 @@
 import { toDisplayName } from '@domain-manager/core/names/display-name';
+import { formatCount } from '@domain-manager/core/text/format-count';
 import type { ReactNode } from 'react';
 import { Card } from '@/ui/card';
-import { formatCount } from '@/ui/format-count';
 import { ListRow } from '@/ui/list-row';
 
 const MAX_ROW_COUNT = 50;

@@ -1,10 +1,10 @@
 import { formatMoney } from '@domain-manager/core/money/format-money';
+import { formatCount } from '@domain-manager/core/text/format-count';
 import type { ReactNode } from 'react';
 import { openTransferIn } from '@/features/transfers/transfer-in/open-transfer-in';
 import { useTransferQuotesQuery } from '@/features/transfers/transfer-quote-queries';
 import { QueryBoundary } from '@/query/query-boundary';
 import { Button } from '@/ui/button';
-import { formatCount } from '@/ui/format-count';
 import { KeyValueRow } from '@/ui/key-value-row';
 import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';

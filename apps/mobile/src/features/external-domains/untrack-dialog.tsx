@@ -1,9 +1,9 @@
+import { formatCount } from '@domain-manager/core/text/format-count';
 import type { ReactNode } from 'react';
 import { api } from '@/api/client';
 import { QueryBoundary } from '@/query/query-boundary';
 import { useApiMutation } from '@/query/use-api-mutation';
 import { ConfirmDialog } from '@/ui/confirm-dialog';
-import { formatCount } from '@/ui/format-count';
 import { Text } from '@/ui/text';
 import { useTrackedSelectionQuery, type SelectionDialogProps } from './tracking-queries';
 

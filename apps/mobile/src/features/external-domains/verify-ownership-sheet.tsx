@@ -1,5 +1,6 @@
 import { MAX_VERIFICATION_NAME_COUNT } from '@domain-manager/core/domains/verification-limit';
 import { toDisplayName } from '@domain-manager/core/names/display-name';
+import { formatCount } from '@domain-manager/core/text/format-count';
 import Copy from 'lucide-react-native/icons/copy';
 import { useState, type ReactNode } from 'react';
 import type { ApiResponse } from '@/api/api-response';
@@ -8,7 +9,6 @@ import { usePlatform } from '@/platform/platform-context';
 import { useApiMutation } from '@/query/use-api-mutation';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
-import { formatCount } from '@/ui/format-count';
 import { KeyValueRow } from '@/ui/key-value-row';
 import { Column } from '@/ui/layout';
 import { Notice } from '@/ui/notice';

@@ -3,9 +3,9 @@ import {
   PORTFOLIO_FIELDS,
   type PortfolioField,
 } from '@domain-manager/core/imports/portfolio-fields';
+import { formatCount } from '@domain-manager/core/text/format-count';
 import type { ReactNode } from 'react';
 import { Card } from '@/ui/card';
-import { formatCount } from '@/ui/format-count';
 import { Column, Row } from '@/ui/layout';
 import { Section } from '@/ui/section';
 import { Select } from '@/ui/select';

@@ -1,5 +1,5 @@
+import { formatCount } from '@domain-manager/core/text/format-count';
 import type { ReactNode } from 'react';
-import { formatCount } from '@/ui/format-count';
 import { Notice } from '@/ui/notice';
 import { Section } from '@/ui/section';
 import { StatTiles } from '@/ui/stat-tiles';

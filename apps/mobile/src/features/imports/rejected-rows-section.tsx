@@ -1,10 +1,10 @@
+import { formatCount } from '@domain-manager/core/text/format-count';
 import { formatCsv } from '@domain-manager/core/text/format-csv';
 import type { ReactNode } from 'react';
 import { usePlatform } from '@/platform/platform-context';
 import { useApiMutation } from '@/query/use-api-mutation';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
-import { formatCount } from '@/ui/format-count';
 import { ListRow } from '@/ui/list-row';
 import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';

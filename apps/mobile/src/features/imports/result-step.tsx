@@ -1,3 +1,4 @@
+import { formatCount } from '@domain-manager/core/text/format-count';
 import { router } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
@@ -5,7 +6,6 @@ import FileUp from 'lucide-react-native/icons/file-up';
 import type { ReactNode } from 'react';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
-import { formatCount } from '@/ui/format-count';
 import { ListRow } from '@/ui/list-row';
 import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';

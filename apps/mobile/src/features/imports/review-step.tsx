@@ -1,7 +1,7 @@
+import { formatCount } from '@domain-manager/core/text/format-count';
 import { useState, type ReactNode } from 'react';
 import { useApiMutation } from '@/query/use-api-mutation';
 import { Button } from '@/ui/button';
-import { formatCount } from '@/ui/format-count';
 import { Screen } from '@/ui/screen';
 import { ColumnMappingSection } from './column-mapping-section';
 import { DateOrderQuestion } from './date-order-question';

@@ -1,4 +1,5 @@
 import { formatAskingPrice } from '@domain-manager/core/listings/listing';
+import { formatCount } from '@domain-manager/core/text/format-count';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
@@ -7,7 +8,6 @@ import { usePlatform } from '@/platform/platform-context';
 import { useApiMutation } from '@/query/use-api-mutation';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
-import { formatCount } from '@/ui/format-count';
 import { formatDate } from '@/ui/format-date';
 import { Row } from '@/ui/layout';
 import { Notice } from '@/ui/notice';

@@ -3,6 +3,7 @@ import {
   INQUIRY_STATUSES,
 } from '@domain-manager/core/inquiries/inquiry-status';
 import { toDisplayName } from '@domain-manager/core/names/display-name';
+import { formatCount } from '@domain-manager/core/text/format-count';
 import { router, useLocalSearchParams } from 'expo-router';
 import Inbox from 'lucide-react-native/icons/inbox';
 import X from 'lucide-react-native/icons/x';
@@ -11,7 +12,6 @@ import { PagedList } from '@/query/paged-list';
 import { Button } from '@/ui/button';
 import { Chip, ChipBar } from '@/ui/chip';
 import { EmptyState } from '@/ui/empty-state';
-import { formatCount } from '@/ui/format-count';
 import { Screen } from '@/ui/screen';
 import { Toolbar } from '@/ui/toolbar';
 import { useInquiriesQuery, usePrefetchedThreads } from './inquiry-queries';

@@ -3,13 +3,13 @@ import {
   type PriceProposal,
 } from '@domain-manager/core/inquiries/inquiry-schemas';
 import { formatAskingPrice } from '@domain-manager/core/listings/listing';
+import { formatCount } from '@domain-manager/core/text/format-count';
 import type { ReactNode } from 'react';
 import { api } from '@/api/client';
 import { useApiMutation } from '@/query/use-api-mutation';
 import { FormMoneyField } from '@/ui/form/form-fields';
 import { FormSheet } from '@/ui/form/form-sheet';
 import { useSchemaForm } from '@/ui/form/use-schema-form';
-import { formatCount } from '@/ui/format-count';
 import { Notice } from '@/ui/notice';
 import type { InquiryThread } from './inquiry-queries';
 import { ProceedsSummary } from './proceeds-summary';

@@ -1,7 +1,7 @@
+import { formatCount } from '@domain-manager/core/text/format-count';
 import { useRef, useState, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions } from 'react-native';
 import { Button } from '@/ui/button';
-import { formatCount } from '@/ui/format-count';
 import { Column, Row } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { Section } from '@/ui/section';

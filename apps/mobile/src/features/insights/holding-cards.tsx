@@ -1,7 +1,7 @@
 import { DEFAULT_CURRENCY } from '@domain-manager/core/money/currency';
+import { formatCount } from '@domain-manager/core/text/format-count';
 import type { ReactNode } from 'react';
 import { Badge } from '@/ui/badge';
-import { formatCount } from '@/ui/format-count';
 import { Column, Divider } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import type { Tone } from '@/ui/tokens';

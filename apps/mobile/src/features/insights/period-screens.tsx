@@ -1,5 +1,6 @@
 import { CURRENCIES, type Currency } from '@domain-manager/core/money/currency';
 import { formatMoney } from '@domain-manager/core/money/format-money';
+import { formatCount } from '@domain-manager/core/text/format-count';
 import { router, useLocalSearchParams } from 'expo-router';
 import Banknote from 'lucide-react-native/icons/banknote';
 import Receipt from 'lucide-react-native/icons/receipt';
@@ -9,7 +10,6 @@ import { PagedList } from '@/query/paged-list';
 import { usePagedQuery } from '@/query/use-paged-query';
 import { DomainName } from '@/ui/domain-name';
 import { EmptyState } from '@/ui/empty-state';
-import { formatCount } from '@/ui/format-count';
 import { formatDate } from '@/ui/format-date';
 import { Column } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';

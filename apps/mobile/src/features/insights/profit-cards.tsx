@@ -1,6 +1,6 @@
+import { formatCount } from '@domain-manager/core/text/format-count';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatCount } from '@/ui/format-count';
 import { Column } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { Touchable } from '@/ui/touchable';

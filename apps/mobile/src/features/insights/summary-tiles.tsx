@@ -1,5 +1,5 @@
+import { formatCount } from '@domain-manager/core/text/format-count';
 import type { ComponentProps, ReactNode } from 'react';
-import { formatCount } from '@/ui/format-count';
 import { StatTiles } from '@/ui/stat-tiles';
 import { calculateNet, calculateSpend } from './cash-flow';
 import { openPeriodList, useOpenDomainList } from './figure-links';

@@ -1,5 +1,6 @@
 import { formatAskingPrice, SALE_METHOD_LABELS } from '@domain-manager/core/listings/listing';
 import { toDisplayName } from '@domain-manager/core/names/display-name';
+import { formatCount } from '@domain-manager/core/text/format-count';
 import { router } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
@@ -7,7 +8,6 @@ import { View } from 'react-native';
 import { Badge } from '@/ui/badge';
 import { Button } from '@/ui/button';
 import { DomainName } from '@/ui/domain-name';
-import { formatCount } from '@/ui/format-count';
 import { Icon } from '@/ui/icon';
 import { ListRow } from '@/ui/list-row';
 import { Text } from '@/ui/text';

@@ -1,4 +1,5 @@
 import type { SaleMethod } from '@domain-manager/core/listings/listing';
+import { formatCount } from '@domain-manager/core/text/format-count';
 import { router } from 'expo-router';
 import Download from 'lucide-react-native/icons/download';
 import FileUp from 'lucide-react-native/icons/file-up';
@@ -16,7 +17,6 @@ import { PagedList } from '@/query/paged-list';
 import { usePagedQuery } from '@/query/use-paged-query';
 import { Button, type ButtonProps } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
-import { formatCount } from '@/ui/format-count';
 import { Column, Row } from '@/ui/layout';
 import { Menu, type MenuItem } from '@/ui/menu';
 import { Screen } from '@/ui/screen';

@@ -1,10 +1,10 @@
 import { SALE_METHOD_LABELS, SALE_METHODS } from '@domain-manager/core/listings/listing';
 import { CURRENCIES, MINOR_UNITS_PER_MAJOR_UNIT } from '@domain-manager/core/money/currency';
 import type { MarketFilter } from '@domain-manager/core/sales/market-filter-schema';
+import { formatCount } from '@domain-manager/core/text/format-count';
 import { TLD_CODES } from '@domain-manager/core/tlds/tld-codes';
 import type { ReactNode } from 'react';
 import { ChipBar } from '@/ui/chip';
-import { formatCount } from '@/ui/format-count';
 import { Select, type SelectOption } from '@/ui/select';
 
 const ANY_OPTION = { value: undefined, label: 'Any' };

@@ -1,6 +1,7 @@
 import { formatAskingPrice, SALE_METHOD_LABELS } from '@domain-manager/core/listings/listing';
 import { calculateFirstInstallment } from '@domain-manager/core/sales/lease-schedule';
 import type { MarketFilter } from '@domain-manager/core/sales/market-filter-schema';
+import { formatCount } from '@domain-manager/core/text/format-count';
 import Store from 'lucide-react-native/icons/store';
 import { useState, type ReactNode } from 'react';
 import { CartButton } from '@/features/cart/cart-button';
@@ -8,7 +9,6 @@ import { AmountRow } from '@/features/sales/amount-row';
 import { PagedList } from '@/query/paged-list';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
-import { formatCount } from '@/ui/format-count';
 import { Screen } from '@/ui/screen';
 import { SearchField } from '@/ui/search-field';
 import { Toolbar } from '@/ui/toolbar';

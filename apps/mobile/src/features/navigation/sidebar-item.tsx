@@ -1,6 +1,6 @@
+import { formatCount } from '@domain-manager/core/text/format-count';
 import type { ReactNode } from 'react';
 import { CountBadge } from '@/ui/badge';
-import { formatCount } from '@/ui/format-count';
 import { Icon, type IconComponent } from '@/ui/icon';
 import { Text } from '@/ui/text';
 import { createStyles } from '@/ui/theme';

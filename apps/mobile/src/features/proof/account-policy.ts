@@ -1,6 +1,6 @@
+import { formatCount } from '@domain-manager/core/text/format-count';
 import { queryOptions, useQuery } from '@tanstack/react-query';
 import { publicApi } from '@/api/transport';
-import { formatCount } from '@/ui/format-count';
 
 export const accountPolicyQuery = queryOptions({
   queryKey: ['account-policy'],

@@ -1,5 +1,6 @@
 import { formatAskingPrice } from '@domain-manager/core/listings/listing';
 import { formatMoney } from '@domain-manager/core/money/format-money';
+import { formatCount } from '@domain-manager/core/text/format-count';
 import { router } from 'expo-router';
 import Banknote from 'lucide-react-native/icons/banknote';
 import Download from 'lucide-react-native/icons/download';
@@ -11,7 +12,6 @@ import { PagedList } from '@/query/paged-list';
 import { ErrorBanner } from '@/query/query-boundary';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
-import { formatCount } from '@/ui/format-count';
 import { formatDate } from '@/ui/format-date';
 import { Menu } from '@/ui/menu';
 import { Screen } from '@/ui/screen';

@@ -1,9 +1,9 @@
 import { formatMoney } from '@domain-manager/core/money/format-money';
+import { formatCount } from '@domain-manager/core/text/format-count';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import type { Cart } from '@/features/cart/cart-queries';
 import { Button } from '@/ui/button';
-import { formatCount } from '@/ui/format-count';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 

@@ -1,5 +1,6 @@
 import { formatMoney } from '@domain-manager/core/money/format-money';
 import { toDisplayName } from '@domain-manager/core/names/display-name';
+import { formatCount } from '@domain-manager/core/text/format-count';
 import { POPULAR_TLD_CODES } from '@domain-manager/core/tlds/tld-codes';
 import { FlashList } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
@@ -9,7 +10,6 @@ import { Button } from '@/ui/button';
 import { Checkbox } from '@/ui/checkbox';
 import { Chip } from '@/ui/chip';
 import { EmptyState } from '@/ui/empty-state';
-import { formatCount } from '@/ui/format-count';
 import { Column, Row } from '@/ui/layout';
 import { SearchField } from '@/ui/search-field';
 import { Sheet } from '@/ui/sheet';

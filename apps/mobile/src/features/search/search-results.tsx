@@ -1,3 +1,4 @@
+import { formatCount } from '@domain-manager/core/text/format-count';
 import { FlashList } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
@@ -5,7 +6,6 @@ import { useAddToCart, useCartQuery } from '@/features/cart/cart-queries';
 import { ErrorBanner, QueryBoundary } from '@/query/query-boundary';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
-import { formatCount } from '@/ui/format-count';
 import { Column } from '@/ui/layout';
 import { Skeleton } from '@/ui/skeleton';
 import { ResultHeader, ResultRow } from './result-row';

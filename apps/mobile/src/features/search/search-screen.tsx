@@ -2,6 +2,7 @@ import {
   parseSearchQuery,
   type RejectedTerm,
 } from '@domain-manager/core/search/parse-search-query';
+import { formatCount } from '@domain-manager/core/text/format-count';
 import { router, useLocalSearchParams } from 'expo-router';
 import Search from 'lucide-react-native/icons/search';
 import Store from 'lucide-react-native/icons/store';
@@ -10,7 +11,6 @@ import { CartButton } from '@/features/cart/cart-button';
 import { useCartQuery } from '@/features/cart/cart-queries';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
-import { formatCount } from '@/ui/format-count';
 import { Column } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';

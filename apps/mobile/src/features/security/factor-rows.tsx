@@ -1,4 +1,5 @@
 import { usesBiometrics, usesTotp } from '@domain-manager/core/accounts/security-mode';
+import { formatCount } from '@domain-manager/core/text/format-count';
 import FingerprintPattern from 'lucide-react-native/icons/fingerprint-pattern';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import LogIn from 'lucide-react-native/icons/log-in';
@@ -8,7 +9,6 @@ import { usePlatform } from '@/platform/platform-context';
 import { useApiMutation } from '@/query/use-api-mutation';
 import { Badge } from '@/ui/badge';
 import { Card } from '@/ui/card';
-import { formatCount } from '@/ui/format-count';
 import { ListRow } from '@/ui/list-row';
 import { enrollBiometrics } from './enroll-biometrics';
 import { RecoveryCodesSheet } from './recovery-codes-sheet';

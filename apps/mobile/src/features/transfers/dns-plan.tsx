@@ -1,12 +1,12 @@
 import type { DnsRecord } from '@domain-manager/core/dns/dns-record';
 import { toDisplayName } from '@domain-manager/core/names/display-name';
+import { formatCount } from '@domain-manager/core/text/format-count';
 import Upload from 'lucide-react-native/icons/upload';
 import { useState, type ReactNode } from 'react';
 import { api } from '@/api/client';
 import { ZoneImportSheet } from '@/features/dns/zone-import-sheet';
 import { useApiMutation } from '@/query/use-api-mutation';
 import { Button } from '@/ui/button';
-import { formatCount } from '@/ui/format-count';
 import { Column, Row } from '@/ui/layout';
 import { Switch } from '@/ui/switch';
 import { Text } from '@/ui/text';

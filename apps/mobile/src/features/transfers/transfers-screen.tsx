@@ -1,7 +1,7 @@
+import { formatCount } from '@domain-manager/core/text/format-count';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Button } from '@/ui/button';
-import { formatCount } from '@/ui/format-count';
 import { Screen } from '@/ui/screen';
 import { Tabs } from '@/ui/tabs';
 import { PayTransfersButton } from './pay-transfers-button';

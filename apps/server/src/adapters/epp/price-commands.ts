@@ -4,11 +4,12 @@ import { splitName } from '@domain-manager/core/names/display-name';
 import { applyMarkup } from '@domain-manager/core/pricing/calculate-retail-price';
 import type { Element } from '@xmldom/xmldom';
 import { chunk } from 'es-toolkit';
-import type {
-  CheckOptions,
-  DomainCheck,
-  PurchaseOptions,
-  TldPrices,
+import {
+  BACKGROUND_CALL,
+  type CheckOptions,
+  type DomainCheck,
+  type PurchaseOptions,
+  type TldPrices,
 } from '../../interfaces/registry';
 import { createDomainCheck } from '../../interfaces/registry-results';
 import {
@@ -145,9 +146,7 @@ export function createPriceCommands(
       const names = tlds.map((tld) => `${randomUUID()}.${tld}`);
       const batches = await Promise.all(
         chunk(names, checkBatchSize).map((batch) =>
-          checkBatch(client, batch, ['create', 'renew', 'transfer', 'restore'], {
-            priority: 'background',
-          }),
+          checkBatch(client, batch, ['create', 'renew', 'transfer', 'restore'], BACKGROUND_CALL),
         ),
       );
       return { registryId: client.registrarId, prices: batches.flat().flatMap(toTldPrices) };

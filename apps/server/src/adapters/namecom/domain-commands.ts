@@ -1,7 +1,7 @@
 import { utc } from '@date-fns/utc';
 import type { Contact } from '@domain-manager/core/contacts/contact';
 import { isSameDay } from 'date-fns/isSameDay';
-import type { CallOptions } from '../../interfaces/registry';
+import { BACKGROUND_CALL, type CallOptions } from '../../interfaces/registry';
 import { supportsPrivacy } from '../registry/configured-capabilities';
 import { isRefusal, ProviderError, type Provider } from '../registry/provider';
 import type { NamecomClient } from './client';
@@ -65,7 +65,7 @@ export function createDomainCommands(
     async listDomains() {
       const pages = await client.fetchPages(
         { path: '/domains', query: { includeRenewalPrice: false } },
-        { priority: 'background' },
+        BACKGROUND_CALL,
       );
       const domains = pages.flatMap((page) => domainListSchema.parse(page).domains);
       return { registryId: settings.username, domains };

@@ -3,11 +3,12 @@ import { splitName } from '@domain-manager/core/names/display-name';
 import { applyMarkup } from '@domain-manager/core/pricing/calculate-retail-price';
 import { chunk, memoize, uniq } from 'es-toolkit';
 import type { z } from 'zod';
-import type {
-  CheckOptions,
-  DomainCheck,
-  PurchaseOptions,
-  TldPrices,
+import {
+  BACKGROUND_CALL,
+  type CheckOptions,
+  type DomainCheck,
+  type PurchaseOptions,
+  type TldPrices,
 } from '../../interfaces/registry';
 import { createDomainCheck } from '../../interfaces/registry-results';
 import {
@@ -85,7 +86,7 @@ export function createPriceCommands(
   async function fetchPriceList(duration: number): Promise<TldPrices[]> {
     const pages = await client.fetchPages(
       { path: '/tldpricing', query: { duration } },
-      { priority: 'background' },
+      BACKGROUND_CALL,
     );
     return pages
       .flatMap((page) => priceListSchema.parse(page).pricing)

@@ -16,7 +16,7 @@ const NON_INTERACTIVE_LIMIT_SHARE = 0.95;
 const CIRCUIT_FAILURE_COUNT = 5;
 const CIRCUIT_OPEN_MS = 5000;
 /** Background commands wait through a shorter outage, so a reconnection does not fail a job. */
-const TOLERATED_OUTAGE_MS = 30_000;
+const MAX_OUTAGE_MS = 30_000;
 
 type RateLimits = RegistryCapabilities['rateLimits'];
 
@@ -79,7 +79,7 @@ export function createCommandScheduler(
 
   function shouldFailFast(priority: RegistryPriority): boolean {
     if (Date.now() >= circuitOpenUntil) return false;
-    return priority !== 'background' || Date.now() - outageStartedAt >= TOLERATED_OUTAGE_MS;
+    return priority !== 'background' || Date.now() - outageStartedAt >= MAX_OUTAGE_MS;
   }
 
   function startCommand(command: QueuedCommand, priority: RegistryPriority): void {

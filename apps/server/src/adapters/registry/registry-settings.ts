@@ -2,6 +2,10 @@ import { readFileSync } from 'node:fs';
 import { SUPPORTED_TLDS } from '@domain-manager/core/tlds/tld-codes';
 import { constantCase, mapValues } from 'es-toolkit';
 import { z } from 'zod';
+import {
+  nonNegativeIntegerSchema,
+  positiveIntegerSchema,
+} from '../../infrastructure/configuration';
 
 /** In `tlds`, stands for every extension that no other provider lists. */
 export const ALL_OTHER_TLDS = '*';
@@ -12,8 +16,8 @@ const listSchema = z.string().transform((text) =>
     .split(/[\s,]+/)
     .filter(Boolean),
 );
-const countSchema = z.coerce.number().int().min(1);
-const dayCountSchema = z.coerce.number().int().min(0);
+const countSchema = positiveIntegerSchema;
+const dayCountSchema = nonNegativeIntegerSchema;
 
 const fileContentSchema = z.string().transform((path, context) => {
   try {

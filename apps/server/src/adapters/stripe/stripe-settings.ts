@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { commaSeparatedSchema } from '../../infrastructure/configuration';
+import { commaSeparatedSchema, positiveIntegerSchema } from '../../infrastructure/configuration';
 
 export const stripeSettings = z
   .object({
@@ -8,7 +8,7 @@ export const stripeSettings = z
       z.array(z.string().startsWith('whsec_')).min(1),
     ),
     STRIPE_API_URL: z.url({ protocol: /^https?$/ }).default('https://api.stripe.com'),
-    STRIPE_TIMEOUT_MS: z.coerce.number().int().min(1).default(20_000),
+    STRIPE_TIMEOUT_MS: positiveIntegerSchema.default(20_000),
     STRIPE_IBAN_COUNTRY: z.string().length(2).default('DE'),
   })
   .transform((variables) => ({

@@ -2,7 +2,7 @@ import { STATUS_CODES } from 'node:http';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import pg from 'pg';
 import type { Context } from '../context';
-import { ProblemError } from './problem';
+import { createLimitError, ProblemError } from './problem';
 import { createUnstorableTextError } from './unstorable-text';
 
 const MAX_FIELD_ERROR_COUNT = 100;
@@ -25,11 +25,7 @@ function convertClientError(
   }
   if (error.code === 'FST_ERR_CTP_BODY_TOO_LARGE') {
     const megabytes = Number((request.routeOptions.bodyLimit / 2 ** 20).toFixed(2));
-    return new ProblemError(
-      400,
-      'limit_exceeded',
-      `This is larger than the limit of ${megabytes} MB.`,
-    );
+    return createLimitError(`This is larger than the limit of ${megabytes} MB.`);
   }
   if (error instanceof pg.DatabaseError && INVALID_CHARACTER_CODES.includes(error.code)) {
     return createUnstorableTextError();

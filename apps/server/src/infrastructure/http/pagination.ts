@@ -30,6 +30,11 @@ export function createPageSchema<Item extends z.ZodType>(
   });
 }
 
+/** For a list that a limit keeps short. */
+export function createSinglePage<Item>(items: Item[]): Page<Item> {
+  return { items, totalCount: items.length, nextCursor: null };
+}
+
 export function encodeCursor(position: unknown): string {
   return Buffer.from(JSON.stringify(position)).toString('base64url');
 }

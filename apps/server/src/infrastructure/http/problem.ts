@@ -26,6 +26,19 @@ export function createNotFoundError(resourceName: string): ProblemError {
   return new ProblemError(404, 'not_found', `We couldn't find this ${resourceName}.`);
 }
 
+/** A refusal that a form shows beside the field at `path`. */
+export function createFieldError(
+  status: number,
+  code: string,
+  { path, message }: FieldError,
+): ProblemError {
+  return new ProblemError(status, code, message, { errors: [{ path, message }] });
+}
+
 export function createValidationError(path: string, message: string): ProblemError {
-  return new ProblemError(400, 'validation_failed', message, { errors: [{ path, message }] });
+  return createFieldError(400, 'validation_failed', { path, message });
+}
+
+export function createLimitError(detail: string): ProblemError {
+  return new ProblemError(400, 'limit_exceeded', detail);
 }

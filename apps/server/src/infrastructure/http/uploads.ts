@@ -1,9 +1,10 @@
+import { MAX_UPLOAD_BYTE_COUNT } from '@domain-manager/core/text/upload-limits';
 import { z } from 'zod';
 import type { Api } from './api';
 
 /** Route options and schema members for a body that is one file. */
 export const uploadRoute = {
-  bodyLimit: 50 * 2 ** 20,
+  bodyLimit: MAX_UPLOAD_BYTE_COUNT,
   schema: {
     consumes: ['application/octet-stream'],
     body: z.custom<Buffer>(

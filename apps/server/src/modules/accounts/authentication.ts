@@ -7,8 +7,6 @@ import { requireApiScope } from './guards';
 import { registerSecurityHeaders } from './security-headers';
 import { authenticateAccessToken } from './sessions/access-tokens';
 
-export { authenticateAccessToken as authenticateToken };
-
 /** Requires a bearer token on every route that is not declared public. */
 export async function registerAuthentication(api: Api, context: Context): Promise<void> {
   await registerSecurityHeaders(api, context);

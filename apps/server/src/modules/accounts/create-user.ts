@@ -1,6 +1,6 @@
 import type { Context } from '../../infrastructure/context';
 import type { Transaction } from '../../infrastructure/database/database';
-import { ProblemError } from '../../infrastructure/http/problem';
+import { createFieldError, ProblemError } from '../../infrastructure/http/problem';
 
 interface NewUser {
   email: string;
@@ -10,7 +10,7 @@ interface NewUser {
 
 export function createEmailTakenError(): ProblemError {
   const message = 'An account already uses this e-mail address.';
-  return new ProblemError(409, 'email_taken', message, { errors: [{ path: 'email', message }] });
+  return createFieldError(409, 'email_taken', { path: 'email', message });
 }
 
 /** Creates a user in mode `none` and returns its id. `transaction` must have the system scope. */

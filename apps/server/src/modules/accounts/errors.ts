@@ -1,4 +1,4 @@
-import { ProblemError } from '../../infrastructure/http/problem';
+import { createFieldError, ProblemError } from '../../infrastructure/http/problem';
 
 /** Refuses a missing, expired or revoked token. */
 export function createInvalidTokenError(detail = 'Sign in to continue.'): ProblemError {
@@ -7,7 +7,7 @@ export function createInvalidTokenError(detail = 'Sign in to continue.'): Proble
 
 /** Refuses the credential in body field `path`. `errors` distinguishes it from a refused token. */
 export function createWrongCredentialError(path: string, message: string): ProblemError {
-  return new ProblemError(401, 'invalid_credentials', message, { errors: [{ path, message }] });
+  return createFieldError(401, 'invalid_credentials', { path, message });
 }
 
 export function createExpiredLinkError(): ProblemError {

@@ -1,7 +1,9 @@
+import { formatCount } from '@domain-manager/core/text/format-count';
 import type { Context } from '../../infrastructure/context';
 import type { Transaction } from '../../infrastructure/database/database';
 import { publishUserEvent } from '../../infrastructure/events';
 import { enqueueMail } from '../../infrastructure/mail/outbox';
+import { getUserEmail } from '../../infrastructure/user-email';
 import { formatUtcTime } from './format-utc-time';
 import type { Actor } from './principal';
 import { SECURITY_EVENT_TYPES, type SecurityEventType } from './security-event-types';
@@ -15,7 +17,7 @@ interface SecurityEvent {
 
 export function formatEventDetail({ detail, domainCount }: SecurityEvent): string | null {
   if (!domainCount || domainCount === 1) return detail ?? null;
-  return `${detail} and ${(domainCount - 1).toLocaleString('en-US')} more`;
+  return `${detail} and ${formatCount(domainCount - 1)} more`;
 }
 
 /** Adds `event` to the security log without sending mail. */
@@ -43,11 +45,7 @@ export async function recordSecurityEvent(
   const { title, sendsMail } = SECURITY_EVENT_TYPES[event.type];
   if (!sendsMail) return;
 
-  const { email } = await transaction
-    .selectFrom('users')
-    .select('email')
-    .where('id', '=', actor.userId)
-    .executeTakeFirstOrThrow();
+  const email = await getUserEmail(transaction, actor.userId);
   const detail = formatEventDetail(event);
   const summary = detail ? `${title}: ${detail}` : title;
   const lines = [

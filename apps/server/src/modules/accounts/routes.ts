@@ -4,6 +4,7 @@ import { z } from 'zod';
 import type { Context } from '../../infrastructure/context';
 import type { Api } from '../../infrastructure/http/api';
 import { createPageSchema, pageQuerySchema } from '../../infrastructure/http/pagination';
+import { emptyResponses } from '../../infrastructure/http/route-schemas';
 import { deleteAccount, findDeletionBlockers } from './delete-account';
 import { exportAccountData } from './export-account-data';
 import { verifyFreshProof } from './factors/verify-proof';
@@ -76,7 +77,7 @@ export function registerAccountRoutes(api: Api, context: Context): void {
         summary: 'Delete the account',
         tags,
         body: proofSchema,
-        response: { 204: z.undefined() },
+        response: emptyResponses,
       },
     },
     async (request, reply) => {

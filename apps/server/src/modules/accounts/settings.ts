@@ -1,7 +1,5 @@
 import { z } from 'zod';
-import { commaSeparatedSchema } from '../../infrastructure/configuration';
-
-const positiveIntegerSchema = z.coerce.number().int().min(1);
+import { commaSeparatedSchema, positiveIntegerSchema } from '../../infrastructure/configuration';
 
 export const accountSettings = z
   .object({

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import type { Context } from '../../infrastructure/context';
 import { defineTask } from '../../infrastructure/queue/tasks';
+import { BACKGROUND_CALL } from '../../interfaces/registry';
 import { findDomainsByName } from '../domains/read-domains';
 import { findAuthCodeRefusals } from './auth-code-access';
 import { requestAuthCodes, type AuthCodeOperation } from './request-auth-codes';
@@ -45,9 +46,7 @@ export async function processExportBatch(context: Context, payload: ExportPayloa
   if (items.length === 0) return;
 
   const permittedDomains = domains.filter(({ id }) => !refusalById.has(id));
-  const failureById = await requestAuthCodes(context, permittedDomains, operation, {
-    priority: 'background',
-  });
+  const failureById = await requestAuthCodes(context, permittedDomains, operation, BACKGROUND_CALL);
   const errorByName = new Map(
     domains.map(({ id, name }) => [name, (refusalById.get(id) ?? failureById.get(id))?.message]),
   );

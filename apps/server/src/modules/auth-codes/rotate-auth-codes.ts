@@ -2,6 +2,7 @@ import { chunk } from 'es-toolkit';
 import type { Context } from '../../infrastructure/context';
 import type { Transaction } from '../../infrastructure/database/database';
 import { defineTask } from '../../infrastructure/queue/tasks';
+import { BACKGROUND_CALL } from '../../interfaces/registry';
 import type { DomainTransition } from '../domains/domain-transitions';
 import { findDomains } from '../domains/read-domains';
 import { deleteAuthCodes } from './auth-code-store';
@@ -39,9 +40,12 @@ export async function rotateAuthCodes(
     ({ leftAt, registrar, tld }) =>
       !leftAt && registrar === null && registry.getCapabilities(tld).supportsAuthCodeRegeneration,
   );
-  const failureById = await requestAuthCodes(context, rotatableDomains, 'regenerate', {
-    priority: 'background',
-  });
+  const failureById = await requestAuthCodes(
+    context,
+    rotatableDomains,
+    'regenerate',
+    BACKGROUND_CALL,
+  );
 
   const retryIds: string[] = [];
   for (const [domainId, { isTransient, code }] of failureById) {

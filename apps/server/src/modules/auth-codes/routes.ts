@@ -3,6 +3,7 @@ import { nameParamsSchema } from '@domain-manager/core/names/name-schema';
 import { z } from 'zod';
 import type { Context } from '../../infrastructure/context';
 import type { Api } from '../../infrastructure/http/api';
+import { idParamsSchema } from '../../infrastructure/http/route-schemas';
 import { getSessionActor } from '../accounts/guards';
 import { getDomain } from '../domains/read-domains';
 import { selectionSchema } from '../domains/resolve-selection';
@@ -14,7 +15,7 @@ import type { AuthCodeOperation } from './request-auth-codes';
 
 const tags = ['Auth codes'];
 const operationSchema = z.enum(['reveal', 'regenerate']);
-const exportParamsSchema = z.object({ id: z.uuid() });
+const exportParamsSchema = idParamsSchema;
 /** A recovery code starts a transfer hold, during which no code is disclosed. */
 const authCodeProofSchema = proofSchema.omit({ recoveryCode: true, secondRecoveryCode: true });
 const SELECTION_BODY_LIMIT = 4 * 2 ** 20;

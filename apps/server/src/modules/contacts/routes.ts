@@ -2,13 +2,14 @@ import { contactSchema } from '@domain-manager/core/contacts/contact-schema';
 import { z } from 'zod';
 import type { Context } from '../../infrastructure/context';
 import type { Api } from '../../infrastructure/http/api';
-import { createPageSchema } from '../../infrastructure/http/pagination';
+import { createPageSchema, createSinglePage } from '../../infrastructure/http/pagination';
+import { idParamsSchema } from '../../infrastructure/http/route-schemas';
 import { requireRecentAuthentication } from '../accounts/guards';
 import { countDomainsByContact, listContacts } from './read-contacts';
 import { createContact, deleteContact, setDefaultContact, updateContact } from './write-contacts';
 
 const tags = ['Contacts'];
-const params = z.object({ id: z.uuid() });
+const params = idParamsSchema;
 const contactProfileSchema = z.object({
   id: z.uuid(),
   isDefault: z.boolean(),
@@ -36,7 +37,7 @@ export function registerContactRoutes(api: Api, context: Context): void {
           ...contact,
           domainCount: domainCounts.get(contact.id) ?? 0,
         }));
-        return { items, totalCount: items.length, nextCursor: null };
+        return createSinglePage(items);
       }),
   );
 
@@ -93,7 +94,7 @@ export function registerContactRoutes(api: Api, context: Context): void {
     { schema: { summary: 'Delete a contact that no domain uses', tags, params } },
     async ({ userId, params: { id } }, reply) => {
       await runAsUser(userId, (transaction) => deleteContact(transaction, userId, id));
-      return reply.code(204).send();
+      return reply.status(204).send();
     },
   );
 }

@@ -4,7 +4,7 @@ import type { Context } from '../../infrastructure/context';
 import { acquireAdvisoryLock } from '../../infrastructure/database/advisory-lock';
 import type { Transaction } from '../../infrastructure/database/database';
 import { publishUserEvent } from '../../infrastructure/events';
-import { ProblemError } from '../../infrastructure/http/problem';
+import { createLimitError, ProblemError } from '../../infrastructure/http/problem';
 import {
   countDomainsByContact,
   getContact,
@@ -48,11 +48,7 @@ export async function createContact(
   await beginContactChange(transaction, userId);
   const { length: contactCount } = await listContacts(transaction, userId);
   if (contactCount >= MAX_CONTACT_COUNT) {
-    throw new ProblemError(
-      400,
-      'limit_exceeded',
-      `You can keep up to ${MAX_CONTACT_COUNT} contacts.`,
-    );
+    throw createLimitError(`You can keep up to ${MAX_CONTACT_COUNT} contacts.`);
   }
   const row = await transaction
     .insertInto('contacts')

@@ -98,8 +98,8 @@ describe('bulk actions', () => {
       ),
     );
     await fc.assert(
-      fc.asyncProperty(job, job, async (keptJob, undoneJob) => {
-        await runBulkJob(owner, ...keptJob, { includeInUse: 'all' });
+      fc.asyncProperty(job, job, async (preservedJob, undoneJob) => {
+        await runBulkJob(owner, ...preservedJob, { includeInUse: 'all' });
         const expected = await readState();
         const finishedJob = await runBulkJob(owner, ...undoneJob, { includeInUse: 'all' });
         if (finishedJob) await revertBulkJob(owner, finishedJob);

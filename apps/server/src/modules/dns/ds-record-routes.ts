@@ -3,6 +3,7 @@ import { nameParamsSchema } from '@domain-manager/core/names/name-schema';
 import { z } from 'zod';
 import type { Context } from '../../infrastructure/context';
 import type { Api } from '../../infrastructure/http/api';
+import { emptyResponses } from '../../infrastructure/http/route-schemas';
 import { changeDomain } from '../domains/changes/change-domain';
 import { getDomain } from '../domains/read-domains';
 import {
@@ -63,7 +64,7 @@ export function registerDsRecordRoutes(api: Api, context: Context): void {
         tags,
         params: nameParamsSchema,
         body: dsRecordsParamsSchema,
-        response: { 204: z.null() },
+        response: emptyResponses,
       },
     },
     async (request, reply) => {
@@ -71,7 +72,7 @@ export function registerDsRecordRoutes(api: Api, context: Context): void {
         action: setDsRecordsAction,
         params: request.body,
       });
-      return reply.status(204).send(null);
+      return reply.status(204).send();
     },
   );
 }

@@ -1,7 +1,7 @@
 import type { Forwarding } from '@domain-manager/core/dns/forwarding';
 import { getWebDomainName } from '@domain-manager/core/dns/web-records';
-import { sql } from 'kysely';
 import type { Transaction } from '../../infrastructure/database/database';
+import { matchAny } from '../../infrastructure/match-any';
 import type { Domain } from '../domains/domain';
 
 /** Browsers give up after 20 redirects. */
@@ -38,7 +38,7 @@ export async function readForwardingGraph(
     const domains = await transaction
       .selectFrom('servedDomains')
       .select(['name', 'forwardingUrl'])
-      .where('name', '=', sql<string>`ANY(${names}::text[])`)
+      .where('name', '=', matchAny(names))
       .$narrowType<{ name: string }>()
       .execute();
     for (const name of names) graph.set(name, null);

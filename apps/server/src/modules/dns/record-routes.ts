@@ -8,6 +8,7 @@ import { z } from 'zod';
 import type { Context } from '../../infrastructure/context';
 import type { Api } from '../../infrastructure/http/api';
 import { createPageSchema, fetchPage, pageQuerySchema } from '../../infrastructure/http/pagination';
+import { emptyResponses } from '../../infrastructure/http/route-schemas';
 import { changeDomain } from '../domains/changes/change-domain';
 import { getDomain } from '../domains/read-domains';
 import { editDnsRecordAction, type RecordEdit } from './actions/edit-dns-record';
@@ -97,7 +98,7 @@ export function registerRecordRoutes(api: Api, context: Context): void {
         summary: 'Delete a DNS record',
         tags,
         params: recordParamsSchema,
-        response: { 204: z.null() },
+        response: emptyResponses,
       },
     },
     async (request, reply) => {
@@ -106,7 +107,7 @@ export function registerRecordRoutes(api: Api, context: Context): void {
         action: editDnsRecordAction,
         params: { id, record: null },
       });
-      return reply.status(204).send(null);
+      return reply.status(204).send();
     },
   );
 }

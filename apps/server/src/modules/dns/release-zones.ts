@@ -1,4 +1,4 @@
-import { addHours } from 'date-fns';
+import { addUtcDays } from '@domain-manager/core/lifecycle/lifecycle-dates';
 import { sql, type RawBuilder } from 'kysely';
 import type { Context } from '../../infrastructure/context';
 import type { Transaction } from '../../infrastructure/database/database';
@@ -66,9 +66,9 @@ export async function releaseZones(
   const moves = departures.filter(({ successor }) => successor);
   if (moves.length > 0) await passZonesToSuccessors(context, transaction, moves);
 
-  const servedUntil = addHours(
+  const servedUntil = addUtcDays(
     context.clock.now(),
-    context.getSettings(dnsSettings).ZONE_RETENTION_DAYS * 24,
+    context.getSettings(dnsSettings).ZONE_RETENTION_DAYS,
   );
   await sql`
     WITH departures AS (SELECT * FROM ${createRelation(departures)}),

@@ -58,7 +58,7 @@ describe('forwarding', () => {
   });
 
   test('refuses other schemes and loops, and does not serve a loop between accounts', async () => {
-    const [owner, stranger] = await Promise.all([
+    const [owner, otherAccount] = await Promise.all([
       createZoneOwner(server, 2),
       createZoneOwner(server),
     ]);
@@ -72,8 +72,8 @@ describe('forwarding', () => {
     ]) {
       expect((await owner.patch(owner.path, { forwardingUrl })).status).toBe(400);
     }
-    await stranger.patch(stranger.path, { forwardingUrl: owner.name });
-    await owner.patch(owner.path, { forwardingUrl: stranger.name });
+    await otherAccount.patch(otherAccount.path, { forwardingUrl: owner.name });
+    await owner.patch(owner.path, { forwardingUrl: otherAccount.name });
     expect((await requestHost(server, owner.name)).status).toBe(508);
   });
 });

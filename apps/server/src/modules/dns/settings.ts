@@ -1,10 +1,10 @@
 import { z } from 'zod';
-import { commaSeparatedSchema } from '../../infrastructure/configuration';
+import { commaSeparatedSchema, nonNegativeIntegerSchema } from '../../infrastructure/configuration';
 
 export const dnsSettings = z.object({
   /** Where the records of forwarding and landing pages point. */
   WEB_ADDRESSES: commaSeparatedSchema.pipe(
     z.array(z.union([z.ipv4(), z.ipv6()], 'expected IP addresses')).min(1),
   ),
-  ZONE_RETENTION_DAYS: z.coerce.number().int().min(0).default(30),
+  ZONE_RETENTION_DAYS: nonNegativeIntegerSchema.default(30),
 });

@@ -1,6 +1,6 @@
 import { isPastStatus } from '@domain-manager/core/domains/domain-status';
 import type { Context } from '../../infrastructure/context';
-import type { RegistryResult } from '../../interfaces/registry';
+import { BACKGROUND_CALL, type RegistryResult } from '../../interfaces/registry';
 import type { ChangeScope } from '../domains/changes/domain-action';
 import type { Domain } from '../domains/domain';
 import { findDomains, lockDomains } from '../domains/read-domains';
@@ -10,8 +10,6 @@ import { refreshDsRecords } from './ds-records';
 import { getHostedRecordTypes, selectHostedRecords } from './hosted-zones';
 import { readZones, type StoredZone } from './read-zones';
 import { publishZoneTask, type DomainPayload } from './tasks';
-
-const CALL_OPTIONS = { priority: 'background' } as const;
 
 async function findCurrentDomain(context: Context, domainId: string): Promise<Domain | undefined> {
   const domains = await context.database.runAsSystem((transaction) =>
@@ -66,7 +64,7 @@ export async function publishZone(context: Context, { domainId }: DomainPayload)
     checkResult(
       context,
       domain,
-      await context.registry.upsertDns(domain.name, records, CALL_OPTIONS),
+      await context.registry.upsertDns(domain.name, records, BACKGROUND_CALL),
     );
     publishedSerial = domain.dnsSerial;
   }
@@ -78,11 +76,15 @@ export async function importDsRecords(
 ): Promise<void> {
   const domain = await findCurrentDomain(context, domainId);
   if (!domain || !context.registry.getCapabilities(domain.tld).supportsDsRecords) return;
-  checkResult(context, domain, await refreshDsRecords(context, domain, CALL_OPTIONS));
+  checkResult(context, domain, await refreshDsRecords(context, domain, BACKGROUND_CALL));
 }
 
 export async function clearDsRecords(context: Context, { domainId }: DomainPayload): Promise<void> {
   const domain = await findCurrentDomain(context, domainId);
   if (!domain) return;
-  checkResult(context, domain, await context.registry.setDsRecords(domain.name, [], CALL_OPTIONS));
+  checkResult(
+    context,
+    domain,
+    await context.registry.setDsRecords(domain.name, [], BACKGROUND_CALL),
+  );
 }

@@ -8,7 +8,7 @@ import type { Context } from '../../infrastructure/context';
 import type { Transaction } from '../../infrastructure/database/database';
 import type { Api } from '../../infrastructure/http/api';
 import { createPageSchema, fetchPage, pageQuerySchema } from '../../infrastructure/http/pagination';
-import { createValidationError, ProblemError } from '../../infrastructure/http/problem';
+import { createLimitError, createValidationError } from '../../infrastructure/http/problem';
 import { registerDeleteRoute, writeNamedItem, type NamedItemKind } from '../domains/named-items';
 import { getDomainZone } from './read-zones';
 import { DNS_TAGS as tags, recordFieldsSchema } from './response-schemas';
@@ -46,11 +46,7 @@ async function insertTemplate(
     records.length > MAX_RECORD_COUNT ||
     sumBy(records, ({ value }) => value.length) > MAX_TOTAL_VALUE_LENGTH
   ) {
-    throw new ProblemError(
-      400,
-      'limit_exceeded',
-      'A template can have at most 50 records and 10,000 characters.',
-    );
+    throw createLimitError('A template can have at most 50 records and 10,000 characters.');
   }
   const { id } = await transaction
     .insertInto('dnsTemplates')

@@ -2,7 +2,7 @@ import { ZONE_LIMIT_MESSAGE } from '@domain-manager/core/dns/plan-zone-change';
 import { parseZoneFile } from '@domain-manager/core/dns/zone-file/parse-zone-file';
 import { nameSchema } from '@domain-manager/core/names/name-schema';
 import { z } from 'zod';
-import { createValidationError, ProblemError } from '../../infrastructure/http/problem';
+import { createLimitError, createValidationError } from '../../infrastructure/http/problem';
 import { provideImportPreviewer } from '../../infrastructure/import-previewers';
 import { recordFieldsSchema } from './response-schemas';
 
@@ -25,11 +25,7 @@ export const zonePreviewer = provideImportPreviewer({
   }),
   previewFile(_context, { file, query }) {
     if (file.length > MAX_ZONE_BYTE_COUNT) {
-      throw new ProblemError(
-        400,
-        'limit_exceeded',
-        'A zone file can be at most 5 MB and 2,000 records.',
-      );
+      throw createLimitError('A zone file can be at most 5 MB and 2,000 records.');
     }
     if (file.includes(0)) {
       throw createValidationError(
@@ -38,7 +34,7 @@ export const zonePreviewer = provideImportPreviewer({
       );
     }
     const preview = parseZoneFile(new TextDecoder().decode(file), query.origin);
-    if (!preview) throw new ProblemError(400, 'limit_exceeded', ZONE_LIMIT_MESSAGE);
+    if (!preview) throw createLimitError(ZONE_LIMIT_MESSAGE);
     return preview;
   },
 });

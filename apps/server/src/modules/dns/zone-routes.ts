@@ -15,6 +15,7 @@ import { uniqBy } from 'es-toolkit';
 import { z } from 'zod';
 import type { Context } from '../../infrastructure/context';
 import type { Api } from '../../infrastructure/http/api';
+import { emptyResponses } from '../../infrastructure/http/route-schemas';
 import { changeDomain } from '../domains/changes/change-domain';
 import { getDefaultNameservers, usesOurNameservers } from '../domains/settings';
 import { applyDnsTemplateAction } from './actions/apply-dns-template';
@@ -113,7 +114,7 @@ export function registerZoneRoutes(api: Api, context: Context): void {
         tags,
         params,
         body: zoneImportSchema,
-        response: { 204: z.null() },
+        response: emptyResponses,
       },
     },
     async (request, reply) => {
@@ -121,7 +122,7 @@ export function registerZoneRoutes(api: Api, context: Context): void {
         action: importZoneAction,
         params: request.body,
       });
-      return reply.status(204).send(null);
+      return reply.status(204).send();
     },
   );
 
@@ -134,7 +135,7 @@ export function registerZoneRoutes(api: Api, context: Context): void {
         tags,
         params,
         body: applyTemplateParamsSchema,
-        response: { 204: z.null() },
+        response: emptyResponses,
       },
     },
     async (request, reply) => {
@@ -142,7 +143,7 @@ export function registerZoneRoutes(api: Api, context: Context): void {
         action: applyDnsTemplateAction,
         params: request.body,
       });
-      return reply.status(204).send(null);
+      return reply.status(204).send();
     },
   );
 }

@@ -5,8 +5,9 @@ import type { Context } from '../../infrastructure/context';
 import type { Transaction } from '../../infrastructure/database/database';
 import type { Api } from '../../infrastructure/http/api';
 import { createPageSchema, fetchPage, pageQuerySchema } from '../../infrastructure/http/pagination';
+import { idParamsSchema } from '../../infrastructure/http/route-schemas';
 import { GROUPS, PORTFOLIOS, type CollectionKind } from './collection-kinds';
-import { itemParamsSchema, registerDeleteRoute, writeNamedItem } from './named-items';
+import { registerDeleteRoute, writeNamedItem } from './named-items';
 import { selectMatchingDomains } from './select-matching-domains';
 
 const tags = ['Groups and portfolios'];
@@ -92,7 +93,7 @@ function registerRoutesOfKind(
       schema: {
         summary: `Rename a ${noun}`,
         tags,
-        params: itemParamsSchema,
+        params: idParamsSchema,
         body: collectionSchema,
         response: { 200: responseSchema },
       },

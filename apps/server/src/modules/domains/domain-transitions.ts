@@ -1,18 +1,20 @@
-import type { DomainStatus, PastDomainStatus } from '@domain-manager/core/domains/domain-status';
+import {
+  PAST_DOMAIN_STATUSES,
+  type DomainStatus,
+  type PastDomainStatus,
+} from '@domain-manager/core/domains/domain-status';
 import type { Context } from '../../infrastructure/context';
 import type { Transaction } from '../../infrastructure/database/database';
 import { defineExtensionPoint } from '../../infrastructure/extensions';
 import type { Domain } from './domain';
 
-const LEAVING_STATUSES = ['sold', 'transferred_out', 'released'] as const;
-
 const NEXT_STATUSES: Record<DomainStatus, readonly DomainStatus[]> = {
   pending: ['active', 'released'],
-  transfer_in: ['active', 'expired', ...LEAVING_STATUSES],
-  active: ['transfer_in', 'leased', 'expired', 'redemption', ...LEAVING_STATUSES],
-  leased: ['active', 'expired', 'redemption', ...LEAVING_STATUSES],
-  expired: ['active', 'leased', 'transfer_in', 'redemption', ...LEAVING_STATUSES],
-  redemption: ['active', 'leased', 'expired', ...LEAVING_STATUSES],
+  transfer_in: ['active', 'expired', ...PAST_DOMAIN_STATUSES],
+  active: ['transfer_in', 'leased', 'expired', 'redemption', ...PAST_DOMAIN_STATUSES],
+  leased: ['active', 'expired', 'redemption', ...PAST_DOMAIN_STATUSES],
+  expired: ['active', 'leased', 'transfer_in', 'redemption', ...PAST_DOMAIN_STATUSES],
+  redemption: ['active', 'leased', 'expired', ...PAST_DOMAIN_STATUSES],
   sold: [],
   transferred_out: [],
   released: [],

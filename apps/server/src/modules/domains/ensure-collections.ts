@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import type { Transaction } from '../../infrastructure/database/database';
 import type { CollectionKind } from './collection-kinds';
-import { assertItemLimit } from './named-items';
+import { enforceItemLimit } from './named-items';
 
 /** Returns the id of each group or portfolio in `names`, matched without case or else created. */
 export async function ensureCollections(
@@ -16,7 +16,7 @@ export async function ensureCollections(
   await sql`
     INSERT INTO ${table} (user_id, name) SELECT ${userId}, name FROM ${source} ON CONFLICT DO NOTHING
   `.execute(transaction);
-  await assertItemLimit(transaction, kind, userId);
+  await enforceItemLimit(transaction, kind, userId);
   const { rows } = await sql<{ name: string; id: string }>`
     SELECT source.name, id FROM ${source}
     JOIN ${table} AS collection ON user_id = ${userId} AND lower(collection.name) = lower(source.name)

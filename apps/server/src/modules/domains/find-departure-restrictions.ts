@@ -1,7 +1,7 @@
 import { uniq } from 'es-toolkit';
-import { sql } from 'kysely';
 import type { Context } from '../../infrastructure/context';
 import type { Transaction } from '../../infrastructure/database/database';
+import { matchAny } from '../../infrastructure/match-any';
 import { formatUtcTime } from '../accounts/format-utc-time';
 import type { Domain } from './domain';
 import { formatUtcDate } from './format-utc-date';
@@ -37,7 +37,7 @@ export async function findAccountRestrictions(
   const users = await transaction
     .selectFrom('users')
     .select(['id', 'transferHoldUntil', 'suspendedAt'])
-    .where(sql<boolean>`id = ANY(${uniq(userIds)}::uuid[])`)
+    .where('id', '=', matchAny(uniq(userIds)))
     .execute();
   const refusalByUserId = new Map<string, Refusal>();
   for (const { id, transferHoldUntil, suspendedAt } of users) {

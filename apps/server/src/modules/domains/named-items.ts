@@ -1,10 +1,14 @@
 import { snakeCase } from 'es-toolkit';
-import { z } from 'zod';
 import type { Context } from '../../infrastructure/context';
 import { isConstraintViolation, type Transaction } from '../../infrastructure/database/database';
 import { publishUserEvent } from '../../infrastructure/events';
 import type { Api } from '../../infrastructure/http/api';
-import { createNotFoundError, ProblemError } from '../../infrastructure/http/problem';
+import {
+  createFieldError,
+  createLimitError,
+  createNotFoundError,
+} from '../../infrastructure/http/problem';
+import { emptyResponses, idParamsSchema } from '../../infrastructure/http/route-schemas';
 
 /** Equals the largest page, so one request lists them all. */
 const MAX_ITEM_COUNT = 1000;
@@ -18,10 +22,8 @@ export interface NamedItemKind {
   tags: string[];
 }
 
-export const itemParamsSchema = z.object({ id: z.uuid() });
-
 /** Call it after an insert. */
-export async function assertItemLimit(
+export async function enforceItemLimit(
   transaction: Transaction,
   { table, noun }: Pick<NamedItemKind, 'table' | 'noun'>,
   userId: string,
@@ -32,8 +34,7 @@ export async function assertItemLimit(
     .where('userId', '=', userId)
     .offset(MAX_ITEM_COUNT)
     .executeTakeFirst();
-  if (excessItem)
-    throw new ProblemError(400, 'limit_exceeded', `You can have at most 1,000 ${noun}s.`);
+  if (excessItem) throw createLimitError(`You can have at most 1,000 ${noun}s.`);
 }
 
 /** Runs `writeItem`, enforces the unique name and the limit, and tells the app. No row means 404. */
@@ -47,14 +48,14 @@ export async function writeNamedItem<Item>(
     return await context.database.runAsUser(userId, async (transaction) => {
       const item = await writeItem(transaction);
       if (!item) throw createNotFoundError(noun);
-      await assertItemLimit(transaction, { table, noun }, userId);
+      await enforceItemLimit(transaction, { table, noun }, userId);
       await publishUserEvent(transaction, userId, { type: eventType });
       return item;
     });
   } catch (error) {
     if (!isConstraintViolation(error, `${snakeCase(table)}_unique_name`)) throw error;
     const message = `You already have a ${noun} with this name.`;
-    throw new ProblemError(409, 'name_taken', message, { errors: [{ path: 'name', message }] });
+    throw createFieldError(409, 'name_taken', { path: 'name', message });
   }
 }
 
@@ -66,8 +67,8 @@ export function registerDeleteRoute(api: Api, context: Context, kind: NamedItemK
       schema: {
         summary: `Delete a ${kind.noun}`,
         tags: kind.tags,
-        params: itemParamsSchema,
-        response: { 204: z.null() },
+        params: idParamsSchema,
+        response: emptyResponses,
       },
     },
     async ({ userId, params }, reply) => {
@@ -80,7 +81,7 @@ export function registerDeleteRoute(api: Api, context: Context, kind: NamedItemK
           .executeTakeFirstOrThrow(() => createNotFoundError(kind.noun));
         await publishUserEvent(transaction, userId, { type: kind.eventType });
       });
-      return reply.status(204).send(null);
+      return reply.status(204).send();
     },
   );
 }

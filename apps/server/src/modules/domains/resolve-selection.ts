@@ -4,7 +4,7 @@ import { normalizeNameSyntax } from '@domain-manager/core/names/normalize-name';
 import { MAX_UPLOAD_ROW_COUNT } from '@domain-manager/core/text/upload-limits';
 import { z } from 'zod';
 import type { Transaction } from '../../infrastructure/database/database';
-import { ProblemError } from '../../infrastructure/http/problem';
+import { createLimitError } from '../../infrastructure/http/problem';
 import { NOT_OWNED_REFUSAL } from './changes/prepare-changes';
 import type { Domain } from './domain';
 import { fetchDomains } from './fetch-domains';
@@ -20,7 +20,7 @@ export const selectionSchema = z
 export type Selection = z.output<typeof selectionSchema>;
 
 function enforceLimit(count: number, maxCount = MAX_BULK_DOMAIN_COUNT): void {
-  if (count > maxCount) throw new ProblemError(400, 'limit_exceeded', BULK_LIMIT_MESSAGE);
+  if (count > maxCount) throw createLimitError(BULK_LIMIT_MESSAGE);
 }
 
 /** Returns the selected domains, and the reason for each entry that is not one of the user's. */

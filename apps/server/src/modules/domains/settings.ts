@@ -1,12 +1,12 @@
 import { nameserversSchema } from '@domain-manager/core/names/nameservers-schema';
 import { z } from 'zod';
-import { commaSeparatedSchema } from '../../infrastructure/configuration';
+import { commaSeparatedSchema, nonNegativeIntegerSchema } from '../../infrastructure/configuration';
 import type { Context } from '../../infrastructure/context';
 
 export const domainSettings = z.object({
   NAMESERVERS: commaSeparatedSchema.pipe(nameserversSchema),
   /** Days after a registration or transfer during which a name cannot change registrar. */
-  TRANSFER_LOCK_DAYS: z.coerce.number().int().min(0).default(60),
+  TRANSFER_LOCK_DAYS: nonNegativeIntegerSchema.default(60),
 });
 
 /** Returns our own nameservers, which new names get. */

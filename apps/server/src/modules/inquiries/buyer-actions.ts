@@ -21,20 +21,20 @@ import {
 } from './listing-rows';
 import { mailBuyer } from './mail-buyer';
 import { BUYER_ACTION_LIMIT, consumeOfferLimits } from './rate-limits';
-import { setUnread } from './read-state';
+import { setInquiryUnread } from './read-state';
 import { respondAutomatically } from './respond-automatically';
 
 const PREVIEW_LENGTH = 200;
 
 /** Marks the inquiry unread. While it is unread, further activity sends no notification. */
-async function alertSeller(
+async function notifySellerOfActivity(
   context: Context,
   transaction: Transaction,
   inquiry: Inquiry,
   { title, body }: { title: string; body?: string },
 ): Promise<void> {
   if (inquiry.unread) return;
-  await setUnread(transaction, inquiry, true);
+  await setInquiryUnread(transaction, inquiry, true);
   await createNotifications(context, transaction, [
     {
       userId: inquiry.userId,
@@ -89,7 +89,7 @@ export async function addOffer(
     message: { sender: 'buyer', kind: 'offer', body: message, priceMinor: offerMinor },
     fields: { offerMinor },
   });
-  await alertSeller(context, transaction, inquiry, {
+  await notifySellerOfActivity(context, transaction, inquiry, {
     title: `Offer of ${formatAskingPrice(offerMinor, inquiry.currency)} for`,
     body: message,
   });
@@ -132,7 +132,7 @@ export async function addBuyerMessage(
     event: 'buyer_message',
     message: { ...message, sender: 'buyer' },
   });
-  await alertSeller(context, transaction, inquiry, {
+  await notifySellerOfActivity(context, transaction, inquiry, {
     title: 'New message about',
     body: message.body,
   });
@@ -162,7 +162,7 @@ export async function acceptCounter(
   }
   const listing = await getListing(transaction, inquiry.listingId);
   throwIfRefused(await findPurchaseRestriction(context, transaction, listing));
-  await alertSeller(context, transaction, inquiry, {
+  await notifySellerOfActivity(context, transaction, inquiry, {
     title: `A buyer accepted ${formatAskingPrice(amountMinor, inquiry.currency)} for`,
   });
   return createCheckoutLink(context, transaction, inquiry, { amountMinor }, { sender: 'buyer' });

@@ -1,6 +1,5 @@
-import { utc } from '@date-fns/utc';
+import { addUtcDays } from '@domain-manager/core/lifecycle/lifecycle-dates';
 import { formatMoney } from '@domain-manager/core/money/format-money';
-import { addDays } from 'date-fns';
 import type { Selectable } from 'kysely';
 import type { Context } from '../../infrastructure/context';
 import type { Transaction } from '../../infrastructure/database/database';
@@ -34,7 +33,7 @@ export function assertPayableAmount(context: Context, amountMinor: number, curre
 /** Returns when a checkout link or a counter that is sent now expires. */
 export function getProposalExpiry(context: Context): Date {
   const { checkoutLinkDays } = context.getSettings(marketSettings);
-  return addDays(context.clock.now(), checkoutLinkDays, { in: utc });
+  return addUtcDays(context.clock.now(), checkoutLinkDays);
 }
 
 export function findOpenLink(

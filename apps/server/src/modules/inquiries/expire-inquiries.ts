@@ -3,9 +3,9 @@ import {
   type InquiryStatus,
 } from '@domain-manager/core/inquiries/inquiry-status';
 import { toDisplayName } from '@domain-manager/core/names/display-name';
-import { sql } from 'kysely';
 import type { Context } from '../../infrastructure/context';
 import type { Transaction } from '../../infrastructure/database/database';
+import { matchAny } from '../../infrastructure/match-any';
 import { applyInquiryEvent } from './apply-inquiry-event';
 import { closeLink, findOpenLink, revokeOpenLink } from './checkout-links';
 import { lockInquiry, type Inquiry } from './inquiry-rows';
@@ -39,7 +39,7 @@ async function expireListingInquiries(
   const inquiries = await transaction
     .selectFrom('inquiries')
     .selectAll()
-    .where('listingId', '=', sql<string>`ANY(${selection.listingIds}::uuid[])`)
+    .where('listingId', '=', matchAny(selection.listingIds))
     .where('status', 'in', selection.statuses)
     .orderBy('id')
     .forNoKeyUpdate()

@@ -129,12 +129,12 @@ describe('negotiation', () => {
       { id: earlier.id, offerMinor: 12300 },
     ]);
 
-    const stranger = await server.createAccount();
+    const otherAccount = await server.createAccount();
     const responses = await Promise.all([
-      stranger.get(inquiry.path),
-      stranger.get(`${inquiry.path}/checkout-links/open`),
-      stranger.post(`${inquiry.path}/checkout-links`, { amountMinor: 100 }),
-      stranger.post(`${inquiry.path}/messages`, { message: 'Hello' }),
+      otherAccount.get(inquiry.path),
+      otherAccount.get(`${inquiry.path}/checkout-links/open`),
+      otherAccount.post(`${inquiry.path}/checkout-links`, { amountMinor: 100 }),
+      otherAccount.post(`${inquiry.path}/messages`, { message: 'Hello' }),
     ]);
     expect(responses.map(({ status }) => status)).toEqual([404, 404, 404, 404]);
   });

@@ -11,13 +11,14 @@ import type { Transaction } from '../../infrastructure/database/database';
 import type { Api } from '../../infrastructure/http/api';
 import { createPageSchema, pageQuerySchema } from '../../infrastructure/http/pagination';
 import { createNotFoundError } from '../../infrastructure/http/problem';
+import { idParamsSchema } from '../../infrastructure/http/route-schemas';
 import { consumeRateLimit } from '../../infrastructure/rate-limit';
 import { requireRecentAuthentication } from '../accounts/guards';
 import { findOpenLink } from './checkout-links';
 import { lockInquiry, type Inquiry } from './inquiry-rows';
 import { SELLER_MESSAGE_LIMIT } from './rate-limits';
 import { formatCheckoutLink, getInquiryThread, listInquiries } from './read-inquiries';
-import { countUnreadInquiries, setUnread } from './read-state';
+import { countUnreadInquiries, setInquiryUnread } from './read-state';
 import { checkoutLinkSchema, inquirySummarySchema, inquiryThreadSchema } from './response-schemas';
 import {
   declineOffer,
@@ -28,7 +29,7 @@ import {
 } from './seller-responses';
 
 const tags = ['Inquiries'];
-const params = z.object({ id: z.uuid() });
+const params = idParamsSchema;
 
 export function registerInquiryRoutes(api: Api, context: Context): void {
   const { runAsUser } = context.database;
@@ -49,7 +50,7 @@ export function registerInquiryRoutes(api: Api, context: Context): void {
     );
     return runAsUser(request.userId, async (transaction) => {
       const inquiry = await lockInquiry(transaction, request.params.id);
-      await setUnread(transaction, inquiry, false);
+      await setInquiryUnread(transaction, inquiry, false);
       return respond(context, transaction, inquiry, request.body);
     });
   }
@@ -100,7 +101,7 @@ export function registerInquiryRoutes(api: Api, context: Context): void {
     { schema: { summary: 'Mark an inquiry as read', tags, params } },
     async ({ userId, params }, reply) => {
       await runAsUser(userId, async (transaction) =>
-        setUnread(transaction, await lockInquiry(transaction, params.id), false),
+        setInquiryUnread(transaction, await lockInquiry(transaction, params.id), false),
       );
       return reply.status(204).send();
     },

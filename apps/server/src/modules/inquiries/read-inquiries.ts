@@ -1,5 +1,6 @@
 import { getComparableCost } from '@domain-manager/core/reports/domain-cost';
 import type { InquiryStatus } from '@domain-manager/core/inquiries/inquiry-status';
+import { UNCONFIRMED_SALE_STATUSES } from '@domain-manager/core/sales/sale-status';
 import { sql } from 'kysely';
 import type { Context } from '../../infrastructure/context';
 import type { Transaction } from '../../infrastructure/database/database';
@@ -71,7 +72,7 @@ export async function getInquiryThread(
     .selectFrom('sales')
     .select('id')
     .where('inquiryId', '=', inquiryId)
-    .where('status', 'not in', ['pending', 'cancelled'])
+    .where('status', 'not in', UNCONFIRMED_SALE_STATUSES)
     .executeTakeFirst();
   const { feePolicy, checkoutLinkDays } = context.getSettings(marketSettings);
   return {

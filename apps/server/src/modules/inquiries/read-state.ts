@@ -2,7 +2,7 @@ import type { Transaction } from '../../infrastructure/database/database';
 import { publishUserEvent } from '../../infrastructure/events';
 import type { Inquiry } from './inquiry-rows';
 
-export async function setUnread(
+export async function setInquiryUnread(
   transaction: Transaction,
   inquiry: Inquiry,
   unread: boolean,

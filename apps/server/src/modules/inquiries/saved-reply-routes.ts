@@ -3,7 +3,8 @@ import { z } from 'zod';
 import type { Context } from '../../infrastructure/context';
 import type { Api } from '../../infrastructure/http/api';
 import { createPageSchema, fetchPage, pageQuerySchema } from '../../infrastructure/http/pagination';
-import { createNotFoundError, ProblemError } from '../../infrastructure/http/problem';
+import { createLimitError, createNotFoundError } from '../../infrastructure/http/problem';
+import { idParamsSchema } from '../../infrastructure/http/route-schemas';
 
 const MAX_SAVED_REPLY_COUNT = 50;
 
@@ -52,7 +53,7 @@ export function registerSavedReplyRoutes(api: Api, { database }: Context): void 
           .execute();
         if (replies.length >= MAX_SAVED_REPLY_COUNT) {
           const detail = `You can keep up to ${MAX_SAVED_REPLY_COUNT} saved replies.`;
-          throw new ProblemError(400, 'limit_exceeded', detail);
+          throw createLimitError(detail);
         }
         return transaction
           .insertInto('savedReplies')
@@ -64,7 +65,7 @@ export function registerSavedReplyRoutes(api: Api, { database }: Context): void 
 
   api.delete(
     '/v1/saved-replies/:id',
-    { schema: { summary: 'Delete a saved reply', tags, params: z.object({ id: z.uuid() }) } },
+    { schema: { summary: 'Delete a saved reply', tags, params: idParamsSchema } },
     async ({ userId, params }, reply) => {
       await database.runAsUser(userId, (transaction) =>
         transaction

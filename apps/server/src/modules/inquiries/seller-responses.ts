@@ -21,7 +21,7 @@ import { mailBuyer } from './mail-buyer';
 
 type Proposal = PriceProposal & { automatic?: boolean };
 
-async function assertSellable(
+async function requireSellableListing(
   context: Context,
   transaction: Transaction,
   inquiry: Inquiry,
@@ -52,7 +52,7 @@ export async function sendCounter(
   inquiry: Inquiry,
   { amountMinor, message, automatic }: Proposal,
 ): Promise<void> {
-  await assertSellable(context, transaction, inquiry);
+  await requireSellableListing(context, transaction, inquiry);
   assertPayableAmount(context, amountMinor, inquiry.currency);
   const counterExpiresAt = getProposalExpiry(context);
   await applyInquiryEvent(context, transaction, inquiry, {
@@ -83,7 +83,7 @@ export async function sendCheckout(
   inquiry: Inquiry,
   { amountMinor, message, automatic }: Proposal,
 ): Promise<CheckoutLink> {
-  await assertSellable(context, transaction, inquiry);
+  await requireSellableListing(context, transaction, inquiry);
   const link = await createCheckoutLink(
     context,
     transaction,

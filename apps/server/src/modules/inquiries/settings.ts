@@ -1,16 +1,18 @@
 import { z } from 'zod';
-
-const positiveIntegerSchema = z.coerce.number().int().min(1);
+import {
+  nonNegativeIntegerSchema,
+  positiveIntegerSchema,
+} from '../../infrastructure/configuration';
 
 export const marketSettings = z
   .object({
     SALE_FEE_PERCENT: z.coerce.number().min(0).max(100).default(5),
-    SALE_MIN_FEE_MINOR: z.coerce.number().int().min(0).default(100),
+    SALE_MIN_FEE_MINOR: nonNegativeIntegerSchema.default(100),
     MAX_CARD_PAYMENT_MINOR: positiveIntegerSchema.default(1_000_000),
     CHECKOUT_LINK_DAYS: positiveIntegerSchema.default(7),
     CLAIM_LINK_DAYS: positiveIntegerSchema.default(14),
     TRANSFER_DELIVERY_DAYS: positiveIntegerSchema.default(14),
-    PAYOUT_DELAY_DAYS: z.coerce.number().int().min(0).default(7),
+    PAYOUT_DELAY_DAYS: nonNegativeIntegerSchema.default(7),
     CARD_TRANSFER_HOLD_DAYS: positiveIntegerSchema.default(60),
     LEASE_DEFAULT_DAYS: positiveIntegerSchema.default(14),
     LEASE_NOTICE_DAYS: positiveIntegerSchema.default(7),

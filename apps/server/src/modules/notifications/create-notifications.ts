@@ -6,6 +6,7 @@ import type { Context } from '../../infrastructure/context';
 import type { Transaction } from '../../infrastructure/database/database';
 import { publishUserEvent } from '../../infrastructure/events';
 import { ESCROW_USER_ID } from '../../infrastructure/escrow-user';
+import { matchAny } from '../../infrastructure/match-any';
 import { deliverNotificationsTask } from './tasks';
 
 export interface NotificationEvent {
@@ -113,7 +114,7 @@ export async function createNotifications(
   await transaction
     .updateTable('notifications')
     .set({ acceptsEvents: false })
-    .where('userId', '=', sql<string>`ANY(${userIds}::uuid[])`)
+    .where('userId', '=', matchAny(userIds))
     .where('acceptsEvents', '=', true)
     .where('deliverAt', '<=', now)
     .execute();

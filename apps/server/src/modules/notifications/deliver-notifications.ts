@@ -3,6 +3,7 @@ import { partition, sortBy } from 'es-toolkit';
 import type { Context } from '../../infrastructure/context';
 import type { Transaction } from '../../infrastructure/database/database';
 import { enqueueMail } from '../../infrastructure/mail/outbox';
+import { getUserEmail } from '../../infrastructure/user-email';
 import {
   MAX_SEPARATE_MESSAGE_COUNT,
   formatNotification,
@@ -54,11 +55,7 @@ async function enqueueNotificationMail(
     contents.push(await formatMail(transaction, row));
   }
 
-  const { email } = await transaction
-    .selectFrom('users')
-    .select('email')
-    .where('id', '=', userId)
-    .executeTakeFirstOrThrow();
+  const email = await getUserEmail(transaction, userId);
   await enqueueMail(
     context,
     transaction,

@@ -1,4 +1,5 @@
 import { toDisplayName } from '@domain-manager/core/names/display-name';
+import { formatCount } from '@domain-manager/core/text/format-count';
 import type { Selectable } from 'kysely';
 import type { Notifications } from '../../infrastructure/database/schema.generated';
 
@@ -13,14 +14,13 @@ export interface NotificationContent {
 /** More notifications than this in one delivery are sent as a single summary. */
 export const MAX_SEPARATE_MESSAGE_COUNT = 5;
 
-const countFormat = new Intl.NumberFormat('en-GB');
 const listFormat = new Intl.ListFormat('en-GB');
 
 /** Returns, for example, "a.com, b.com and 9,998 more". */
 function formatSample(sample: readonly string[], totalCount: number): string {
   const remainingCount = totalCount - sample.length;
   return listFormat.format(
-    remainingCount > 0 ? [...sample, `${countFormat.format(remainingCount)} more`] : sample,
+    remainingCount > 0 ? [...sample, `${formatCount(remainingCount)} more`] : sample,
   );
 }
 
@@ -28,7 +28,7 @@ export function formatNotification(row: NotificationRow): NotificationContent {
   const { title, body, link, digestTitle, digestLink, eventCount, sampleNames } = row;
   if (eventCount === 1 || !digestTitle || !digestLink) return { title, body, link };
   return {
-    title: digestTitle.replace('{count}', countFormat.format(eventCount)),
+    title: digestTitle.replace('{count}', formatCount(eventCount)),
     body: formatSample(
       sampleNames.length > 0 ? sampleNames.map(toDisplayName) : [title],
       eventCount,
@@ -42,7 +42,7 @@ export function formatSummary(rows: readonly NotificationRow[]): NotificationCon
     .slice(0, MAX_SEPARATE_MESSAGE_COUNT * 4)
     .map((row) => formatNotification(row).title);
   return {
-    title: `${countFormat.format(rows.length)} new notifications`,
+    title: `${formatCount(rows.length)} new notifications`,
     body: titles.join('\n'),
     link: '/notifications',
   };

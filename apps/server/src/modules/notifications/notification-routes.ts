@@ -5,11 +5,11 @@ import type { Transaction } from '../../infrastructure/database/database';
 import type { Api } from '../../infrastructure/http/api';
 import { createPageSchema, fetchPage, pageQuerySchema } from '../../infrastructure/http/pagination';
 import { createNotFoundError } from '../../infrastructure/http/problem';
+import { idParamsSchema } from '../../infrastructure/http/route-schemas';
 import { formatNotification, type NotificationRow } from './format-notification';
-import { countUnread, markRead } from './read-state';
+import { countUnreadNotifications, markNotificationsRead } from './read-state';
 
 const tags = ['Notifications'];
-const idParamsSchema = z.object({ id: z.uuid() });
 const unreadCountSchema = z.object({ unreadCount: z.number() });
 const contentSchema = z.object({ title: z.string(), body: z.string(), link: z.string() });
 const notificationSchema = contentSchema.extend({
@@ -71,7 +71,8 @@ export function registerNotificationRoutes(api: Api, context: Context): void {
     {
       schema: { summary: 'Count unread notifications', tags, response: { 200: unreadCountSchema } },
     },
-    ({ userId }) => runAsUser(userId, (transaction) => countUnread(transaction, userId)),
+    ({ userId }) =>
+      runAsUser(userId, (transaction) => countUnreadNotifications(transaction, userId)),
   );
 
   api.post(
@@ -84,7 +85,7 @@ export function registerNotificationRoutes(api: Api, context: Context): void {
         response: { 200: unreadCountSchema },
       },
     },
-    ({ userId, body }) => markRead(context, userId, body.ids),
+    ({ userId, body }) => markNotificationsRead(context, userId, body.ids),
   );
 
   api.get(

@@ -47,9 +47,9 @@ test('an event reaches the list, mail and push with its link, and can be marked 
   expect(await listPushes()).toMatchObject([{ path: '/inquiries/7', badgeCount: 1 }]);
 
   const [{ id, unread }] = (await account.get('/v1/notifications')).body.items;
-  const stranger = await server.createAccount();
-  await stranger.post('/v1/notifications/read', { ids: [id] });
-  expect((await stranger.get(`/v1/notifications/${id}/events`)).status).toBe(404);
+  const otherAccount = await server.createAccount();
+  await otherAccount.post('/v1/notifications/read', { ids: [id] });
+  expect((await otherAccount.get(`/v1/notifications/${id}/events`)).status).toBe(404);
   expect({ unread, ...(await account.get('/v1/notifications/unread-count')).body }).toEqual({
     unread: true,
     unreadCount: 1,

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { Context } from '../../infrastructure/context';
 import type { Api } from '../../infrastructure/http/api';
-import { createPageSchema } from '../../infrastructure/http/pagination';
+import { createPageSchema, createSinglePage } from '../../infrastructure/http/pagination';
 import { createNotFoundError } from '../../infrastructure/http/problem';
 import { listPreferences, preferenceSchema, savePreference } from './preferences';
 
@@ -21,7 +21,7 @@ export function registerPreferenceRoutes(api: Api, { database }: Context): void 
       const items = await database.runAsUser(userId, (transaction) =>
         listPreferences(transaction, userId),
       );
-      return { items, totalCount: items.length, nextCursor: null };
+      return createSinglePage(items);
     },
   );
 
@@ -62,7 +62,7 @@ export function registerPreferenceRoutes(api: Api, { database }: Context): void 
           .onConflict((conflict) => conflict.column('token').doUpdateSet({ userId, sessionId }))
           .execute(),
       );
-      return reply.code(204).send();
+      return reply.status(204).send();
     },
   );
 }

@@ -2,7 +2,7 @@ import type { Context } from '../../infrastructure/context';
 import type { Transaction } from '../../infrastructure/database/database';
 import { publishUserEvent } from '../../infrastructure/events';
 
-export function countUnread(
+export function countUnreadNotifications(
   transaction: Transaction,
   userId: string,
 ): Promise<{ unreadCount: number }> {
@@ -15,7 +15,7 @@ export function countUnread(
 }
 
 /** Marks the given notifications as read, or all of the user's when `ids` is undefined. */
-export function markRead(
+export function markNotificationsRead(
   context: Context,
   userId: string,
   ids: string[] | undefined,
@@ -28,6 +28,6 @@ export function markRead(
       .where('readAt', 'is', null);
     await (ids ? query.where('id', 'in', ids) : query).execute();
     await publishUserEvent(transaction, userId, { type: 'notifications' });
-    return countUnread(transaction, userId);
+    return countUnreadNotifications(transaction, userId);
   });
 }

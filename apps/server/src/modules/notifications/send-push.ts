@@ -2,13 +2,14 @@ import { subHours, subMinutes } from 'date-fns';
 import { truncate } from 'es-toolkit/compat';
 import type { Context } from '../../infrastructure/context';
 import type { Transaction } from '../../infrastructure/database/database';
+import { matchAny } from '../../infrastructure/match-any';
 import type { PushReceipt, PushTicket } from '../../interfaces/push-sender';
 import {
   MAX_SEPARATE_MESSAGE_COUNT,
   formatNotification,
   formatSummary,
 } from './format-notification';
-import { countUnread } from './read-state';
+import { countUnreadNotifications } from './read-state';
 
 /** Expo advises reading receipts after 15 minutes and deletes them after 24 hours. */
 const RECEIPT_DELAY_MINUTES = 15;
@@ -47,10 +48,10 @@ export async function sendPush(
       .selectFrom('notifications')
       .selectAll()
       .where('userId', '=', userId)
-      .where((builder) => builder('id', '=', builder.fn.any(builder.val(notificationIds))))
+      .where('id', '=', matchAny(notificationIds))
       .orderBy('sequenceNumber')
       .execute();
-    const { unreadCount } = await countUnread(transaction, userId);
+    const { unreadCount } = await countUnreadNotifications(transaction, userId);
     const contents =
       rows.length > MAX_SEPARATE_MESSAGE_COUNT
         ? [formatSummary(rows)]

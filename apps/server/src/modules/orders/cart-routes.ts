@@ -4,6 +4,7 @@ import { z } from 'zod';
 import type { Context } from '../../infrastructure/context';
 import type { Api } from '../../infrastructure/http/api';
 import { createNotFoundError } from '../../infrastructure/http/problem';
+import { idParamsSchema } from '../../infrastructure/http/route-schemas';
 import { deleteCartItems, listCartItems } from './cart-rows';
 import { cartSchema, formatCart, type Cart } from './read-cart';
 import { addCartItems } from './write-cart';
@@ -73,7 +74,7 @@ export function registerCartRoutes(api: Api, context: Context): void {
       schema: {
         summary: 'Remove an item',
         tags,
-        params: z.object({ id: z.uuid() }),
+        params: idParamsSchema,
         response: { 200: cartSchema },
       },
     },

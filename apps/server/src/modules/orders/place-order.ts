@@ -4,14 +4,14 @@ import { describeNames } from '@domain-manager/core/orders/describe-names';
 import { calculateOrderTotal } from '@domain-manager/core/pricing/calculate-total';
 import type { Context } from '../../infrastructure/context';
 import type { Transaction } from '../../infrastructure/database/database';
-import { ProblemError } from '../../infrastructure/http/problem';
+import { createLimitError, ProblemError } from '../../infrastructure/http/problem';
 import { getDefaultContact } from '../contacts/read-contacts';
 import { getPaymentProfile } from '../payments/read-profiles';
 import { resolveReturnUrl } from '../payments/return-urls';
 import { beginCartChange, isPayable, listCartItems, type CartItem } from './cart-rows';
 import { createOrder } from './create-order';
 import type { Order } from './order-rows';
-import { assertCartLimits, requiresContact } from './read-cart';
+import { enforceCartLimits, requiresContact } from './read-cart';
 import { refreshCartQuotes } from './write-cart';
 
 interface OrderRequest {
@@ -37,7 +37,7 @@ function findOrder(
     .executeTakeFirst();
 }
 
-async function assertOrderable(
+async function requireOrderableCart(
   context: Context,
   transaction: Transaction,
   request: OrderRequest,
@@ -51,12 +51,10 @@ async function assertOrderable(
     const detail = `Your total is now ${formatMoney(totalMinor, DEFAULT_CURRENCY)}, because a price or a name's availability changed. Nothing was charged.`;
     throw new ProblemError(409, 'price_changed', detail, { totalMinor });
   }
-  assertCartLimits(context, items);
+  enforceCartLimits(context, items);
   const { minChargeMinor } = context.paymentGateway.limits;
   if (totalMinor < minChargeMinor) {
-    throw new ProblemError(
-      400,
-      'limit_exceeded',
+    throw createLimitError(
       `An order must total at least ${formatMoney(minChargeMinor, DEFAULT_CURRENCY)}.`,
     );
   }
@@ -86,7 +84,7 @@ export async function placeOrder(context: Context, request: OrderRequest): Promi
     if (existingOrder) return existingOrder;
 
     const items = (await listCartItems(transaction, userId)).filter(isPayable);
-    await assertOrderable(context, transaction, request, items);
+    await requireOrderableCart(context, transaction, request, items);
     const { orderId, skippedNames } = await createOrder(context, transaction, {
       userId,
       idempotencyKey,

@@ -7,9 +7,10 @@ import {
   calculateItemTotal,
   calculateOrderTotal,
 } from '@domain-manager/core/pricing/calculate-total';
+import { formatCount } from '@domain-manager/core/text/format-count';
 import { z } from 'zod';
 import type { Context } from '../../infrastructure/context';
-import { ProblemError } from '../../infrastructure/http/problem';
+import { createLimitError } from '../../infrastructure/http/problem';
 import { isPayable, type CartItem } from './cart-rows';
 import { groupByKind } from './item-kind';
 
@@ -56,22 +57,18 @@ export function formatCart(context: Context, items: CartItem[]): Cart {
   };
 }
 
-export function assertItemCount(itemCount: number): void {
+export function enforceCartItemLimit(itemCount: number): void {
   if (itemCount <= MAX_CART_ITEM_COUNT) return;
-  throw new ProblemError(
-    400,
-    'limit_exceeded',
-    `A cart holds up to ${MAX_CART_ITEM_COUNT.toLocaleString('en-US')} names. Split them into several orders.`,
+  throw createLimitError(
+    `A cart holds up to ${formatCount(MAX_CART_ITEM_COUNT)} names. Split them into several orders.`,
   );
 }
 
-export function assertCartLimits(context: Context, items: CartItem[]): void {
-  assertItemCount(items.length);
+export function enforceCartLimits(context: Context, items: CartItem[]): void {
+  enforceCartItemLimit(items.length);
   const { maxChargeMinor } = context.paymentGateway.limits;
   if (calculateOrderTotal(items.filter(isPayable)) <= maxChargeMinor) return;
-  throw new ProblemError(
-    400,
-    'limit_exceeded',
+  throw createLimitError(
     `An order can total up to ${formatMoney(maxChargeMinor, DEFAULT_CURRENCY)}. Split it into several orders.`,
   );
 }

@@ -8,7 +8,7 @@ import type { Transaction } from '../../infrastructure/database/database';
 import { ProblemError } from '../../infrastructure/http/problem';
 import { beginCartChange, isPayable, listCartItems } from './cart-rows';
 import { quoteItems, type CartItemInput, type QuotedItem, type RejectedItem } from './quote-items';
-import { assertCartLimits, assertItemCount, formatCart, type Cart } from './read-cart';
+import { enforceCartLimits, enforceCartItemLimit, formatCart, type Cart } from './read-cart';
 
 const REJECTION_STATUSES: Partial<Record<string, number>> = {
   validation_failed: 400,
@@ -51,7 +51,7 @@ export async function addCartItems(
   userId: string,
   inputs: CartItemInput[],
 ): Promise<Cart & { rejectedItems: RejectedItem[] }> {
-  assertItemCount(inputs.length);
+  enforceCartItemLimit(inputs.length);
   const validItems = new Map<string, CartItemInput>();
   const invalidItems: RejectedItem[] = [];
   for (const input of inputs) {
@@ -76,7 +76,7 @@ export async function addCartItems(
     await beginCartChange(transaction, userId);
     await upsertCartItems(context, transaction, userId, quotes.quotedItems);
     const items = await listCartItems(transaction, userId);
-    assertCartLimits(context, items);
+    enforceCartLimits(context, items);
     return { ...formatCart(context, items), rejectedItems };
   });
 }

@@ -3,13 +3,14 @@ import { paymentProfileDetailsSchema } from '@domain-manager/core/payments/payme
 import { z } from 'zod';
 import type { Context } from '../../infrastructure/context';
 import type { Api } from '../../infrastructure/http/api';
-import { createPageSchema } from '../../infrastructure/http/pagination';
+import { createPageSchema, createSinglePage } from '../../infrastructure/http/pagination';
+import { idParamsSchema } from '../../infrastructure/http/route-schemas';
 import { findDraftDetails, startProfileSetup, syncProfileSetup } from './profile-setups';
 import { getPaymentProfile, listPaymentProfiles, type PaymentProfile } from './read-profiles';
 import { deletePaymentProfile, updatePaymentProfile } from './write-profiles';
 
 const tags = ['Payments'];
-const params = z.object({ id: z.uuid() });
+const params = idParamsSchema;
 
 const profileSchema = paymentProfileDetailsSchema.extend({
   id: z.uuid(),
@@ -41,7 +42,7 @@ export function registerProfileRoutes(api: Api, context: Context): void {
       const profiles = await database.runAsUser(userId, (transaction) =>
         listPaymentProfiles(transaction, userId),
       );
-      return { items: profiles.map(formatProfile), totalCount: profiles.length, nextCursor: null };
+      return createSinglePage(profiles.map(formatProfile));
     },
   );
 

@@ -2,8 +2,9 @@ import { randomUUID } from 'node:crypto';
 import type { PaymentProfileDetails } from '@domain-manager/core/payments/payment-profile-schema';
 import type { Context } from '../../infrastructure/context';
 import type { Transaction } from '../../infrastructure/database/database';
-import { ProblemError } from '../../infrastructure/http/problem';
+import { createLimitError } from '../../infrastructure/http/problem';
 import { consumeRateLimit } from '../../infrastructure/rate-limit';
+import { getUserEmail } from '../../infrastructure/user-email';
 import { callGateway } from './call-gateway';
 import { listPaymentProfiles } from './read-profiles';
 import { resolveReturnUrl } from './return-urls';
@@ -26,19 +27,13 @@ export async function startProfileSetup(
   const successUrl = new URL(returnUrl);
   successUrl.searchParams.set('setupId', id);
 
-  const { email } = await context.database.runAsUser(userId, async (transaction) => {
+  const email = await context.database.runAsUser(userId, async (transaction) => {
     if ((await listPaymentProfiles(transaction, userId)).length >= MAX_PROFILE_COUNT) {
-      throw new ProblemError(
-        400,
-        'limit_exceeded',
+      throw createLimitError(
         `You can keep up to ${MAX_PROFILE_COUNT} payment profiles. Delete one first.`,
       );
     }
-    return transaction
-      .selectFrom('users')
-      .select('email')
-      .where('id', '=', userId)
-      .executeTakeFirstOrThrow();
+    return getUserEmail(transaction, userId);
   });
   const { setupRef, url } = await callGateway(context, (gateway) =>
     gateway.saveProfile({

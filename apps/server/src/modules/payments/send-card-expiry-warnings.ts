@@ -9,14 +9,14 @@ import { createNotifications } from '../notifications/create-notifications';
 /** Notifies once per card that has expired or expires within `CARD_EXPIRY_WARNING_MS`. */
 export async function sendCardExpiryWarnings(context: Context): Promise<void> {
   const now = context.clock.now();
-  const horizon = new Date(now.getTime() + CARD_EXPIRY_WARNING_MS);
+  const warningCutoff = new Date(now.getTime() + CARD_EXPIRY_WARNING_MS);
   await context.database.runAsSystem(async (transaction) => {
     const profiles = await transaction
       .updateTable('paymentProfiles')
       .set({ expiryWarnedAt: now })
       .where('expiryWarnedAt', 'is', null)
       .where(
-        sql<boolean>`(card_expiry_year, card_expiry_month) < (${horizon.getUTCFullYear()}, ${horizon.getUTCMonth() + 1})`,
+        sql<boolean>`(card_expiry_year, card_expiry_month) < (${warningCutoff.getUTCFullYear()}, ${warningCutoff.getUTCMonth() + 1})`,
       )
       .returning(['userId', 'label', 'cardLast4', 'cardExpiryMonth', 'cardExpiryYear', 'isDefault'])
       .execute();

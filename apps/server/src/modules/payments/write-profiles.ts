@@ -99,7 +99,7 @@ export async function updatePaymentProfile(
   });
 }
 
-async function assertNoAutoRenewal(transaction: Transaction, userId: string): Promise<void> {
+async function requireNoAutoRenewal(transaction: Transaction, userId: string): Promise<void> {
   const domain = await transaction
     .selectFrom('domains')
     .select('id')
@@ -141,7 +141,7 @@ export async function deletePaymentProfile(
   const profile = await getPaymentProfile(transaction, userId, profileId);
   await transaction.deleteFrom('paymentProfiles').where('id', '=', profileId).execute();
   const newestProfile = (await listPaymentProfiles(transaction, userId)).at(-1);
-  if (!newestProfile) await assertNoAutoRenewal(transaction, userId);
+  if (!newestProfile) await requireNoAutoRenewal(transaction, userId);
   else if (profile.isDefault) await setDefaultProfile(transaction, userId, newestProfile.id);
   await deleteGatewayCards(transaction, [profile]);
 }

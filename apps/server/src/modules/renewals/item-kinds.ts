@@ -1,8 +1,9 @@
+import { RENEWABLE_DOMAIN_STATUSES } from '@domain-manager/core/domains/domain-status';
 import { getYearRange } from '@domain-manager/core/pricing/get-year-range';
 import { keyBy, zip } from 'es-toolkit';
-import { sql } from 'kysely';
 import type { Context } from '../../infrastructure/context';
 import type { Transaction } from '../../infrastructure/database/database';
+import { matchAny } from '../../infrastructure/match-any';
 import { NOT_OWNED_REFUSAL } from '../domains/changes/prepare-changes';
 import type { Domain } from '../domains/domain';
 import type { RegistrationItem, RegistrationResult } from '../domains/extend-registrations';
@@ -46,23 +47,23 @@ const COLUMNS = [
   'renewalPriceMinor',
 ] as const;
 
-type Term = Pick<Domain, (typeof COLUMNS)[number]>;
+type RenewalCandidate = Pick<Domain, (typeof COLUMNS)[number]>;
 
-function findTerms(
+function findRenewalCandidates(
   transaction: Transaction,
   userId: string,
   items: { name: string }[],
-): Promise<Term[]> {
+): Promise<RenewalCandidate[]> {
   return selectListedDomains(transaction, userId)
     .select(COLUMNS)
-    .where(sql<boolean>`name = ANY(${items.map(({ name }) => name)}::text[])`)
+    .where('name', '=', matchAny(items.map(({ name }) => name)))
     .execute();
 }
 
-function getRestriction(kind: Kind, domain: Term): Refusal | undefined {
+function getRestriction(kind: Kind, domain: RenewalCandidate): Refusal | undefined {
   return kind === 'restore'
     ? getRegistrarRestriction(domain, ['redemption'])
-    : getRegistrarRestriction({ ...domain, suspended: false }, ['active', 'leased', 'expired']);
+    : getRegistrarRestriction({ ...domain, suspended: false }, RENEWABLE_DOMAIN_STATUSES);
 }
 
 async function quoteDomains(
@@ -74,7 +75,7 @@ async function quoteDomains(
   const { domainByName, reservations, tlds } = await context.database.runAsUser(
     userId,
     async (transaction) => {
-      const domains = await findTerms(transaction, userId, items);
+      const domains = await findRenewalCandidates(transaction, userId, items);
       return {
         domainByName: keyBy(domains, (domain) => domain.name),
         reservations: await findReservations(
@@ -126,7 +127,7 @@ async function findStaleItems(
   kind: Kind,
   { userId, items }: ItemBatch<RenewalData>,
 ): Promise<OrderItem<RenewalData>[]> {
-  const domains = await findTerms(transaction, userId, items);
+  const domains = await findRenewalCandidates(transaction, userId, items);
   const expiryById = new Map(
     domains
       .filter((domain) => !getRestriction(kind, domain))

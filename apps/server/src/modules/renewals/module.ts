@@ -4,9 +4,9 @@ import { orderListeners } from '../orders/settle-order';
 import { advanceLifecycle, enqueueDueAccounts, enqueueProfileRetries } from './advance-lifecycle';
 import { handleOrderResult } from './auto-renewal/handle-order-result';
 import { renewItemKind, restoreItemKind } from './item-kinds';
+import { pollRegistryMessages } from './reconciliation/poll-registry-messages';
 import {
   enqueueDueReconciliations,
-  pollRegistryMessages,
   reconcileAccount,
   reconcileNames,
 } from './reconciliation/reconciliation-tasks';

@@ -3,13 +3,13 @@ import {
   toFilterQuery,
   type DomainFilter,
 } from '@domain-manager/core/domains/domain-filter';
+import { formatIsoDate } from '@domain-manager/core/lifecycle/format-iso-date';
+import { addUtcDays } from '@domain-manager/core/lifecycle/lifecycle-dates';
 import { toUnicodeName } from '@domain-manager/core/names/display-name';
-import { addHours } from 'date-fns';
 import { orderBy, range, sumBy, uniq } from 'es-toolkit';
 import { sql } from 'kysely';
 import type { Transaction } from '../../infrastructure/database/database';
 import { compileDomainFilter } from '../domains/select-matching-domains';
-import { formatIsoDate } from './format-iso-date';
 import {
   RISK_KINDS,
   type Figure,
@@ -35,7 +35,7 @@ interface Bucket extends Record<RiskKind, number> {
 }
 
 function createRiskFilters(now: Date): Record<RiskKind, DomainFilter> {
-  const getDateAfter = (dayCount: number): string => formatIsoDate(addHours(now, dayCount * 24));
+  const getDateAfter = (dayCount: number): string => formatIsoDate(addUtcDays(now, dayCount));
   const registeredHere: DomainFilter = { status: ['active'], registrar: FILTER_NONE };
   return {
     redemption: { status: ['redemption'] },

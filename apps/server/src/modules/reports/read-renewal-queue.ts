@@ -1,16 +1,17 @@
 import { MAX_BULK_DOMAIN_COUNT } from '@domain-manager/core/bulk/bulk-limit';
+import { formatIsoDate } from '@domain-manager/core/lifecycle/format-iso-date';
+import { addUtcDays } from '@domain-manager/core/lifecycle/lifecycle-dates';
 import type { Currency } from '@domain-manager/core/money/currency';
 import {
   calculateLifetimeCost,
   type CostComponents,
 } from '@domain-manager/core/reports/domain-cost';
 import { suggestRenewal } from '@domain-manager/core/reports/suggest-renewal';
-import { addHours, subYears } from 'date-fns';
+import { subYears } from 'date-fns';
 import { sql } from 'kysely';
 import type { Transaction } from '../../infrastructure/database/database';
 import { COST_COMPONENT_COLUMNS } from '../domains/domain-costs';
 import { compileDomainFilter } from '../domains/select-matching-domains';
-import { formatIsoDate } from './format-iso-date';
 import type { QueueItem, QueueQuery } from './report-schemas';
 
 interface QueueRow
@@ -28,7 +29,7 @@ export async function readRenewalQueue(
   { dayCount, ...filter }: QueueQuery,
   now: Date,
 ): Promise<{ items: QueueItem[]; totalCount: number }> {
-  const expiresBefore = formatIsoDate(addHours(now, dayCount * 24));
+  const expiresBefore = formatIsoDate(addUtcDays(now, dayCount));
   const { rows } = await sql<QueueRow>`
     SELECT domains.name, registrar, expires_at, total_count, ${COST_COMPONENT_COLUMNS},
       coalesce(renewal_price_minor, tlds.renew_price_minor) AS renewal_price_minor,

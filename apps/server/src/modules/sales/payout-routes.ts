@@ -9,7 +9,7 @@ import { requireRecentAuthentication, requireVerifiedEmail } from '../accounts/g
 import { marketSettings } from '../inquiries/settings';
 import { startPayoutOnboarding, syncPayoutAccount } from '../payments/payout-accounts';
 import { resolveReturnUrl } from '../payments/return-urls';
-import { getBalances, selectPayouts } from './read-sales';
+import { getBalances, selectPayouts } from './read-payouts';
 import { releaseDuePayouts } from './release-payouts';
 import { balanceSchema, payoutSchema } from './response-schemas';
 

@@ -4,16 +4,18 @@ import type { Api } from '../../infrastructure/http/api';
 import { csvResponses, sendCsv } from '../../infrastructure/http/csv-response';
 import { createPageSchema, fetchPage, pageQuerySchema } from '../../infrastructure/http/pagination';
 import { createNotFoundError } from '../../infrastructure/http/problem';
+import { idParamsSchema } from '../../infrastructure/http/route-schemas';
 import { requireRecentAuthentication } from '../accounts/guards';
 import { feePolicySchema } from '../inquiries/response-schemas';
 import { marketSettings } from '../inquiries/settings';
 import { findTransferPrice } from './external/find-transfer-price';
-import { formatSalesCsv, selectPayouts, selectSales } from './read-sales';
+import { selectPayouts } from './read-payouts';
+import { formatSalesCsv, selectSales } from './read-sales';
 import { approveRefund } from './refund-sale';
 import { payoutSchema, saleSchema } from './response-schemas';
 
 const tags = ['Sales'];
-const params = z.object({ id: z.uuid() });
+const params = idParamsSchema;
 const readConfig = { apiScopes: ['read'] } as const;
 
 const saleDetailSchema = saleSchema.extend({

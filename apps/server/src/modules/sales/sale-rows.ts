@@ -1,5 +1,8 @@
 import { isPastStatus } from '@domain-manager/core/domains/domain-status';
-import { SALE_TRANSITIONS } from '@domain-manager/core/sales/sale-status';
+import {
+  SALE_TRANSITIONS,
+  UNCONFIRMED_SALE_STATUSES,
+} from '@domain-manager/core/sales/sale-status';
 import { compact } from 'es-toolkit';
 import { sql, type Selectable } from 'kysely';
 import type { Transaction } from '../../infrastructure/database/database';
@@ -11,9 +14,6 @@ import { lockDomains } from '../domains/read-domains';
 import { findReservations } from '../domains/reservations';
 
 export type Sale = Selectable<Sales>;
-
-/** In these statuses no payment was kept, so neither side is shown the sale. */
-export const UNCONFIRMED_SALE_STATUSES = ['pending', 'cancelled'] as const;
 
 /** Selects delivered sales whose name is leased, unclaimed or frozen. */
 export const isInCustody = sql<boolean>`(sales.status = 'leasing'

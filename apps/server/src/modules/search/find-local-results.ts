@@ -1,5 +1,5 @@
-import { sql } from 'kysely';
 import type { Transaction } from '../../infrastructure/database/database';
+import { matchAny } from '../../infrastructure/match-any';
 import { createDomainCheck } from '../../interfaces/registry-results';
 import { isPublicListing } from '../listings/listing';
 import type { Tld } from '../tlds/read-tlds';
@@ -27,7 +27,7 @@ export async function findLocalResults(
     )
     .select(['domains.name', 'domains.tld', 'domains.userId', 'domains.renewalPriceMinor'])
     .select(['listings.priceMinor', 'listings.currency as listingCurrency'])
-    .where('domains.name', '=', sql<string>`any(${names})`)
+    .where('domains.name', '=', matchAny(names))
     .where(({ eb, or, and }) =>
       or([
         eb('listings.id', 'is not', null),

@@ -10,8 +10,12 @@ import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
 import type { Context } from '../../infrastructure/context';
 import type { Api } from '../../infrastructure/http/api';
-import { createPageSchema } from '../../infrastructure/http/pagination';
-import { createValidationError, ProblemError } from '../../infrastructure/http/problem';
+import { createPageSchema, createSinglePage } from '../../infrastructure/http/pagination';
+import {
+  createLimitError,
+  createValidationError,
+  ProblemError,
+} from '../../infrastructure/http/problem';
 import { consumeRateLimit } from '../../infrastructure/rate-limit';
 import { tldCodeSchema } from '../tlds/tld-code-schema';
 import { searchNames } from './search-names';
@@ -69,7 +73,7 @@ export function registerSearchRoutes(api: Api, context: Context): void {
         onResults: (results) => results.forEach((result) => resultsByName.set(result.name, result)),
       });
       const items = names.flatMap((name) => resultsByName.get(name) ?? []);
-      return { items, totalCount: items.length, nextCursor: null };
+      return createSinglePage(items);
     },
   );
 
@@ -90,7 +94,7 @@ export function registerSearchRoutes(api: Api, context: Context): void {
     ({ userId, body }, reply) => {
       const names = uniq(body.names);
       if (names.length > MAX_SEARCH_NAME_COUNT) {
-        throw new ProblemError(400, 'limit_exceeded', SEARCH_LIMIT_MESSAGE);
+        throw createLimitError(SEARCH_LIMIT_MESSAGE);
       }
       const lines = new PassThrough();
       searchNames(context, {

@@ -1,6 +1,7 @@
 import type { Selectable } from 'kysely';
 import type { Transaction } from '../../infrastructure/database/database';
 import type { DB } from '../../infrastructure/database/schema.generated';
+import { matchAny } from '../../infrastructure/match-any';
 
 export type Tld = Selectable<DB['tlds']>;
 
@@ -12,9 +13,7 @@ export async function findTlds(
   const tlds = await transaction
     .selectFrom('tlds')
     .selectAll()
-    .$if(codes !== undefined, (query) =>
-      query.where(({ eb, fn, val }) => eb('code', '=', fn.any(val([...new Set(codes)])))),
-    )
+    .$if(codes !== undefined, (query) => query.where('code', '=', matchAny([...new Set(codes)])))
     .execute();
   return new Map(tlds.map((tld) => [tld.code, tld]));
 }

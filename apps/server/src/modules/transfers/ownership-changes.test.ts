@@ -91,10 +91,10 @@ describe('push to another account', () => {
     const { sender, recipient, path } = await createPush(['gift-a.com', 'gift-b.com']);
     await sender.post('/v1/domains/gift-a.com/dns-records', zoneRecords[0]);
     await server.queryRows("UPDATE domains SET frozen = true WHERE name = 'gift-b.com'");
-    const stranger = await server.createAccount();
-    expect((await stranger.get(`${path}/names`)).status).toBe(404);
-    expect((await stranger.get('/v1/domain-pushes')).body.items).toEqual([]);
-    for (const account of [sender, stranger])
+    const otherAccount = await server.createAccount();
+    expect((await otherAccount.get(`${path}/names`)).status).toBe(404);
+    expect((await otherAccount.get('/v1/domain-pushes')).body.items).toEqual([]);
+    for (const account of [sender, otherAccount])
       expect((await account.post(`${path}/accept`)).status).toBe(404);
 
     const responses = await Promise.all([
@@ -167,8 +167,8 @@ describe('registrant', () => {
     expect((await account.get('/v1/contacts')).body.items).toMatchObject([
       { isDefault: true, domainCount: 3 },
     ]);
-    const stranger = await server.createAccount({ names: ['foreign.com'] });
-    expect((await stranger.put('/v1/domains/foreign.com/registrant', params)).status).toBe(404);
+    const otherAccount = await server.createAccount({ names: ['foreign.com'] });
+    expect((await otherAccount.put('/v1/domains/foreign.com/registrant', params)).status).toBe(404);
   });
 
   test('an edited contact reaches the registry for each of its names', async () => {

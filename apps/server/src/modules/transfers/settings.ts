@@ -1,6 +1,7 @@
 import { contactSchema } from '@domain-manager/core/contacts/contact-schema';
 import { attempt } from 'es-toolkit';
 import { z } from 'zod';
+import { positiveIntegerSchema } from '../../infrastructure/configuration';
 
 export const transferSettings = z.object({
   /** A contact in JSON: the registrant of a name whose holder has none, such as an unclaimed one. */
@@ -9,5 +10,5 @@ export const transferSettings = z.object({
     .transform((text) => attempt((): unknown => JSON.parse(text))[1] ?? text)
     .pipe(contactSchema),
   /** Days for which a recipient can accept a push. */
-  DOMAIN_PUSH_EXPIRY_DAYS: z.coerce.number().int().min(1).default(7),
+  DOMAIN_PUSH_EXPIRY_DAYS: positiveIntegerSchema.default(7),
 });

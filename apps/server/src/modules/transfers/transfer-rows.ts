@@ -7,6 +7,7 @@ import type { Transaction } from '../../infrastructure/database/database';
 import type { DB, Transfers } from '../../infrastructure/database/schema.generated';
 import { publishUserEvent } from '../../infrastructure/events';
 import { createNotFoundError, ProblemError } from '../../infrastructure/http/problem';
+import { matchAny } from '../../infrastructure/match-any';
 
 export type Transfer = Omit<Selectable<Transfers>, 'zoneRecords'> & { zoneRecords: DnsRecord[] };
 
@@ -49,7 +50,7 @@ export function lockTransfers(
   ids: readonly string[],
 ): Promise<Transfer[]> {
   return selectTransfers(transaction)
-    .where(sql<boolean>`id = ANY(${ids}::uuid[])`)
+    .where('id', '=', matchAny(ids))
     .orderBy('id')
     .forNoKeyUpdate()
     .execute();

@@ -1,3 +1,4 @@
+import { formatCount } from '@domain-manager/core/text/format-count';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { z } from 'zod';
@@ -11,7 +12,6 @@ import { QueryBoundary } from '@/query/query-boundary';
 import { Button } from '@/ui/button';
 import { FormRadioList } from '@/ui/form/form-fields';
 import { useSchemaForm } from '@/ui/form/use-schema-form';
-import { formatCount } from '@/ui/format-count';
 import { Row } from '@/ui/layout';
 import { ActionForm } from '../action-form';
 import { defineBulkAction, type BulkActionFormProps } from '../bulk-action';

@@ -1,9 +1,9 @@
 import { toDisplayName } from '@domain-manager/core/names/display-name';
+import { formatCount } from '@domain-manager/core/text/format-count';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { ErrorBanner } from '@/query/query-boundary';
 import { Checkbox } from '@/ui/checkbox';
-import { formatCount } from '@/ui/format-count';
 import { Row } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';

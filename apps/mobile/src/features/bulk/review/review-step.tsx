@@ -1,7 +1,7 @@
+import { formatCount } from '@domain-manager/core/text/format-count';
 import Clock from 'lucide-react-native/icons/clock';
 import { useEffect, useState, type ReactNode } from 'react';
 import { Button } from '@/ui/button';
-import { formatCount } from '@/ui/format-count';
 import { Column } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';

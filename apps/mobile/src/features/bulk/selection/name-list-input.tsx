@@ -3,6 +3,7 @@ import {
   type NameList,
   type NameListResult,
 } from '@domain-manager/core/names/parse-name-list';
+import { formatCount } from '@domain-manager/core/text/format-count';
 import {
   MAX_UPLOAD_BYTE_COUNT,
   UPLOAD_LIMIT_MESSAGE,
@@ -17,7 +18,6 @@ import { usePlatform } from '@/platform/platform-context';
 import type { PickedFile } from '@/platform/platform-services';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
-import { formatCount } from '@/ui/format-count';
 import { IconButton } from '@/ui/icon-button';
 import { Row } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';

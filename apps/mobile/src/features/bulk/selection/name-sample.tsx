@@ -1,7 +1,7 @@
+import { formatCount } from '@domain-manager/core/text/format-count';
 import type { ReactNode } from 'react';
 import { Card } from '@/ui/card';
 import { DomainName } from '@/ui/domain-name';
-import { formatCount } from '@/ui/format-count';
 import { Text } from '@/ui/text';
 
 const SAMPLE_NAME_COUNT = 8;

@@ -1,8 +1,8 @@
 import { BULK_LIMIT_MESSAGE, MAX_BULK_DOMAIN_COUNT } from '@domain-manager/core/bulk/bulk-limit';
+import { formatCount } from '@domain-manager/core/text/format-count';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/ui/button';
-import { formatCount } from '@/ui/format-count';
 import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
 import { Tabs } from '@/ui/tabs';

@@ -1,7 +1,7 @@
 import type { DomainFilter } from '@domain-manager/core/domains/domain-filter';
+import { formatIsoDate } from '@domain-manager/core/lifecycle/format-iso-date';
+import { addUtcDays } from '@domain-manager/core/lifecycle/lifecycle-dates';
 import { formatDate } from '@/ui/format-date';
-
-const DAY_MS = 86_400_000;
 
 /** Selects the names that expire within `dayCount` days, including those that already have. */
 export function getExpiryRange(
@@ -9,7 +9,7 @@ export function getExpiryRange(
 ): Pick<DomainFilter, 'expiresAfter' | 'expiresBefore'> {
   return {
     expiresAfter: undefined,
-    expiresBefore: new Date(Date.now() + dayCount * DAY_MS).toISOString().slice(0, 10),
+    expiresBefore: formatIsoDate(addUtcDays(new Date(), dayCount)),
   };
 }
 

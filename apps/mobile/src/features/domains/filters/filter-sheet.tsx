@@ -1,9 +1,9 @@
 import type { DomainFilter } from '@domain-manager/core/domains/domain-filter';
 import { filterDomainRows } from '@domain-manager/core/domains/filter-domain-rows';
+import { formatCount } from '@domain-manager/core/text/format-count';
 import { Fragment, type ReactNode } from 'react';
 import { QueryBoundary } from '@/query/query-boundary';
 import { Button } from '@/ui/button';
-import { formatCount } from '@/ui/format-count';
 import { Row } from '@/ui/layout';
 import { Section } from '@/ui/section';
 import { Sheet } from '@/ui/sheet';

@@ -1,8 +1,8 @@
+import { formatCount } from '@domain-manager/core/text/format-count';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Chip } from '@/ui/chip';
-import { formatCount } from '@/ui/format-count';
 import { Row } from '@/ui/layout';
 import { Menu } from '@/ui/menu';
 import { useTheme } from '@/ui/theme';

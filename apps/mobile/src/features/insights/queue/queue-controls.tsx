@@ -1,8 +1,8 @@
 import type { RenewalDecision } from '@domain-manager/core/reports/suggest-renewal';
+import { formatCount } from '@domain-manager/core/text/format-count';
 import type { ReactNode } from 'react';
 import { useApiMutation } from '@/query/use-api-mutation';
 import { Button } from '@/ui/button';
-import { formatCount } from '@/ui/format-count';
 import { Row } from '@/ui/layout';
 import { Select } from '@/ui/select';
 import { Text } from '@/ui/text';

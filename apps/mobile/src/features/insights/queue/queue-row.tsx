@@ -3,12 +3,12 @@ import {
   RENEWAL_SUGGESTION_LABELS,
   type RenewalDecision,
 } from '@domain-manager/core/reports/suggest-renewal';
+import { formatCount } from '@domain-manager/core/text/format-count';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { getExpiryColor } from '@/features/domains/describe-domain';
 import { Badge } from '@/ui/badge';
 import { DomainName } from '@/ui/domain-name';
-import { formatCount } from '@/ui/format-count';
 import { formatRelativeDays } from '@/ui/format-date';
 import { Column, Divider, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';

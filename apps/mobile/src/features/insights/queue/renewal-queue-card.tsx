@@ -1,10 +1,10 @@
+import { formatCount } from '@domain-manager/core/text/format-count';
 import { router } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { QueryBoundary } from '@/query/query-boundary';
 import { EmptyState } from '@/ui/empty-state';
-import { formatCount } from '@/ui/format-count';
 import { Text } from '@/ui/text';
 import { useTheme } from '@/ui/theme';
 import { gutter } from '@/ui/tokens';

@@ -1,4 +1,5 @@
 import type { RenewalSuggestion } from '@domain-manager/core/reports/suggest-renewal';
+import { formatCount } from '@domain-manager/core/text/format-count';
 import { FlashList } from '@shopify/flash-list';
 import { router, useLocalSearchParams } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -6,7 +7,6 @@ import type { ReactNode } from 'react';
 import { QueryBoundary } from '@/query/query-boundary';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
-import { formatCount } from '@/ui/format-count';
 import { Row } from '@/ui/layout';
 import { Menu } from '@/ui/menu';
 import { Screen } from '@/ui/screen';

@@ -1,5 +1,6 @@
 import { importPricesParamsSchema } from '@domain-manager/core/listings/listing-schemas';
 import { parsePriceList } from '@domain-manager/core/listings/parse-price-list';
+import { formatCount } from '@domain-manager/core/text/format-count';
 import {
   MAX_UPLOAD_BYTE_COUNT,
   UPLOAD_LIMIT_MESSAGE,
@@ -13,7 +14,6 @@ import { usePlatform } from '@/platform/platform-context';
 import { Button } from '@/ui/button';
 import { FormCheckbox } from '@/ui/form/form-fields';
 import { useSchemaForm } from '@/ui/form/use-schema-form';
-import { formatCount } from '@/ui/format-count';
 import { Notice } from '@/ui/notice';
 import { TextField } from '@/ui/text-field';
 

@@ -1,4 +1,5 @@
 import { describeListingTerms, formatAskingPrice } from '@domain-manager/core/listings/listing';
+import { formatCount } from '@domain-manager/core/text/format-count';
 import Banknote from 'lucide-react-native/icons/banknote';
 import CircleOff from 'lucide-react-native/icons/circle-off';
 import FileUp from 'lucide-react-native/icons/file-up';
@@ -9,7 +10,6 @@ import { z } from 'zod';
 import { ActionForm } from '@/features/bulk/action-form';
 import { defineBulkAction, type BulkActionFormProps } from '@/features/bulk/bulk-action';
 import { useSchemaForm } from '@/ui/form/use-schema-form';
-import { formatCount } from '@/ui/format-count';
 import { Text } from '@/ui/text';
 import { ImportPricesForm } from './import-prices-form';
 import { ListForSaleForm } from './list-for-sale-form';

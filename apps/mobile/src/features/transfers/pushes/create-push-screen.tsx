@@ -1,5 +1,6 @@
 import { toDisplayName } from '@domain-manager/core/names/display-name';
 import { describeNames } from '@domain-manager/core/orders/describe-names';
+import { formatCount } from '@domain-manager/core/text/format-count';
 import { pushRecipientSchema } from '@domain-manager/core/transfers/transfer-schemas';
 import { FlashList } from '@shopify/flash-list';
 import { Redirect, router } from 'expo-router';
@@ -11,7 +12,6 @@ import { useApiMutation } from '@/query/use-api-mutation';
 import { Button } from '@/ui/button';
 import { FormError, FormTextField, SubmitButton } from '@/ui/form/form-fields';
 import { useSchemaForm } from '@/ui/form/use-schema-form';
-import { formatCount } from '@/ui/format-count';
 import { Column } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Notice } from '@/ui/notice';

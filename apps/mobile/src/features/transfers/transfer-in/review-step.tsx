@@ -1,5 +1,6 @@
 import { formatMoney } from '@domain-manager/core/money/format-money';
 import { toDisplayName } from '@domain-manager/core/names/display-name';
+import { formatCount } from '@domain-manager/core/text/format-count';
 import type { TransferList } from '@domain-manager/core/transfers/parse-transfer-list';
 import type { TransferPair } from '@domain-manager/core/transfers/transfer-schemas';
 import { FlashList } from '@shopify/flash-list';
@@ -10,7 +11,6 @@ import { StepLabel } from '@/features/bulk/step-label';
 import { Badge } from '@/ui/badge';
 import { Button } from '@/ui/button';
 import { DomainName } from '@/ui/domain-name';
-import { formatCount } from '@/ui/format-count';
 import { Icon } from '@/ui/icon';
 import { KeyValueRow } from '@/ui/key-value-row';
 import { Column } from '@/ui/layout';

@@ -5,7 +5,7 @@ import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Context } from '../../../infrastructure/context';
 import { fetchPage, type Page, type PageQuery } from '../../../infrastructure/http/pagination';
-import { createNotFoundError, ProblemError } from '../../../infrastructure/http/problem';
+import { createLimitError, createNotFoundError } from '../../../infrastructure/http/problem';
 import { generateToken, hashToken } from '../../../infrastructure/secret-tokens';
 import type { Actor } from '../principal';
 import { recordSecurityEvent } from '../record-security-event';
@@ -57,11 +57,7 @@ export function createApiToken(
       .where('userId', '=', userId)
       .execute();
     if (existingTokens.length >= MAX_TOKEN_COUNT) {
-      throw new ProblemError(
-        400,
-        'limit_exceeded',
-        `You can have up to ${MAX_TOKEN_COUNT} API tokens. Revoke one first.`,
-      );
+      throw createLimitError(`You can have up to ${MAX_TOKEN_COUNT} API tokens. Revoke one first.`);
     }
     const token = API_TOKEN_PREFIX + generateToken();
     const now = context.clock.now();

@@ -4,6 +4,7 @@ import { z } from 'zod';
 import type { Context } from '../../../infrastructure/context';
 import type { Api } from '../../../infrastructure/http/api';
 import { createPageSchema, pageQuerySchema } from '../../../infrastructure/http/pagination';
+import { emptyResponses } from '../../../infrastructure/http/route-schemas';
 import { getRecentSessionActor } from '../guards';
 import { apiTokenSchema, createApiToken, listApiTokens, revokeApiToken } from './manage-api-tokens';
 
@@ -45,7 +46,7 @@ export function registerApiTokenRoutes(api: Api, context: Context): void {
         summary: 'Revoke an API token',
         tags,
         params: apiTokenSchema.pick({ id: true }),
-        response: { 204: z.undefined() },
+        response: emptyResponses,
       },
     },
     async (request, reply) => {

@@ -6,6 +6,7 @@ import {
 import { z } from 'zod';
 import type { Context } from '../../../infrastructure/context';
 import type { Api } from '../../../infrastructure/http/api';
+import { emptyResponses } from '../../../infrastructure/http/route-schemas';
 import { getRecentSessionActor, getSessionActor, requireRecentAuthentication } from '../guards';
 import { consumeAddressLimit } from '../rate-limits';
 import { changePassword } from './change-password';
@@ -13,7 +14,6 @@ import { requestPasswordReset, resetPassword } from './reset-password';
 import { requestEmailVerification, verifyEmail } from './verify-email';
 
 const tags = ['Account'];
-const emptyResponse = { 204: z.undefined() };
 const linkTokenSchema = z.object({ token: z.string().max(256) });
 
 export function registerCredentialRoutes(api: Api, context: Context): void {
@@ -28,7 +28,7 @@ export function registerCredentialRoutes(api: Api, context: Context): void {
         summary: 'Change the password',
         tags,
         body: passwordChangeSchema,
-        response: emptyResponse,
+        response: emptyResponses,
       },
     },
     async (request, reply) => {
@@ -44,7 +44,7 @@ export function registerCredentialRoutes(api: Api, context: Context): void {
         summary: 'Mail a link that verifies the current address or changes to a new one',
         tags,
         body: emailInputSchema,
-        response: emptyResponse,
+        response: emptyResponses,
       },
     },
     async (request, reply) => {
@@ -76,7 +76,7 @@ export function registerCredentialRoutes(api: Api, context: Context): void {
         summary: 'Mail a password reset link',
         tags,
         body: emailInputSchema,
-        response: emptyResponse,
+        response: emptyResponses,
       },
     },
     async ({ body }, reply) => {
@@ -93,7 +93,7 @@ export function registerCredentialRoutes(api: Api, context: Context): void {
         summary: 'Set a new password with a mailed token',
         tags,
         body: passwordResetSchema.extend(linkTokenSchema.shape),
-        response: emptyResponse,
+        response: emptyResponses,
       },
     },
     async ({ body, ip }, reply) => {

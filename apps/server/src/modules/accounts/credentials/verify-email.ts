@@ -2,6 +2,7 @@ import type { Context } from '../../../infrastructure/context';
 import { isConstraintViolation, type Transaction } from '../../../infrastructure/database/database';
 import { enqueueMail } from '../../../infrastructure/mail/outbox';
 import { consumeRateLimit } from '../../../infrastructure/rate-limit';
+import { getUserEmail } from '../../../infrastructure/user-email';
 import { createEmailTakenError } from '../create-user';
 import { createExpiredLinkError } from '../errors';
 import { consumeOneTimeToken, createOneTimeToken, deleteOneTimeTokens } from '../one-time-tokens';
@@ -59,13 +60,8 @@ export function verifyEmail(
     const { userId, email } =
       (await consumeOneTimeToken(context, transaction, 'verify_email', token)) ?? {};
     if (!userId || !email) throw createExpiredLinkError();
-    const user = await transaction
-      .selectFrom('users')
-      .select('email')
-      .where('id', '=', userId)
-      .executeTakeFirstOrThrow();
 
-    const isChange = email !== user.email;
+    const isChange = email !== (await getUserEmail(transaction, userId));
     if (isChange) await deleteOneTimeTokens(transaction, userId, 'reset_password');
     // Recorded before the update, so that the mail goes to the previous address.
     const type = isChange ? 'email_changed' : 'email_verified';

@@ -1,9 +1,10 @@
-import { addMinutes, differenceInSeconds, formatDistanceStrict } from 'date-fns';
+import { addMinutes } from 'date-fns';
 import { sql, type Selectable, type Updateable } from 'kysely';
 import type { Context } from '../../../infrastructure/context';
 import type { Transaction } from '../../../infrastructure/database/database';
 import type { DB } from '../../../infrastructure/database/schema.generated';
 import { ProblemError } from '../../../infrastructure/http/problem';
+import { describeRetryDelay } from '../../../infrastructure/rate-limit';
 import { createWrongCredentialError } from '../errors';
 import type { Actor } from '../principal';
 import { recordSecurityEvent } from '../record-security-event';
@@ -30,15 +31,12 @@ export class WrongFactorError extends Error {
 }
 
 function createLockoutError(lockedUntil: Date, now: Date): ProblemError {
-  const delay = formatDistanceStrict(lockedUntil, now, { roundingMethod: 'ceil' });
+  const { delay, retryAfterSeconds } = describeRetryDelay(lockedUntil, now);
   return new ProblemError(
     429,
     'sign_in_locked',
     `Sign-in is locked after five wrong codes. Try again in ${delay}.`,
-    {
-      lockedUntil,
-      retryAfterSeconds: differenceInSeconds(lockedUntil, now, { roundingMethod: 'ceil' }),
-    },
+    { lockedUntil, retryAfterSeconds },
   );
 }
 

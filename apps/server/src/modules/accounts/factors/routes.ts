@@ -7,6 +7,7 @@ import { SECURITY_MODES } from '@domain-manager/core/accounts/security-mode';
 import { z } from 'zod';
 import type { Context } from '../../../infrastructure/context';
 import type { Api } from '../../../infrastructure/http/api';
+import { emptyResponses } from '../../../infrastructure/http/route-schemas';
 import { getRecentSessionActor, getSessionActor } from '../guards';
 import { enrollBiometrics } from './biometrics';
 import { getSecurityOverview, securityOverviewSchema } from './get-security-overview';
@@ -78,7 +79,7 @@ export function registerFactorRoutes(api: Api, context: Context): void {
         summary: "Enroll this device's biometrics",
         tags,
         body: biometricEnrollmentSchema,
-        response: { 204: z.undefined() },
+        response: emptyResponses,
       },
     },
     async (request, reply) => {

@@ -1,7 +1,7 @@
-import { z } from 'zod';
 import type { Context } from '../../../infrastructure/context';
 import type { Api } from '../../../infrastructure/http/api';
 import { createPageSchema, pageQuerySchema } from '../../../infrastructure/http/pagination';
+import { emptyResponses, idParamsSchema } from '../../../infrastructure/http/route-schemas';
 import { getRecentSessionActor, getSessionActor } from '../guards';
 import { deviceSchema, listDevices, revokeDevices } from './devices';
 
@@ -27,8 +27,8 @@ export function registerDeviceRoutes(api: Api, context: Context): void {
       schema: {
         summary: 'Revoke a device',
         tags,
-        params: z.object({ id: z.uuid() }),
-        response: { 204: z.undefined() },
+        params: idParamsSchema,
+        response: emptyResponses,
       },
     },
     async (request, reply) => {
@@ -40,7 +40,7 @@ export function registerDeviceRoutes(api: Api, context: Context): void {
   api.post(
     '/v1/security/devices/revoke-others',
     {
-      schema: { summary: 'Revoke all other devices', tags, response: { 204: z.undefined() } },
+      schema: { summary: 'Revoke all other devices', tags, response: emptyResponses },
     },
     async (request, reply) => {
       await revokeDevices(context, getRecentSessionActor(request));

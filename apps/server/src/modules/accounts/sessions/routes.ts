@@ -3,6 +3,7 @@ import { proofSchema } from '@domain-manager/core/accounts/proof-schema';
 import { z } from 'zod';
 import type { Context } from '../../../infrastructure/context';
 import type { Api } from '../../../infrastructure/http/api';
+import { emptyResponses } from '../../../infrastructure/http/route-schemas';
 import { createProofOptions, proofOptionsSchema } from '../factors/proof-options';
 import { getSessionActor } from '../guards';
 import { consumeAddressLimit } from '../rate-limits';
@@ -129,7 +130,7 @@ export function registerSessionRoutes(api: Api, context: Context): void {
         summary: "End a refresh token's session",
         tags,
         body: refreshTokenSchema,
-        response: { 204: z.undefined() },
+        response: emptyResponses,
       },
     },
     async (request, reply) => {

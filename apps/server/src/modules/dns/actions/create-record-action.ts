@@ -5,6 +5,7 @@ import {
   planZoneRevert,
   type ZonePlan,
 } from '@domain-manager/core/dns/plan-zone-change';
+import { RENEWABLE_DOMAIN_STATUSES } from '@domain-manager/core/domains/domain-status';
 import type { z } from 'zod';
 import type { Context } from '../../../infrastructure/context';
 import {
@@ -39,7 +40,7 @@ interface RecordActionState {
 /** A zone can be prepared while its name is transferred in, and is served once the name arrives. */
 export function getZoneRestriction(domain: Domain): Refusal | undefined {
   if (domain.status === 'transfer_in') return undefined;
-  return getRegistrarRestriction(domain, ['active', 'leased', 'expired']);
+  return getRegistrarRestriction(domain, RENEWABLE_DOMAIN_STATUSES);
 }
 
 /** Converts a zone plan to the pipeline's: `before` holds the removed records, `after` the added. */

@@ -1,3 +1,4 @@
+import { RENEWABLE_DOMAIN_STATUSES } from '@domain-manager/core/domains/domain-status';
 import { toDisplayName } from '@domain-manager/core/names/display-name';
 import { z } from 'zod';
 import { recordDomainUnlocks } from '../../accounts/record-domain-unlocks';
@@ -18,7 +19,7 @@ export const setLockAction: DomainAction<{ locked: boolean }, boolean, LockState
   title: 'Registrar lock',
   paramsSchema: z.object({ locked: z.boolean() }),
   apiTokenScope: 'domains',
-  getRestriction: (domain) => getRegistrarRestriction(domain, ['active', 'leased', 'expired']),
+  getRestriction: (domain) => getRegistrarRestriction(domain, RENEWABLE_DOMAIN_STATUSES),
   loadState: async ({ context, transaction, userId }, domains) => ({
     lockableTlds: await findLockableTlds(context, transaction, domains),
     refusalByUserId: await findAccountRestrictions(context, transaction, [userId]),

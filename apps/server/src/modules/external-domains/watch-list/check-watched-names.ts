@@ -4,6 +4,7 @@ import { chunk } from 'es-toolkit';
 import { sql } from 'kysely';
 import type { Context } from '../../../infrastructure/context';
 import { publishUserEvent } from '../../../infrastructure/events';
+import { BACKGROUND_CALL } from '../../../interfaces/registry';
 import { createNotifications } from '../../notifications/create-notifications';
 
 export const CHECK_INTERVAL_HOURS = 1;
@@ -11,7 +12,7 @@ const BATCH_SIZE = 50;
 
 /** Asks the registry, never RDAP. An unknown answer keeps the previous one. */
 async function checkNames(context: Context, names: string[]): Promise<void> {
-  const checks = await context.registry.checkDomains(names, { priority: 'background' });
+  const checks = await context.registry.checkDomains(names, BACKGROUND_CALL);
   const now = context.clock.now();
   await context.database.runAsSystem(async (transaction) => {
     const { rows } = await sql<{ userId: string; name: string; becameAvailable: boolean | null }>`

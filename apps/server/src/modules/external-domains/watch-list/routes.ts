@@ -7,9 +7,9 @@ import type { Context } from '../../../infrastructure/context';
 import { publishUserEvent } from '../../../infrastructure/events';
 import type { Api } from '../../../infrastructure/http/api';
 import {
+  createLimitError,
   createNotFoundError,
   createValidationError,
-  ProblemError,
 } from '../../../infrastructure/http/problem';
 import { consumeRateLimit } from '../../../infrastructure/rate-limit';
 import { findTlds } from '../../tlds/read-tlds';
@@ -26,7 +26,7 @@ const itemSchema = z.object({
   checkedAt: z.date().nullable(),
 });
 
-function assertWatchable(context: Context, userId: string, name: string): Promise<void> {
+function requireWatchableName(context: Context, userId: string, name: string): Promise<void> {
   return context.database.runAsUser(userId, async (transaction) => {
     if ((await findTlds(transaction, [splitName(name).tld])).size === 0) {
       throw createValidationError('name', "We don't sell this extension, so we can't watch it.");
@@ -39,7 +39,7 @@ function assertWatchable(context: Context, userId: string, name: string): Promis
       .executeTakeFirstOrThrow();
     if (nameCount < MAX_WATCHED_NAME_COUNT) return;
     const message = `You can watch up to ${MAX_WATCHED_NAME_COUNT} names. Remove one first.`;
-    throw new ProblemError(400, 'limit_exceeded', message);
+    throw createLimitError(message);
   });
 }
 
@@ -48,7 +48,7 @@ async function watchName(
   userId: string,
   name: string,
 ): Promise<z.output<typeof itemSchema>> {
-  await assertWatchable(context, userId, name);
+  await requireWatchableName(context, userId, name);
   await consumeRateLimit(context, WATCH_LIMIT, userId);
   const [check] = await context.registry.checkDomains([name]);
   const available = check?.available ?? null;
@@ -121,7 +121,7 @@ export function registerWatchListRoutes(api: Api, context: Context): void {
           .executeTakeFirstOrThrow(() => createNotFoundError('watched name'));
         await publishUserEvent(transaction, userId, { type: 'watch-list' });
       });
-      return reply.code(204).send();
+      return reply.status(204).send();
     },
   );
 }

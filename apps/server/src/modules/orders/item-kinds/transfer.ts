@@ -1,5 +1,5 @@
 import { keyBy } from 'es-toolkit';
-import { sql } from 'kysely';
+import { matchAny } from '../../../infrastructure/match-any';
 import { quoteTransfers } from '../../transfers/incoming/quote-transfers';
 import { submitTransfers } from '../../transfers/incoming/submit-transfers';
 import { lockTransfers, type Transfer } from '../../transfers/transfer-rows';
@@ -35,7 +35,7 @@ export const transferItemKind: ItemKind<TransferData> = {
         .select(['id', 'domainName'])
         .where('userId', '=', userId)
         .where('status', '=', 'awaiting_payment')
-        .where(sql<boolean>`domain_name = ANY(${names}::text[])`)
+        .where('domainName', '=', matchAny(names))
         .execute(),
     );
     const transferByName = keyBy(transfers, (transfer) => transfer.domainName);

@@ -1,4 +1,5 @@
 import type { Context } from '../../../infrastructure/context';
+import { BACKGROUND_CALL } from '../../../interfaces/registry';
 import type { Domain } from '../../domains/domain';
 import { isTransientFailure } from '../../domains/registry-results';
 import { releaseDomains, reserveDomains, type Reservation } from '../../domains/reservations';
@@ -7,8 +8,6 @@ import type { RenewalCycle } from '../renewal-cycles';
 import { reconcileNamesTask } from '../tasks';
 import { lapseDomains } from './lapse-domains';
 import { lockUnchangedDomains } from './lock-unchanged-domains';
-
-const CALL_OPTIONS = { priority: 'background' } as const;
 
 function createReservation({ id }: Domain): Reservation {
   return { domainId: id, kind: 'renewal', ownerKey: `expiry:${id}` };
@@ -20,7 +19,7 @@ async function deleteAtRegistry(
   domain: Domain,
 ): Promise<'deleted' | 'differs' | 'unknown'> {
   const { registry } = context;
-  const info = await registry.getDomainInfo(domain.name, CALL_OPTIONS);
+  const info = await registry.getDomainInfo(domain.name, BACKGROUND_CALL);
   if (isTransientFailure(info)) return 'unknown';
   if (!info.ok || info.domain.transferPending || isRenewedElsewhere(context, domain, info.domain))
     return 'differs';
@@ -28,7 +27,7 @@ async function deleteAtRegistry(
   if (isDeleted(info.domain) || !registry.getCapabilities(domain.tld).supportsDelete)
     return 'deleted';
 
-  const result = await registry.deleteDomain(domain.name, CALL_OPTIONS);
+  const result = await registry.deleteDomain(domain.name, BACKGROUND_CALL);
   if (result.ok) return 'deleted';
   if (!isTransientFailure(result)) {
     context.reportError(

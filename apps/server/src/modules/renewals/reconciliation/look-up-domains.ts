@@ -1,5 +1,9 @@
 import type { Context } from '../../../infrastructure/context';
-import type { DomainInfo, RegistryResult } from '../../../interfaces/registry';
+import {
+  BACKGROUND_CALL,
+  type DomainInfo,
+  type RegistryResult,
+} from '../../../interfaces/registry';
 import type { Domain } from '../../domains/domain';
 
 export interface Lookup {
@@ -17,7 +21,7 @@ export function lookUpDomains(context: Context, domains: readonly Domain[]): Pro
   return Promise.all(
     domains.map(async (domain) => ({
       domain,
-      result: await context.registry.getDomainInfo(domain.name, { priority: 'background' }),
+      result: await context.registry.getDomainInfo(domain.name, BACKGROUND_CALL),
     })),
   );
 }

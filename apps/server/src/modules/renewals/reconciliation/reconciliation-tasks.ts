@@ -1,9 +1,10 @@
+import { REGISTERED_DOMAIN_STATUSES } from '@domain-manager/core/domains/domain-status';
 import { addUtcDays } from '@domain-manager/core/lifecycle/lifecycle-dates';
 import { sql } from 'kysely';
 import type { Context } from '../../../infrastructure/context';
 import type { Transaction } from '../../../infrastructure/database/database';
+import { matchAny } from '../../../infrastructure/match-any';
 import type { Domain, DomainQuery } from '../../domains/domain';
-import { syncTransfersInTask } from '../../transfers/tasks';
 import { reconcileAccountTask, reconcileNamesTask } from '../tasks';
 import { reconcileDomains } from './reconcile-domains';
 
@@ -15,7 +16,7 @@ function selectHeldDomains(transaction: Transaction): DomainQuery<Domain> {
     .selectFrom('domains')
     .selectAll()
     .where('registrar', 'is', null)
-    .where('status', 'in', ['active', 'leased', 'expired', 'redemption']);
+    .where('status', 'in', REGISTERED_DOMAIN_STATUSES);
 }
 
 /** One serial queue keeps the daily pass to one batch of registry calls at a time. */
@@ -84,9 +85,7 @@ export async function reconcileNames(
   { names }: { names: string[] },
 ): Promise<void> {
   const domains = await context.database.runAsSystem((transaction) =>
-    selectHeldDomains(transaction)
-      .where(sql<boolean>`name = ANY(${names}::text[])`)
-      .execute(),
+    selectHeldDomains(transaction).where('name', '=', matchAny(names)).execute(),
   );
   if (domains.length === 0) return;
   const skippedNames = await reconcileDomains(context, domains);
@@ -94,34 +93,4 @@ export async function reconcileNames(
   await context.database.runAsSystem((transaction) =>
     reconcileNamesTask.enqueue(transaction, { names: skippedNames }, { delayMs: RETRY_DELAY_MS }),
   );
-}
-
-/** A message only says which name to read again, so duplicated or reordered ones do no harm. */
-export async function pollRegistryMessages({ registry, database, logger }: Context): Promise<void> {
-  const options = { priority: 'background' } as const;
-  for (;;) {
-    const result = await registry.pollMessages(options);
-    if (!result.ok) return logger.warn({ code: result.error.code }, 'pollMessages failed');
-    if (result.messages.length === 0) return;
-
-    const incomingNames = new Set<string>();
-    const heldNames = new Set<string>();
-    for (const message of result.messages) {
-      if (message.kind === 'notice')
-        logger.warn({ text: message.text }, 'Notice from the registry');
-      else if (message.kind === 'transfer' && message.transfer.direction === 'in')
-        incomingNames.add(message.name);
-      else heldNames.add(message.name);
-    }
-    await database.runAsSystem(async (transaction) => {
-      if (incomingNames.size > 0)
-        await syncTransfersInTask.enqueue(transaction, { names: [...incomingNames] });
-      if (heldNames.size > 0)
-        await reconcileNamesTask.enqueue(transaction, { names: [...heldNames] });
-    });
-    const acknowledgements = await Promise.all(
-      result.messages.map(({ id }) => registry.acknowledgeMessage(id, options)),
-    );
-    if (acknowledgements.some(({ ok }) => !ok)) return;
-  }
 }

@@ -1,3 +1,4 @@
+import { formatIsoDate } from '@domain-manager/core/lifecycle/format-iso-date';
 import { DEFAULT_CURRENCY } from '@domain-manager/core/money/currency';
 import { formatMoney } from '@domain-manager/core/money/format-money';
 import { costChangesSchema, type CostChanges } from '@domain-manager/core/reports/cost-schema';
@@ -7,7 +8,6 @@ import { CHANGED_SINCE, type DomainAction } from '../../domains/changes/domain-a
 import type { Domain } from '../../domains/domain';
 import { formatUtcDate } from '../../domains/format-utc-date';
 import { writeDomainFields } from '../../domains/write-domain-fields';
-import { formatIsoDate } from '../format-iso-date';
 
 const AMOUNT_FIELDS = [
   'acquisitionPriceMinor',

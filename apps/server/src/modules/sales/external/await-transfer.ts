@@ -1,8 +1,8 @@
 import { addUtcDays } from '@domain-manager/core/lifecycle/lifecycle-dates';
 import { toDisplayName } from '@domain-manager/core/names/display-name';
-import { sql } from 'kysely';
 import type { Context } from '../../../infrastructure/context';
 import type { Transaction } from '../../../infrastructure/database/database';
+import { matchAny } from '../../../infrastructure/match-any';
 import type { Domain } from '../../domains/domain';
 import { formatUtcDate } from '../../domains/format-utc-date';
 import { marketSettings } from '../../inquiries/settings';
@@ -48,7 +48,7 @@ export function enqueueExternalSales(
       .select('id')
       .where('status', '=', 'paid')
       .where('deliveryDueAt', 'is not', null)
-      .$if(names !== undefined, (query) => query.where(sql<boolean>`name = ANY(${names}::text[])`))
+      .$if(names !== undefined, (query) => query.where('name', '=', matchAny(names ?? [])))
       .execute();
     await settleExternalSaleTask.enqueueMany(
       transaction,

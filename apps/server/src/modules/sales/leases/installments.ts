@@ -1,6 +1,6 @@
-import { utc } from '@date-fns/utc';
+import { addUtcDays } from '@domain-manager/core/lifecycle/lifecycle-dates';
 import { createLeaseSchedule } from '@domain-manager/core/sales/create-lease-schedule';
-import { addDays, max } from 'date-fns';
+import { max } from 'date-fns';
 import type { Selectable } from 'kysely';
 import type { Context } from '../../../infrastructure/context';
 import type { Transaction } from '../../../infrastructure/database/database';
@@ -48,8 +48,5 @@ export async function listPayableInstallments(
 /** Returns when the name goes back to the seller, given that the notice went out at `noticeSentAt`. */
 export function getDefaultDeadline(context: Context, dueAt: Date, noticeSentAt: Date): Date {
   const { leaseDefaultDays, leaseNoticeDays } = context.getSettings(marketSettings);
-  return max([
-    addDays(dueAt, leaseDefaultDays, { in: utc }),
-    addDays(noticeSentAt, leaseNoticeDays, { in: utc }),
-  ]);
+  return max([addUtcDays(dueAt, leaseDefaultDays), addUtcDays(noticeSentAt, leaseNoticeDays)]);
 }

@@ -3,6 +3,7 @@ import type { Context } from '../../../infrastructure/context';
 import type { Api } from '../../../infrastructure/http/api';
 import { createPageSchema, pageQuerySchema } from '../../../infrastructure/http/pagination';
 import { createNotFoundError } from '../../../infrastructure/http/problem';
+import { idParamsSchema } from '../../../infrastructure/http/route-schemas';
 import { resolveReturnUrl } from '../../payments/return-urls';
 import { leaseSchema } from '../response-schemas';
 import { listInstallments } from './installments';
@@ -10,7 +11,7 @@ import { formatLease, getLeasedSale, listLeases } from './read-leases';
 import { paymentScopeSchema, startLeasePayment } from './start-lease-payment';
 
 const tags = ['Leases'];
-const params = z.object({ id: z.uuid() });
+const params = idParamsSchema;
 
 export function registerLeaseRoutes(api: Api, context: Context): void {
   const { runAsUser } = context.database;

@@ -4,6 +4,7 @@ import type { Context } from '../../../infrastructure/context';
 import type { Transaction } from '../../../infrastructure/database/database';
 import { fetchPage, type Page, type PageQuery } from '../../../infrastructure/http/pagination';
 import { createNotFoundError } from '../../../infrastructure/http/problem';
+import { matchAny } from '../../../infrastructure/match-any';
 import type { Lease, LeaseProgress } from '../response-schemas';
 import type { Sale } from '../sale-rows';
 import { getDefaultDeadline, type Installment } from './installments';
@@ -67,7 +68,7 @@ export async function listLeases(
   const installments = await transaction
     .selectFrom('leaseInstallments')
     .selectAll()
-    .where('saleId', '=', sql<string>`ANY(${page.items.map(({ id }) => id)}::uuid[])`)
+    .where('saleId', '=', matchAny(page.items.map(({ id }) => id)))
     .orderBy('number')
     .execute();
   const installmentsBySaleId = groupBy(installments, ({ saleId }) => saleId);

@@ -1,7 +1,7 @@
 import { toDisplayName } from '@domain-manager/core/names/display-name';
-import { sql } from 'kysely';
 import type { Context } from '../../../infrastructure/context';
 import type { Transaction } from '../../../infrastructure/database/database';
+import { matchAny } from '../../../infrastructure/match-any';
 import type { DomainTransition } from '../../domains/domain-transitions';
 import { addThreadNotice, notifyBuyer, notifySeller } from '../sale-messages';
 import { lockDeliveredDomain, lockSale, updateSale, type Sale } from '../sale-rows';
@@ -48,7 +48,7 @@ export async function enqueueLeaseTerminations(
     .selectFrom('sales')
     .select('id as saleId')
     .where('status', '=', 'leasing')
-    .where('deliveredDomainId', '=', sql<string>`ANY(${domainIds}::uuid[])`)
+    .where('deliveredDomainId', '=', matchAny(domainIds))
     .execute();
   await collectLeaseTask.enqueueMany(
     transaction,

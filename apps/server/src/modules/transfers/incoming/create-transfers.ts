@@ -6,6 +6,7 @@ import type { Context } from '../../../infrastructure/context';
 import type { Transaction } from '../../../infrastructure/database/database';
 import { publishUserEvent } from '../../../infrastructure/events';
 import { ProblemError } from '../../../infrastructure/http/problem';
+import { matchAny } from '../../../infrastructure/match-any';
 import { selectTransfers, updateTransfers, type Transfer } from '../transfer-rows';
 import { findTransferConflicts } from './quote-transfers';
 
@@ -24,7 +25,7 @@ async function lockReusableTransfers(
     .where('userId', '=', userId)
     .where('direction', '=', 'in')
     .where('status', 'in', ['awaiting_payment', 'rejected', 'cancelled'])
-    .where(sql<boolean>`domain_name = ANY(${names}::text[])`)
+    .where('domainName', '=', matchAny(names))
     .orderBy((builder) => builder('status', 'in', OPEN_TRANSFER_STATUSES), 'desc')
     .orderBy('statusChangedAt', 'desc')
     .forNoKeyUpdate()

@@ -15,7 +15,8 @@ import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import type { Context } from '../../../infrastructure/context';
 import type { Api } from '../../../infrastructure/http/api';
-import { ProblemError } from '../../../infrastructure/http/problem';
+import { createLimitError } from '../../../infrastructure/http/problem';
+import { idParamsSchema } from '../../../infrastructure/http/route-schemas';
 import { requireRecentAuthentication } from '../../accounts/guards';
 import { cancelTransfer } from './cancel-transfer';
 import { createTransfers } from './create-transfers';
@@ -23,7 +24,7 @@ import { quoteTransfers } from './quote-transfers';
 import { updateDnsPlan } from './update-dns-plan';
 
 const tags = ['Transfers'];
-const params = z.object({ id: z.uuid() });
+const params = idParamsSchema;
 const config = { apiScopes: ['orders'] } as const;
 const bodyLimit = 6 * 2 ** 20;
 
@@ -41,7 +42,7 @@ async function enforceListLimit({ body }: FastifyRequest): Promise<void> {
       (list) => Array.isArray(list) && list.length > MAX_TRANSFER_COUNT,
     )
   ) {
-    throw new ProblemError(400, 'limit_exceeded', TRANSFER_LIMIT_MESSAGE);
+    throw createLimitError(TRANSFER_LIMIT_MESSAGE);
   }
 }
 
@@ -113,7 +114,7 @@ export function registerTransferInRoutes(api: Api, context: Context): void {
       // Either field can decide where the name will point.
       requireRecentAuthentication(request);
       await updateDnsPlan(context, request.userId, request.params.id, request.body);
-      return reply.code(204).send();
+      return reply.status(204).send();
     },
   );
 
@@ -125,7 +126,7 @@ export function registerTransferInRoutes(api: Api, context: Context): void {
     },
     async (request, reply) => {
       await cancelTransfer(context, request.userId, request.params.id);
-      return reply.code(204).send();
+      return reply.status(204).send();
     },
   );
 }

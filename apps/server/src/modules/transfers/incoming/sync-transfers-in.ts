@@ -1,6 +1,7 @@
 import { chunk, keyBy } from 'es-toolkit';
-import { sql } from 'kysely';
 import type { Context } from '../../../infrastructure/context';
+import { matchAny } from '../../../infrastructure/match-any';
+import { BACKGROUND_CALL } from '../../../interfaces/registry';
 import { refreshDsRecords } from '../../dns/ds-records';
 import type { Domain } from '../../domains/domain';
 import { findDomains } from '../../domains/read-domains';
@@ -14,7 +15,6 @@ type Outcome =
   Omit<TransferCompletion, 'transfer'> | (Omit<TransferFailure, 'transfer'> & { domainId: string });
 
 const BATCH_SIZE = 100;
-const CALL_OPTIONS = { priority: 'background' } as const;
 const DEFAULT_REASONS = {
   rejected: 'The current registrar rejected the transfer.',
   cancelled: 'The transfer was cancelled.',
@@ -23,7 +23,7 @@ const DEFAULT_REASONS = {
 /** Returns undefined while the transfer is pending or the registry gives no answer. */
 async function fetchOutcome(context: Context, domain: Domain): Promise<Outcome | undefined> {
   const { id: domainId, name } = domain;
-  const result = await context.registry.getTransfer(name, CALL_OPTIONS);
+  const result = await context.registry.getTransfer(name, BACKGROUND_CALL);
   if (!result.ok && result.error.code !== 'no_transfer' && result.error.code !== 'not_found')
     return undefined;
   const status = result.ok ? result.transfer.status : 'unknown';
@@ -33,14 +33,14 @@ async function fetchOutcome(context: Context, domain: Domain): Promise<Outcome |
   }
 
   // A registry can discard its record of a finished transfer, so the name's sponsor decides.
-  const info = await context.registry.getDomainInfo(name, CALL_OPTIONS);
+  const info = await context.registry.getDomainInfo(name, BACKGROUND_CALL);
   if (!info.ok) {
     const hasFailed = status === 'unknown' && !isTransientFailure(info);
     return hasFailed
       ? { domainId, status: 'rejected', reason: DEFAULT_REASONS.rejected }
       : undefined;
   }
-  const dsResult = await refreshDsRecords(context, domain, CALL_OPTIONS);
+  const dsResult = await refreshDsRecords(context, domain, BACKGROUND_CALL);
   if (isTransientFailure(dsResult)) return undefined;
   const mayBeSigned = dsResult.ok
     ? dsResult.records.length > 0
@@ -58,7 +58,7 @@ export async function syncTransfersIn(
       .select(['id', 'domainId'])
       .where('direction', '=', 'in')
       .where('status', '=', 'pending_approval')
-      .where(sql<boolean>`domain_name = ANY(${names}::text[])`)
+      .where('domainName', '=', matchAny(names))
       .execute();
     const domainIds = rows.flatMap(({ domainId }) => domainId ?? []);
     return {

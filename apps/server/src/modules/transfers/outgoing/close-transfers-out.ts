@@ -1,6 +1,6 @@
-import { sql } from 'kysely';
 import type { Context } from '../../../infrastructure/context';
 import type { Transaction } from '../../../infrastructure/database/database';
+import { matchAny } from '../../../infrastructure/match-any';
 import type { DomainTransition } from '../../domains/domain-transitions';
 import { releaseDomains, type Reservation } from '../../domains/reservations';
 import { createNotifications } from '../../notifications/create-notifications';
@@ -22,7 +22,7 @@ export async function closeTransfersOut(
   const transfers = await selectTransfers(transaction)
     .where('direction', '=', 'out')
     .where('status', '=', 'pending_approval')
-    .where(sql<boolean>`domain_name = ANY(${[...reasonByName.keys()]}::text[])`)
+    .where('domainName', '=', matchAny([...reasonByName.keys()]))
     .orderBy('id')
     .forNoKeyUpdate()
     .execute();

@@ -1,7 +1,7 @@
 import type { Context } from '../../../infrastructure/context';
 import type { Transaction } from '../../../infrastructure/database/database';
 import { publishUserEvent } from '../../../infrastructure/events';
-import type { TransferInfo } from '../../../interfaces/registry';
+import { BACKGROUND_CALL, type TransferInfo } from '../../../interfaces/registry';
 import type { Domain } from '../../domains/domain';
 import { formatUtcDate } from '../../domains/format-utc-date';
 import { lockDomains } from '../../domains/read-domains';
@@ -14,8 +14,6 @@ import { createTransferEvent } from '../create-transfer-event';
 import type { Transfer } from '../transfer-rows';
 import { closeTransfersOut, createTransferReservation } from './close-transfers-out';
 import { findTransferRestrictions } from './find-transfer-restrictions';
-
-const CALL_OPTIONS = { priority: 'background' } as const;
 
 function createRequestEvent(transfer: Transfer): NotificationEvent {
   const deadline = transfer.autoApprovesAt
@@ -94,7 +92,7 @@ export async function openTransfersOut(
   const reasonByName = new Map<string, string>();
   await Promise.all(
     domains.map(async ({ id, name }) => {
-      const result = await registry.getTransfer(name, CALL_OPTIONS);
+      const result = await registry.getTransfer(name, BACKGROUND_CALL);
       if (result.ok && result.transfer.direction === 'out' && result.transfer.status !== 'pending')
         return;
       infoByDomainId.set(
@@ -102,7 +100,7 @@ export async function openTransfersOut(
         result.ok && result.transfer.direction === 'out' ? result.transfer : undefined,
       );
       const refusal = refusals.get(id);
-      if (refusal && (await registry.rejectTransfer(name, CALL_OPTIONS)).ok) {
+      if (refusal && (await registry.rejectTransfer(name, BACKGROUND_CALL)).ok) {
         reasonByName.set(name, refusal.message);
       }
     }),

@@ -1,11 +1,11 @@
-import { z } from 'zod';
 import type { Context } from '../../../infrastructure/context';
 import type { Api } from '../../../infrastructure/http/api';
+import { idParamsSchema } from '../../../infrastructure/http/route-schemas';
 import { requireRecentAuthentication } from '../../accounts/guards';
 import { approveTransfer, rejectTransfer } from './answer-transfer';
 
 const tags = ['Transfers'];
-const params = z.object({ id: z.uuid() });
+const params = idParamsSchema;
 
 export function registerTransferOutRoutes(api: Api, context: Context): void {
   api.post(
@@ -14,7 +14,7 @@ export function registerTransferOutRoutes(api: Api, context: Context): void {
     async (request, reply) => {
       requireRecentAuthentication(request);
       await approveTransfer(context, request.userId, request.params.id);
-      return reply.code(204).send();
+      return reply.status(204).send();
     },
   );
 
@@ -23,7 +23,7 @@ export function registerTransferOutRoutes(api: Api, context: Context): void {
     { schema: { summary: 'Reject a transfer out', tags, params } },
     async (request, reply) => {
       await rejectTransfer(context, request.userId, request.params.id);
-      return reply.code(204).send();
+      return reply.status(204).send();
     },
   );
 }

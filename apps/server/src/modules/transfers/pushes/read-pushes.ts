@@ -3,6 +3,7 @@ import { sql, type RawBuilder, type Selectable, type SelectQueryBuilder } from '
 import type { Transaction } from '../../../infrastructure/database/database';
 import type { DB, DomainPushes } from '../../../infrastructure/database/schema.generated';
 import { createNotFoundError } from '../../../infrastructure/http/problem';
+import { matchAny } from '../../../infrastructure/match-any';
 
 // A push belongs to its sender, so these functions need the system scope.
 
@@ -65,7 +66,7 @@ export async function listPushedNames(
   const domains = await transaction
     .selectFrom('domains')
     .select('name')
-    .where(sql<boolean>`id = ANY(${domainIds}::uuid[])`)
+    .where('id', '=', matchAny(domainIds))
     .orderBy('name')
     .execute();
   return domains.map(({ name }) => name);

@@ -7,6 +7,7 @@ import {
   fetchPage,
   pageQuerySchema,
 } from '../../../infrastructure/http/pagination';
+import { idParamsSchema } from '../../../infrastructure/http/route-schemas';
 import { consumeRateLimit } from '../../../infrastructure/rate-limit';
 import { requireRecentAuthentication, requireVerifiedEmail } from '../../accounts/guards';
 import { selectionSchema } from '../../domains/resolve-selection';
@@ -15,7 +16,7 @@ import { createPush } from './create-push';
 import { isParty, listPushedNames, selectPushes } from './read-pushes';
 
 const tags = ['Transfers'];
-const params = z.object({ id: z.uuid() });
+const params = idParamsSchema;
 
 /** Each push mails its recipient. */
 const PUSH_RATE_LIMIT = { name: 'domain-push', maxCount: 30, windowSeconds: 3600 };
@@ -111,7 +112,7 @@ export function registerPushRoutes(api: Api, context: Context): void {
       { schema: { summary, tags, params } },
       async (request, reply) => {
         await answerPush(context, request.principal, request.params.id);
-        return reply.code(204).send();
+        return reply.status(204).send();
       },
     );
   }

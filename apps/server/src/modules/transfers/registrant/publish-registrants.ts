@@ -2,6 +2,7 @@ import { toDisplayName } from '@domain-manager/core/names/display-name';
 import { uniq } from 'es-toolkit';
 import type { Context } from '../../../infrastructure/context';
 import type { Transaction } from '../../../infrastructure/database/database';
+import { BACKGROUND_CALL } from '../../../interfaces/registry';
 import { listContacts, type ContactProfile } from '../../contacts/read-contacts';
 import { enqueueRegistrantUpdates } from '../../contacts/tasks';
 import type { Domain } from '../../domains/domain';
@@ -87,7 +88,7 @@ export async function publishRegistrants(
       result: await context.registry.updateContacts(
         domain.name,
         { registrant: contact, privacy: domain.privacy },
-        { priority: 'background' },
+        BACKGROUND_CALL,
       ),
     })),
   );

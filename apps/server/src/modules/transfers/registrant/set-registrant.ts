@@ -1,5 +1,6 @@
 import { formatContactName } from '@domain-manager/core/contacts/format-contact-name';
 import { registrantChoiceSchema } from '@domain-manager/core/contacts/registrant-choice-schema';
+import { RENEWABLE_DOMAIN_STATUSES } from '@domain-manager/core/domains/domain-status';
 import { toDisplayName } from '@domain-manager/core/names/display-name';
 import { createNotFoundError } from '../../../infrastructure/http/problem';
 import { listContacts, type ContactProfile } from '../../contacts/read-contacts';
@@ -27,8 +28,7 @@ export const setRegistrantAction: DomainAction<Params, Registrant, ContactsById>
   title: 'Registered owner',
   paramsSchema: registrantChoiceSchema,
   getRestriction: (domain) =>
-    getRegistrarRestriction(domain, ['active', 'leased', 'expired']) ??
-    getOwnershipRestriction(domain),
+    getRegistrarRestriction(domain, RENEWABLE_DOMAIN_STATUSES) ?? getOwnershipRestriction(domain),
   async loadState({ transaction, userId }, _domains, { contactId }) {
     const contacts = await listContacts(transaction, userId);
     if (!contacts.some(({ id }) => id === contactId)) throw createNotFoundError('contact');
