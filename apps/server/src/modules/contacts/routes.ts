@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { Context } from '../../infrastructure/context';
 import type { Api } from '../../infrastructure/http/api';
 import { createPageSchema, createSinglePage } from '../../infrastructure/http/pagination';
-import { idParamsSchema } from '../../infrastructure/http/route-schemas';
+import { emptyResponses, idParamsSchema } from '../../infrastructure/http/route-schemas';
 import { requireRecentAuthentication } from '../accounts/guards';
 import { countDomainsByContact, listContacts } from './read-contacts';
 import { createContact, deleteContact, setDefaultContact, updateContact } from './write-contacts';
@@ -91,7 +91,14 @@ export function registerContactRoutes(api: Api, context: Context): void {
 
   api.delete(
     '/v1/contacts/:id',
-    { schema: { summary: 'Delete a contact that no domain uses', tags, params } },
+    {
+      schema: {
+        summary: 'Delete a contact that no domain uses',
+        tags,
+        params,
+        response: emptyResponses,
+      },
+    },
     async ({ userId, params: { id } }, reply) => {
       await runAsUser(userId, (transaction) => deleteContact(transaction, userId, id));
       return reply.status(204).send();

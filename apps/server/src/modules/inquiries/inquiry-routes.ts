@@ -11,7 +11,7 @@ import type { Transaction } from '../../infrastructure/database/database';
 import type { Api } from '../../infrastructure/http/api';
 import { createPageSchema, pageQuerySchema } from '../../infrastructure/http/pagination';
 import { createNotFoundError } from '../../infrastructure/http/problem';
-import { idParamsSchema } from '../../infrastructure/http/route-schemas';
+import { emptyResponses, idParamsSchema } from '../../infrastructure/http/route-schemas';
 import { consumeRateLimit } from '../../infrastructure/rate-limit';
 import { requireRecentAuthentication } from '../accounts/guards';
 import { findOpenLink } from './checkout-links';
@@ -98,7 +98,7 @@ export function registerInquiryRoutes(api: Api, context: Context): void {
 
   api.post(
     '/v1/inquiries/:id/read',
-    { schema: { summary: 'Mark an inquiry as read', tags, params } },
+    { schema: { summary: 'Mark an inquiry as read', tags, params, response: emptyResponses } },
     async ({ userId, params }, reply) => {
       await runAsUser(userId, async (transaction) =>
         setInquiryUnread(transaction, await lockInquiry(transaction, params.id), false),
@@ -109,7 +109,15 @@ export function registerInquiryRoutes(api: Api, context: Context): void {
 
   api.post(
     '/v1/inquiries/:id/messages',
-    { schema: { summary: 'Reply to the buyer', tags, params, body: replySchema } },
+    {
+      schema: {
+        summary: 'Reply to the buyer',
+        tags,
+        params,
+        body: replySchema,
+        response: emptyResponses,
+      },
+    },
     async (request, reply) => {
       await runSellerResponse(request, sendReply);
       return reply.status(204).send();
@@ -118,7 +126,15 @@ export function registerInquiryRoutes(api: Api, context: Context): void {
 
   api.post(
     '/v1/inquiries/:id/counters',
-    { schema: { summary: 'Send a counter price', tags, params, body: priceProposalSchema } },
+    {
+      schema: {
+        summary: 'Send a counter price',
+        tags,
+        params,
+        body: priceProposalSchema,
+        response: emptyResponses,
+      },
+    },
     async (request, reply) => {
       // The buyer can turn a counter into a checkout, so it has the same guard.
       requireRecentAuthentication(request);
@@ -129,7 +145,15 @@ export function registerInquiryRoutes(api: Api, context: Context): void {
 
   api.post(
     '/v1/inquiries/:id/decline',
-    { schema: { summary: 'Decline the offer', tags, params, body: declineSchema } },
+    {
+      schema: {
+        summary: 'Decline the offer',
+        tags,
+        params,
+        body: declineSchema,
+        response: emptyResponses,
+      },
+    },
     async (request, reply) => {
       await runSellerResponse(request, declineOffer);
       return reply.status(204).send();
@@ -173,7 +197,9 @@ export function registerInquiryRoutes(api: Api, context: Context): void {
 
   api.delete(
     '/v1/inquiries/:id/checkout-links/open',
-    { schema: { summary: 'Revoke the open checkout link', tags, params } },
+    {
+      schema: { summary: 'Revoke the open checkout link', tags, params, response: emptyResponses },
+    },
     async (request, reply) => {
       await runSellerResponse(request, revokeCheckout);
       return reply.status(204).send();

@@ -4,7 +4,7 @@ import type { Context } from '../../infrastructure/context';
 import type { Api } from '../../infrastructure/http/api';
 import { createPageSchema, fetchPage, pageQuerySchema } from '../../infrastructure/http/pagination';
 import { createLimitError, createNotFoundError } from '../../infrastructure/http/problem';
-import { idParamsSchema } from '../../infrastructure/http/route-schemas';
+import { emptyResponses, idParamsSchema } from '../../infrastructure/http/route-schemas';
 
 const MAX_SAVED_REPLY_COUNT = 50;
 
@@ -65,7 +65,14 @@ export function registerSavedReplyRoutes(api: Api, { database }: Context): void 
 
   api.delete(
     '/v1/saved-replies/:id',
-    { schema: { summary: 'Delete a saved reply', tags, params: idParamsSchema } },
+    {
+      schema: {
+        summary: 'Delete a saved reply',
+        tags,
+        params: idParamsSchema,
+        response: emptyResponses,
+      },
+    },
     async ({ userId, params }, reply) => {
       await database.runAsUser(userId, (transaction) =>
         transaction

@@ -3,6 +3,7 @@ import type { Context } from '../../infrastructure/context';
 import type { Api } from '../../infrastructure/http/api';
 import { createPageSchema, createSinglePage } from '../../infrastructure/http/pagination';
 import { createNotFoundError } from '../../infrastructure/http/problem';
+import { emptyResponses } from '../../infrastructure/http/route-schemas';
 import { listPreferences, preferenceSchema, savePreference } from './preferences';
 
 const tags = ['Notifications'];
@@ -49,6 +50,7 @@ export function registerPreferenceRoutes(api: Api, { database }: Context): void 
         summary: "Register this device's Expo push token",
         tags,
         body: z.object({ token: z.string().regex(/^Expo(nent)?PushToken\[[\w-]{1,200}\]$/) }),
+        response: emptyResponses,
       },
     },
     async ({ principal, body }, reply) => {

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import type { Context } from '../../infrastructure/context';
 import type { Api } from '../../infrastructure/http/api';
 import { ProblemError } from '../../infrastructure/http/problem';
+import { emptyResponses } from '../../infrastructure/http/route-schemas';
 import { GatewayRejectionError, type GatewayEvent } from '../../interfaces/payment-gateway';
 import { recordGatewayEvents } from './gateway-events';
 import { APP_LINK_PREFIX, APP_RETURN_PATH } from './return-urls';
@@ -37,7 +38,11 @@ export function registerGatewayRoutes(api: Api, context: Context): void {
     '/v1/payment-events',
     {
       config: { public: true },
-      schema: { summary: 'Receive a signed event from the payment gateway', tags: ['Payments'] },
+      schema: {
+        summary: 'Receive a signed event from the payment gateway',
+        tags: ['Payments'],
+        response: emptyResponses,
+      },
     },
     async ({ body, headers }, reply) => {
       const event = parseSignedEvent(context, body, headers);

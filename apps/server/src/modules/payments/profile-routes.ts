@@ -4,7 +4,7 @@ import { z } from 'zod';
 import type { Context } from '../../infrastructure/context';
 import type { Api } from '../../infrastructure/http/api';
 import { createPageSchema, createSinglePage } from '../../infrastructure/http/pagination';
-import { idParamsSchema } from '../../infrastructure/http/route-schemas';
+import { emptyResponses, idParamsSchema } from '../../infrastructure/http/route-schemas';
 import { findDraftDetails, startProfileSetup, syncProfileSetup } from './profile-setups';
 import { getPaymentProfile, listPaymentProfiles, type PaymentProfile } from './read-profiles';
 import { deletePaymentProfile, updatePaymentProfile } from './write-profiles';
@@ -113,7 +113,7 @@ export function registerProfileRoutes(api: Api, context: Context): void {
 
   api.delete(
     '/v1/payment-profiles/:id',
-    { schema: { summary: 'Delete a payment profile', tags, params } },
+    { schema: { summary: 'Delete a payment profile', tags, params, response: emptyResponses } },
     async ({ userId, params: { id } }, reply) => {
       await database.runAsUser(userId, (transaction) =>
         deletePaymentProfile(transaction, userId, id),

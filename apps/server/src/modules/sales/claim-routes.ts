@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { Context } from '../../infrastructure/context';
 import type { Api } from '../../infrastructure/http/api';
+import { emptyResponses } from '../../infrastructure/http/route-schemas';
 import {
   CLAIM_STATUSES,
   claimName,
@@ -45,7 +46,12 @@ export function registerClaimRoutes(api: Api, context: Context): void {
     '/v1/claims/resend',
     {
       config: { public: true },
-      schema: { summary: 'Mail a new claim link to the payer', tags, body },
+      schema: {
+        summary: 'Mail a new claim link to the payer',
+        tags,
+        body,
+        response: emptyResponses,
+      },
     },
     async (request, reply) => {
       await resendClaimLink(context, (await getSale(request.body.token)).id);

@@ -5,6 +5,7 @@ import type { Transaction } from '../../infrastructure/database/database';
 import type { Api } from '../../infrastructure/http/api';
 import { createPageSchema, fetchPage, pageQuerySchema } from '../../infrastructure/http/pagination';
 import { createValidationError } from '../../infrastructure/http/problem';
+import { emptyResponses } from '../../infrastructure/http/route-schemas';
 import { requireRecentAuthentication, requireVerifiedEmail } from '../accounts/guards';
 import { marketSettings } from '../inquiries/settings';
 import { startPayoutOnboarding, syncPayoutAccount } from '../payments/payout-accounts';
@@ -105,7 +106,13 @@ export function registerPayoutRoutes(api: Api, context: Context): void {
 
   api.post(
     '/v1/payout-account/sync',
-    { schema: { summary: 'Read the payout account from the gateway, and send what is due', tags } },
+    {
+      schema: {
+        summary: 'Read the payout account from the gateway, and send what is due',
+        tags,
+        response: emptyResponses,
+      },
+    },
     async ({ userId }, reply) => {
       await syncPayoutAccount(context, userId);
       await releaseDuePayouts(context, userId);

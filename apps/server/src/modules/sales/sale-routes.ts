@@ -4,7 +4,7 @@ import type { Api } from '../../infrastructure/http/api';
 import { csvResponses, sendCsv } from '../../infrastructure/http/csv-response';
 import { createPageSchema, fetchPage, pageQuerySchema } from '../../infrastructure/http/pagination';
 import { createNotFoundError } from '../../infrastructure/http/problem';
-import { idParamsSchema } from '../../infrastructure/http/route-schemas';
+import { emptyResponses, idParamsSchema } from '../../infrastructure/http/route-schemas';
 import { requireRecentAuthentication } from '../accounts/guards';
 import { feePolicySchema } from '../inquiries/response-schemas';
 import { marketSettings } from '../inquiries/settings';
@@ -88,6 +88,7 @@ export function registerSaleRoutes(api: Api, context: Context): void {
         summary: "Agree to the buyer's refund request and take the name back",
         tags,
         params,
+        response: emptyResponses,
       },
     },
     async (request, reply) => {

@@ -16,7 +16,7 @@ import { z } from 'zod';
 import type { Context } from '../../../infrastructure/context';
 import type { Api } from '../../../infrastructure/http/api';
 import { createLimitError } from '../../../infrastructure/http/problem';
-import { idParamsSchema } from '../../../infrastructure/http/route-schemas';
+import { emptyResponses, idParamsSchema } from '../../../infrastructure/http/route-schemas';
 import { requireRecentAuthentication } from '../../accounts/guards';
 import { cancelTransfer } from './cancel-transfer';
 import { createTransfers } from './create-transfers';
@@ -108,6 +108,7 @@ export function registerTransferInRoutes(api: Api, context: Context): void {
             switchNameservers: z.boolean(),
           })
           .partial(),
+        response: emptyResponses,
       },
     },
     async (request, reply) => {
@@ -122,7 +123,12 @@ export function registerTransferInRoutes(api: Api, context: Context): void {
     '/v1/transfers/:id/cancel',
     {
       config,
-      schema: { summary: 'Cancel a transfer in, and refund it if it was paid', tags, params },
+      schema: {
+        summary: 'Cancel a transfer in, and refund it if it was paid',
+        tags,
+        params,
+        response: emptyResponses,
+      },
     },
     async (request, reply) => {
       await cancelTransfer(context, request.userId, request.params.id);

@@ -1,6 +1,6 @@
 import type { Context } from '../../../infrastructure/context';
 import type { Api } from '../../../infrastructure/http/api';
-import { idParamsSchema } from '../../../infrastructure/http/route-schemas';
+import { emptyResponses, idParamsSchema } from '../../../infrastructure/http/route-schemas';
 import { requireRecentAuthentication } from '../../accounts/guards';
 import { approveTransfer, rejectTransfer } from './answer-transfer';
 
@@ -10,7 +10,7 @@ const params = idParamsSchema;
 export function registerTransferOutRoutes(api: Api, context: Context): void {
   api.post(
     '/v1/transfers/:id/approve',
-    { schema: { summary: 'Approve a transfer out', tags, params } },
+    { schema: { summary: 'Approve a transfer out', tags, params, response: emptyResponses } },
     async (request, reply) => {
       requireRecentAuthentication(request);
       await approveTransfer(context, request.userId, request.params.id);
@@ -20,7 +20,7 @@ export function registerTransferOutRoutes(api: Api, context: Context): void {
 
   api.post(
     '/v1/transfers/:id/reject',
-    { schema: { summary: 'Reject a transfer out', tags, params } },
+    { schema: { summary: 'Reject a transfer out', tags, params, response: emptyResponses } },
     async (request, reply) => {
       await rejectTransfer(context, request.userId, request.params.id);
       return reply.status(204).send();

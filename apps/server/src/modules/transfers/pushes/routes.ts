@@ -7,7 +7,7 @@ import {
   fetchPage,
   pageQuerySchema,
 } from '../../../infrastructure/http/pagination';
-import { idParamsSchema } from '../../../infrastructure/http/route-schemas';
+import { emptyResponses, idParamsSchema } from '../../../infrastructure/http/route-schemas';
 import { consumeRateLimit } from '../../../infrastructure/rate-limit';
 import { requireRecentAuthentication, requireVerifiedEmail } from '../../accounts/guards';
 import { selectionSchema } from '../../domains/resolve-selection';
@@ -109,7 +109,7 @@ export function registerPushRoutes(api: Api, context: Context): void {
   for (const { path, summary, answerPush } of ANSWERS) {
     api.post(
       `/v1/domain-pushes/:id/${path}`,
-      { schema: { summary, tags, params } },
+      { schema: { summary, tags, params, response: emptyResponses } },
       async (request, reply) => {
         await answerPush(context, request.principal, request.params.id);
         return reply.status(204).send();
