@@ -1,7 +1,6 @@
 import { DESKTOP_VIEWPORT, expect, openAs, test } from '../support/browser-test';
 import { expectNoAccessibilityViolations } from '../support/expect-no-accessibility-violations';
-
-const getButton = (scope, name) => scope.getByRole('button', { name, exact: true });
+import { getButton } from '../support/locators';
 
 test('acceptance check 1: a new account sees the empty state', async ({ page }) => {
   await page.goto('/sign-up');

@@ -4,8 +4,7 @@ import { groupBy, sumBy } from 'es-toolkit';
 import { generatePortfolioFile } from '../../dev/seed/generate-portfolio-file';
 import { DESKTOP_VIEWPORT, expect, openAs, test } from '../support/browser-test';
 import { expectNoAccessibilityViolations } from '../support/expect-no-accessibility-violations';
-
-const getButton = (scope, name) => scope.getByRole('button', { name, exact: true });
+import { getButton } from '../support/locators';
 
 function formatTotal(rows, field) {
   return `$${Math.round(sumBy(rows, (row) => row[field]) / 100).toLocaleString('en-US')}`;

@@ -1,8 +1,8 @@
 import { expect, openAs, test } from '../support/browser-test';
 import { expectNoAccessibilityViolations } from '../support/expect-no-accessibility-violations';
+import { getButton } from '../support/locators';
 import { createMarketDriver } from '../support/market';
 
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 const getHeading = (page, name) => page.getByRole('heading', { name, exact: true });
 const getVisibleText = (page, text) => page.getByText(text).filter({ visible: true });
 

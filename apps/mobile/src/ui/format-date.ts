@@ -2,16 +2,16 @@ import { formatCount } from '@domain-manager/core/text/format-count';
 
 type DateInput = Date | string | number;
 
-const minuteMs = 60_000;
-const dayMs = 86_400_000;
+const MINUTE_MS = 60_000;
+const DAY_MS = 86_400_000;
 
 // A fixed table: engines disagree on Intl's abbreviations ("Sep" and "Sept").
-const monthNames = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
+const MONTH_NAMES = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
 
 /** "14 Mar", in the device's time zone like every function here. */
 export function formatShortDate(input: DateInput): string {
   const date = new Date(input);
-  return `${date.getDate()} ${monthNames[date.getMonth()]}`;
+  return `${date.getDate()} ${MONTH_NAMES[date.getMonth()]}`;
 }
 
 /** "14 Mar 2027" */
@@ -35,7 +35,7 @@ export function formatDateTime(input: DateInput, now: DateInput = Date.now()): s
 /** Calendar days from `now` to `input`; negative for the past. */
 export function countDaysUntil(input: DateInput, now: DateInput = Date.now()): number {
   return Math.round(
-    (new Date(input).setHours(0, 0, 0, 0) - new Date(now).setHours(0, 0, 0, 0)) / dayMs,
+    (new Date(input).setHours(0, 0, 0, 0) - new Date(now).setHours(0, 0, 0, 0)) / DAY_MS,
   );
 }
 
@@ -50,7 +50,7 @@ export function formatRelativeDays(input: DateInput, now: DateInput = Date.now()
 
 /** "just now", "5 min ago", "2 hours ago" or "3 days ago" */
 export function formatAge(input: DateInput, now: DateInput = Date.now()): string {
-  const minuteCount = Math.floor((new Date(now).getTime() - new Date(input).getTime()) / minuteMs);
+  const minuteCount = Math.floor((new Date(now).getTime() - new Date(input).getTime()) / MINUTE_MS);
   if (minuteCount < 1) return 'just now';
   if (minuteCount < 60) return `${minuteCount} min ago`;
   if (minuteCount < 24 * 60) return `${formatCount(Math.floor(minuteCount / 60), 'hour')} ago`;

@@ -3,9 +3,8 @@ import { useQuery } from '@tanstack/react-query';
 import Download from 'lucide-react-native/icons/download';
 import type { ReactNode } from 'react';
 import { api } from '@/api/client';
-import { usePlatform } from '@/platform/platform-context';
+import { useCsvExport } from '@/features/exports/use-csv-export';
 import { QueryBoundary } from '@/query/query-boundary';
-import { useApiMutation } from '@/query/use-api-mutation';
 import { Button } from '@/ui/button';
 import { Notice } from '@/ui/notice';
 import { ProgressBar } from '@/ui/progress-bar';
@@ -21,7 +20,6 @@ export function ExportProgress({
   id: string;
   downloadToken: string;
 }): ReactNode {
-  const { files } = usePlatform();
   const params = { path: { id } };
   const query = useQuery({
     queryKey: ['auth-code-exports', id],
@@ -29,20 +27,13 @@ export function ExportProgress({
     refetchInterval: ({ state: { data } }) =>
       data && data.processedCount < data.totalCount ? POLL_INTERVAL_MS : false,
   });
-  const downloadCsv = useApiMutation({
-    async mutationFn() {
-      const bytes = await api.post('/v1/auth-code-exports/{id}/download', {
-        params,
-        body: { downloadToken },
-        parseAs: 'arrayBuffer',
-      });
-      await files.saveFile({
-        name: 'auth-codes.csv',
-        mimeType: 'text/csv',
-        content: new Uint8Array(bytes),
-      });
-    },
-  });
+  const downloadCsv = useCsvExport('auth-codes.csv', (options) =>
+    api.post('/v1/auth-code-exports/{id}/download', {
+      ...options,
+      params,
+      body: { downloadToken },
+    }),
+  );
 
   return (
     <QueryBoundary query={query} skeleton={<Skeleton rowCount={2} />}>

@@ -11,10 +11,10 @@ import { DomainName } from '@/ui/domain-name';
 import { Icon } from '@/ui/icon';
 import { Column, Row } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
-import { useExportFailures, useJobCommand, useJobFailures, type Job } from './job-queries';
+import { useExportFailures, useJobCommand, useJobFailuresQuery, type Job } from './job-queries';
 
 export function JobFailures({ job }: { job: Job }): ReactNode {
-  const failuresQuery = useJobFailures(job.id);
+  const failuresQuery = useJobFailuresQuery(job.id);
   const exportFailures = useExportFailures(job.id);
   const [includeInUse, setIncludeInUse] = useState(false);
   const retryJob = useJobCommand(job.id, 'retry', includeInUse);

@@ -2,7 +2,7 @@ import { useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack
 import { router } from 'expo-router';
 import type { ApiResponse } from '@/api/api-response';
 import { api } from '@/api/client';
-import { usePlatform } from '@/platform/platform-context';
+import { useCsvExport } from '@/features/exports/use-csv-export';
 import { useApiMutation } from '@/query/use-api-mutation';
 import { usePagedQuery, type PagedQuery } from '@/query/use-paged-query';
 
@@ -12,7 +12,7 @@ type JobItem = ApiResponse<'get', '/v1/bulk-jobs/{id}/items'>['items'][number] &
 /** Events report progress. Polling keeps the time left current while a rate limit pauses the job. */
 const POLL_INTERVAL_MS = 5000;
 
-export function useJobs(): PagedQuery<Job> {
+export function useJobsQuery(): PagedQuery<Job> {
   return usePagedQuery({
     queryKey: ['bulk-jobs', 'list'],
     fetchPage: (cursor, signal) =>
@@ -21,7 +21,7 @@ export function useJobs(): PagedQuery<Job> {
   });
 }
 
-export function useJob(id: string): UseQueryResult<Job> {
+export function useJobQuery(id: string): UseQueryResult<Job> {
   return useQuery({
     queryKey: ['bulk-jobs', id],
     queryFn: ({ signal }) => api.get('/v1/bulk-jobs/{id}', { params: { path: { id } }, signal }),
@@ -30,7 +30,7 @@ export function useJob(id: string): UseQueryResult<Job> {
   });
 }
 
-export function useJobFailures(id: string): PagedQuery<JobItem> {
+export function useJobFailuresQuery(id: string): PagedQuery<JobItem> {
   return usePagedQuery({
     queryKey: ['bulk-jobs', id, 'failures'],
     async fetchPage(cursor, signal) {
@@ -63,18 +63,7 @@ export function useJobCommand(
 }
 
 export function useExportFailures(id: string): UseMutationResult<void, Error, void> {
-  const { files } = usePlatform();
-  return useApiMutation({
-    async mutationFn() {
-      const bytes = await api.get('/v1/bulk-jobs/{id}/failures.csv', {
-        params: { path: { id } },
-        parseAs: 'arrayBuffer',
-      });
-      await files.saveFile({
-        name: 'failures.csv',
-        mimeType: 'text/csv',
-        content: new Uint8Array(bytes),
-      });
-    },
-  });
+  return useCsvExport('failures.csv', (options) =>
+    api.get('/v1/bulk-jobs/{id}/failures.csv', { ...options, params: { path: { id } } }),
+  );
 }

@@ -13,11 +13,11 @@ import { getJobBadge, getJobTitle } from './describe-job';
 import { JobControls } from './job-controls';
 import { JobFailures } from './job-failures';
 import { JobProgress } from './job-progress';
-import { useJob, type Job } from './job-queries';
+import { useJobQuery, type Job } from './job-queries';
 
 export function JobScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const query = useJob(id);
+  const query = useJobQuery(id);
   const job = query.data;
   return (
     <Screen

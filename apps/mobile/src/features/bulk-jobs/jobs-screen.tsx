@@ -13,7 +13,7 @@ import { formatDateTime } from '@/ui/format-date';
 import { ListRow } from '@/ui/list-row';
 import { Screen } from '@/ui/screen';
 import { getJobBadge, getJobTitle } from './describe-job';
-import { useJobs, type Job } from './job-queries';
+import { useJobsQuery, type Job } from './job-queries';
 
 function JobRow({ job }: { job: Job }): ReactNode {
   const progress =
@@ -32,7 +32,7 @@ function JobRow({ job }: { job: Job }): ReactNode {
 }
 
 export function JobsScreen(): ReactNode {
-  const query = useJobs();
+  const query = useJobsQuery();
   return (
     <Screen
       title="Bulk jobs"

@@ -1,10 +1,10 @@
 import type { PostalAddress } from '@domain-manager/core/contacts/contact';
-import { COUNTRY_NAMES } from '@domain-manager/core/contacts/countries';
 import type { DeepKeys } from '@tanstack/react-form';
 import type { ReactNode } from 'react';
 import { FormSelect, FormTextField } from '@/ui/form/form-fields';
 import type { SchemaForm } from '@/ui/form/use-schema-form';
 import { Row } from '@/ui/layout';
+import { COUNTRY_OPTIONS } from './country-options';
 
 export const EMPTY_ADDRESS: PostalAddress = {
   line1: '',
@@ -14,8 +14,6 @@ export const EMPTY_ADDRESS: PostalAddress = {
   postalCode: null,
   countryCode: '',
 };
-
-const countryOptions = [...COUNTRY_NAMES].map(([value, label]) => ({ value, label }));
 
 interface AddressFieldsProps<Values> {
   form: SchemaForm<Values>;
@@ -33,7 +31,7 @@ export function AddressFields<Values>({ form, name }: AddressFieldsProps<Values>
         name={getPath('countryCode')}
         label="Country"
         placeholder="Choose a country"
-        options={countryOptions}
+        options={COUNTRY_OPTIONS}
       />
       <FormTextField
         form={form}

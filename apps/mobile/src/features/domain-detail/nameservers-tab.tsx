@@ -16,13 +16,13 @@ import { ListRow } from '@/ui/list-row';
 import { Notice } from '@/ui/notice';
 import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
-import { useNameserverSets } from './nameserver-set-queries';
+import { useNameserverSetsQuery } from './nameserver-set-queries';
 import { NameserverSetSheet } from './nameserver-set-sheet';
 import { NameserversSheet } from './nameservers-sheet';
 import type { DomainViewProps } from './use-domain-detail';
 
 export function NameserversTab({ row, domain }: DomainViewProps): ReactNode {
-  const setsQuery = useNameserverSets();
+  const setsQuery = useNameserverSetsQuery();
   const [draftNameservers, setDraftNameservers] = useState<string[]>();
   const [isAddingSet, setIsAddingSet] = useState(false);
   const restriction = domain?.restrictions.nameservers;

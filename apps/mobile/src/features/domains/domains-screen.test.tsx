@@ -3,6 +3,7 @@ import { renderApp, renderScreen } from '@test/app/render-screen';
 import { createProblemResponse } from '@test/app/stub-api';
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { CollectionsScreen } from '@/features/collections/collections-screen';
+import { pressButton } from '../../../../../test/app/user-actions';
 import { DomainsScreen } from './domains-screen';
 import { encodeSnapshot } from './replica/encode-snapshot';
 
@@ -12,8 +13,6 @@ const rows = [
   createDomainRow('soldwren.com', { status: 'sold' }),
 ];
 const handlers = { ...createDomainHandlers(rows), 'GET /v1/domains': createList(rows.slice(0, 2)) };
-
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 
 test('lists current names with price, registrar and unknown expiry, and filters them', async () => {
   await renderScreen(<DomainsScreen />, { api: handlers });

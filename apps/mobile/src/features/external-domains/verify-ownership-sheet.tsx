@@ -5,8 +5,8 @@ import Copy from 'lucide-react-native/icons/copy';
 import { useState, type ReactNode } from 'react';
 import type { ApiResponse } from '@/api/api-response';
 import { api } from '@/api/client';
-import { usePlatform } from '@/platform/platform-context';
 import { useApiMutation } from '@/query/use-api-mutation';
+import { useCopyText } from '@/query/use-copy-text';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { KeyValueRow } from '@/ui/key-value-row';
@@ -29,11 +29,7 @@ const FAILURE_MESSAGES = {
 };
 
 function ProofRecord({ value }: { value: string }): ReactNode {
-  const { clipboard, toasts } = usePlatform();
-  async function copyValue(): Promise<void> {
-    await clipboard.copyText(value);
-    toasts.showSuccess('Value copied');
-  }
+  const copyValue = useCopyText('Value copied');
   return (
     <Card>
       <Column>
@@ -44,7 +40,7 @@ function ProofRecord({ value }: { value: string }): ReactNode {
           {value}
         </Text>
       </Column>
-      <Button icon={Copy} label="Copy value" onPress={() => void copyValue()} />
+      <Button icon={Copy} label="Copy value" onPress={() => copyValue(value)} />
     </Card>
   );
 }

@@ -1,6 +1,7 @@
 import { renderScreen } from '@test/app/render-screen';
 import { screen, userEvent } from '@testing-library/react-native';
 import { CalendarFeedScreen } from '@/features/exports/calendar-feed-screen';
+import { pressButton } from '../../../../../test/app/user-actions';
 import { ImportScreen } from './import-screen';
 
 const preview = {
@@ -15,8 +16,6 @@ const preview = {
   ambiguousDate: '4/7/2031',
   sheets: [],
 };
-
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 
 test('a file is imported with the date order that the user chose', async () => {
   const { api, platform } = await renderScreen(<ImportScreen />, {

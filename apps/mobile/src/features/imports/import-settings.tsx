@@ -1,5 +1,6 @@
-import { CURRENCIES, DEFAULT_CURRENCY } from '@domain-manager/core/money/currency';
+import { DEFAULT_CURRENCY } from '@domain-manager/core/money/currency';
 import type { ReactNode } from 'react';
+import { CURRENCY_OPTIONS } from '@/ui/currency-options';
 import { Select } from '@/ui/select';
 import { TextField } from '@/ui/text-field';
 import type { ImportControlProps } from './import-control-props';
@@ -39,7 +40,7 @@ export function ImportSettings({
         <Select
           label="Currency"
           hint="For amounts that don't name one."
-          options={CURRENCIES.map((value) => ({ value, label: value }))}
+          options={CURRENCY_OPTIONS}
           value={preview.currency ?? DEFAULT_CURRENCY}
           disabled={disabled}
           requiresNetwork

@@ -5,7 +5,6 @@ import {
 import { useMutation } from '@tanstack/react-query';
 import FileUp from 'lucide-react-native/icons/file-up';
 import { useState, type ReactNode } from 'react';
-import { VERBATIM_INPUT_PROPS } from '@/features/transfers/verbatim-input-props';
 import { usePlatform } from '@/platform/platform-context';
 import { getErrorMessage } from '@/query/get-error-message';
 import { Button } from '@/ui/button';
@@ -15,6 +14,7 @@ import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { TextField } from '@/ui/text-field';
+import { VERBATIM_INPUT_PROPS } from '@/ui/verbatim-input-props';
 import { previewImport, type ImportDraft } from './import-requests';
 
 interface SourceStepProps {

@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { Badge } from '@/ui/badge';
 import type { Tone } from '@/ui/tokens';
 
-const tones: Record<InquiryStatus, Tone> = {
+const STATUS_TONES: Record<InquiryStatus, Tone> = {
   new: 'accent',
   replied: 'neutral',
   countered: 'accent',
@@ -18,5 +18,5 @@ const tones: Record<InquiryStatus, Tone> = {
 };
 
 export function InquiryStatusBadge({ status }: { status: InquiryStatus }): ReactNode {
-  return <Badge label={INQUIRY_STATUS_LABELS[status]} tone={tones[status]} />;
+  return <Badge label={INQUIRY_STATUS_LABELS[status]} tone={STATUS_TONES[status]} />;
 }

@@ -10,7 +10,7 @@ import { createStyles } from '@/ui/theme';
 import { radii } from '@/ui/tokens';
 import type { InquiryThread } from './inquiry-queries';
 
-const labels: Record<'buyer' | 'seller' | 'rule', Partial<Record<MessageKind, string>>> = {
+const MESSAGE_LABELS: Record<'buyer' | 'seller' | 'rule', Partial<Record<MessageKind, string>>> = {
   buyer: { text: 'Buyer', offer: 'Buyer offered', checkout: 'Buyer went to checkout' },
   seller: {
     text: 'You',
@@ -41,7 +41,7 @@ export function MessageBubble({ message, currency }: MessageBubbleProps): ReactN
     <View style={[styles.bubble, from === 'seller' && styles.ownBubble]}>
       <Row justify="space-between">
         <Text variant="caption" color="secondary">
-          {labels[automatic ? 'rule' : from][kind]}
+          {MESSAGE_LABELS[automatic ? 'rule' : from][kind]}
           {mailText !== null && ', by e-mail'}
         </Text>
         <Text variant="caption" color="secondary">

@@ -13,21 +13,21 @@ import { ReportCard } from './report-card';
 
 const RISK_DETAILS: Record<
   Insights['risks'][number]['kind'],
-  { title: string; advice: string; tone: Tone }
+  { title: string; hint: string; tone: Tone }
 > = {
   redemption: {
     title: 'About to be released',
-    advice: 'Only a restore can save them',
+    hint: 'Only a restore can save them',
     tone: 'danger',
   },
-  expired: { title: 'Expired', advice: 'Renew them soon to keep them', tone: 'danger' },
+  expired: { title: 'Expired', hint: 'Renew them soon to keep them', tone: 'danger' },
   renewalOverdue: {
     title: 'Auto-renew has not gone through',
-    advice: 'Check your payment card',
+    hint: 'Check your payment card',
     tone: 'danger',
   },
-  expiring: { title: 'Expiring within 30 days', advice: 'Auto-renew is off', tone: 'warning' },
-  unlocked: { title: 'Unlocked', advice: 'They can be transferred away', tone: 'warning' },
+  expiring: { title: 'Expiring within 30 days', hint: 'Auto-renew is off', tone: 'warning' },
+  unlocked: { title: 'Unlocked', hint: 'They can be transferred away', tone: 'warning' },
 };
 
 export function RenewalChartCard({ insights }: { insights: Insights }): ReactNode {
@@ -81,13 +81,13 @@ export function RiskCard({ risks }: Pick<Insights, 'risks'>): ReactNode {
       }
     >
       {risks.map((risk) => {
-        const { title, advice, tone } = RISK_DETAILS[risk.kind];
+        const { title, hint, tone } = RISK_DETAILS[risk.kind];
         return (
           <Column key={risk.kind}>
             <Divider />
             <ListRow
               title={title}
-              subtitle={advice}
+              subtitle={hint}
               trailing={<Badge tone={tone} label={formatCount(risk.domainCount, 'name')} />}
               onPress={() => openDomainList(risk)}
             />

@@ -7,7 +7,7 @@ export type Figure = Insights['total'];
 export type YearReport = Insights['years'][number];
 export type CashFlow = YearReport['quarters'][number];
 
-export function useInsights(portfolioId: string | undefined): UseQueryResult<Insights> {
+export function useInsightsQuery(portfolioId: string | undefined): UseQueryResult<Insights> {
   return useQuery({
     queryKey: ['insights', portfolioId],
     queryFn: ({ signal }) =>

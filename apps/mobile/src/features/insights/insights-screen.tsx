@@ -18,7 +18,7 @@ import { BreakdownCard } from './breakdown-card';
 import { findDefaultReport } from './cash-flow';
 import { CollectionSelect } from './collection-select';
 import { RenewalChartCard, RiskCard } from './holding-cards';
-import { useInsights, type Insights, type YearReport } from './insight-queries';
+import { useInsightsQuery, type Insights, type YearReport } from './insight-queries';
 import { SpendChartCard, YearsCard } from './profit-cards';
 import { RenewalQueueCard } from './queue/renewal-queue-card';
 import { ReportGrid } from './report-card';
@@ -34,7 +34,7 @@ export function InsightsScreen(): ReactNode {
   const { isDesktop } = useTheme();
   const [portfolioId, setPortfolioId] = useState<string>();
   const [reportKey, setReportKey] = useState<string>();
-  const query = useInsights(portfolioId);
+  const query = useInsightsQuery(portfolioId);
   const exportInsights = useCsvExport('insights.csv', (options) =>
     api.get('/v1/exports/insights.csv', { ...options, params: { query: { portfolioId } } }),
   );

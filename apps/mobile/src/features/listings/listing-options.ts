@@ -4,7 +4,6 @@ import {
   SALE_METHODS,
   type SaleMethod,
 } from '@domain-manager/core/listings/listing';
-import { CURRENCIES } from '@domain-manager/core/money/currency';
 
 const METHOD_DESCRIPTIONS: Record<SaleMethod, string> = {
   buy_now: 'Anyone can buy it at your price.',
@@ -17,8 +16,6 @@ export const METHOD_OPTIONS = SALE_METHODS.map((value) => ({
   label: SALE_METHOD_LABELS[value],
   description: METHOD_DESCRIPTIONS[value],
 }));
-
-export const CURRENCY_OPTIONS = CURRENCIES.map((value) => ({ value, label: value }));
 
 export const THEME_OPTIONS = LANDING_THEMES.map((value) => ({
   value,

@@ -7,6 +7,7 @@ import { api } from '@/api/client';
 import { QueryBoundary } from '@/query/query-boundary';
 import { useApiMutation } from '@/query/use-api-mutation';
 import { Chip } from '@/ui/chip';
+import { CURRENCY_OPTIONS } from '@/ui/currency-options';
 import { Field } from '@/ui/field';
 import {
   FormError,
@@ -22,7 +23,7 @@ import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
 import { UnsavedChangesGuard } from '@/ui/unsaved-changes-guard';
 import { LandingPreview } from './landing-preview';
-import { CURRENCY_OPTIONS, METHOD_OPTIONS, THEME_OPTIONS } from './listing-options';
+import { METHOD_OPTIONS, THEME_OPTIONS } from './listing-options';
 import { SALE_DEFAULTS_QUERY_KEY, useSaleDefaultsQuery } from './listing-queries';
 import { PriceRow } from './sale-terms-fields';
 

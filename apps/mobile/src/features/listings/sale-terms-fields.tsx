@@ -6,10 +6,11 @@ import {
 } from '@domain-manager/core/sales/lease-schedule';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { CURRENCY_OPTIONS } from '@/ui/currency-options';
 import { FormMoneyField, FormRadioList, FormSelect } from '@/ui/form/form-fields';
 import type { SchemaForm } from '@/ui/form/use-schema-form';
 import { Row } from '@/ui/layout';
-import { CURRENCY_OPTIONS, METHOD_OPTIONS } from './listing-options';
+import { METHOD_OPTIONS } from './listing-options';
 import type { ListingParams } from './listing-queries';
 
 export type ListingFormValues = ListingParams &

@@ -1,7 +1,6 @@
 import Copy from 'lucide-react-native/icons/copy';
 import type { ReactNode } from 'react';
-import { usePlatform } from '@/platform/platform-context';
-import { useApiMutation } from '@/query/use-api-mutation';
+import { useCopyText } from '@/query/use-copy-text';
 import { IconButton } from '@/ui/icon-button';
 import { Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
@@ -17,17 +16,13 @@ interface SecretValueProps {
 /** Shows a code or key for copying. */
 export function SecretValue({ name, value }: SecretValueProps): ReactNode {
   const styles = useStyles();
-  const { clipboard } = usePlatform();
-  const copyValue = useApiMutation({
-    mutationFn: () => clipboard.copyText(value),
-    successMessage: `Copied the ${name}`,
-  });
+  const copyValue = useCopyText(`Copied the ${name}`);
   return (
     <Row style={styles.box}>
       <Text selectable variant="mono" testID="secret-value" style={styles.value}>
         {value}
       </Text>
-      <IconButton icon={Copy} label={`Copy ${name}`} onPress={() => copyValue.mutate()} />
+      <IconButton icon={Copy} label={`Copy ${name}`} onPress={() => copyValue(value)} />
     </Row>
   );
 }

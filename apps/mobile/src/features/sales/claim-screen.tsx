@@ -73,7 +73,7 @@ function ResendAction({ token }: { token: string }): ReactNode {
   );
 }
 
-const descriptions = {
+const STATUS_DESCRIPTIONS = {
   open: 'Put it into an account to use it for a website or e-mail.',
   expired: 'This link has expired, but the name is still kept for you.',
   claimed: 'This name has already been claimed.',
@@ -102,7 +102,7 @@ export function ClaimScreen(): ReactNode {
   return (
     <AuthFrame
       title={`Claim ${claim ? toDisplayName(claim.name) : 'your name'}`}
-      description={claim && descriptions[claim.status]}
+      description={claim && STATUS_DESCRIPTIONS[claim.status]}
     >
       <QueryBoundary query={query}>
         {({ status, leased }) => (

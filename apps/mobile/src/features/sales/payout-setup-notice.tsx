@@ -1,9 +1,9 @@
-import { COUNTRY_NAMES } from '@domain-manager/core/contacts/countries';
 import { payoutAccountSchema } from '@domain-manager/core/sales/payout-account-schema';
 import { useMutation } from '@tanstack/react-query';
 import Landmark from 'lucide-react-native/icons/landmark';
 import { useEffect, useState, type ReactNode } from 'react';
 import { api } from '@/api/client';
+import { COUNTRY_OPTIONS } from '@/features/contacts/country-options';
 import { useIsOffline } from '@/query/connectivity';
 import { Button } from '@/ui/button';
 import { FormSelect } from '@/ui/form/form-fields';
@@ -11,8 +11,6 @@ import { FormSheet } from '@/ui/form/form-sheet';
 import { useSchemaForm } from '@/ui/form/use-schema-form';
 import { Notice } from '@/ui/notice';
 import { usePayoutOnboarding } from './sale-queries';
-
-const countryOptions = [...COUNTRY_NAMES].map(([value, label]) => ({ value, label }));
 
 interface CountrySheetProps {
   onSubmit: (account: { countryCode: string }) => Promise<void>;
@@ -33,7 +31,7 @@ function CountrySheet({ onSubmit, onClose }: CountrySheetProps): ReactNode {
         label="Country of your bank account"
         placeholder="Choose a country"
         hint="You can't change it later. Our payment provider asks for your identity and bank details next."
-        options={countryOptions}
+        options={COUNTRY_OPTIONS}
       />
     </FormSheet>
   );

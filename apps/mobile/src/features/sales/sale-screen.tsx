@@ -22,7 +22,7 @@ import { useSaleQuery, type SaleDetail } from './sale-queries';
 import { PayoutStatusBadge, SaleStatusBadge } from './status-badges';
 import { TransferDeliveryNotice } from './transfer-delivery-notice';
 
-const statusMessages: Partial<Record<SaleStatus, string>> = {
+const STATUS_MESSAGES: Partial<Record<SaleStatus, string>> = {
   refunded: 'The buyer was refunded, and the name went back to you if the buyer still had it.',
   charged_back: "The buyer's bank reversed a payment, so its payout is reversed too.",
   defaulted: 'The buyer stopped paying. The name went back to you, and you keep what was paid.',
@@ -32,7 +32,7 @@ const statusMessages: Partial<Record<SaleStatus, string>> = {
 function SaleDetails({ sale }: { sale: SaleDetail }): ReactNode {
   const { id, status, priceMinor, feeMinor, currency, claimedAt, payouts, transferPriceMinor } =
     sale;
-  const statusMessage = statusMessages[status];
+  const statusMessage = STATUS_MESSAGES[status];
   return (
     <>
       {sale.disputed && (

@@ -4,14 +4,14 @@ import type { ReactNode } from 'react';
 import { Badge } from '@/ui/badge';
 import type { Tone } from '@/ui/tokens';
 
-const saleTones: Partial<Record<SaleStatus, Tone>> = {
+const SALE_TONES: Partial<Record<SaleStatus, Tone>> = {
   paid: 'accent',
   leasing: 'accent',
   completed: 'success',
   charged_back: 'danger',
 };
 
-const payoutTones: Partial<Record<PayoutStatus, Tone>> = {
+const PAYOUT_TONES: Partial<Record<PayoutStatus, Tone>> = {
   awaiting_account: 'warning',
   frozen: 'danger',
   sending: 'accent',
@@ -25,9 +25,9 @@ export function SaleStatusBadge({
   sale: { status: SaleStatus; disputed: boolean };
 }): ReactNode {
   if (sale.disputed) return <Badge label="Disputed" tone="danger" />;
-  return <Badge label={SALE_STATUS_LABELS[sale.status]} tone={saleTones[sale.status]} />;
+  return <Badge label={SALE_STATUS_LABELS[sale.status]} tone={SALE_TONES[sale.status]} />;
 }
 
 export function PayoutStatusBadge({ status }: { status: PayoutStatus }): ReactNode {
-  return <Badge label={PAYOUT_STATUS_LABELS[status]} tone={payoutTones[status]} />;
+  return <Badge label={PAYOUT_STATUS_LABELS[status]} tone={PAYOUT_TONES[status]} />;
 }

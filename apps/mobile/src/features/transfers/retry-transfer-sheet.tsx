@@ -7,7 +7,7 @@ import { FormTextField } from '@/ui/form/form-fields';
 import { FormSheet } from '@/ui/form/form-sheet';
 import { useSchemaForm } from '@/ui/form/use-schema-form';
 import { Notice } from '@/ui/notice';
-import { VERBATIM_INPUT_PROPS } from './verbatim-input-props';
+import { VERBATIM_INPUT_PROPS } from '@/ui/verbatim-input-props';
 import { describeTransfer, getTransferBadge } from './describe-transfer';
 import { useCreateTransfers, type Transfer } from './transfer-queries';
 

@@ -1,12 +1,11 @@
 import { renderScreen } from '@test/app/render-screen';
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+import { enterText, pressButton } from '../../../../../test/app/user-actions';
 import { CreatePushScreen } from './pushes/create-push-screen';
 import { usePushRequest } from './pushes/open-push';
 import { TransferInScreen } from './transfer-in/transfer-in-screen';
 import { TransfersScreen } from './transfers-screen';
 
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
-const enterText = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
 const createPage = (items) => ({ items, totalCount: items.length, nextCursor: null });
 
 test('Transfer in validates, previews and submits the auth code unchanged', async () => {

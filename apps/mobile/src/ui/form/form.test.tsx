@@ -1,9 +1,10 @@
 import { renderScreen } from '@test/app/render-screen';
 import { createProblemResponse } from '@test/app/stub-api';
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo, Modal, Platform } from 'react-native';
 import { z } from 'zod';
 import { api } from '@/api/client';
+import { enterText, pressButton } from '../../../../../test/app/user-actions';
 import { FormMoneyField, FormTextField } from './form-fields';
 import { FormSheet } from './form-sheet';
 import { useSchemaForm } from './use-schema-form';
@@ -26,9 +27,6 @@ function ExampleSheet({ onClose = () => {} }) {
     </FormSheet>
   );
 }
-
-const pressButton = (name) => userEvent.press(screen.getByRole('button', { name }));
-const enterText = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
 
 test('validates on submit, revalidates on change and submits the parsed output', async () => {
   const { api } = await renderScreen(<ExampleSheet />, { api: { 'POST /v1/examples': {} } });

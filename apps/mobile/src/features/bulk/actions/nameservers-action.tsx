@@ -8,7 +8,7 @@ import Server from 'lucide-react-native/icons/server';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 import { NameserverFields, trimNameservers } from '@/features/domain-detail/nameserver-fields';
-import { useNameserverSets } from '@/features/domain-detail/nameserver-set-queries';
+import { useNameserverSetsQuery } from '@/features/domain-detail/nameserver-set-queries';
 import { ErrorBanner } from '@/query/query-boundary';
 import { Chip } from '@/ui/chip';
 import { useSchemaForm } from '@/ui/form/use-schema-form';
@@ -20,7 +20,7 @@ const schema = z.object({ nameservers: nameserversSchema });
 type Params = z.output<typeof schema>;
 
 function NameserversForm({ initialParams, onSubmit }: BulkActionFormProps<Params>): ReactNode {
-  const setsQuery = useNameserverSets();
+  const setsQuery = useNameserverSetsQuery();
   const form = useSchemaForm({
     schema,
     defaultValues: initialParams ?? { nameservers: ['', ''] },

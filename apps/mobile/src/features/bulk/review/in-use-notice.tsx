@@ -9,7 +9,7 @@ import { Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
 import { createStyles } from '@/ui/theme';
 import { SeeAllButton } from '../item-preview';
-import { usePlanItems, type Inclusion, type Plan, type PlanItem } from './plan-queries';
+import { usePlanItemsQuery, type Inclusion, type Plan, type PlanItem } from './plan-queries';
 
 const VISIBLE_ITEM_COUNT = 3;
 
@@ -37,7 +37,7 @@ function IncludeAllCheckbox({
 export function InUseNotice(props: InclusionProps): ReactNode {
   const { plan, inclusion, onChange } = props;
   const styles = useStyles();
-  const query = usePlanItems(plan.id, 'in_use');
+  const query = usePlanItemsQuery(plan.id, 'in_use');
   const includedNames = inclusion === 'all' ? [] : inclusion;
 
   function renderCheckbox({ name, usage }: PlanItem): ReactElement {

@@ -23,7 +23,7 @@ export function createPlan(
   });
 }
 
-export function usePlanItems(id: string, category: PlanCategory): PagedQuery<PlanItem> {
+export function usePlanItemsQuery(id: string, category: PlanCategory): PagedQuery<PlanItem> {
   return usePagedQuery({
     queryKey: ['bulk-plans', id, category],
     async fetchPage(cursor, signal) {

@@ -16,7 +16,7 @@ import { InUseNotice, UncheckedNotice } from './in-use-notice';
 import { PlanItemRow } from './plan-item-row';
 import {
   useConfirmPlan,
-  usePlanItems,
+  usePlanItemsQuery,
   type Inclusion,
   type Plan,
   type PlanCategory,
@@ -37,7 +37,7 @@ function PlanItems({
   category,
   title,
 }: PlanProps & { category: PlanCategory; title: string }): ReactNode {
-  const query = usePlanItems(plan.id, category);
+  const query = usePlanItemsQuery(plan.id, category);
   return (
     <ItemPreview
       title={title}

@@ -13,7 +13,7 @@ import { areFiltersEqual } from '../list/list-params';
 import { useListActions, useListState } from '../list/list-store';
 import { ActiveFilterChips, SuggestedFilterChips } from './filter-chips';
 import { FilterSheet } from './filter-sheet';
-import { useSavedFilters } from './saved-filter-queries';
+import { useSavedFiltersQuery } from './saved-filter-queries';
 
 const SavedFiltersSheet = deferComponent('SavedFiltersSheet');
 
@@ -25,7 +25,7 @@ export function FilterBar({ rows }: { rows: readonly DomainRow[] | undefined }):
   const { isDesktop } = useTheme();
   const { updateFilter, updateView } = useListActions();
   const [openSheet, setOpenSheet] = useState<'filters' | 'saved-filters'>();
-  const savedFilters = useSavedFilters().data;
+  const savedFilters = useSavedFiltersQuery().data;
   const fields = useListState(
     useShallow((state) => ({ ...state.filter, nameContains: undefined })),
   );

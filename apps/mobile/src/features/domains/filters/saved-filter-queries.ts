@@ -4,7 +4,7 @@ import { api } from '@/api/client';
 
 export type SavedFilter = ApiResponse<'get', '/v1/saved-filters'>['items'][number];
 
-export function useSavedFilters(): UseQueryResult<SavedFilter[]> {
+export function useSavedFiltersQuery(): UseQueryResult<SavedFilter[]> {
   return useQuery({
     queryKey: ['saved-filters'],
     queryFn: async ({ signal }) => (await api.get('/v1/saved-filters', { signal })).items,

@@ -13,13 +13,13 @@ import { IconButton } from '@/ui/icon-button';
 import { ListRow } from '@/ui/list-row';
 import { Section } from '@/ui/section';
 import { useListState } from '../list/list-store';
-import { useSavedFilters } from './saved-filter-queries';
+import { useSavedFiltersQuery } from './saved-filter-queries';
 
 /** Saves the list's current filter and sort under a name, and deletes saved ones. */
 export function SavedFiltersSheet({ onClose }: { onClose: () => void }): ReactNode {
   const filter = useListState((state) => state.filter);
   const sort = useListState((state) => state.sort);
-  const query = useSavedFilters();
+  const query = useSavedFiltersQuery();
   const saveFilter = useApiMutation({
     mutationFn: (body: z.output<typeof savedFilterSchema>) =>
       api.post('/v1/saved-filters', { body }),

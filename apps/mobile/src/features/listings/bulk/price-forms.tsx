@@ -13,9 +13,9 @@ import type { ReactNode } from 'react';
 import type { z } from 'zod';
 import { ActionForm } from '@/features/bulk/action-form';
 import type { BulkActionFormProps } from '@/features/bulk/bulk-action';
+import { CURRENCY_OPTIONS } from '@/ui/currency-options';
 import { FormMoneyField, FormRadioList, FormSelect, FormTextField } from '@/ui/form/form-fields';
 import { useSchemaForm } from '@/ui/form/use-schema-form';
-import { CURRENCY_OPTIONS } from '../listing-options';
 import { useSaleDefaultsQuery } from '../listing-queries';
 import { PriceRow } from '../sale-terms-fields';
 

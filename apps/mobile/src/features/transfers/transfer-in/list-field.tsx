@@ -9,7 +9,7 @@ import { FormTextField } from '@/ui/form/form-fields';
 import type { SchemaForm } from '@/ui/form/use-schema-form';
 import { Row } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
-import { VERBATIM_INPUT_PROPS } from '../verbatim-input-props';
+import { VERBATIM_INPUT_PROPS } from '@/ui/verbatim-input-props';
 
 export interface ListValues {
   text: string;

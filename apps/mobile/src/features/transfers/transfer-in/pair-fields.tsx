@@ -6,7 +6,7 @@ import { Card } from '@/ui/card';
 import { FormTextField } from '@/ui/form/form-fields';
 import type { SchemaForm } from '@/ui/form/use-schema-form';
 import { Row } from '@/ui/layout';
-import { VERBATIM_INPUT_PROPS } from '../verbatim-input-props';
+import { VERBATIM_INPUT_PROPS } from '@/ui/verbatim-input-props';
 
 export function PairFields({ form }: { form: SchemaForm<{ items: TransferPair[] }> }): ReactNode {
   const { items } = form.values;
