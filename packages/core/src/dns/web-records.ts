@@ -48,5 +48,6 @@ export function planManagedRecords(
 
 /** Returns the domain whose forward or landing page answers requests for `hostname`. */
 export function getWebDomainName(hostname: string): string {
-  return hostname.toLowerCase().replace(/^www\.(?=[^.]+\.[^.])|\.$/g, '');
+  const name = hostname.toLowerCase().replace(/^www\.(?=[^.]+\.[^.])/, '');
+  return name.endsWith('.') ? name.slice(0, -1) : name;
 }

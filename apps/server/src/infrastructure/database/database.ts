@@ -21,6 +21,11 @@ export interface Database {
   runAsUser<Result>(userId: string, callback: TransactionCallback<Result>): Promise<Result>;
   /** Runs a transaction that sees every row: for sign-in, tasks and public pages. */
   runAsSystem<Result>(callback: TransactionCallback<Result>): Promise<Result>;
+  /**
+   * Runs `statement` in the scope of `userId` with one round trip, where `runAsUser` takes three.
+   * It cannot have bound parameters, and column names are not converted.
+   */
+  queryAsUser<Row extends pg.QueryResultRow>(userId: string, statement: string): Promise<Row[]>;
   /** Unscoped connections, for libraries that manage their own tables. */
   pool: pg.Pool;
 }
@@ -31,11 +36,11 @@ const MAX_ATTEMPT_COUNT = 3;
 type Scope = 'user' | 'system';
 
 /**
- * Opens and scopes a transaction in one round trip, which rules out bound parameters.
+ * The statements share a round trip with others, which rules out bound parameters.
  * Policies never apply to a superuser, so such a connection switches role.
  */
-function createBeginStatement(scope: Scope, userId: string): string {
-  return `BEGIN; SET LOCAL app.scope = '${scope}'; SET LOCAL app.user_id = ${pg.escapeLiteral(userId)};
+function createScopeStatements(scope: Scope, userId: string): string {
+  return `SET LOCAL app.scope = '${scope}'; SET LOCAL app.user_id = ${pg.escapeLiteral(userId)};
     SELECT set_config('role', '${RESTRICTED_ROLE}', true) WHERE NOT row_security_active('outgoing_mail')`;
 }
 
@@ -47,7 +52,12 @@ async function runTransaction<Result>(
   try {
     await connection.executeQuery(CompiledQuery.raw(beginStatement));
     const result = await callback(connection);
-    await connection.executeQuery(CompiledQuery.raw('COMMIT'));
+    const { rows } = await connection.executeQuery<{ command: string }>(
+      CompiledQuery.raw('COMMIT'),
+    );
+    // After a failed statement, PostgreSQL answers COMMIT with ROLLBACK and no error.
+    if (rows[0]?.command === 'ROLLBACK')
+      throw new Error('The transaction was rolled back because callback caught a database error');
     return result;
   } catch (error) {
     await connection.executeQuery(CompiledQuery.raw('ROLLBACK'));
@@ -67,7 +77,7 @@ export function createDatabase(configuration: Configuration, logger: Logger): Da
     userId: string,
     callback: TransactionCallback<Result>,
   ): Promise<Result> {
-    const beginStatement = createBeginStatement(scope, userId);
+    const beginStatement = `BEGIN; ${createScopeStatements(scope, userId)}`;
     for (let attemptCount = 1; ; attemptCount++) {
       try {
         return await kysely
@@ -84,6 +94,11 @@ export function createDatabase(configuration: Configuration, logger: Logger): Da
     pool,
     runAsUser: (userId, callback) => runInScope('user', userId, callback),
     runAsSystem: (callback) => runInScope('system', '', callback),
+    async queryAsUser(userId, statement) {
+      // The statements of one query string form one transaction, and each has a result.
+      const results = await pool.query(`${createScopeStatements('user', userId)}; ${statement}`);
+      return [results].flat().at(-1)?.rows ?? [];
+    },
   };
 }
 

@@ -46,7 +46,13 @@ export async function createApi(context: Context): Promise<Api> {
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
     maxAge: 7200,
   });
-  await api.register(compress, { threshold: 8192, globalDecompression: false });
+  // Up to `syncThreshold`, a zlib stream costs more than the compression itself.
+  await api.register(compress, {
+    threshold: 8192,
+    syncThreshold: 65_536,
+    zlibOptions: { level: 3 },
+    globalDecompression: false,
+  });
   await api.register(websocket, { options: { maxPayload: 8192 } });
   refuseWritesDuringHold(api, context);
   refuseUnstorableText(api);

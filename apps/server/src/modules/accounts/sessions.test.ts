@@ -187,6 +187,7 @@ describe('refresh tokens', () => {
 
   test('access tokens and idle sessions expire', async () => {
     const session = await signIn(server, await server.createAccount());
+    expect(await getSessionStatus(session)).toBe(200);
     await server.advanceClock({ minutes: 31 });
     expect(await getSessionStatus(session)).toBe(401);
     const refreshed = await postAuth('refresh', session.body);

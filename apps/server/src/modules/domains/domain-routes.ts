@@ -11,7 +11,7 @@ import type { Context } from '../../infrastructure/context';
 import type { Api } from '../../infrastructure/http/api';
 import { createPageSchema, pageQuerySchema } from '../../infrastructure/http/pagination';
 import { CHANGE_ROUTE_CONFIG } from './changes/authorize-changes';
-import { domainDetailSchema, domainSummarySchema } from './domain-schemas';
+import { domainDetailSchema, domainListItemSchema, domainSummarySchema } from './domain-schemas';
 import { getDomainDetail } from './get-domain-detail';
 import { listDomains } from './list-domains';
 import { historyEntrySchema, listHistory } from './list-history';
@@ -50,7 +50,7 @@ export function registerDomainRoutes(api: Api, context: Context): void {
           ...pageQuerySchema.shape,
           sort: domainSortSchema.default('name'),
         }),
-        response: { 200: createPageSchema(domainSummarySchema) },
+        response: { 200: createPageSchema(domainListItemSchema) },
       },
     },
     ({ userId, query }) =>

@@ -24,7 +24,14 @@ export const domainSummarySchema = z.object({
   registrar: z.string().nullable().describe('Null for a name that is registered here.'),
 });
 
-export type DomainSummary = z.output<typeof domainSummarySchema>;
+/** PostgreSQL formats a list's timestamps: as Dates they would double the cost of its rows. */
+export const domainListItemSchema = domainSummarySchema.extend({
+  registeredAt: z.iso.datetime().nullable(),
+  expiresAt: z.iso.datetime().nullable(),
+  updatedAt: z.iso.datetime(),
+});
+
+export type DomainListItem = z.output<typeof domainListItemSchema>;
 
 const restrictionSchema = z.string().nullable();
 

@@ -15,10 +15,17 @@ import {
   type PageQuery,
 } from '../../infrastructure/http/pagination';
 import { GROUPS, PORTFOLIOS } from './collection-kinds';
-import { domainSummarySchema, type DomainSummary } from './domain-schemas';
+import { domainListItemSchema, type DomainListItem } from './domain-schemas';
 import { selectMatchingDomains } from './select-matching-domains';
 
-const SUMMARY_COLUMNS = sql.raw(Object.keys(domainSummarySchema.shape).map(snakeCase).join());
+function selectItemColumn(field: string): string {
+  const column = snakeCase(field);
+  return field.endsWith('At')
+    ? `to_char(${column} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') AS ${column}`
+    : column;
+}
+
+const ITEM_COLUMNS = sql.raw(Object.keys(domainListItemSchema.shape).map(selectItemColumn).join());
 
 const SORT_KEY_SCHEMAS: Record<DomainSortField, z.ZodType> = {
   name: z.string(),
@@ -57,7 +64,7 @@ export async function listDomains(
   transaction: Transaction,
   userId: string,
   { sort, limit, cursor, ...filter }: DomainFilter & PageQuery & { sort: DomainSort },
-): Promise<Page<DomainSummary>> {
+): Promise<Page<DomainListItem>> {
   const { field, descending } = parseDomainSort(sort);
   const direction = descending ? sql`DESC` : sql`ASC`;
   const order =
@@ -70,7 +77,7 @@ export async function listDomains(
   const isIndexRange = field === 'name' && toFilterConditions(filter).length === 1;
 
   // The outer join yields the count even when the page is empty.
-  const { rows } = await sql<DomainSummary & { sortKey: unknown; totalCount: number }>`
+  const { rows } = await sql<DomainListItem & { sortKey: unknown; totalCount: number }>`
     WITH matches AS ${isIndexRange ? sql`NOT` : sql``} MATERIALIZED ${matches},
     page AS (
       SELECT * FROM matches WHERE ${cursor ? createCursorCondition(sort, cursor) : true}
@@ -78,7 +85,7 @@ export async function listDomains(
     SELECT * FROM (SELECT count(*) AS total_count FROM matches) AS total
     LEFT JOIN (
       SELECT sort_key, domain.* FROM page, LATERAL (
-        SELECT ${SUMMARY_COLUMNS} FROM domains
+        SELECT ${ITEM_COLUMNS} FROM domains
         WHERE user_id = ${userId} AND name = page.name AND NOT hidden LIMIT 1) AS domain
     ) AS items ON true
     ORDER BY ${order}

@@ -22,7 +22,10 @@ function compileCondition(condition: FilterCondition): RawBuilder<boolean> {
     case 'isNull':
       return value ? sql`${column} IS NULL` : sql`${column} IS NOT NULL`;
     case 'oneOf':
-      return sql`${column} = ANY(${value}::text[])`;
+      // PostgreSQL 15 omits `= ANY` from the index condition when the value is frequent, as .com is.
+      return value.length === 1
+        ? sql`${column} = ${value[0]}`
+        : sql`${column} = ANY(${value}::text[])`;
     case 'atLeast':
       return sql`${column} >= ${value}`;
     case 'atMost':

@@ -13,6 +13,7 @@ import { createViewCounter } from './view-counter';
 
 /** Browsers and scanners request files such as /favicon.ico and /wp-login.php by themselves. */
 const FILE_PATH = /^[^?]*\.(?!html?(?:\?|$))\w+(?:\?|$)/;
+const ACCEPTS_GZIP = /\bgzip\b(?!\s*;\s*q=0(?!\.\d*[1-9]))/;
 
 const askQuerySchema = z.object({
   domain: z
@@ -21,41 +22,50 @@ const askQuerySchema = z.object({
     .regex(/^[\w.-]+$/),
 });
 
-async function sendLandingPage(
+/** Calls `consumeValue` synchronously unless `value` is a promise, so that a cache hit does not wait. */
+function continueWithValue<Value, Result>(
+  value: Value | Promise<Value>,
+  consumeValue: (value: Value) => Result | Promise<Result>,
+): Result | Promise<Result> {
+  return value instanceof Promise ? value.then(consumeValue) : consumeValue(value);
+}
+
+/** Sends the notice `fallbackNotice` if `name` has no public listing. */
+function sendLandingPage(
   context: Context,
   name: string,
   request: IncomingMessage,
   response: ServerResponse,
-): Promise<boolean> {
+  fallbackNotice: 'noWebsite' | 'notForSale',
+): Promise<void> | void {
   const { gzipPages, identityPages } = context.getService(createPageCaches);
-  const acceptsGzip = /\bgzip\b(?!\s*;\s*q=0(?!\.\d*[1-9]))/.test(
-    request.headers['accept-encoding'] ?? '',
-  );
-  const page = await (acceptsGzip ? gzipPages : identityPages).getValue(name);
-  if (!page) return false;
-  if (request.method === 'GET') {
-    context.getService(createViewCounter).countView(page.listingId, request.headers['user-agent']);
-  }
-  response.writeHead(200, page.headers).end(page.body);
-  return true;
+  const { headers, method } = request;
+  const pages = ACCEPTS_GZIP.test(headers['accept-encoding'] ?? '') ? gzipPages : identityPages;
+  return continueWithValue(pages.getValue(name), (page) => {
+    if (!page) return sendNoticePage(response, fallbackNotice);
+    response.writeHead(200, page.headers).end(page.body);
+    if (method === 'GET')
+      context.getService(createViewCounter).countView(page.listingId, headers['user-agent']);
+  });
 }
 
 /** Answers with the domain's forward or, if it has none, its landing page. */
-export async function handleCustomerRequest(
+export function handleCustomerRequest(
   context: Context,
   hostname: string,
   request: IncomingMessage,
   response: ServerResponse,
-): Promise<void> {
+): Promise<void> | void {
   if (hostname.length > MAX_DNS_NAME_LENGTH) return sendNoticePage(response, 'noWebsite');
   const name = getWebDomainName(hostname);
-  const forwarding = await context.getService(createPageCaches).forwardings.getValue(name);
-  if (forwarding) return sendForward(name, forwarding, request, response);
-
-  const { method, url = '/' } = request;
-  const isPageRequest = (method === 'GET' || method === 'HEAD') && !FILE_PATH.test(url);
-  const isSent = isPageRequest && (await sendLandingPage(context, name, request, response));
-  if (!isSent) sendNoticePage(response, 'noWebsite');
+  const { forwardings } = context.getService(createPageCaches);
+  return continueWithValue(forwardings.getValue(name), (forwarding) => {
+    if (forwarding) return sendForward(name, forwarding, request, response);
+    const { method, url = '/' } = request;
+    return (method === 'GET' || method === 'HEAD') && !FILE_PATH.test(url)
+      ? sendLandingPage(context, name, request, response, 'noWebsite')
+      : sendNoticePage(response, 'noWebsite');
+  });
 }
 
 export function registerPublicPageRoutes(api: Api, context: Context): void {
@@ -73,9 +83,9 @@ export function registerPublicPageRoutes(api: Api, context: Context): void {
     },
     async (request, reply) => {
       const result = normalizeNameSyntax(request.params.name);
-      const isSent =
-        result.ok && (await sendLandingPage(context, result.name, request.raw, reply.raw));
-      if (!isSent) sendNoticePage(reply.raw, 'notForSale');
+      if (result.ok)
+        await sendLandingPage(context, result.name, request.raw, reply.raw, 'notForSale');
+      else sendNoticePage(reply.raw, 'notForSale');
       reply.hijack();
     },
   );

@@ -1,5 +1,7 @@
 import { addSeconds, fromUnixTime, getUnixTime, subMinutes } from 'date-fns';
 import { jwtVerify, SignJWT } from 'jose';
+import { LRUCache } from 'lru-cache';
+import { escapeLiteral } from 'pg';
 import type { Context } from '../../../infrastructure/context';
 import { deriveKey } from '../derived-keys';
 import { createInvalidTokenError } from '../errors';
@@ -14,6 +16,18 @@ export interface SessionGrant {
   sessionId: string;
   authenticatedAt: Date;
 }
+
+interface AccessTokenClaims {
+  sub: string;
+  sid: string;
+  auth_time: number;
+  exp: number;
+}
+
+type ActiveSession = Pick<
+  SessionPrincipal,
+  'email' | 'isEmailVerified' | 'deviceId' | 'deviceName'
+>;
 
 function importSigningKey(context: Context): Promise<CryptoKey> {
   const key = deriveKey(context, 'access-token');
@@ -30,24 +44,53 @@ export async function signAccessToken(context: Context, grant: SessionGrant): Pr
     .sign(await context.getService(importSigningKey));
 }
 
-async function verifyAccessToken(context: Context, accessToken: string): Promise<SessionGrant> {
-  const { payload } = await jwtVerify<{ sub: string; sid: string; auth_time: number }>(
+/** Holds the claims of verified tokens, because each verification waits for the thread pool. */
+function createClaimsCache(): LRUCache<string, AccessTokenClaims> {
+  return new LRUCache({ max: 5000 });
+}
+
+async function verifyAccessToken(
+  context: Context,
+  accessToken: string,
+): Promise<AccessTokenClaims> {
+  const now = context.clock.now();
+  const claimsByToken = context.getService(createClaimsCache);
+  const cachedClaims = claimsByToken.get(accessToken);
+  if (cachedClaims && cachedClaims.exp > getUnixTime(now)) return cachedClaims;
+
+  const { payload } = await jwtVerify<AccessTokenClaims>(
     accessToken,
     await context.getService(importSigningKey),
     {
       algorithms: [HEADER.alg],
       typ: HEADER.typ,
       audience: context.configuration.publicUrl,
-      currentDate: context.clock.now(),
+      currentDate: now,
     },
   ).catch(() => {
     throw createInvalidTokenError();
   });
-  return {
-    userId: payload.sub,
-    sessionId: payload.sid,
-    authenticatedAt: fromUnixTime(payload.auth_time),
-  };
+  claimsByToken.set(accessToken, payload);
+  return payload;
+}
+
+async function findActiveSession(
+  { database }: Context,
+  userId: string,
+  sessionId: string,
+  now: Date,
+): Promise<ActiveSession | undefined> {
+  const [session] = await database.queryAsUser<ActiveSession>(
+    userId,
+    `SELECT email, email_verified_at IS NOT NULL AS "isEmailVerified",
+       device_id AS "deviceId", devices.name AS "deviceName"
+     FROM sessions
+     JOIN users ON users.id = sessions.user_id
+     JOIN devices ON devices.user_id = sessions.user_id AND devices.id = device_id
+     WHERE sessions.user_id = ${escapeLiteral(userId)} AND sessions.id = ${escapeLiteral(sessionId)}
+       AND expires_at > ${escapeLiteral(now.toISOString())} AND suspended_at IS NULL`,
+  );
+  return session;
 }
 
 /** Reads the session on every call, so that a revocation takes effect at once in all processes. */
@@ -55,32 +98,19 @@ export async function authenticateAccessToken(
   context: Context,
   accessToken: string,
 ): Promise<SessionPrincipal> {
-  const { userId, sessionId, authenticatedAt } = await verifyAccessToken(context, accessToken);
+  const claims = await verifyAccessToken(context, accessToken);
+  const { sub: userId, sid: sessionId } = claims;
+  const authenticatedAt = fromUnixTime(claims.auth_time);
   const now = context.clock.now();
-  const session = await context.database.runAsUser(userId, (transaction) =>
-    transaction
-      .selectFrom('sessions')
-      .innerJoin('users', 'users.id', 'sessions.userId')
-      .innerJoin('devices', (join) =>
-        join.onRef('devices.userId', '=', 'sessions.userId').onRef('devices.id', '=', 'deviceId'),
-      )
-      .select(['email', 'emailVerifiedAt', 'deviceId', 'devices.name as deviceName'])
-      .where('sessions.userId', '=', userId)
-      .where('sessions.id', '=', sessionId)
-      .where('expiresAt', '>', now)
-      .where('suspendedAt', 'is', null)
-      .executeTakeFirst(),
-  );
+  const session = await findActiveSession(context, userId, sessionId, now);
   if (!session) throw createInvalidTokenError();
 
-  const { emailVerifiedAt, ...identity } = session;
   const { recentAuthenticationMinutes } = context.getSettings(accountSettings);
   return {
-    ...identity,
+    ...session,
     kind: 'session',
     userId,
     sessionId,
-    isEmailVerified: emailVerifiedAt !== null,
     isRecentlyAuthenticated: authenticatedAt > subMinutes(now, recentAuthenticationMinutes),
   };
 }
