@@ -12,7 +12,7 @@ import type { Inquiry, InquiryMessage } from './inquiry-rows';
 export type NewMessage = Pick<InquiryMessage, 'sender'> &
   Partial<Pick<InquiryMessage, 'kind' | 'body' | 'priceMinor' | 'automatic' | 'mailText'>>;
 
-interface InquiryChange {
+export interface InquiryChange {
   event: InquiryEvent;
   message: NewMessage;
   fields?: Partial<Pick<Inquiry, 'unread' | 'offerMinor' | 'counterMinor' | 'counterExpiresAt'>>;

@@ -5,12 +5,14 @@ import type { MailContent } from '../../infrastructure/mail/render-mail';
 import { getReplyAddress, getThreadUrl } from './buyer-links';
 import type { Inquiry } from './inquiry-rows';
 
+export type BuyerMail = Omit<MailContent, 'to' | 'replyTo'>;
+
 /** Sends negotiation mail, unless the buyer has turned it off. Blank paragraphs are omitted. */
 export async function mailBuyer(
   context: Context,
   transaction: Transaction,
   inquiry: Inquiry,
-  { subject, paragraphs, action }: Omit<MailContent, 'to' | 'replyTo'>,
+  { subject, paragraphs, action }: BuyerMail,
 ): Promise<void> {
   if (inquiry.buyerUnsubscribed) return;
   const replyTo = getReplyAddress(context, inquiry);

@@ -4,7 +4,7 @@ import { toDisplayName } from '@domain-manager/core/names/display-name';
 import type { Context } from '../../infrastructure/context';
 import type { Transaction } from '../../infrastructure/database/database';
 import { formatUtcTime } from '../accounts/format-utc-time';
-import { applyInquiryEvent } from './apply-inquiry-event';
+import { applyInquiryEvent, type InquiryChange } from './apply-inquiry-event';
 import { getCheckoutUrl } from './buyer-links';
 import {
   assertPayableAmount,
@@ -15,7 +15,7 @@ import {
 } from './checkout-links';
 import type { Inquiry } from './inquiry-rows';
 import { findSaleRestriction, getListing, throwIfRefused } from './listing-rows';
-import { mailBuyer } from './mail-buyer';
+import { mailBuyer, type BuyerMail } from './mail-buyer';
 
 // Each function takes a locked inquiry.
 
@@ -28,6 +28,18 @@ async function requireSellableListing(
 ): Promise<void> {
   const listing = await getListing(transaction, inquiry.listingId);
   throwIfRefused(await findSaleRestriction(context, transaction, listing));
+}
+
+/** Records `change`, which replaces any open checkout link, and mails the buyer. */
+async function supersedeCheckout(
+  context: Context,
+  transaction: Transaction,
+  inquiry: Inquiry,
+  { mail, ...change }: InquiryChange & { mail: BuyerMail },
+): Promise<void> {
+  await applyInquiryEvent(context, transaction, inquiry, change);
+  await revokeOpenLink(transaction, inquiry.id);
+  await mailBuyer(context, transaction, inquiry, mail);
 }
 
 export async function sendReply(
@@ -55,7 +67,8 @@ export async function sendCounter(
   await requireSellableListing(context, transaction, inquiry);
   assertPayableAmount(context, amountMinor, inquiry.currency);
   const counterExpiresAt = getProposalExpiry(context);
-  await applyInquiryEvent(context, transaction, inquiry, {
+  const price = formatAskingPrice(amountMinor, inquiry.currency);
+  await supersedeCheckout(context, transaction, inquiry, {
     event: 'counter',
     message: {
       sender: 'seller',
@@ -65,15 +78,13 @@ export async function sendCounter(
       automatic,
     },
     fields: { counterMinor: amountMinor, counterExpiresAt },
-  });
-  await revokeOpenLink(transaction, inquiry.id);
-  const price = formatAskingPrice(amountMinor, inquiry.currency);
-  await mailBuyer(context, transaction, inquiry, {
-    subject: `The seller of ${toDisplayName(inquiry.name)} countered with ${price}`,
-    paragraphs: [
-      message,
-      `You can accept ${price} until ${formatUtcTime(counterExpiresAt)}, or make another offer.`,
-    ],
+    mail: {
+      subject: `The seller of ${toDisplayName(inquiry.name)} countered with ${price}`,
+      paragraphs: [
+        message,
+        `You can accept ${price} until ${formatUtcTime(counterExpiresAt)}, or make another offer.`,
+      ],
+    },
   });
 }
 
@@ -112,14 +123,13 @@ export async function revokeCheckout(
   transaction: Transaction,
   inquiry: Inquiry,
 ): Promise<void> {
-  await applyInquiryEvent(context, transaction, inquiry, {
+  await supersedeCheckout(context, transaction, inquiry, {
     event: 'revoke_checkout',
     message: { sender: 'system', body: 'The seller withdrew the checkout link.' },
-  });
-  await revokeOpenLink(transaction, inquiry.id);
-  await mailBuyer(context, transaction, inquiry, {
-    subject: `The checkout for ${toDisplayName(inquiry.name)} was withdrawn`,
-    paragraphs: ["The seller withdrew the checkout link, so it can't be paid any more."],
+    mail: {
+      subject: `The checkout for ${toDisplayName(inquiry.name)} was withdrawn`,
+      paragraphs: ["The seller withdrew the checkout link, so it can't be paid any more."],
+    },
   });
 }
 
@@ -129,13 +139,12 @@ export async function declineOffer(
   inquiry: Inquiry,
   { message }: { message: string },
 ): Promise<void> {
-  await applyInquiryEvent(context, transaction, inquiry, {
+  await supersedeCheckout(context, transaction, inquiry, {
     event: 'decline',
     message: { sender: 'seller', kind: 'decline', body: message },
-  });
-  await revokeOpenLink(transaction, inquiry.id);
-  await mailBuyer(context, transaction, inquiry, {
-    subject: `Your offer for ${toDisplayName(inquiry.name)} was declined`,
-    paragraphs: [message, 'You can make another offer while the name is for sale.'],
+    mail: {
+      subject: `Your offer for ${toDisplayName(inquiry.name)} was declined`,
+      paragraphs: [message, 'You can make another offer while the name is for sale.'],
+    },
   });
 }
