@@ -107,7 +107,7 @@ export function runSilently(
   });
 }
 
-/** Plays `steps` so that the last one happens at `endsAt`. */
+/** Applies `steps` so that the last one happens at `endsAt`. */
 export async function seedConversation(
   context: Context,
   transaction: Transaction,

@@ -26,7 +26,7 @@ export async function startStripeGateway(publicUrl) {
 
 /**
  * Defines the tests that every PaymentGateway passes. `startGateway(publicUrl)` resolves to
- * `{gateway, actions, stop}`, where `actions` plays the customer and the bank.
+ * `{gateway, actions, stop}`, where `actions` simulates the customer and the bank.
  */
 export function definePaymentGatewayContract(startGateway) {
   const deliveries = [];

@@ -1,7 +1,7 @@
 import type { Logger } from 'pino';
 import { getBackgroundRateLimits } from '../registry/command-scheduler';
 import { getConfiguredCapabilities } from '../registry/configured-capabilities';
-import { ProviderError, rejectUnsupported, type Provider } from '../registry/provider';
+import { ProviderError, rejectUnsupportedCommand, type Provider } from '../registry/provider';
 import type { EppSettings } from '../registry/registry-settings';
 import { createEppClient, getRateLimits } from './client';
 import { fetchDomain } from './fetch-domain';
@@ -43,8 +43,8 @@ export function createEppProvider(settings: EppSettings, logger: Logger): Provid
       if (!(await client.supportsService('domain'))) throw new ProviderError('unsupported');
       return { registryId: client.registrarId };
     },
-    upsertDns: rejectUnsupported,
-    listDomains: rejectUnsupported,
+    upsertDns: rejectUnsupportedCommand,
+    listDomains: rejectUnsupportedCommand,
     close: client.close,
   };
 }

@@ -1,6 +1,11 @@
 import { addUtcYears } from '@domain-manager/core/lifecycle/add-utc-years';
 import type { Element } from '@xmldom/xmldom';
-import { isRefusal, ProviderError, rejectUnsupported, type Provider } from '../registry/provider';
+import {
+  isRefusal,
+  ProviderError,
+  rejectUnsupportedCommand,
+  type Provider,
+} from '../registry/provider';
 import type { EppClient } from './client';
 import {
   createAuthInfoElement,
@@ -131,7 +136,7 @@ export function createLifecycleCommands(
     renewDomain,
     // Each step starts from the registry's state, so a repeated call resumes an interrupted one.
     async restoreDomain(name, options) {
-      if (!(await client.supportsService('rgp', options))) return rejectUnsupported();
+      if (!(await client.supportsService('rgp', options))) return rejectUnsupportedCommand();
       const initialDomain = await fetchDomain(client, name, options);
       let domain = initialDomain;
       if (domain.statuses.has('redemptionPeriod')) {

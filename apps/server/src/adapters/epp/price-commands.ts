@@ -14,7 +14,7 @@ import {
 import { createDomainCheck } from '../../interfaces/registry-results';
 import {
   assertCostCovered,
-  collectFulfilled,
+  collectFulfilledValues,
   isRefusal,
   ProviderError,
   type Provider,
@@ -136,7 +136,7 @@ export function createPriceCommands(
 
   return {
     async checkDomains(names, options) {
-      const batches = await collectFulfilled(
+      const batches = await collectFulfilledValues(
         chunk(names, checkBatchSize).map((batch) => quoteBatch(batch, options)),
       );
       return batches.flat();

@@ -1,6 +1,6 @@
 import { difference } from 'es-toolkit';
 import type { CallOptions, DsRecord } from '../../interfaces/registry';
-import { isRefusal, rejectUnsupported, type Provider } from '../registry/provider';
+import { isRefusal, rejectUnsupportedCommand, type Provider } from '../registry/provider';
 import type { EppClient } from './client';
 import { createAuthInfoElement, createDomainCommand, generateAuthCode } from './commands';
 import { fetchDomain } from './fetch-domain';
@@ -122,7 +122,7 @@ export function createUpdateCommands(client: EppClient, objects: LinkedObjects):
       return client.execute(command, options);
     },
     async setDsRecords(name, records, options) {
-      if (!(await client.supportsService('secDNS', options))) return rejectUnsupported();
+      if (!(await client.supportsService('secDNS', options))) return rejectUnsupportedCommand();
       const extension = createElement(
         'secDNS:update',
         createElement('secDNS:rem', createElement('secDNS:all', 'true')),

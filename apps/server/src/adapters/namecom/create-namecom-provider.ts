@@ -1,7 +1,7 @@
 import type { Logger } from 'pino';
 import { getBackgroundRateLimits } from '../registry/command-scheduler';
 import { getConfiguredCapabilities } from '../registry/configured-capabilities';
-import { rejectUnsupported, type Provider } from '../registry/provider';
+import { rejectUnsupportedCommand, type Provider } from '../registry/provider';
 import type { NamecomSettings } from '../registry/registry-settings';
 import { createNamecomClient, getRateLimits } from './client';
 import { createDnsCommands, HOSTED_RECORD_TYPES } from './dns-commands';
@@ -31,10 +31,10 @@ export function createNamecomProvider(settings: NamecomSettings, logger: Logger)
 
     // API 1.36.2 has no message queue and none of these operations.
     pollMessages: async () => ({ registryId: settings.username, messages: [] }),
-    acknowledgeMessage: rejectUnsupported,
-    restoreDomain: rejectUnsupported,
-    deleteDomain: rejectUnsupported,
-    regenerateAuthCode: rejectUnsupported,
-    approveTransfer: rejectUnsupported,
+    acknowledgeMessage: rejectUnsupportedCommand,
+    restoreDomain: rejectUnsupportedCommand,
+    deleteDomain: rejectUnsupportedCommand,
+    regenerateAuthCode: rejectUnsupportedCommand,
+    approveTransfer: rejectUnsupportedCommand,
   };
 }

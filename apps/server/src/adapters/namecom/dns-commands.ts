@@ -1,6 +1,6 @@
 import { differenceBy, partition } from 'es-toolkit';
 import type { CallOptions, DsRecord, HostedDnsRecord } from '../../interfaces/registry';
-import { rejectUnsupported, type Provider } from '../registry/provider';
+import { rejectUnsupportedCommand, type Provider } from '../registry/provider';
 import type { NamecomClient } from './client';
 import { dsRecordListSchema, recordListSchema } from './schemas';
 
@@ -55,7 +55,7 @@ export function createDnsCommands({
   return {
     async upsertDns(name, records, options) {
       if (records.some(({ type }) => !HOSTED_RECORD_TYPES.includes(type)))
-        return rejectUnsupported();
+        return rejectUnsupportedCommand();
       const path = `/domains/${name}/records`;
       const pages = await fetchPages({ path }, options);
       await replaceRecordSet({

@@ -13,7 +13,7 @@ import {
 import { createDomainCheck } from '../../interfaces/registry-results';
 import {
   assertCostCovered,
-  collectFulfilled,
+  collectFulfilledValues,
   ProviderError,
   type Provider,
 } from '../registry/provider';
@@ -133,10 +133,10 @@ export function createPriceCommands(
         };
       }
 
-      const batches = await collectFulfilled(
+      const batches = await collectFulfilledValues(
         chunk(names, CHECK_BATCH_SIZE).map((batch) => fetchAvailability(batch, options)),
       );
-      return collectFulfilled(batches.flat().map(quoteName));
+      return collectFulfilledValues(batches.flat().map(quoteName));
     },
     async getTldPrices(tlds) {
       const lists = await Promise.all(uniq(tlds.map(getMinYears)).map(fetchPriceList));

@@ -35,7 +35,7 @@ export function isRefusal(error: unknown): error is ProviderError {
   return error instanceof ProviderError && error.code !== 'timeout' && error.code !== 'unavailable';
 }
 
-export function rejectUnsupported(): Promise<never> {
+export function rejectUnsupportedCommand(): Promise<never> {
   return Promise.reject(new ProviderError('unsupported'));
 }
 
@@ -50,7 +50,7 @@ export function describeRefusal(explanation: string, secret?: string): string {
   return `The registry refused the request: ${text.slice(0, 300)}`;
 }
 
-export async function collectFulfilled<Value>(promises: Promise<Value>[]): Promise<Value[]> {
+export async function collectFulfilledValues<Value>(promises: Promise<Value>[]): Promise<Value[]> {
   const results = await Promise.allSettled(promises);
   return results.filter((result) => result.status === 'fulfilled').map((result) => result.value);
 }

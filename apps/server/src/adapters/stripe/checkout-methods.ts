@@ -9,7 +9,7 @@ import {
   convertCard,
   convertPayment,
   createMetadata,
-  getExpanded,
+  getExpandedObject,
   getSessionUrl,
 } from './convert-objects';
 import { ignoreRejection, throwGatewayError } from './stripe-errors';
@@ -65,7 +65,7 @@ export function createCheckoutMethods(stripe: Stripe, settings: StripeSettings):
     });
     if (session.status !== 'complete')
       return { status: session.status === 'expired' ? 'expired' : 'open' };
-    const intent = getExpanded(session.payment_intent, 'payment_intent');
+    const intent = getExpandedObject(session.payment_intent, 'payment_intent');
     return {
       status: 'completed',
       payment: convertPayment(intent),

@@ -52,7 +52,7 @@ export async function findByIdempotencyKey<Item extends { metadata: Stripe.Metad
   return null;
 }
 
-export function getExpanded<Value extends object>(
+export function getExpandedObject<Value extends object>(
   value: Value | string | null | undefined,
   fieldName: string,
 ): Value {
@@ -62,7 +62,7 @@ export function getExpanded<Value extends object>(
 }
 
 function getId(value: { id: string } | string | null, fieldName: string): string {
-  return typeof value === 'string' ? value : getExpanded(value, fieldName).id;
+  return typeof value === 'string' ? value : getExpandedObject(value, fieldName).id;
 }
 
 export function convertMoney({ amount, currency }: { amount: number; currency: string }): Money {
@@ -73,8 +73,8 @@ export function convertCard(
   session: Stripe.Checkout.Session,
   intent: Stripe.SetupIntent | Stripe.PaymentIntent,
 ): SavedCard {
-  const paymentMethod = getExpanded(intent.payment_method, 'payment_method');
-  const card = getExpanded(paymentMethod.card, 'card');
+  const paymentMethod = getExpandedObject(intent.payment_method, 'payment_method');
+  const card = getExpandedObject(paymentMethod.card, 'card');
   return {
     customerRef: getId(session.customer, 'customer'),
     paymentMethodRef: paymentMethod.id,

@@ -1,6 +1,6 @@
 import type Stripe from 'stripe';
 import type { PayoutGateway } from '../../interfaces/payment-gateway';
-import { createMetadata, findByIdempotencyKey, getExpanded } from './convert-objects';
+import { createMetadata, findByIdempotencyKey, getExpandedObject } from './convert-objects';
 import { throwGatewayError } from './stripe-errors';
 
 /** A payout is a Connect transfer. Stripe then pays the seller's bank on the account's schedule. */
@@ -46,9 +46,9 @@ export function createPayoutMethods(stripe: Stripe): PayoutGateway {
       const intent = await stripe.paymentIntents.retrieve(sourcePaymentRef, {
         expand: ['latest_charge.balance_transaction'],
       });
-      const charge = getExpanded(intent.latest_charge, 'latest_charge');
+      const charge = getExpandedObject(intent.latest_charge, 'latest_charge');
       // A transfer must be in the currency in which its source charge settled.
-      const settlement = getExpanded(charge.balance_transaction, 'balance_transaction');
+      const settlement = getExpandedObject(charge.balance_transaction, 'balance_transaction');
       const transfer = await stripe.transfers
         .create(
           {

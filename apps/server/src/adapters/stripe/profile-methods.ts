@@ -1,6 +1,6 @@
 import type Stripe from 'stripe';
 import type { GatewayBillingDetails, PaymentGateway } from '../../interfaces/payment-gateway';
-import { convertCard, getExpanded, getSessionUrl } from './convert-objects';
+import { convertCard, getExpandedObject, getSessionUrl } from './convert-objects';
 import { ignoreRejection } from './stripe-errors';
 
 type ProfileMethods = Pick<
@@ -55,7 +55,7 @@ export function createProfileMethods(stripe: Stripe): ProfileMethods {
         return { status: session.status === 'expired' ? 'expired' : 'open' };
       return {
         status: 'completed',
-        card: convertCard(session, getExpanded(session.setup_intent, 'setup_intent')),
+        card: convertCard(session, getExpandedObject(session.setup_intent, 'setup_intent')),
       };
     },
 

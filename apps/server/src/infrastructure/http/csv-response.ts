@@ -1,10 +1,8 @@
 import { Readable } from 'node:stream';
 import type { FastifyReply } from 'fastify';
-import { z } from 'zod';
+import { createTextResponses } from './route-schemas';
 
-export const csvResponses = {
-  200: { description: 'CSV', content: { 'text/csv': { schema: z.string() } } },
-};
+export const csvResponses = createTextResponses('text/csv');
 
 /** Sends a download. An iterable is streamed at the client's pace. */
 export function sendCsv(

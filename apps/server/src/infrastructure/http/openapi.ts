@@ -40,7 +40,10 @@ export async function registerOpenApi(api: Api): Promise<void> {
   });
   api.get(
     '/v1/openapi.json',
-    { config: { public: true }, schema: { summary: 'Get this document', tags: ['Service'] } },
+    {
+      config: { public: true },
+      schema: { summary: 'Get this document', tags: ['Service'], response: { 200: z.unknown() } },
+    },
     () => api.swagger(),
   );
 }

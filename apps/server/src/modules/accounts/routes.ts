@@ -45,7 +45,13 @@ export function registerAccountRoutes(api: Api, context: Context): void {
 
   api.get(
     '/v1/account/export',
-    { schema: { summary: "Download all of the account's data as JSON", tags } },
+    {
+      schema: {
+        summary: "Download all of the account's data as JSON",
+        tags,
+        response: { 200: z.unknown() },
+      },
+    },
     async (request, reply) => {
       const stream = await exportAccountData(context, getRecentSessionActor(request));
       return reply

@@ -3,6 +3,7 @@ import { nameParamsSchema } from '@domain-manager/core/names/name-schema';
 import { z } from 'zod';
 import type { Context } from '../../infrastructure/context';
 import type { Api } from '../../infrastructure/http/api';
+import { csvResponses } from '../../infrastructure/http/csv-response';
 import { idParamsSchema } from '../../infrastructure/http/route-schemas';
 import { getSessionActor } from '../accounts/guards';
 import { getDomain } from '../domains/read-domains';
@@ -108,6 +109,7 @@ export function registerAuthCodeRoutes(api: Api, context: Context): void {
       schema: {
         summary: 'Download a finished export as CSV',
         tags,
+        response: csvResponses,
         params: exportParamsSchema,
         body: z.object({ downloadToken: z.string().max(256) }),
       },

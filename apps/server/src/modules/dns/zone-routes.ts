@@ -15,7 +15,7 @@ import { uniqBy } from 'es-toolkit';
 import { z } from 'zod';
 import type { Context } from '../../infrastructure/context';
 import type { Api } from '../../infrastructure/http/api';
-import { emptyResponses } from '../../infrastructure/http/route-schemas';
+import { createTextResponses, emptyResponses } from '../../infrastructure/http/route-schemas';
 import { changeDomain } from '../domains/changes/change-domain';
 import { getDefaultNameservers, usesOurNameservers } from '../domains/settings';
 import { applyDnsTemplateAction } from './actions/apply-dns-template';
@@ -83,7 +83,7 @@ export function registerZoneRoutes(api: Api, context: Context): void {
         summary: 'Export a zone file',
         tags,
         params,
-        response: { 200: { content: { 'text/dns': { schema: z.string() } } } },
+        response: createTextResponses('text/dns'),
       },
     },
     async (request, reply) => {

@@ -3,7 +3,7 @@ import { attempt } from 'es-toolkit';
 import { z } from 'zod';
 import type { Context } from '../../infrastructure/context';
 import type { Api } from '../../infrastructure/http/api';
-import { idParamsSchema } from '../../infrastructure/http/route-schemas';
+import { createTextResponses, idParamsSchema } from '../../infrastructure/http/route-schemas';
 import type { Order } from './order-rows';
 import { getOrderDetail } from './read-orders';
 import { RECEIPT_CONTENT_SECURITY_POLICY, renderReceipt } from './render-receipt';
@@ -41,6 +41,7 @@ export function registerReceiptRoutes(api: Api, context: Context): void {
         summary: "Show the printable receipt at an order's `receiptUrl`",
         description: 'An invalid or expired token redirects to the order in the app.',
         tags: ['Orders'],
+        response: createTextResponses('text/html'),
         params: idParamsSchema,
         querystring: z.object({ token: z.string().max(1000) }),
       },

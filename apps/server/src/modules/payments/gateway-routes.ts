@@ -61,6 +61,7 @@ export function registerGatewayRoutes(api: Api, context: Context): void {
       schema: {
         summary: 'Redirect from a hosted payment page to the phone app',
         tags: ['Payments'],
+        response: { 302: z.undefined() },
         querystring: z.object({
           url: z.url({ normalize: true }).max(2000).startsWith(APP_LINK_PREFIX),
         }),

@@ -16,6 +16,7 @@ import {
   createValidationError,
   ProblemError,
 } from '../../infrastructure/http/problem';
+import { createTextResponses } from '../../infrastructure/http/route-schemas';
 import { consumeRateLimit } from '../../infrastructure/rate-limit';
 import { tldCodeSchema } from '../tlds/tld-code-schema';
 import { searchNames } from './search-names';
@@ -88,6 +89,7 @@ export function registerSearchRoutes(api: Api, context: Context): void {
         description:
           'The response is `application/x-ndjson`: one item of `GET /v1/search` per line, in any order.',
         tags: ['Search'],
+        response: createTextResponses('application/x-ndjson'),
         body: z.object({ names: z.array(nameSchema).min(1) }),
       },
     },

@@ -1,3 +1,4 @@
+import { formatCount } from '@domain-manager/core/text/format-count';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -5,7 +6,6 @@ import { openBulkUpdate } from '@/features/bulk/open-bulk-update';
 import { ExportDomainsButton } from '@/features/exports/export-domains-button';
 import { RenewButton } from '@/features/renewals/renew-button';
 import { Button } from '@/ui/button';
-import { formatCount } from '@/ui/format-count';
 import { Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { createStyles, useTheme } from '@/ui/theme';

@@ -10,7 +10,7 @@ import type { DomainPush } from './read-pushes';
 type Message = Pick<NotificationEvent, 'title' | 'body'>;
 
 /** Refreshes both parties' apps and notifies those that have a message. */
-export async function announcePush(
+export async function notifyPushParties(
   context: Context,
   transaction: Transaction,
   push: DomainPush,

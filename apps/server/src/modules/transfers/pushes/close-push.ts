@@ -5,7 +5,7 @@ import { ProblemError } from '../../../infrastructure/http/problem';
 import { getDefaultContact } from '../../contacts/read-contacts';
 import { moveDomains } from '../../domains/move-domains';
 import { lockDomains } from '../../domains/read-domains';
-import { announcePush } from './announce-push';
+import { notifyPushParties } from './announce-push';
 import { findPushRestrictions } from './find-push-restrictions';
 import {
   describePushedNames,
@@ -64,7 +64,7 @@ export function acceptPush(context: Context, recipient: PushParty, id: string): 
     });
     await transaction.updateTable('domainPushes').set({ domainIds }).where('id', '=', id).execute();
     const acceptedPush = await lockPush(transaction, id, isRecipient(recipient));
-    await announcePush(context, transaction, push, {
+    await notifyPushParties(context, transaction, push, {
       sender: {
         title: `${recipient.email} accepted ${describePushedNames(acceptedPush)}`,
         body:
@@ -83,7 +83,7 @@ export function declinePush(context: Context, recipient: PushParty, id: string):
       status: 'declined',
       condition: isRecipient(recipient),
     });
-    await announcePush(context, transaction, push, {
+    await notifyPushParties(context, transaction, push, {
       sender: {
         title: `${recipient.email} declined ${describePushedNames(push)}`,
         body: NOTHING_MOVED,
@@ -99,7 +99,7 @@ export function cancelPush(context: Context, sender: PushParty, id: string): Pro
       status: 'cancelled',
       condition: sql`user_id = ${sender.userId}`,
     });
-    await announcePush(context, transaction, push, {});
+    await notifyPushParties(context, transaction, push, {});
   });
 }
 
@@ -116,7 +116,7 @@ export function expirePushes(context: Context): Promise<void> {
         .set({ status: 'expired' })
         .where('id', '=', push.id)
         .execute();
-      await announcePush(context, transaction, push, {
+      await notifyPushParties(context, transaction, push, {
         sender: {
           title: `${push.recipientEmail} didn't accept ${describePushedNames(push)} in time`,
           body: NOTHING_MOVED,

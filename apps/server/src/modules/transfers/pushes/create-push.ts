@@ -5,7 +5,7 @@ import { createValidationError, ProblemError } from '../../../infrastructure/htt
 import { formatUtcDate } from '../../domains/format-utc-date';
 import { resolveSelection, type Selection } from '../../domains/resolve-selection';
 import { transferSettings } from '../settings';
-import { announcePush } from './announce-push';
+import { notifyPushParties } from './announce-push';
 import { findPushRestrictions } from './find-push-restrictions';
 import {
   describePushedNames,
@@ -68,7 +68,7 @@ export function createPush(
       .executeTakeFirstOrThrow();
     const push = await lockPush(transaction, id, isParty(sender));
     const names = describePushedNames(push);
-    await announcePush(context, transaction, push, {
+    await notifyPushParties(context, transaction, push, {
       sender: {
         title: `You offered ${names} to ${recipientEmail}`,
         body: "If this wasn't you, cancel the move and change your password now.",
