@@ -1,14 +1,8 @@
 import { z } from 'zod';
+import { emailSchema } from './email-schema';
 
 export const MIN_PASSWORD_LENGTH = 10;
 const MAX_PASSWORD_LENGTH = 256;
-
-const emailSchema = z
-  .string()
-  .trim()
-  .toLowerCase()
-  .max(254, 'Use at most 254 characters.')
-  .regex(z.regexes.email, 'Enter an e-mail address, like you@example.com.');
 
 const boundedPasswordSchema = z
   .string()

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { emailSchema } from '../accounts/email-schema';
 import { createRequiredLineSchema } from '../contacts/text-line-schema';
 import { amountMinorSchema } from '../money/money-schemas';
 import { MAX_MESSAGE_LENGTH } from './inquiry-message';
@@ -14,19 +15,12 @@ const messageTextSchema = z
 const requiredMessageSchema = messageTextSchema.min(1, 'Write a message.');
 const optionalMessageSchema = messageTextSchema.default('');
 
-const buyerEmailSchema = z
-  .string('Enter your e-mail address.')
-  .trim()
-  .toLowerCase()
-  .max(254, 'Enter an e-mail address of at most 254 characters.')
-  .check(z.email('Enter an e-mail address, such as you@example.com.'));
-
 export const revisedOfferSchema = z.object({
   offerMinor: amountMinorSchema,
   message: optionalMessageSchema,
 });
 
-export const offerSchema = revisedOfferSchema.extend({ email: buyerEmailSchema });
+export const offerSchema = revisedOfferSchema.extend({ email: emailSchema });
 export const replySchema = z.object({ message: requiredMessageSchema });
 export const declineSchema = z.object({ message: optionalMessageSchema });
 

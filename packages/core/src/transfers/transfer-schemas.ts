@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { emailSchema } from '../accounts/email-schema';
 import { normalizeName } from '../names/normalize-name';
 import { SUPPORTED_TLDS } from '../tlds/tld-codes';
 import { authCodeSchema } from './auth-code-schema';
@@ -43,10 +44,5 @@ export const transferListSchema = z.object({ text: z.string() }).transform(({ te
 });
 
 export const pushRecipientSchema = z.object({
-  recipientEmail: z
-    .string()
-    .trim()
-    .toLowerCase()
-    .max(254)
-    .check(z.email('Enter an e-mail address.')),
+  recipientEmail: emailSchema,
 });

@@ -1,4 +1,5 @@
 import { addUtcYears } from '@domain-manager/core/lifecycle/add-utc-years';
+import { formatIsoDate } from '@domain-manager/core/lifecycle/format-iso-date';
 import type { Element } from '@xmldom/xmldom';
 import {
   isRefusal,
@@ -31,10 +32,6 @@ const RESTORE_STATEMENTS = [
   'This registrar did not restore the name in order to use or sell it, for itself or a third party.',
   'This report is true to the best of our knowledge. We acknowledge that intentionally false information is a material breach of the registry-registrar agreement.',
 ];
-
-function formatUtcDate(date: Date): string {
-  return date.toISOString().slice(0, 'YYYY-MM-DD'.length);
-}
 
 function createRestoreReport({ info, contacts, updatedAt }: EppDomain): Element {
   const registrationData = JSON.stringify({
@@ -70,7 +67,7 @@ export function createLifecycleCommands(
   { setLock }: UpdateCommands,
 ): Pick<Provider, 'register' | 'renewDomain' | 'restoreDomain' | 'deleteDomain'> {
   const renewDomain: Provider['renewDomain'] = async (name, years, options) => {
-    const expiryDate = formatUtcDate(options.currentExpiresAt);
+    const expiryDate = formatIsoDate(options.currentExpiresAt);
     const fee = await acknowledgeFee(client, name, 'renew', { ...options, years });
     const command = createDomainCommand(
       'renew',
@@ -87,7 +84,7 @@ export function createLifecycleCommands(
       if (!isRefusal(error)) throw error;
       // No result code is specific to a wrong curExpDate.
       const { info } = await fetchDomain(client, name, options);
-      throw formatUtcDate(info.expiresAt) === expiryDate
+      throw formatIsoDate(info.expiresAt) === expiryDate
         ? error
         : new ProviderError('expiry_mismatch');
     }

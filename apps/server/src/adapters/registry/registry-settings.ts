@@ -16,8 +16,6 @@ const listSchema = z.string().transform((text) =>
     .split(/[\s,]+/)
     .filter(Boolean),
 );
-const countSchema = positiveIntegerSchema;
-const dayCountSchema = nonNegativeIntegerSchema;
 
 const fileContentSchema = z.string().transform((path, context) => {
   try {
@@ -37,10 +35,10 @@ const commonFields = {
     ),
   ),
   markupPercent: z.string().transform(Number).pipe(z.number().min(0).max(1000)),
-  timeoutMs: countSchema.default(12_000),
-  renewalLeadDays: dayCountSchema.default(0),
-  gracePeriodDays: dayCountSchema.nullable().default(null),
-  redemptionPeriodDays: dayCountSchema.nullable().default(null),
+  timeoutMs: positiveIntegerSchema.default(12_000),
+  renewalLeadDays: nonNegativeIntegerSchema.default(0),
+  gracePeriodDays: nonNegativeIntegerSchema.nullable().default(null),
+  redemptionPeriodDays: nonNegativeIntegerSchema.nullable().default(null),
   tldsWithoutPrivacy: listSchema.default([]),
 };
 
@@ -48,7 +46,7 @@ const eppSchema = z.object({
   ...commonFields,
   type: z.literal('epp'),
   host: z.string(),
-  port: countSchema.default(700),
+  port: positiveIntegerSchema.default(700),
   clientId: z.string().min(3).max(16),
   password: z.string().min(6).max(16),
   /** For a registry whose object data names us differently from the login. */
@@ -56,13 +54,13 @@ const eppSchema = z.object({
   certificateFile: fileContentSchema,
   keyFile: fileContentSchema,
   caFile: fileContentSchema.optional(),
-  connectionCount: countSchema.default(4),
-  commandsPerSecond: countSchema.optional(),
-  checkBatchSize: countSchema.default(5),
-  keepAliveMs: countSchema.default(120_000),
+  connectionCount: positiveIntegerSchema.default(4),
+  commandsPerSecond: positiveIntegerSchema.optional(),
+  checkBatchSize: positiveIntegerSchema.default(5),
+  keepAliveMs: positiveIntegerSchema.default(120_000),
   usesContacts: z.stringbool().default(true),
   /** Zero for a registry that does not renew on its own. */
-  autoRenewRefundDays: dayCountSchema.default(45),
+  autoRenewRefundDays: nonNegativeIntegerSchema.default(45),
 });
 
 const namecomSchema = z.object({
@@ -71,9 +69,9 @@ const namecomSchema = z.object({
   url: z.url().default('https://api.name.com'),
   username: z.string(),
   token: z.string(),
-  connectionCount: countSchema.default(10),
-  requestsPerSecond: countSchema.default(20),
-  requestsPerHour: countSchema.default(3000),
+  connectionCount: positiveIntegerSchema.default(10),
+  requestsPerSecond: positiveIntegerSchema.default(20),
+  requestsPerHour: positiveIntegerSchema.default(3000),
 });
 
 const providerSchema = z.discriminatedUnion('type', [eppSchema, namecomSchema]);

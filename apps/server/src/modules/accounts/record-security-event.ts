@@ -2,9 +2,9 @@ import { formatCount } from '@domain-manager/core/text/format-count';
 import type { Context } from '../../infrastructure/context';
 import type { Transaction } from '../../infrastructure/database/database';
 import { publishUserEvent } from '../../infrastructure/events';
+import { formatUtcTime } from '../../infrastructure/format-utc';
 import { enqueueMail } from '../../infrastructure/mail/outbox';
 import { getUserEmail } from '../../infrastructure/user-email';
-import { formatUtcTime } from './format-utc-time';
 import type { Actor } from './principal';
 import { SECURITY_EVENT_TYPES, type SecurityEventType } from './security-event-types';
 

@@ -1,9 +1,9 @@
 import { addHours } from 'date-fns';
 import type { Context } from '../../infrastructure/context';
 import type { Transaction } from '../../infrastructure/database/database';
+import { formatUtcTime } from '../../infrastructure/format-utc';
 import { ProblemError } from '../../infrastructure/http/problem';
 import { defineTask } from '../../infrastructure/queue/tasks';
-import { formatUtcTime } from './format-utc-time';
 import { accountSettings } from './settings';
 
 /** Handled by the transfers module, which rejects the user's pending transfers out. */

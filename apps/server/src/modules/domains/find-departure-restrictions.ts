@@ -1,8 +1,8 @@
 import { uniq } from 'es-toolkit';
 import type { Context } from '../../infrastructure/context';
 import type { Transaction } from '../../infrastructure/database/database';
+import { formatUtcTime } from '../../infrastructure/format-utc';
 import { matchAny } from '../../infrastructure/match-any';
-import { formatUtcTime } from '../accounts/format-utc-time';
 import type { Domain } from './domain';
 import { formatUtcDate } from './format-utc-date';
 import { getOwnershipRestriction, getRegistrarRestriction, type Refusal } from './restrictions';

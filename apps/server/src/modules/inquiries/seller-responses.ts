@@ -3,7 +3,7 @@ import { formatAskingPrice } from '@domain-manager/core/listings/listing';
 import { toDisplayName } from '@domain-manager/core/names/display-name';
 import type { Context } from '../../infrastructure/context';
 import type { Transaction } from '../../infrastructure/database/database';
-import { formatUtcTime } from '../accounts/format-utc-time';
+import { formatUtcTime } from '../../infrastructure/format-utc';
 import { applyInquiryEvent, type InquiryChange } from './apply-inquiry-event';
 import { getCheckoutUrl } from './buyer-links';
 import {

@@ -1,7 +1,7 @@
 import { formatMoney } from '@domain-manager/core/money/format-money';
 import type { ReactNode } from 'react';
 import type { Context } from '../../../infrastructure/context';
-import { formatUtcTime } from '../../accounts/format-utc-time';
+import { formatUtcTime } from '../../../infrastructure/format-utc';
 import { getCheckoutUrl } from '../../inquiries/buyer-links';
 import type { Payment } from '../../payments/payment-rows';
 import { getAmountDue, getCheckoutTerms, type Checkout } from '../../sales/checkout/checkout';

@@ -1,6 +1,6 @@
 import { formatMoney } from '@domain-manager/core/money/format-money';
 import type { ReactNode } from 'react';
-import { formatUtcTime } from '../../accounts/format-utc-time';
+import { formatUtcTime } from '../../../infrastructure/format-utc';
 import { formatUtcDate } from '../../domains/format-utc-date';
 import type { Payment } from '../../payments/payment-rows';
 import { isInProgress } from '../../sales/payment-attempts';

@@ -1,7 +1,7 @@
 import type { MessageKind } from '@domain-manager/core/inquiries/inquiry-message';
 import { formatAskingPrice } from '@domain-manager/core/listings/listing';
 import type { ReactNode } from 'react';
-import { formatUtcTime } from '../../accounts/format-utc-time';
+import { formatUtcTime } from '../../../infrastructure/format-utc';
 import type { Inquiry, InquiryMessage } from '../../inquiries/inquiry-rows';
 import type { FormState } from '../forms';
 import { ActionButton, Field, Notice, renderBuyerPage } from './page-parts';

@@ -3,7 +3,7 @@ import { toDisplayName } from '@domain-manager/core/names/display-name';
 import { differenceInHours } from 'date-fns';
 import type { Context } from '../../../infrastructure/context';
 import type { Transaction } from '../../../infrastructure/database/database';
-import { formatUtcTime } from '../../accounts/format-utc-time';
+import { formatUtcTime } from '../../../infrastructure/format-utc';
 import type { Payment } from '../../payments/payment-rows';
 import { cancelPayments, requestCharge } from '../../payments/request-payment';
 import { syncPayment } from '../../payments/sync-payment';
