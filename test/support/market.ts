@@ -1,13 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { verifyLedger } from '@domain-manager/server/modules/payments/verify-ledger';
 import { createTransport } from 'nodemailer';
-
-function assertSuccess(response) {
-  if (response.status >= 400) {
-    throw new Error(`Expected success, got ${response.status}: ${JSON.stringify(response.body)}`);
-  }
-  return response.body;
-}
+import { readBody } from './read-body';
 
 /** Returns functions that act as sellers and buyers on the test `server`. */
 export function createMarketDriver(server) {
@@ -23,7 +17,7 @@ export function createMarketDriver(server) {
       currency: 'USD',
       ...overrides,
     };
-    assertSuccess(await seller.put(`/v1/domains/${name}/listing`, terms));
+    await readBody(seller.put(`/v1/domains/${name}/listing`, terms));
     return { seller, name, terms };
   }
 
@@ -34,10 +28,8 @@ export function createMarketDriver(server) {
       message: 'Is it free?',
       ...overrides,
     };
-    const { threadUrl } = assertSuccess(
-      await server.anonymous.post(`/v1/market/${name}/offers`, offer),
-    );
-    const { items } = assertSuccess(await seller.get('/v1/inquiries'));
+    const { threadUrl } = await readBody(server.anonymous.post(`/v1/market/${name}/offers`, offer));
+    const { items } = await readBody(seller.get('/v1/inquiries'));
     const { id } = items.find(({ buyerEmail }) => buyerEmail === offer.email);
     return { id, path: `/v1/inquiries/${id}`, email: offer.email, threadUrl };
   }
@@ -45,16 +37,16 @@ export function createMarketDriver(server) {
   /** Makes an offer and answers it with a checkout link. */
   async function sendCheckout(listing, amountMinor = 50000, offer = {}) {
     const inquiry = await makeOffer(listing, offer);
-    const link = assertSuccess(
-      await listing.seller.post(`${inquiry.path}/checkout-links`, { amountMinor }),
+    const link = await readBody(
+      listing.seller.post(`${inquiry.path}/checkout-links`, { amountMinor }),
     );
     return { ...inquiry, link };
   }
 
   /** Returns the payment's row after all tasks have run. */
   async function payLink(link) {
-    const { paymentId } = assertSuccess(
-      await server.anonymous.post(`/dev/checkout-links/${link.id}/pay`, {}),
+    const { paymentId } = await readBody(
+      server.anonymous.post(`/dev/checkout-links/${link.id}/pay`, {}),
     );
     return (await server.queryRows('SELECT * FROM payments WHERE id = $1', [paymentId]))[0];
   }
@@ -96,14 +88,14 @@ export function createMarketDriver(server) {
   /** Returns the new account that claimed the name. */
   async function claimName(email) {
     const buyer = await server.createAccount();
-    assertSuccess(await buyer.post('/v1/claims', { token: await getClaimToken(email) }));
+    await readBody(buyer.post('/v1/claims', { token: await getClaimToken(email) }));
     await server.waitForTasks();
     return buyer;
   }
 
   async function enablePayouts(seller) {
-    assertSuccess(
-      await seller.post('/v1/payout-account/onboarding', {
+    await readBody(
+      seller.post('/v1/payout-account/onboarding', {
         countryCode: 'US',
         returnUrl: server.url,
       }),

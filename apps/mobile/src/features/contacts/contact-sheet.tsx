@@ -88,7 +88,6 @@ export function ContactSheet({ contact, initialValues, onClose }: ContactSheetPr
         label="E-mail"
         inputMode="email"
         autoComplete="email"
-        autoCapitalize="none"
       />
       <FormTextField form={form} name="phone" label="Phone" inputMode="tel" autoComplete="tel" />
       <AddressFields form={form} name="address" />

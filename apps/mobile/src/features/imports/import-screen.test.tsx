@@ -33,12 +33,15 @@ test('a file is imported with the date order that the user chose', async () => {
     },
   });
   platform.files.pickFile
+    .mockRejectedValueOnce(new Error('NotReadableError'))
     .mockResolvedValueOnce({ name: 'huge.csv', byteCount: 60e6 })
     .mockResolvedValueOnce({
       name: 'names.csv',
       byteCount: 7,
       readBytes: async () => new TextEncoder().encode('oak.com'),
     });
+  await pressButton('Choose a file');
+  expect(await screen.findByText(/couldn't read this file/)).toBeVisible();
   await pressButton('Choose a file');
   expect(await screen.findByText(/at most 50 MB/)).toBeVisible();
 

@@ -1,11 +1,7 @@
-import {
-  MAX_UPLOAD_BYTE_COUNT,
-  UPLOAD_LIMIT_MESSAGE,
-} from '@domain-manager/core/text/upload-limits';
 import { useMutation } from '@tanstack/react-query';
 import FileUp from 'lucide-react-native/icons/file-up';
 import { useState, type ReactNode } from 'react';
-import { usePlatform } from '@/platform/platform-context';
+import { useFilePicker, type FileContent } from '@/platform/use-file-picker';
 import { getErrorMessage } from '@/query/get-error-message';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
@@ -24,11 +20,11 @@ interface SourceStepProps {
 }
 
 export function SourceStep({ pastedText, onChangeText, onPreview }: SourceStepProps): ReactNode {
-  const { files } = usePlatform();
   const [fileError, setFileError] = useState<string>();
   const previewFile = useMutation({
-    mutationFn: async (file: { name: string; readBytes(): Promise<Uint8Array> }) =>
-      previewImport({ sourceName: file.name, body: await file.readBytes(), query: {} }),
+    mutationFn: ({ name, bytes }: FileContent) =>
+      previewImport({ sourceName: name, body: bytes, query: {} }),
+    onMutate: () => setFileError(undefined),
     onSuccess: (draft) => onPreview(draft),
     onError: (error) => setFileError(getErrorMessage(error)),
   });
@@ -42,13 +38,7 @@ export function SourceStep({ pastedText, onChangeText, onPreview }: SourceStepPr
     onSuccess: (draft) => onPreview(draft),
   });
 
-  async function chooseFile(): Promise<void> {
-    const file = await files.pickFile();
-    if (!file) return;
-    const isTooLarge = file.byteCount > MAX_UPLOAD_BYTE_COUNT;
-    setFileError(isTooLarge ? UPLOAD_LIMIT_MESSAGE : undefined);
-    if (!isTooLarge) previewFile.mutate(file);
-  }
+  const pickFile = useFilePicker({ onPick: previewFile.mutate, onError: setFileError });
 
   const hasText = pastedText.trim() !== '';
   return (
@@ -87,7 +77,7 @@ export function SourceStep({ pastedText, onChangeText, onPreview }: SourceStepPr
               label="Choose a file"
               requiresNetwork
               loading={previewFile.isPending}
-              onPress={() => void chooseFile()}
+              onPress={pickFile}
             />
           </Row>
         </Column>

@@ -53,7 +53,6 @@ export function OfferSheet({ listing, onSent, onClose }: OfferSheetProps): React
         label="Your e-mail"
         hint="The seller sees this address, and their answer goes to it."
         inputMode="email"
-        autoCapitalize="none"
       />
     </FormSheet>
   );

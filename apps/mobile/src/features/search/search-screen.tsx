@@ -73,8 +73,6 @@ function SearchView({ initialText }: { initialText: string }): ReactNode {
         <Column style={styles.toolbar}>
           <SearchField
             label="Name or keyword"
-            autoCapitalize="none"
-            autoCorrect={false}
             autoFocus={isDesktop}
             value={input.text}
             error={search?.ok === false && searchedText === input.text ? search.message : undefined}

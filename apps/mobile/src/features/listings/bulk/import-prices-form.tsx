@@ -1,16 +1,12 @@
 import { importPricesParamsSchema } from '@domain-manager/core/listings/listing-schemas';
 import { parsePriceList } from '@domain-manager/core/listings/parse-price-list';
 import { formatCount } from '@domain-manager/core/text/format-count';
-import {
-  MAX_UPLOAD_BYTE_COUNT,
-  UPLOAD_LIMIT_MESSAGE,
-} from '@domain-manager/core/text/upload-limits';
 import FileUp from 'lucide-react-native/icons/file-up';
 import { useState, type ReactNode } from 'react';
 import type { z } from 'zod';
 import { ActionForm } from '@/features/bulk/action-form';
 import type { BulkActionFormProps } from '@/features/bulk/bulk-action';
-import { usePlatform } from '@/platform/platform-context';
+import { useFilePicker } from '@/platform/use-file-picker';
 import { Button } from '@/ui/button';
 import { FormCheckbox } from '@/ui/form/form-fields';
 import { useSchemaForm } from '@/ui/form/use-schema-form';
@@ -45,7 +41,6 @@ export function ImportPricesForm({
   initialParams,
   onSubmit,
 }: BulkActionFormProps<z.output<typeof importPricesParamsSchema>>): ReactNode {
-  const { files } = usePlatform();
   const [pastedText, setPastedText] = useState('');
   const [result, setResult] = useState<PriceListResult | undefined>(
     initialParams && { ok: true, prices: initialParams.prices, rejectedRows: [] },
@@ -62,25 +57,20 @@ export function ImportPricesForm({
     form.api.setFieldValue('prices', newResult?.ok ? newResult.prices : {});
   }
 
-  async function readFile(): Promise<void> {
-    const file = await files.pickFile();
-    if (!file) return;
-    if (file.byteCount > MAX_UPLOAD_BYTE_COUNT)
-      showResult({ ok: false, message: UPLOAD_LIMIT_MESSAGE }, '');
-    else showResult(parsePriceList(new TextDecoder().decode(await file.readBytes())), '');
-  }
+  const pickFile = useFilePicker({
+    onPick: ({ bytes }) => showResult(parsePriceList(new TextDecoder().decode(bytes)), ''),
+    onError: (message) => showResult({ ok: false, message }, ''),
+  });
 
   return (
     <ActionForm form={form}>
-      <Button icon={FileUp} label="Choose a CSV file" onPress={() => void readFile()} />
+      <Button icon={FileUp} label="Choose a CSV file" onPress={pickFile} />
       <TextField
         label="Or paste names and prices"
         hint="Exports from Afternic, Dan and Sedo work as they are."
         placeholder={'example.com, 2400\nexample.net, 350'}
         value={pastedText}
         onChangeText={(text) => showResult(text.trim() ? parsePriceList(text) : undefined, text)}
-        autoCapitalize="none"
-        autoCorrect={false}
         multiline
         monospace
       />

@@ -1,9 +1,7 @@
-import { MAX_UPLOAD_BYTE_COUNT } from '@domain-manager/core/text/upload-limits';
-import { useMutation } from '@tanstack/react-query';
 import FileText from 'lucide-react-native/icons/file-text';
 import Upload from 'lucide-react-native/icons/upload';
-import type { ReactNode } from 'react';
-import { usePlatform } from '@/platform/platform-context';
+import { useState, type ReactNode } from 'react';
+import { useFilePicker } from '@/platform/use-file-picker';
 import { Button } from '@/ui/button';
 import { FormTextField } from '@/ui/form/form-fields';
 import type { SchemaForm } from '@/ui/form/use-schema-form';
@@ -18,18 +16,13 @@ export interface ListValues {
 }
 
 export function ListField({ form }: { form: SchemaForm<ListValues> }): ReactNode {
-  const { files } = usePlatform();
-  const importFile = useMutation({
-    networkMode: 'always',
-    async mutationFn() {
-      const pickedFile = await files.pickFile();
-      if (!pickedFile) return;
-      if (pickedFile.byteCount > MAX_UPLOAD_BYTE_COUNT) {
-        throw new RangeError(`byteCount ${pickedFile.byteCount} exceeds ${MAX_UPLOAD_BYTE_COUNT}`);
-      }
-      const text = new TextDecoder().decode(await pickedFile.readBytes());
-      form.api.setFieldValue('file', { name: pickedFile.name, text });
+  const [fileError, setFileError] = useState<string>();
+  const pickFile = useFilePicker({
+    onPick({ name, bytes }) {
+      setFileError(undefined);
+      form.api.setFieldValue('file', { name, text: new TextDecoder().decode(bytes) });
     },
+    onError: setFileError,
   });
   const { file } = form.values;
 
@@ -58,18 +51,9 @@ export function ListField({ form }: { form: SchemaForm<ListValues> }): ReactNode
         placeholder={'example.com, Xy7#code\nexample.net, Ab3!code'}
       />
       <Row>
-        <Button
-          icon={Upload}
-          label="Import a CSV or text file"
-          onPress={() => importFile.mutate()}
-        />
+        <Button icon={Upload} label="Import a CSV or text file" onPress={pickFile} />
       </Row>
-      {importFile.isError && (
-        <Notice
-          tone="danger"
-          message="We couldn't read this file. Choose a text file of up to 50 MB."
-        />
-      )}
+      {fileError && <Notice tone="danger" message={fileError} />}
     </>
   );
 }
