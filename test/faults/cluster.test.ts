@@ -1,23 +1,28 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { secondsInDay, secondsInHour } from 'date-fns/constants';
+import { secondsInDay } from 'date-fns/constants';
 import { countBy, range } from 'es-toolkit';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { createMarketDriver } from '../support/market';
-import { createAccounts, createWorkload } from './cluster/create-workload';
+import { createAccounts } from './cluster/create-accounts';
+import { createWorkload } from './cluster/create-workload';
+import { registerNames } from './cluster/domain-operations';
 import { findUnfinishedWork, findViolations } from './cluster/find-violations';
 import { startCluster } from './cluster/start-cluster';
 import { createRandom, SEED } from './create-random';
 
 const OPERATION_COUNT = Number(process.env.FAULT_OPERATION_COUNT ?? 240);
-const CLIENT_COUNT = 8;
-const ACCOUNTS_PER_CLIENT = Math.ceil(OPERATION_COUNT / 500);
+const CLIENT_COUNT = 16;
+const ACCOUNTS_PER_CLIENT = Math.ceil(OPERATION_COUNT / 1000);
 const OPERATIONS_PER_FAULT = Math.max(10, Math.floor(OPERATION_COUNT / 250));
 const TIMEOUT_MS = 240_000 + OPERATION_COUNT * 500;
-/** Seeded names expire on day 265 or 266, so their auto-renewal starts in the middle of the run. */
-const START_DAY = 233;
-const DAY_COUNT = 5;
-const QUEUE_STALL_TIMEOUT_MS = 30_000;
-const MAX_SETTLEMENT_STEP_COUNT = 12;
+/** Seeded names expire on day 265 or 266: the run passes their auto-renewal, but not their expiry. */
+const START_DAY = 200;
+/** Together long enough for a lease's second installment and its default. */
+const CLOCK_STEP_COUNT = 5;
+const CLOCK_STEP_DAYS = 9;
+const QUEUE_STALL_TIMEOUT_MS = 60_000;
+const MAX_SETTLEMENT_STEP_COUNT = 9;
+const SETTLEMENT_STEP_DAYS = 2;
 
 let cluster;
 let accounts;
@@ -42,34 +47,41 @@ function killProcess(role) {
   return faultRandom.pickItem(candidates)?.kill() ?? false;
 }
 
-const cutConnections = () =>
-  cluster.databaseProxy.cutConnections(() => faultRandom.getFraction() < 0.5);
-const dropCommitReply = () => cluster.databaseProxy.dropReply(/commit\0/i);
-
-/** Injected in rotation. A function returns false if the fault had no target. */
-const FAULTS = [
-  ['cut database connections', cutConnections],
-  ['lost commit reply', dropCommitReply],
-  ['killed worker', () => killProcess('worker')],
-  ['lost commit reply', dropCommitReply],
-  ['cut database connections', cutConnections],
-  ['lost commit reply', dropCommitReply],
-  ['killed API', () => killProcess('api')],
-  ['cut database connections', cutConnections],
+const DATABASE_FAULTS = [
+  [
+    'cut database connections',
+    () => cluster.databaseProxy.cutConnections(() => faultRandom.getFraction() < 0.5),
+  ],
+  ['lost commit reply', () => cluster.databaseProxy.dropReply(/commit\0/i)],
+  ['terminated database backends', () => cluster.terminateBackends()],
 ];
+
+/** Injected in rotation. A function resolves once the fault has happened, or to false without a target. */
+const FAULTS = [
+  ...DATABASE_FAULTS,
+  ['killed worker', () => killProcess('worker')],
+  ...DATABASE_FAULTS,
+  ...DATABASE_FAULTS,
+  ['killed API', () => killProcess('api')],
+  ...DATABASE_FAULTS,
+];
+
+async function injectFault(faultIndex) {
+  const [faultKind, causeFault] = FAULTS[faultIndex % FAULTS.length];
+  if ((await causeFault()) !== false) cluster.faultKinds.push(faultKind);
+}
 
 async function runOperations() {
   const outcomes = [];
   let startedCount = 0;
   async function runClient(clientIndex) {
     while (startedCount < OPERATION_COUNT) {
+      cluster.assertNoCrash();
       const id = ++startedCount;
-      if (id % 1000 === 0) console.log(`Operation ${id} at ${new Date().toISOString()}`);
-      if (id % OPERATIONS_PER_FAULT === 0) {
-        const [faultKind, injectFault] = FAULTS[(id / OPERATIONS_PER_FAULT) % FAULTS.length];
-        if (injectFault() !== false) cluster.faultKinds.push(faultKind);
-      }
-      if (id % Math.floor(OPERATION_COUNT / DAY_COUNT) === 0) await cluster.moveClock(secondsInDay);
+      if (id % 500 === 0) console.log(`Operation ${id} at ${new Date().toISOString()}`);
+      if (id % OPERATIONS_PER_FAULT === 0) void injectFault(id / OPERATIONS_PER_FAULT);
+      if (id % Math.floor(OPERATION_COUNT / CLOCK_STEP_COUNT) === 0)
+        await cluster.moveClock(CLOCK_STEP_DAYS * secondsInDay);
       // Clients have disjoint accounts, so that each cart has one user. Any account can be the seller.
       const random = createRandom(`accounts ${id}`);
       const account =
@@ -107,7 +119,7 @@ async function settleWork() {
     stepCount++
   ) {
     if ((await findUnfinishedWork(cluster)).length === 0) return;
-    await cluster.moveClock(13 * secondsInHour);
+    await cluster.moveClock(SETTLEMENT_STEP_DAYS * secondsInDay);
   }
 }
 
@@ -122,7 +134,10 @@ test(
 
     const rows = await cluster.queryRows(`
       SELECT concat_ws(' ', source, kind, item.status) AS result FROM order_items AS item JOIN orders ON orders.id = order_id
-      UNION ALL SELECT 'sale ' || status FROM sales
+      UNION ALL SELECT CASE WHEN lease_month_count IS NULL THEN 'sale ' ELSE 'lease ' END || status FROM sales
+      UNION ALL SELECT concat_ws(' ', 'transfer', direction, status) FROM transfers
+      UNION ALL SELECT 'dispute ' || status FROM disputes
+      UNION ALL SELECT 'custody renewal ' || status FROM custody_renewals
       UNION ALL SELECT 'payout ' || status FROM payouts
       UNION ALL SELECT 'refund ' || status FROM refunds
       UNION ALL SELECT 'bulk job ' || status FROM bulk_jobs`);
@@ -136,9 +151,12 @@ test(
     };
     console.log(summary);
 
-    expect.soft(await findViolations(cluster, accounts, workload.acknowledged)).toEqual([]);
-    expect.soft(cluster.crashes).toEqual([]);
-    expect(Object.keys(summary.faults)).toHaveLength(9);
+    cluster.assertNoCrash();
+    expect(await findViolations(cluster, accounts, workload.acknowledged)).toEqual([]);
+    expect(Object.keys(summary.faults)).toHaveLength(10);
+    expect(
+      cluster.faultKinds.filter((kind) => FAULTS.some(([faultKind]) => faultKind === kind)).length,
+    ).toBeGreaterThanOrEqual(Math.min(OPERATION_COUNT / 50, 200));
     expect(Object.keys(summary.results)).toEqual(
       expect.arrayContaining([
         'cart register delivered',
@@ -146,6 +164,9 @@ test(
         'auto_renew renew delivered',
         'refund succeeded',
         'sale completed',
+        'lease leasing',
+        'transfer in completed',
+        'transfer out completed',
         'payout paid',
         'bulk job finished',
       ]),
@@ -158,7 +179,7 @@ test('the comparison finds a double charge when charges lose their idempotency k
   cluster.updateSettings({ omitsIdempotencyKeys: true, replyLossRate: 1 });
   const countCharges = async () => (await cluster.fakes.paymentGateway.getRecord()).charges.length;
   const initialChargeCount = await countCharges();
-  await workload.runOperation(OPERATION_COUNT * 2, accounts[0], accounts[1], 'registerNames');
+  await workload.runOperation(OPERATION_COUNT * 2, accounts[0], accounts[1], registerNames);
   await expect.poll(countCharges).toBeGreaterThan(initialChargeCount);
   await settleWork();
 

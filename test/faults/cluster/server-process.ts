@@ -8,12 +8,12 @@ import { createRandom } from '../create-random';
 // One API or worker process of the cluster. The parent controls it through the IPC channel.
 
 const WRITE_METHOD_PATTERN =
-  /^(register$|renew|set|update|charge|capture|void|refund|createPayout$|createCheckout)/;
+  /^(register$|renew|set|update|regenerate|transfer|(approve|reject)Transfer$|charge|capture|void|refund|(create|reverse)Payout$|(create|expire)Checkout)/;
 
 const [role, streamName, providerDatabaseUrl] = process.argv.slice(2);
 const random = createRandom(streamName);
 const sendMessage = promisify(process.send.bind(process));
-// The stand-ins bypass the database proxy, because real providers do not share our connections.
+// The stand-ins' connections are never cut, because real providers do not share our database.
 const fakes = await createFakes({
   ...serverSettings.parse(process.env),
   databaseUrl: providerDatabaseUrl,
@@ -56,8 +56,9 @@ const server = await createServer({
         ),
     },
     mailer: {
-      async sendMail({ to, subject, text }) {
-        await sendMessage({ mail: { to, subject, text } });
+      async sendMail({ text }) {
+        const claimToken = text.match(/\/claim\/(\S+)/)?.[1];
+        if (claimToken) await sendMessage({ claimToken });
         return 'accepted';
       },
     },

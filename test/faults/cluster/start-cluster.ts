@@ -9,6 +9,9 @@ import { startDatabaseProxy } from './start-database-proxy';
 import { startLoadBalancer } from './start-load-balancer';
 import { bundleServerProcess, superviseProcess } from './supervise-process';
 
+/** Every other process connects without the proxy. PostgreSQL itself ends those connections. */
+const DIRECT_APPLICATION_NAME = 'fault-target';
+
 /**
  * Starts one process per entry of `roles` on a temporary database. The result has the methods of a
  * test server; its own context only seeds and reads, and runs neither an API nor a worker.
@@ -20,7 +23,8 @@ export async function startCluster(roles) {
     omitsIdempotencyKeys: false,
     clockOffsetMs: 0,
   };
-  const records = { faultKinds: [], errorMessages: [], crashes: [], sentMail: [] };
+  const records = { faultKinds: [], errorMessages: [], claimTokens: [] };
+  const crashController = new AbortController();
   const processes = [];
   const getSettings = () => settings;
 
@@ -47,6 +51,8 @@ export async function startCluster(roles) {
     providers: { mailer: { sendMail: async () => 'accepted' } },
   });
 
+  const directDatabaseUrl = `${database.url}${database.url.includes('?') ? '&' : '?'}application_name=${DIRECT_APPLICATION_NAME}`;
+
   for (const [index, role] of roles.entries()) {
     processes.push(
       superviseProcess({
@@ -54,20 +60,23 @@ export async function startCluster(roles) {
         role,
         environment: {
           ...environment,
-          DATABASE_URL: databaseProxy.url,
+          DATABASE_URL: index % 2 === 0 ? databaseProxy.url : directDatabaseUrl,
           PORT: String(await findFreePort()),
         },
         providerDatabaseUrl: database.url,
         getSettings,
-        onCrash: (description) => records.crashes.push(description),
-        onMessage({ faultKind, errorMessage, mail }) {
+        onCrash: (error) => crashController.abort(error),
+        onMessage({ faultKind, errorMessage, claimToken }) {
           if (faultKind) records.faultKinds.push(faultKind);
           if (errorMessage) records.errorMessages.push(errorMessage);
-          if (mail) records.sentMail.push(mail);
+          if (claimToken) records.claimTokens.push(claimToken);
         },
       }),
     );
   }
+
+  /** Throws, with the process's output, if a process has exited without being killed. */
+  const assertNoCrash = () => crashController.signal.throwIfAborted();
 
   function updateSettings(patch) {
     Object.assign(settings, patch);
@@ -80,14 +89,24 @@ export async function startCluster(roles) {
     processes,
     databaseProxy,
     updateSettings,
+    assertNoCrash,
     waitForProcesses: () =>
-      vi.waitFor(
+      vi.waitUntil(
         () => {
-          for (const { isReady, lastExit } of processes)
-            if (!isReady) throw new Error(`A process is not ready. Last exit: ${lastExit}`);
+          assertNoCrash();
+          return processes.every(({ isReady }) => isReady);
         },
-        { timeout: 90_000 },
+        { timeout: 120_000 },
       ),
+    /** Ends about half of the direct connections with a FATAL error, as a failover does. */
+    async terminateBackends() {
+      const { rowCount } = await seedServer.context.database.pool.query(
+        `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+         WHERE datname = current_database() AND application_name = $1 AND random() < 0.5`,
+        [DIRECT_APPLICATION_NAME],
+      );
+      return rowCount > 0;
+    },
     /** Moves the clock of every process and enqueues the schedules, without waiting for tasks. */
     async moveClock(seconds) {
       updateSettings({ clockOffsetMs: settings.clockOffsetMs + seconds * 1000 });

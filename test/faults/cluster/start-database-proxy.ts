@@ -18,7 +18,8 @@ export async function startDatabaseProxy(databaseUrl) {
     clientSocket.on('data', (request) => {
       const index = pendingReplyLosses.findIndex(({ pattern }) => pattern.test(request.toString()));
       if (index < 0) return;
-      clientSocket.once('close', pendingReplyLosses.splice(index, 1)[0].resolve);
+      const [{ resolve }] = pendingReplyLosses.splice(index, 1);
+      clientSocket.once('close', () => resolve());
       databaseSocket
         .unpipe()
         .once('data', () => clientSocket.destroy())

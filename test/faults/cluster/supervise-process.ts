@@ -11,6 +11,9 @@ const BUNDLE_URL = new URL(
   import.meta.url,
 );
 
+const MAX_OUTPUT_LENGTH = 20_000;
+const CONNECTION_LOSS_PATTERN = /Connection terminated|terminating connection|ECONNRESET|EPIPE/;
+
 /** Returns the function that deletes the bundle. */
 export async function bundleServerProcess() {
   await build({
@@ -54,22 +57,24 @@ export function superviseProcess({
   };
 
   function startChild() {
-    let errorOutput = '';
+    let output = '';
     child = fork(BUNDLE_URL, [role, `${name} ${startCount++}`, providerDatabaseUrl], {
       env: environment,
       execArgv: [],
-      stdio: ['ignore', 'ignore', 'pipe', 'ipc'],
+      stdio: ['ignore', 'pipe', 'pipe', 'ipc'],
     });
-    child.stderr.on('data', (chunk) => (errorOutput += chunk));
+    for (const stream of [child.stdout, child.stderr])
+      stream.on('data', (chunk) => (output = (output + chunk).slice(-MAX_OUTPUT_LENGTH)));
     child.on('message', (message) => {
       if (!message.isReady) return onMessage(message);
       supervisor.isReady = true;
       supervisor.sendSettings();
     });
-    child.on('close', (exitCode) => {
-      supervisor.lastExit = `${name} exited with code ${exitCode}: ${errorOutput}`;
-      // Exiting is the intended response to a database error during startup.
-      if (supervisor.isReady) onCrash(supervisor.lastExit);
+    child.on('close', (exitCode, signal) => {
+      // Exiting is the intended response to the loss of a database connection during startup.
+      const isPlanned =
+        child.killed || (!supervisor.isReady && CONNECTION_LOSS_PATTERN.test(output));
+      if (!isPlanned) onCrash(new Error(`${name} exited with ${signal ?? exitCode}:\n${output}`));
       supervisor.isReady = false;
       if (!isStopped) startChild();
     });
