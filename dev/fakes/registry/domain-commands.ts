@@ -100,6 +100,8 @@ export function createDomainCommands(runner: CommandRunner): DomainCommands {
           return 'expiry_mismatch';
         }
         if (expiresAt > addYearsToTime(now, MAX_TERM_YEARS)) return 'rejected';
+        const costMinor = (getNameFixture(name).check?.renewPrice ?? 0) * years;
+        if (costMinor > (options.maxTotalMinor ?? Infinity)) return 'price_exceeded';
         Object.assign(domain, { expiresAt, phase: 'active' });
         return { expiresAt: new Date(expiresAt) };
       }),

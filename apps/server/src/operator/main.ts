@@ -1,4 +1,5 @@
 import { program } from 'commander';
+import { offerSchema } from '@domain-manager/core/inquiries/inquiry-schemas';
 import { formatMoney } from '@domain-manager/core/money/format-money';
 import { ConfigurationError } from '../infrastructure/configuration';
 import type { Context } from '../infrastructure/context';
@@ -8,6 +9,7 @@ import { releaseRestoreHold } from '../infrastructure/restore-hold';
 import { exitWithError } from '../infrastructure/run-process';
 import { refundOrder } from '../modules/orders/refund-order-items';
 import { verifyLedger } from '../modules/payments/verify-ledger';
+import { correctBuyerEmail } from '../modules/sales/correct-buyer-email';
 import { refundSaleByName } from '../modules/sales/refund-sale';
 import { refreshPrices } from '../modules/tlds/refresh-prices';
 import { createProductionServer, MIGRATIONS_DIRECTORY } from '../create-production-server';
@@ -62,7 +64,7 @@ program
 
 program
   .command('list-stuck')
-  .description('list failed or long-waiting tasks and failed refunds')
+  .description('list failed or long-waiting tasks, failed refunds and overdue custody renewals')
   .action(async () => {
     const operations = await listStuckOperations(context);
     for (const { id, description } of operations) console.log(`${id}\t${description}`);
@@ -100,6 +102,17 @@ program
   .action(async (name: string) => {
     const { amountMinor, currency } = await refundSaleByName(context, parseName(name));
     console.log(`Refund queued: ${formatMoney(amountMinor, currency)}`);
+  });
+
+program
+  .command('correct-buyer-email <name> <email>')
+  .description("send an unclaimed purchase's links to another address, and revoke the old ones")
+  .requiredOption('--payment <id>', "the gateway's id of the payment, once the payer has proven it")
+  .action(async (name: string, email: string, { payment }: { payment: string }) => {
+    const { data: buyerEmail } = offerSchema.shape.email.safeParse(email);
+    if (!buyerEmail) throw new ConfigurationError(`${email} is not an e-mail address.`);
+    await correctBuyerEmail(context, { name: parseName(name), paymentRef: payment, buyerEmail });
+    console.log(`The buyer's links now go to ${buyerEmail}.`);
   });
 
 program

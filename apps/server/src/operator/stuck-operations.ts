@@ -1,5 +1,8 @@
 import type { Context } from '../infrastructure/context';
+import { defineTask } from '../infrastructure/queue/tasks';
 import { retryFailedRefunds } from '../modules/payments/request-refund';
+import { listOverdueRenewals } from '../modules/sales/custody/list-due-domains';
+import { CUSTODY_SCHEDULE_NAME } from '../modules/sales/tasks';
 
 interface StuckOperation {
   id: string;
@@ -37,6 +40,22 @@ async function listFailedRefunds({ database }: Context): Promise<StuckOperation[
   }));
 }
 
+async function listUnrenewedNames(context: Context): Promise<StuckOperation[]> {
+  const options = { key: CUSTODY_SCHEDULE_NAME, queueName: CUSTODY_SCHEDULE_NAME };
+  return (await listOverdueRenewals(context)).map(({ saleId, description }) => ({
+    id: saleId,
+    description,
+    retry: () =>
+      context.database.runAsSystem((transaction) =>
+        defineTask(CUSTODY_SCHEDULE_NAME).enqueue(transaction, {}, options),
+      ),
+  }));
+}
+
 export async function listStuckOperations(context: Context): Promise<StuckOperation[]> {
-  return [...(await listStuckTasks(context)), ...(await listFailedRefunds(context))];
+  return [
+    ...(await listStuckTasks(context)),
+    ...(await listFailedRefunds(context)),
+    ...(await listUnrenewedNames(context)),
+  ];
 }

@@ -70,6 +70,15 @@ export function DomainNotice({ row, domain }: DomainViewProps): ReactNode {
       </Notice>
     );
   }
+  if (domain?.frozen && ['active', 'leased'].includes(row.status)) {
+    return (
+      <Notice
+        tone="warning"
+        title="A payment for this name is disputed"
+        message="It keeps working, but you can't unlock, sell or move it until that is settled. We e-mailed you the details."
+      />
+    );
+  }
   const notice = STATUS_NOTICES[row.status];
   return notice && <Notice {...notice} />;
 }

@@ -9,6 +9,7 @@ import { formatCount } from '@/ui/format-count';
 import { Row } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { ProgressBar } from '@/ui/progress-bar';
+import { DisputeNotice } from './dispute-notice';
 import type { Order } from './order-queries';
 
 const BACKGROUND_MESSAGE = "You can leave this screen: we'll notify you when it's done.";
@@ -94,6 +95,8 @@ function describeRefunds({ refunds, refundedMinor, currency, billing }: Order): 
 
 /** Explains the order's status and offers the next step. */
 export function OrderNotice({ order }: { order: Order }): ReactNode {
+  if (order.disputeStatus === 'open' || order.disputeStatus === 'lost')
+    return <DisputeNotice order={order} />;
   const refundMessage = describeRefunds(order);
   switch (order.status) {
     case 'pending':

@@ -18,6 +18,7 @@ import { OrderItemRow } from './order-item-row';
 import { OrderNotice } from './order-notice';
 import { useOrderQuery, type Order } from './order-queries';
 import { OrderStatusBadge } from './order-status-badge';
+import { PriceRiseNotice } from './price-rise-notice';
 
 const INITIAL_ITEM_COUNT = 20;
 const PAGE_SIZE = 200;
@@ -96,7 +97,7 @@ export function OrderScreen(): ReactNode {
       actions={
         query.data && (
           <Row>
-            <OrderStatusBadge status={query.data.status} />
+            <OrderStatusBadge order={query.data} />
           </Row>
         )
       }
@@ -112,6 +113,7 @@ export function OrderScreen(): ReactNode {
           {(order) => (
             <>
               <OrderNotice order={order} />
+              <PriceRiseNotice order={order} />
               <Card divided>
                 {order.items.map((item) => (
                   <OrderItemRow key={item.id} item={item} currency={order.currency} />

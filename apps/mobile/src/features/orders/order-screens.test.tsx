@@ -31,6 +31,7 @@ const order = {
   actionUrl: 'https://bank.example/confirm',
   receiptUrl: null,
   items: [item],
+  repricedItems: [],
   refunds: [],
 };
 
@@ -68,4 +69,43 @@ test("an order opens the bank's page, then shows the item's result, the refund a
   expect(screen.getByText('-$13.00')).toBeVisible();
   fireEvent.press(screen.getByRole('button', { name: 'Receipt' }));
   expect(platform.browser.openUrl).toHaveBeenCalledWith('https://api.example/receipt');
+});
+
+test('names whose price rose go back into the cart with one press', async () => {
+  const repricedItems = [{ name: item.name, kind: 'register', years: 2, newTotalMinor: 9000 }];
+  const addItems = jest.fn(() => ({ rejectedItems: [] }));
+  const { getPathname } = await renderScreen(<OrderScreen />, {
+    route: 'orders/[id]',
+    url: '/orders/order',
+    api: {
+      'GET /v1/orders/order': { ...order, status: 'refunded', repricedItems },
+      'POST /v1/cart/items': addItems,
+    },
+  });
+  expect(await screen.findByText(/The new price is \$90\.00/)).toBeVisible();
+  fireEvent.press(screen.getByRole('button', { name: 'Put back in the cart' }));
+
+  await waitFor(() => expect(getPathname()).toBe('/cart'));
+  expect(addItems).toHaveBeenCalledWith(
+    expect.objectContaining({ body: { items: repricedItems } }),
+  );
+});
+
+test('an order whose payment the bank took back opens a payment page', async () => {
+  const url = 'https://gateway.example/checkout';
+  const { platform } = await renderScreen(<OrderScreen />, {
+    route: 'orders/[id]',
+    url: '/orders/order',
+    api: {
+      'GET /v1/orders/order': { ...order, status: 'paid', disputeStatus: 'lost', owedMinor: 1300 },
+      'POST /v1/orders/order/repayments': { url },
+    },
+  });
+  fireEvent.press(await screen.findByRole('button', { name: 'Pay $13.00' }));
+  await waitFor(() =>
+    expect(platform.browser.openHostedPage).toHaveBeenCalledWith(
+      url,
+      'domainmanager://orders/order',
+    ),
+  );
 });

@@ -1,6 +1,7 @@
 import type { OrderStatus } from '@domain-manager/core/orders/order-types';
 import type { ComponentProps, ReactNode } from 'react';
 import { Badge } from '@/ui/badge';
+import type { OrderSummary } from './order-queries';
 
 const BADGES: Record<OrderStatus, ComponentProps<typeof Badge>> = {
   pending: { label: 'Pending', tone: 'accent' },
@@ -10,6 +11,8 @@ const BADGES: Record<OrderStatus, ComponentProps<typeof Badge>> = {
   failed: { label: 'Failed', tone: 'danger' },
 };
 
-export function OrderStatusBadge({ status }: { status: OrderStatus }): ReactNode {
-  return <Badge {...BADGES[status]} />;
+export function OrderStatusBadge({ order }: { order: OrderSummary }): ReactNode {
+  if (order.disputeStatus === 'open') return <Badge label="Disputed" tone="warning" />;
+  if (order.disputeStatus === 'lost') return <Badge label="Payment reversed" tone="danger" />;
+  return <Badge {...BADGES[order.status]} />;
 }

@@ -28,7 +28,7 @@ function OrderRow({ order }: { order: OrderSummary }): ReactNode {
         <Column gap={2} align="flex-end">
           <Text weight="medium">{formatMoney(order.totalMinor, order.currency)}</Text>
           <Row>
-            <OrderStatusBadge status={order.status} />
+            <OrderStatusBadge order={order} />
           </Row>
         </Column>
       }

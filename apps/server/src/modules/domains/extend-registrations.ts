@@ -3,6 +3,7 @@ import type { Transaction } from '../../infrastructure/database/database';
 import type { RegistryCall, RegistryResult } from '../../interfaces/registry';
 import type { Domain } from './domain';
 import { lockDomains } from './read-domains';
+import { refreshRenewalPrices } from './refresh-renewal-prices';
 import { isTransientFailure } from './registry-results';
 import { findReservations, releaseDomains, reserveDomains, type Reservation } from './reservations';
 import type { Refusal } from './restrictions';
@@ -90,11 +91,21 @@ export async function extendRegistrations<Item extends RegistrationItem>(
   const attempts = await Promise.all(
     steps.map(async ({ item, step }) => ({
       item,
+      step,
       result:
         step.outcome === 'call'
           ? convertResult(await operation.callRegistry(step.domain, item, step.isRetry))
           : step,
     })),
+  );
+  // With its stored price, every later attempt would fail too, and the name would lapse.
+  await refreshRenewalPrices(
+    context,
+    attempts.flatMap(({ step, result }) =>
+      step.outcome === 'call' && result.outcome === 'failed' && result.code === 'price_exceeded'
+        ? step.domain
+        : [],
+    ),
   );
 
   await context.database.runAsSystem(async (transaction) => {

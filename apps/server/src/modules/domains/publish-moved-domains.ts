@@ -1,20 +1,28 @@
 import { isPastStatus } from '@domain-manager/core/domains/domain-status';
 import type { Context } from '../../infrastructure/context';
-import type { RegistryResult } from '../../interfaces/registry';
+import type { RegistryErrorCode } from '../../interfaces/registry';
 import type { Domain } from './domain';
 import { lockDomains } from './read-domains';
 import { isTransientFailure } from './registry-results';
 import { releaseDomains, reserveDomains, type Reservation } from './reservations';
 
+const STATUS_ERROR_CODES = new Set<RegistryErrorCode | undefined>([
+  'status_prohibited',
+  'transfer_pending',
+]);
+
 function createReservation({ id }: Domain): Reservation {
   return { domainId: id, kind: 'change', ownerKey: `move:${id}` };
 }
 
-async function publishDomain({ registry }: Context, domain: Domain): Promise<RegistryResult[]> {
+/** Returns false if a later attempt can succeed, as it can after a pending transfer was rejected. */
+async function publishDomain({ registry }: Context, domain: Domain): Promise<boolean> {
   const options = { priority: 'background' } as const;
   const results = [await registry.updateNameservers(domain.name, domain.nameservers, options)];
   if (domain.locked) results.push(await registry.setLock(domain.name, true, options));
-  return results;
+  return !results.some(
+    (result) => isTransientFailure(result) || STATUS_ERROR_CODES.has(result.error?.code),
+  );
 }
 
 /** Sends the nameservers and lock of a new holder's rows to the registry. */
@@ -38,7 +46,7 @@ export async function publishMovedDomains(
     releaseDomains(transaction, reservedDomains.map(createReservation)),
   );
 
-  const publishedCount = results.filter((calls) => !calls.some(isTransientFailure)).length;
+  const publishedCount = results.filter(Boolean).length;
   if (publishedCount < domains.length) {
     throw new Error(
       `Only ${publishedCount} of ${domains.length} moved domains reached the registry`,

@@ -57,13 +57,15 @@ export function renewDomains(
       ]);
     },
     async callRegistry({ name, status }, item, isRetry) {
-      if (isRetry || status === 'expired')
-        return renewRemainingYears(registry, name, item, options);
-      const result = await registry.renewDomain(name, item.years, {
-        ...options,
-        currentExpiresAt: item.expectedExpiresAt,
-        maxTotalMinor: item.maxTotalMinor,
-      });
+      const result =
+        isRetry || status === 'expired'
+          ? await renewRemainingYears(registry, name, item, options)
+          : await registry.renewDomain(name, item.years, {
+              ...options,
+              currentExpiresAt: item.expectedExpiresAt,
+              maxTotalMinor: item.maxTotalMinor,
+            });
+      // On a retry, this means that an earlier request completed after the look-up.
       return result.error?.code === 'expiry_mismatch'
         ? renewRemainingYears(registry, name, item, options)
         : result;

@@ -1,5 +1,6 @@
 import { createHmac } from 'node:crypto';
 import type { Context } from '../../infrastructure/context';
+import { generateToken, hashToken } from '../../infrastructure/secret-tokens';
 import type { Inquiry } from './inquiry-rows';
 import { inboundMailSettings } from './settings';
 
@@ -20,8 +21,20 @@ export function getCheckoutUrl(context: Context, link: { tokenCiphertext: string
 }
 
 /** Lowercase, since mail servers may fold case. It allows writing to the thread but not reading. */
-export function deriveReplyToken(threadToken: string): string {
+function deriveReplyToken(threadToken: string): string {
   return createHmac('sha256', threadToken).update('reply').digest('hex').slice(0, 32);
+}
+
+/** Returns the columns of a new private link and reply address. */
+export function createThreadTokenFields(
+  context: Context,
+): Pick<Inquiry, 'threadTokenHash' | 'threadTokenCiphertext' | 'replyTokenHash'> {
+  const threadToken = generateToken();
+  return {
+    threadTokenHash: hashToken(threadToken),
+    threadTokenCiphertext: context.encryption.encrypt(threadToken),
+    replyTokenHash: hashToken(deriveReplyToken(threadToken)),
+  };
 }
 
 export function getReplyAddress(context: Context, inquiry: Inquiry): string | undefined {

@@ -1,7 +1,6 @@
 import type { Context } from '../../infrastructure/context';
 import type { Transaction } from '../../infrastructure/database/database';
-import { generateToken, hashToken } from '../../infrastructure/secret-tokens';
-import { deriveReplyToken } from './buyer-links';
+import { createThreadTokenFields } from './buyer-links';
 import type { Inquiry } from './inquiry-rows';
 import type { Listing } from './listing-rows';
 
@@ -12,7 +11,6 @@ export function createInquiry(
   listing: Listing,
   fields: Pick<Inquiry, 'kind' | 'buyerEmail' | 'offerMinor'>,
 ): Promise<Inquiry> {
-  const threadToken = generateToken();
   const now = context.clock.now();
   return transaction
     .insertInto('inquiries')
@@ -22,9 +20,7 @@ export function createInquiry(
       listingId: listing.id,
       name: listing.name,
       currency: listing.currency,
-      threadTokenHash: hashToken(threadToken),
-      threadTokenCiphertext: context.encryption.encrypt(threadToken),
-      replyTokenHash: hashToken(deriveReplyToken(threadToken)),
+      ...createThreadTokenFields(context),
       createdAt: now,
       updatedAt: now,
     })

@@ -5,6 +5,7 @@ import type { Transaction } from '../../infrastructure/database/database';
 import { publishUserEvent } from '../../infrastructure/events';
 import { postLedgerEntries } from '../payments/ledger';
 import { getPollDelayMs } from '../payments/tasks';
+import { syncOrderFreezes } from './disputes/sync-order-dispute';
 import { getItemKind, type ItemKind, type ItemOutcome, type PaidItemBatch } from './item-kind';
 import { createRevenueEntry, lockOrder, ORDER_ITEM_COLUMNS, type Order } from './order-rows';
 import { settleOrder } from './settle-order';
@@ -107,8 +108,10 @@ async function recordOutcomes(
   const results = zip(batch.items, outcomes).map(([item, outcome]) => ({ ...item, ...outcome }));
   await sql`
     UPDATE order_items
-    SET status = result.status, error = result.message, polling = result.status = 'pending'
-    FROM json_to_recordset(${JSON.stringify(results)}) AS result(id uuid, status text, message text)
+    SET status = result.status, error = result.message, polling = result.status = 'pending',
+      new_total_minor = result."newTotalMinor"
+    FROM json_to_recordset(${JSON.stringify(results)})
+      AS result(id uuid, status text, message text, "newTotalMinor" bigint)
     WHERE order_id = ${order.id} AND batch_index = ${batchIndex} AND order_items.id = result.id
   `.execute(transaction);
 
@@ -147,6 +150,7 @@ export async function fulfilBatch(context: Context, payload: BatchPayload): Prom
       await recordOutcomes(context, transaction, attempt, await recordResults(transaction));
     }
     const order = await lockOrder(transaction, payload.orderId);
+    if (order.disputeStatus) await syncOrderFreezes(context, transaction, order);
     if (!payload.isPoll) await startBatches(transaction, order, 1);
     if (order.startedBatchCount === order.batchCount)
       await settleOrder(context, transaction, order);

@@ -3,6 +3,7 @@ import type { Transaction } from '../../infrastructure/database/database';
 import { publishUserEvent } from '../../infrastructure/events';
 import { getPayment } from '../payments/payment-rows';
 import { deleteOrderedCartItems, restoreOrderedCartItems } from './cart-rows';
+import { syncOrderDispute } from './disputes/sync-order-dispute';
 import { startBatches } from './fulfil-batch';
 import { groupByKind } from './item-kind';
 import { lockOrder, ORDER_ITEM_COLUMNS, type Order } from './order-rows';
@@ -33,7 +34,7 @@ async function cancelOrder(
   await finishOrder(context, transaction, order, 'failed');
 }
 
-/** Advances the order according to the current status of its payment and refunds. */
+/** Advances the order according to the current status of its payment, refunds and dispute. */
 export async function handleOrderPayment(
   context: Context,
   { paymentId }: { paymentId: string },
@@ -43,6 +44,7 @@ export async function handleOrderPayment(
     // The payer's account was deleted, and the order with it.
     if (!payment.userId) return;
     const order = await lockOrder(transaction, payment.referenceId);
+    if (payment.disputeStatus) await syncOrderDispute(context, transaction, order);
     if (order.status !== 'pending') return;
 
     if (payment.status === 'declined' || payment.status === 'voided') {

@@ -55,8 +55,11 @@ export interface PaidItemBatch<Data = unknown> extends ItemBatch<Data> {
 
 export type ItemOutcome =
   | { status: 'delivered' }
-  /** The provider definitely did not act. The item is refunded, and the user reads `message`. */
-  | { status: 'failed'; message: string }
+  /**
+   * The provider definitely did not act. The item is refunded, and the user reads `message`.
+   * With `newTotalMinor`, the order offers to put it into the cart again at that price.
+   */
+  | { status: 'failed'; message: string; newTotalMinor?: number }
   /** The outcome is unknown or the provider is unavailable. The item is retried with backoff. */
   | { status: 'pending' };
 

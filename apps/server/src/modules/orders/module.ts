@@ -3,6 +3,9 @@ import { paymentListeners, refundOrderItemsTask } from '../payments/tasks';
 import { ordersDeletionHook } from './account-deletion';
 import { registerCartRoutes } from './cart-routes';
 import { handleSaleDisputeTask } from '../sales/tasks';
+import { registerRepaymentRoutes } from './disputes/repayment-routes';
+import { REPAYMENT_PURPOSE } from './disputes/repayments';
+import { handleRepayment } from './disputes/sync-order-dispute';
 import { fulfilBatch } from './fulfil-batch';
 import { handleOrderPayment } from './handle-order-payment';
 import { itemKinds } from './item-kind';
@@ -15,13 +18,14 @@ import { ORDER_PAYMENT_PURPOSE } from './order-rows';
 import { receiptSettings, registerReceiptRoutes } from './receipt-routes';
 import { refundOrderItems } from './refund-order-items';
 import { orderListeners } from './settle-order';
-import { fulfilBatchTask, handleOrderPaymentTask } from './tasks';
+import { fulfilBatchTask, handleOrderPaymentTask, handleRepaymentTask } from './tasks';
 
 export const ordersModule: ServerModule = {
   settings: [receiptSettings],
-  routes: [registerCartRoutes, registerOrderRoutes, registerReceiptRoutes],
+  routes: [registerCartRoutes, registerOrderRoutes, registerReceiptRoutes, registerRepaymentRoutes],
   tasks: [
     handleOrderPaymentTask.createHandler(handleOrderPayment),
+    handleRepaymentTask.createHandler(handleRepayment),
     fulfilBatchTask.createHandler(fulfilBatch),
     refundOrderItemsTask.createHandler(refundOrderItems),
   ],
@@ -32,6 +36,7 @@ export const ordersModule: ServerModule = {
     paymentListeners.provide({ purpose: ORDER_PAYMENT_PURPOSE, task: handleOrderPaymentTask }),
     itemKinds.provide(marketBuyKind),
     paymentListeners.provide({ purpose: ORDER_PAYMENT_PURPOSE, task: handleSaleDisputeTask }),
+    paymentListeners.provide({ purpose: REPAYMENT_PURPOSE, task: handleRepaymentTask }),
     orderListeners.provide(notifyOrderResult),
   ],
 };

@@ -175,6 +175,27 @@ describe('checkout', () => {
     ]);
   });
 
+  test('a large cart refunds a name whose price rose after its quote, and offers the new price', async () => {
+    await addToCart(owner, [
+      'premium-risen.com',
+      ...range(49).map((index) => `quoted-${index}.com`),
+    ]);
+    await server.queryRows('UPDATE cart_items SET surcharge_minor = 0 WHERE user_id = $1', [
+      owner.userId,
+    ]);
+    const order = await readOrder(server, owner, (await submitOrder(owner)).body);
+
+    expect(order).toMatchObject({ status: 'partial', deliveredCount: 49 });
+    expect(order.items[0].error).toMatch(/^Its price rose from \$\d+\.\d\d to \$900\.00\.$/);
+    expect((await getMovements()).refunds).toEqual([order.items[0].totalMinor]);
+    expect(order.repricedItems).toEqual([
+      { name: 'premium-risen.com', kind: 'register', years: 1, newTotalMinor: 90_000 },
+    ]);
+    expect(
+      (await owner.post('/v1/cart/items', { items: order.repricedItems })).body.totalMinor,
+    ).toBe(90_000);
+  });
+
   test('orders at the quoted price when the check at checkout times out', async () => {
     const { body: cart } = await addToCart(owner, ['unchecked.com']);
     registry.injectFault({ method: 'checkDomains', kind: 'timeout_before', count: 1 });

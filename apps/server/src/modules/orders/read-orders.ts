@@ -12,6 +12,7 @@ import { fetchPage, type Page, type PageQuery } from '../../infrastructure/http/
 import { createNotFoundError } from '../../infrastructure/http/problem';
 import { getDeclineMessage } from '../payments/decline-messages';
 import { getPayment } from '../payments/payment-rows';
+import { getAmountOwed } from './disputes/repayments';
 import { countOrderItems, type Order } from './order-rows';
 
 export const orderSummarySchema = z.object({
@@ -26,6 +27,10 @@ export const orderSummarySchema = z.object({
   firstItemName: z.string(),
   paymentProfileId: z.string(),
   billing: z.object({ label: z.string(), cardLast4: z.string() }),
+  disputeStatus: z
+    .enum(['open', 'won', 'lost', 'repaid'])
+    .nullable()
+    .describe("While the payment's dispute is `open` or `lost`, the order's names are frozen"),
   createdAt: z.date(),
 });
 
@@ -33,6 +38,17 @@ export const orderDetailSchema = orderSummarySchema.extend({
   paidAt: z.date().nullable(),
   actionUrl: z.string().nullable().describe('Where the payer must confirm the charge'),
   declineReason: z.string().nullable(),
+  owedMinor: z.number().describe('After a `lost` dispute, the payment that unfreezes the names'),
+  repricedItems: z
+    .array(
+      z.object({
+        name: z.string(),
+        kind: z.enum(CART_ITEM_KINDS),
+        years: z.number(),
+        newTotalMinor: z.number(),
+      }),
+    )
+    .describe('Items that failed because their price rose. Valid for `POST /v1/cart/items`.'),
   pendingCount: z.number(),
   deliveredCount: z.number(),
   items: z
@@ -120,6 +136,15 @@ export async function getOrderDetail(
     paidAt: payment.succeededAt,
     actionUrl: payment.actionUrl,
     declineReason: order.status === 'failed' ? getDeclineMessage(payment.declineCode) : null,
+    owedMinor: await getAmountOwed(transaction, order),
+    repricedItems: await transaction
+      .selectFrom('orderItems')
+      .select(['name', 'kind', 'years', 'newTotalMinor'])
+      .where('orderId', '=', orderId)
+      .where('newTotalMinor', 'is not', null)
+      .$narrowType<{ newTotalMinor: number }>()
+      .orderBy('itemIndex')
+      .execute(),
     items: await transaction
       .selectFrom('orderItems')
       .where('orderId', '=', orderId)

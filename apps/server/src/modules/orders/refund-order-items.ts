@@ -89,6 +89,10 @@ export function refundOrder(
       .executeTakeFirst();
     if (!match) throw createNotFoundError('order');
     const order = await lockOrder(transaction, match.id);
+    if (order.disputeStatus && order.disputeStatus !== 'won') {
+      const detail = `The payment for order ${orderNumber} is disputed or was taken back by the bank.`;
+      throw new ProblemError(409, 'not_refundable', detail);
+    }
     const deliveredItems = await transaction
       .selectFrom('orderItems')
       .select(['id', 'name', 'kind'])

@@ -9,3 +9,4 @@ export interface BatchPayload {
 
 export const handleOrderPaymentTask = defineTask<{ paymentId: string }>('handle-order-payment');
 export const fulfilBatchTask = defineTask<BatchPayload>('fulfil-order-batch');
+export const handleRepaymentTask = defineTask<{ paymentId: string }>('handle-order-repayment');

@@ -17,6 +17,11 @@ export interface PaymentRequest extends Money {
   description: string;
 }
 
+/** Whether the payer's bank is deciding on a dispute, or has taken the money back. */
+export function isDisputed({ disputeStatus }: Pick<Payment, 'disputeStatus'>): boolean {
+  return disputeStatus === 'open' || disputeStatus === 'lost';
+}
+
 export function getPayment(transaction: Transaction, paymentId: string): Promise<Payment> {
   return transaction
     .selectFrom('payments')

@@ -2,6 +2,7 @@ import type { Context } from '../../infrastructure/context';
 import type { GatewayDispute } from '../../interfaces/payment-gateway';
 import { postLedgerEntries, reverseLedgerEntry, type LedgerEntry } from './ledger';
 import { lockPayment, notifyPaymentListeners } from './payment-rows';
+import { retryFailedRefunds } from './request-refund';
 import { syncPayment } from './sync-payment';
 
 const NEXT_STATUSES: Record<GatewayDispute['status'], GatewayDispute['status'][]> = {
@@ -57,6 +58,8 @@ export async function syncDispute(context: Context, disputeRef: string): Promise
     if (status === 'lost') await postLedgerEntries(context, transaction, [entry]);
     if (previous?.status === 'lost')
       await postLedgerEntries(context, transaction, [reverseLedgerEntry(entry)]);
+    // The gateway refuses refunds while a payment is disputed.
+    if (status === 'won') await retryFailedRefunds(transaction, paymentId);
     await notifyPaymentListeners(context, transaction, payment);
   });
 }

@@ -1,4 +1,5 @@
 import { describe, expect, test, vi } from 'vitest';
+import { delayRegistryRequest } from '../../../../../test/support/delay-registry-request';
 import {
   advanceTo,
   createOwner,
@@ -147,6 +148,18 @@ describe('auto-renewal', () => {
     );
   });
 
+  test("renews at the registry's new premium price after the old one was refused", async () => {
+    const owner = await createOwner(server, {
+      'premium-risen.com': { expiresAt, renewalPriceMinor: 5000 },
+    });
+    await advanceTo(server, '2027-06-01T00:00:00Z');
+    expect(await takePayments()).toEqual({ charges: [5000], refunds: [5000] });
+    expect((await owner.get('/v1/domains/premium-risen.com/renewal')).body.totalMinor).toBe(7000);
+    await advanceTo(server, '2027-06-24T00:00:00Z');
+    expect(await takePayments()).toEqual({ charges: [7000], refunds: [] });
+    expect((await readDomain(owner, 'premium-risen.com')).expiresAt).toBe(renewedExpiresAt);
+  });
+
   test('skips a name whose renewal in the cart awaits its payment confirmation', async () => {
     const owner = await createOwner(server, { 'once.com': { expiresAt } });
     await addDefaultCard(owner, 'delay');
@@ -173,6 +186,19 @@ describe('renewal through the cart', () => {
       status: 'active',
       expiresAt: renewedExpiresAt,
     });
+  });
+
+  test.each([
+    ['renew', 'renewDomain', '2027-05-31'],
+    ['restore', 'restoreDomain', '2027-08-05'],
+  ])('a %s request that completes during its retry is not refunded', async (kind, method, date) => {
+    const owner = await createOwner(server, { 'late.com': { expiresAt, autoRenew: false } });
+    await advanceTo(server, date);
+    delayRegistryRequest(server, method);
+    const order = await orderNames(server, owner, ['late.com'], { kind });
+    await server.advanceClock({ minutes: 1 });
+    expect((await readOrder(server, owner, order)).status).toBe('paid');
+    expect((await readDomain(owner, 'late.com')).expiresAt).toBe(renewedExpiresAt);
   });
 
   test("offers only the years up to the limit, and no other user's name", async () => {

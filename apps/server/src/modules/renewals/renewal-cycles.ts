@@ -5,6 +5,7 @@ import type { Context } from '../../infrastructure/context';
 import type { Transaction } from '../../infrastructure/database/database';
 import { ESCROW_USER_ID } from '../../infrastructure/escrow-user';
 import type { Domain } from '../domains/domain';
+import { hasDisputedSale } from '../domains/sync-freezes';
 import { getDomainDates, getWindowDays } from './settings';
 
 interface CycleRow extends Pick<
@@ -24,11 +25,12 @@ interface CycleRow extends Pick<
 /** A domain with the progress made towards its current expiry. */
 export type RenewalCycle = CycleRow & LifecycleDates;
 
-/** Matches the domains near or past expiry. The sales module renews unclaimed and frozen ones. */
+/** Matches the domains near or past expiry. The sales module renews unclaimed and disputed purchases. */
 export function isInLifecycleWindow(context: Context): RawBuilder<boolean> {
   const windowEnd = addUtcDays(context.clock.now(), getWindowDays(context));
   return sql`domains.expires_at <= ${windowEnd} AND domains.left_at IS NULL
-    AND NOT domains.hidden AND NOT domains.frozen AND domains.user_id <> ${ESCROW_USER_ID}`;
+    AND NOT domains.hidden AND domains.user_id <> ${ESCROW_USER_ID}
+    AND NOT (domains.frozen AND ${hasDisputedSale})`;
 }
 
 /** Returns the cycles of the user's domains that match `condition`, earliest expiry first. */

@@ -10,13 +10,14 @@ import { marketSettings } from '../inquiries/settings';
 import { getPayment } from '../payments/payment-rows';
 import { sendClaimLink } from './claim-links';
 import { awaitTransfer } from './external/await-transfer';
+import { fetchRegistryAvailability } from './fetch-registry-availability';
 import { createInstallments } from './leases/installments';
 import { moveToBuyer } from './move-sold-name';
 import { addThreadNotice, notifyBuyer, notifySeller } from './sale-messages';
 import { getTransferHoldEnd, recordSalePayment } from './sale-payments';
 import { lockSale, updateSale, type Sale } from './sale-rows';
 import { cancelSale } from './start-sale';
-import { handleSaleDisputeTask, type SalePayload } from './tasks';
+import type { SalePayload } from './tasks';
 
 async function announceDelivery(
   context: Context,
@@ -68,21 +69,29 @@ export async function deliverSale(
   await recordSalePayment(context, transaction, sale, { paymentId: payment.id, amountMinor });
   if (sale.leaseMonthCount)
     await createInstallments(context, transaction, sale, sale.leaseMonthCount);
-  if (payment.disputeStatus)
-    await handleSaleDisputeTask.enqueue(transaction, { paymentId: payment.id });
   await announceDelivery(context, transaction, sale, amountMinor);
   if (!sale.claimedAt) await sendClaimLink(context, transaction, sale);
 }
 
 /** The handler of `deliverSaleTask`. A name that can no longer leave its account is refunded. */
-export function deliverOrRefundSale(context: Context, { saleId }: SalePayload): Promise<void> {
-  return context.database.runAsSystem(async (transaction) => {
+export async function deliverOrRefundSale(
+  context: Context,
+  { saleId }: SalePayload,
+): Promise<void> {
+  const { runAsSystem } = context.database;
+  const { domainId } = await runAsSystem((transaction) => lockSale(transaction, saleId));
+  const availability = await fetchRegistryAvailability(context, domainId);
+  // The queue retries the task.
+  if (availability === 'busy') throw new Error(`getDomainInfo got no answer for sale ${saleId}`);
+
+  return runAsSystem(async (transaction) => {
     const sale = await lockSale(transaction, saleId);
     if (sale.status !== 'paid' || sale.deliveryDueAt) return;
     const domains = await lockDomains(transaction, [sale.domainId]);
     if (domains[0]?.registrar) return awaitTransfer(context, transaction, sale, domains[0]);
     const restrictions = await findDepartureRestrictions(context, transaction, domains, 'account');
-    if (restrictions.size === 0) return deliverSale(context, transaction, sale);
+    if (restrictions.size === 0 && availability === 'free')
+      return deliverSale(context, transaction, sale);
 
     const body = "The name couldn't be delivered, so the payment is being refunded in full.";
     await cancelSale(context, transaction, sale);

@@ -1,9 +1,10 @@
 import { formatMoney } from '@domain-manager/core/money/format-money';
 import { toDisplayName } from '@domain-manager/core/names/display-name';
 import { isDelivered } from '@domain-manager/core/sales/sale-status';
+import { compact } from 'es-toolkit';
 import type { Context } from '../../infrastructure/context';
 import type { Transaction } from '../../infrastructure/database/database';
-import { updateDomains } from '../domains/update-domains';
+import { syncFreezes } from '../domains/sync-freezes';
 import { moveToSeller } from './move-sold-name';
 import { addThreadNotice, notifyBuyer, notifySeller } from './sale-messages';
 import {
@@ -12,7 +13,8 @@ import {
   reverseSalePayment,
   type SalePayment,
 } from './sale-payments';
-import { lockDeliveredDomain, lockSale, updateSale, type Sale } from './sale-rows';
+import { lockSale, updateSale, type Sale } from './sale-rows';
+import { settleAppeal } from './settle-appeal';
 import type { PaymentPayload } from './tasks';
 
 async function applyLostDispute(
@@ -23,6 +25,11 @@ async function applyLostDispute(
 ): Promise<Sale> {
   await reverseSalePayment(context, transaction, sale, salePayment, 'dispute_losses');
   const isReturned = isDelivered(sale.status) && (await moveToSeller(context, transaction, sale));
+  await transaction
+    .updateTable('salePayments')
+    .set({ appealBeneficiary: isReturned ? 'buyer' : 'seller' })
+    .where('id', '=', salePayment.id)
+    .execute();
   const title = `A payment for ${toDisplayName(sale.name)} was reversed`;
   const proceeds = formatMoney(salePayment.amountMinor - salePayment.feeMinor, sale.currency);
   await addThreadNotice(
@@ -55,8 +62,7 @@ async function setDisputed(
 ): Promise<void> {
   await updateSale(transaction, sale, { disputed });
   if (!isDelivered(sale.status)) return;
-  const domain = await lockDeliveredDomain(transaction, sale);
-  if (domain) await updateDomains(context, transaction, [{ id: domain.id, frozen: disputed }]);
+  await syncFreezes(context, transaction, compact([sale.deliveredDomainId]));
 
   const name = toDisplayName(sale.name);
   const message = disputed
@@ -89,7 +95,12 @@ export async function handleSaleDispute(
   for (const { saleId } of sales) {
     await context.database.runAsSystem(async (transaction) => {
       let sale = await lockSale(transaction, saleId);
-      const unresolved = (await listSalePayments(transaction, sale)).filter(hasUnresolvedDispute);
+      const salePayments = await listSalePayments(transaction, sale);
+      for (const salePayment of salePayments) {
+        if (salePayment.appealBeneficiary && salePayment.disputeStatus === 'won')
+          await settleAppeal(context, transaction, sale, salePayment);
+      }
+      const unresolved = salePayments.filter(hasUnresolvedDispute);
       for (const salePayment of unresolved) {
         if (salePayment.disputeStatus === 'lost')
           sale = await applyLostDispute(context, transaction, sale, salePayment);

@@ -9,6 +9,7 @@ import { settleLinkPayment } from './checkout/settle-link-payment';
 import { registerClaimRoutes } from './claim-routes';
 import { settleCustodyCharge } from './custody/bill-custody-renewals';
 import { renewNamesInCustody } from './custody/renew-names-in-custody';
+import { sendCustodyRenewals } from './custody/send-custody-renewals';
 import { deliverOrRefundSale } from './deliver-sale';
 import { enqueueExternalSales } from './external/await-transfer';
 import { settleExternalSale } from './external/settle-external-sale';
@@ -26,9 +27,11 @@ import {
   CHECKOUT_LINK_PURPOSE,
   collectLeaseTask,
   CUSTODY_RENEWAL_PURPOSE,
+  CUSTODY_SCHEDULE_NAME,
   deliverSaleTask,
   handleSaleDisputeTask,
   LEASE_INSTALLMENT_PURPOSE,
+  sendCustodyRenewalsTask,
   settleCustodyChargeTask,
   settleExternalSaleTask,
   settleLeasePaymentTask,
@@ -52,6 +55,7 @@ export const salesModule: ServerModule = {
     collectLeaseTask.createHandler(collectLease),
     settleLeasePaymentTask.createHandler(settleLeasePayment),
     handleSaleDisputeTask.createHandler(handleSaleDispute),
+    sendCustodyRenewalsTask.createHandler(sendCustodyRenewals),
     settleCustodyChargeTask.createHandler(settleCustodyCharge),
   ],
   schedules: [
@@ -62,7 +66,7 @@ export const salesModule: ServerModule = {
       run: (context) => enqueueExternalSales(context),
     },
     { name: 'enqueue-due-leases', cron: '*/10 * * * *', run: enqueueDueLeases },
-    { name: 'renew-names-in-custody', cron: '25 * * * *', run: renewNamesInCustody },
+    { name: CUSTODY_SCHEDULE_NAME, cron: '25 * * * *', run: renewNamesInCustody },
   ],
   extensions: [
     paymentListeners.provide({ purpose: CHECKOUT_LINK_PURPOSE, task: settleLinkPaymentTask }),

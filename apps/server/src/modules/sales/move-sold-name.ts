@@ -4,6 +4,7 @@ import type { Transaction } from '../../infrastructure/database/database';
 import { ESCROW_USER_ID } from '../../infrastructure/escrow-user';
 import { moveDomains } from '../domains/move-domains';
 import { findDomains } from '../domains/read-domains';
+import { syncFreezes } from '../domains/sync-freezes';
 import { assertUnreserved, lockDeliveredDomain, updateSale, type Sale } from './sale-rows';
 
 /** Moves the name from the seller or from escrow. Without `buyerUserId`, it goes into escrow. */
@@ -46,7 +47,7 @@ export async function moveToSeller(
   if (!domain) return false;
   await assertUnreserved(transaction, domain);
   const [soldRecord] = await findDomains(transaction, [sale.domainId]);
-  await moveDomains(context, transaction, {
+  const successors = await moveDomains(context, transaction, {
     domainIds: [domain.id],
     toUserId: sale.userId,
     previousRecord: 'remove',
@@ -60,5 +61,10 @@ export async function moveToSeller(
         'externalRenewalsMinor',
       ]),
   });
+  await syncFreezes(
+    context,
+    transaction,
+    successors.map(({ id }) => id),
+  );
   return true;
 }

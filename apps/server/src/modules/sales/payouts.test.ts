@@ -69,6 +69,28 @@ describe('payouts, refunds and disputes', () => {
     expect(await market.getLedgerBalances(sale.name)).toEqual({});
   });
 
+  test.each([
+    ['refunds a buyer who lost the name', false, {}],
+    [
+      'pays a seller who did not get it back',
+      true,
+      { gateway_cash: 2500, marketplace_fees: -2500 },
+    ],
+  ])('an appeal that overturns a lost dispute %s', async (_, hasNameLeft, balances) => {
+    const sale = await market.sellName();
+    await market.enablePayouts(sale.seller);
+    await server.advanceClock({ days: 8 });
+    if (hasNameLeft) await market.releaseName(sale.name);
+    const disputeRef = await server.fakes.paymentGateway.openDispute(sale.payment.paymentRef);
+    await server.fakes.paymentGateway.closeDispute(disputeRef, 'lost');
+    expect(await getPayoutStatus(sale)).toBe('reversed');
+
+    await server.fakes.paymentGateway.closeDispute(disputeRef, 'won');
+    await server.advanceClock({ hours: 1 });
+    expect(await getPayoutStatus(sale)).toBe(hasNameLeft ? 'paid' : 'reversed');
+    expect(await market.getLedgerBalances(sale.name)).toEqual(balances);
+  });
+
   test('a refund needs the consent of both sides, and the name can be sold again', async () => {
     const sale = await market.sellName();
     const { seller, name, salePath, inquiry } = sale;

@@ -32,12 +32,27 @@ export function isRefundableByAgreement(sale: Sale, salePayments: SalePayment[])
   );
 }
 
+/** A cart purchase shares its payment with other items, so its order makes the refund. */
+export function refundBuyer(
+  context: Context,
+  transaction: Transaction,
+  { orderItemId }: Sale,
+  { paymentIds, reason }: { paymentIds: string[]; reason: string },
+): Promise<void> {
+  return orderItemId
+    ? refundOrderItemsTask.enqueue(transaction, { orderItemIds: [orderItemId], reason })
+    : cancelPayments(context, transaction, paymentIds);
+}
+
 /**
  * Returns every payment, with our fee, to the buyer, and the name to the seller unless the registry
  * has removed it from a lease.
  */
 async function refundSale(context: Context, transaction: Transaction, sale: Sale): Promise<Money> {
-  const salePayments = await listSalePayments(transaction, sale);
+  // A terminated lease keeps its status after a lost dispute, whose money the buyer already has.
+  const salePayments = (await listSalePayments(transaction, sale)).filter(
+    ({ status }) => status !== 'reversed',
+  );
   if (salePayments.some(hasUnresolvedDispute))
     throw createRefusal("A disputed sale can't be refunded.");
   const isNameRemoved = sale.status === 'terminated';
@@ -53,18 +68,8 @@ async function refundSale(context: Context, transaction: Transaction, sale: Sale
     ? 'The registry had removed the name.'
     : 'The name went back to the seller.';
   const notice = `The sale was refunded. ${nameOutcome}`;
-  if (sale.orderItemId) {
-    await refundOrderItemsTask.enqueue(transaction, {
-      orderItemIds: [sale.orderItemId],
-      reason: notice,
-    });
-  } else {
-    await cancelPayments(
-      context,
-      transaction,
-      salePayments.map(({ paymentId }) => paymentId),
-    );
-  }
+  const paymentIds = salePayments.map(({ paymentId }) => paymentId);
+  await refundBuyer(context, transaction, sale, { paymentIds, reason: notice });
   await updateSale(transaction, sale, { status: 'refunded', refundRequestedAt: null });
 
   const amountMinor = sumBy(salePayments, (salePayment) => salePayment.amountMinor);

@@ -2,15 +2,16 @@ import { utc } from '@date-fns/utc';
 import { calculateFeeShare } from '@domain-manager/core/sales/sale-fee';
 import { addDays } from 'date-fns';
 import { sumBy } from 'es-toolkit';
-import type { Selectable } from 'kysely';
+import { sql, type Selectable } from 'kysely';
 import type { Context } from '../../infrastructure/context';
 import type { Transaction } from '../../infrastructure/database/database';
 import type { SalePayments } from '../../infrastructure/database/schema.generated';
 import { marketSettings } from '../inquiries/settings';
 import { postLedgerEntries, reverseLedgerEntry, type LedgerEntry } from '../payments/ledger';
-import type { Payment } from '../payments/payment-rows';
+import { isDisputed, lockPayment, type Payment } from '../payments/payment-rows';
 import { requestPayoutReversal } from '../payments/request-payout';
 import { publishSaleEvent, type Sale } from './sale-rows';
+import { handleSaleDisputeTask } from './tasks';
 
 type SalePaymentRow = Selectable<SalePayments>;
 export type SalePayment = SalePaymentRow & Pick<Payment, 'method' | 'card' | 'disputeStatus'>;
@@ -73,6 +74,26 @@ export async function recordSalePayment(
     .executeTakeFirstOrThrow();
   await postLedgerEntries(context, transaction, createEarningEntries(sale, salePayment));
   await publishSaleEvent(transaction, sale);
+  // The task of an earlier dispute found no sale payment. The lock delays a concurrent dispute.
+  if (isDisputed(await lockPayment(transaction, paymentId)))
+    await handleSaleDisputeTask.enqueue(transaction, { paymentId });
+}
+
+/** Credits a reversed payment to the seller again. Its new id is the key of a new payout. */
+export async function reinstateSalePayment(
+  context: Context,
+  transaction: Transaction,
+  sale: Sale,
+  { id }: SalePayment,
+): Promise<void> {
+  const salePayment = await transaction
+    .updateTable('salePayments')
+    .set({ id: sql`gen_random_uuid()`, status: 'held' })
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  await postLedgerEntries(context, transaction, createEarningEntries(sale, salePayment));
+  await publishSaleEvent(transaction, sale);
 }
 
 /** Moves the proceeds and the fee to `creditAccount`, and cancels or reverses the payout. */
@@ -109,6 +130,6 @@ export function getTransferHoldEnd(context: Context, method: Payment['method']):
 }
 
 /** True while a dispute is open, and from its loss until the payment has been reversed. */
-export function hasUnresolvedDispute({ status, disputeStatus }: SalePayment): boolean {
-  return status !== 'reversed' && (disputeStatus === 'open' || disputeStatus === 'lost');
+export function hasUnresolvedDispute(salePayment: SalePayment): boolean {
+  return salePayment.status !== 'reversed' && isDisputed(salePayment);
 }

@@ -29,10 +29,12 @@ export async function releaseSaleReservation(transaction: Transaction, sale: Sal
 }
 
 /** A payment waits while the name is `busy` with a short operation, but not for a transfer out. */
+export type Availability = 'free' | 'busy' | 'leaving';
+
 export async function getAvailability(
   transaction: Transaction,
   domainId: string,
-): Promise<'free' | 'busy' | 'leaving'> {
+): Promise<Availability> {
   const reservation = (await findReservations(transaction, [domainId])).get(domainId);
   if (!reservation) return 'free';
   return reservation.kind === 'transfer' ? 'leaving' : 'busy';

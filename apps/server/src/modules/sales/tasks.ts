@@ -5,6 +5,9 @@ export const CHECKOUT_LINK_PURPOSE = 'checkout_link';
 export const LEASE_INSTALLMENT_PURPOSE = 'lease_installment';
 export const CUSTODY_RENEWAL_PURPOSE = 'custody_renewal';
 
+/** Also the name of the queue in which the schedule runs. */
+export const CUSTODY_SCHEDULE_NAME = 'renew-names-in-custody';
+
 export interface PaymentPayload {
   paymentId: string;
 }
@@ -20,3 +23,4 @@ export const handleSaleDisputeTask = defineTask<PaymentPayload>('handle-sale-dis
 export const deliverSaleTask = defineTask<SalePayload>('deliver-sale');
 export const settleExternalSaleTask = defineTask<SalePayload>('settle-external-sale');
 export const collectLeaseTask = defineTask<SalePayload>('collect-lease');
+export const sendCustodyRenewalsTask = defineTask('send-custody-renewals');

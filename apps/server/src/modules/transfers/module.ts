@@ -11,7 +11,7 @@ import { enqueueTransferSyncs, syncTransfersIn } from './incoming/sync-transfers
 import { transferPreviewer } from './incoming/transfer-previewer';
 import { summarizeTransfers } from './list-transfers';
 import { completeTransfersOut } from './outgoing/close-transfers-out';
-import { recheckTransfersOut } from './outgoing/recheck-transfers-out';
+import { enqueueTransferRechecks, recheckTransfersOut } from './outgoing/recheck-transfers-out';
 import { registerTransferOutRoutes } from './outgoing/routes';
 import { expirePushes } from './pushes/close-push';
 import { registerPushRoutes } from './pushes/routes';
@@ -46,6 +46,7 @@ export const transfersModule: ServerModule = {
     transferPreviewer,
     domainActions.provide(setRegistrantAction),
     domainTransitionHooks.provide(completeTransfersOut),
+    domainTransitionHooks.provide(enqueueTransferRechecks),
     domainTransitionHooks.provide(replaceRegistrants),
     accountDeletionHooks.provide({
       async findBlocker(transaction, userId) {

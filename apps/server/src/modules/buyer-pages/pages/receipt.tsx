@@ -47,6 +47,10 @@ export function DeliveryStatus({ sale, pageUrl, isClaimLinkResent }: ReceiptProp
         {isClaimLinkResent && 'We sent a new link. Earlier links no longer work.'}
       </Notice>
       <ActionButton action={`${pageUrl}/claim-link`} label="Send the link again" />
+      <small>
+        Wrong address? The name is safe with us. Contact support with the reference below, and we
+        correct the address once we have checked that the payment is yours.
+      </small>
     </section>
   );
 }

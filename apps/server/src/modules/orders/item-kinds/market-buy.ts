@@ -1,7 +1,11 @@
 import { findActiveListing } from '../../inquiries/listing-rows';
 import type { Context } from '../../../infrastructure/context';
 import type { Transaction } from '../../../infrastructure/database/database';
-import { completeCartPurchase, getCartRestriction } from '../../sales/checkout/cart-purchases';
+import {
+  completeCartPurchase,
+  fetchListingAvailability,
+  getCartRestriction,
+} from '../../sales/checkout/cart-purchases';
 import { getMarketListing } from '../../sales/market/read-market';
 import type { ItemKind, ItemOutcome, ItemQuote } from '../item-kind';
 
@@ -58,21 +62,22 @@ export const marketBuyKind: ItemKind<MarketItemData> = {
       return quotes;
     }),
 
-  // A move between our own accounts needs no provider call before it is recorded.
-  fulfilItems:
-    async (context, { userId, paymentId, items }) =>
-    async (transaction) => {
+  async fulfilItems(context, { userId, paymentId, items }) {
+    const purchases = await Promise.all(
+      items.map(async ({ id, totalMinor, data: { listingId } }) => ({
+        orderItemId: id,
+        buyerUserId: userId,
+        listingId,
+        priceMinor: totalMinor,
+        paymentId,
+        registryAvailability: await fetchListingAvailability(context, listingId),
+      })),
+    );
+    return async (transaction) => {
       const outcomes: ItemOutcome[] = [];
-      for (const { id, totalMinor, data } of items) {
-        const purchase = {
-          orderItemId: id,
-          buyerUserId: userId,
-          listingId: data.listingId,
-          priceMinor: totalMinor,
-          paymentId,
-        };
+      for (const purchase of purchases)
         outcomes.push(await completeCartPurchase(context, transaction, purchase));
-      }
       return outcomes;
-    },
+    };
+  },
 };

@@ -1,7 +1,10 @@
+import { formatMoney } from '@domain-manager/core/money/format-money';
+import { calculateItemTotal } from '@domain-manager/core/pricing/calculate-total';
 import { addDays, subDays } from 'date-fns';
 import type { Context } from '../../../infrastructure/context';
-import type { DomainInfo, RegisterOptions } from '../../../interfaces/registry';
+import type { DomainInfo, RegisterOptions, RegistryFailure } from '../../../interfaces/registry';
 import { isTransientFailure } from '../../domains/registry-results';
+import { quoteNames } from '../../tlds/quote-names';
 import type { ItemOutcome, OrderItem, PaidItemBatch } from '../item-kind';
 
 export type Registration =
@@ -24,6 +27,24 @@ async function findRegistration(
   return result.error.code === 'not_found' || result.error.code === 'not_sponsored'
     ? null
     : { status: 'pending' };
+}
+
+/** Adds the new price to the refusal of a name whose price rose after its quote. */
+async function convertRefusal(
+  context: Context,
+  { name, tld, years, totalMinor }: OrderItem,
+  { code, message }: RegistryFailure['error'],
+): Promise<Registration> {
+  const failure = { status: 'failed', message } as const;
+  if (code !== 'price_exceeded') return failure;
+  const [quote] = await quoteNames(context, [{ name, tld, years, kind: 'register' }]);
+  if (!quote?.ok) return failure;
+  const newTotalMinor = calculateItemTotal({ ...quote, years });
+  return {
+    ...failure,
+    newTotalMinor,
+    message: `Its price rose from ${formatMoney(totalMinor, quote.currency)} to ${formatMoney(newTotalMinor, quote.currency)}.`,
+  };
 }
 
 /** Registers `item` unless an earlier attempt did. Gives up one day after the order. */
@@ -50,5 +71,5 @@ export async function registerName(
 
   // An earlier request that timed out can complete after the look-up above.
   const lateRegistration = batch.isRetry ? await findRegistration(context, batch, item.name) : null;
-  return lateRegistration ?? { status: 'failed', message: result.error.message };
+  return lateRegistration ?? convertRefusal(context, item, result.error);
 }

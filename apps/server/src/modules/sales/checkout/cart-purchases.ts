@@ -6,7 +6,8 @@ import type { Refusal } from '../../domains/restrictions';
 import { createInquiry } from '../../inquiries/create-inquiry';
 import { getListing, type Listing } from '../../inquiries/listing-rows';
 import { deliverSale } from '../deliver-sale';
-import { confirmSale, getAvailability, startSale } from '../start-sale';
+import { fetchRegistryAvailability } from '../fetch-registry-availability';
+import { confirmSale, getAvailability, startSale, type Availability } from '../start-sale';
 import { findTermsRestriction, getListedTerms, getPaymentMethod } from './checkout';
 
 interface CartPurchase {
@@ -16,9 +17,16 @@ interface CartPurchase {
   priceMinor: number;
   /** The order's payment, which has been captured. */
   paymentId: string;
+  /** The result of `fetchListingAvailability`. */
+  registryAvailability: Availability;
 }
 
 type PurchaseOutcome = { status: 'delivered' | 'pending' } | { status: 'failed'; message: string };
+
+const UNAVAILABLE_OUTCOMES = {
+  busy: { status: 'pending' },
+  leaving: { status: 'failed', message: 'This name is no longer for sale.' },
+} as const;
 
 /** Returns why the listing cannot be bought through the cart, which charges a card in USD. */
 export function getCartRestriction(
@@ -44,12 +52,29 @@ export function getCartRestriction(
   };
 }
 
+/** Call it outside a transaction. */
+export async function fetchListingAvailability(
+  context: Context,
+  listingId: string,
+): Promise<Availability> {
+  const listing = await context.database.runAsSystem((transaction) =>
+    transaction
+      .selectFrom('listings')
+      .select('domainId')
+      .where('id', '=', listingId)
+      .executeTakeFirst(),
+  );
+  // The listing was deleted with the seller's account.
+  return listing ? fetchRegistryAvailability(context, listing.domainId) : 'leaving';
+}
+
 /** Sells and delivers a paid cart item. The caller refunds a failed item and retries a pending one. */
 export async function completeCartPurchase(
   context: Context,
   transaction: Transaction,
-  { listingId, ...purchase }: CartPurchase,
+  { listingId, registryAvailability, ...purchase }: CartPurchase,
 ): Promise<PurchaseOutcome> {
+  if (registryAvailability !== 'free') return UNAVAILABLE_OUTCOMES[registryAvailability];
   const { domainId } = await getListing(transaction, listingId);
   await lockDomains(transaction, [domainId]);
   const listing = await getListing(transaction, listingId);
@@ -61,9 +86,7 @@ export async function completeCartPurchase(
   const restriction = await findTermsRestriction(context, transaction, listing, terms);
   if (restriction) return { status: 'failed', message: restriction.message };
   const availability = await getAvailability(transaction, domainId);
-  if (availability === 'busy') return { status: 'pending' };
-  if (availability === 'leaving')
-    return { status: 'failed', message: 'This name is no longer for sale.' };
+  if (availability !== 'free') return UNAVAILABLE_OUTCOMES[availability];
 
   const buyer = await transaction
     .selectFrom('users')

@@ -4,6 +4,7 @@ import { addToCart, orderNames, readOrder } from '../../../../../../test/support
 import { createSalesDriver, SOLD_FOR_500 } from '../../../../../../test/support/sales';
 import { startTestServer } from '../../../../../../test/support/test-server';
 import { setAccountSuspended } from '../../accounts/suspend-account';
+import { correctBuyerEmail } from '../correct-buyer-email';
 import { refundSaleByName } from '../refund-sale';
 
 let server;
@@ -286,4 +287,49 @@ describe('market and cart', () => {
     expect(await market.getDomainStatus(refunded.seller, refunded.name)).toBe('active');
     expect(await market.getLedgerBalances(kept.name)).toEqual(SOLD_FOR_500);
   });
+});
+
+describe('a name that is leaving for another registrar', () => {
+  async function listLeavingName(hasLeft) {
+    const listing = await market.listName();
+    await listing.seller.patch(`/v1/domains/${listing.name}`, { locked: false });
+    await server.fakes.registry.startTransferOut(listing.name);
+    if (hasLeft) await server.fakes.registry.completeTransferOut(listing.name);
+    return listing;
+  }
+
+  test.each([false, true])('is not sold before we learn of it (has left: %s)', async (hasLeft) => {
+    const linkListing = await listLeavingName(hasLeft);
+    await market.payLink((await market.sendCheckout(linkListing)).link);
+    expect(await market.getLedgerBalances(linkListing.name)).toEqual({});
+    expect((await market.getHolderRow(linkListing.name)).userId).toBe(linkListing.seller.userId);
+
+    const { name } = await listLeavingName(hasLeft);
+    const buyer = await server.createAccount();
+    const order = await orderNames(server, buyer, [name], { kind: 'market_buy' });
+    expect(order.status).toBe('refunded');
+  });
+});
+
+test("an operator corrects a payer's address, which revokes the links sent to the old one", async () => {
+  const { name, inquiry, payment } = await market.sellName();
+  const oldToken = await market.getClaimToken(inquiry.email);
+  const correction = { name, paymentRef: payment.paymentRef, buyerEmail: 'payer@example.com' };
+  const otherPaymentRef = (await market.sellName()).payment.paymentRef;
+  await expect(
+    correctBuyerEmail(server.context, { ...correction, paymentRef: otherPaymentRef }),
+  ).rejects.toThrow('has not bought');
+
+  await correctBuyerEmail(server.context, correction);
+  const stranger = await server.createAccount();
+  expect((await stranger.post('/v1/claims', { token: oldToken })).status).toBe(404);
+  expect((await server.anonymous.get(inquiry.threadUrl)).status).toBe(404);
+  const [warning] = await market.listMail(inquiry.email, /was changed/);
+  expect(warning.text).not.toMatch(/http|payer@/);
+  const purchaseUrl = await market.getMailedUrl(correction.buyerEmail, /was changed/);
+  expect((await server.anonymous.get(purchaseUrl)).status).toBe(200);
+
+  const buyer = await market.claimName(correction.buyerEmail);
+  expect(await market.getDomainStatus(buyer, name)).toBe('active');
+  await expect(correctBuyerEmail(server.context, correction)).rejects.toThrow('has been claimed');
 });

@@ -1,14 +1,20 @@
 import { addHours, addYears, differenceInDays } from 'date-fns';
-import { afterEach, beforeEach, describe, expect, test } from 'vitest';
+import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 import { createSalesDriver, SOLD_FOR_500 } from '../../../../../../test/support/sales';
 import { startTestServer } from '../../../../../../test/support/test-server';
+import { listStuckOperations } from '../../../operator/stuck-operations';
 
 let server;
 let market;
+let captureError;
 
 // These tests advance the clock by months, which would process every earlier test's sales.
 beforeEach(async () => {
-  server = await startTestServer();
+  captureError = vi.fn();
+  server = await startTestServer({
+    environment: { LOG_LEVEL: 'silent' },
+    errorReporter: { captureError, flushEvents: vi.fn() },
+  });
   market = createSalesDriver(server);
 });
 afterEach(() => server.stop());
@@ -33,6 +39,29 @@ describe('names in custody', () => {
     expect((await market.getLedgerBalances(name)).domain_revenue).toBe(-renewPriceMinor);
     expect(server.sentMail.filter(({ to }) => to.startsWith('escrow@'))).toEqual([]);
     expect(await market.listMail(buyer.email, /We renewed/)).toHaveLength(1);
+  });
+
+  test("an overdue renewal is reported until it succeeds, for the extension's shortest term", async () => {
+    const names = ['refused.com', 'unanswered.ai'];
+    for (const name of names) await market.sellName(50000, { name });
+    const rows = await Promise.all(names.map(market.getHolderRow));
+    server.fakes.registry.injectFault({ method: 'renewDomain', name: names[0], kind: 'refusal' });
+    server.fakes.registry.injectFault({ name: names[1], kind: 'timeout_before' });
+    await server.advanceClock({ days: 240 });
+
+    const operations = await listStuckOperations(server.context);
+    expect(operations.map(({ description }) => description.split(' ')[0]).sort()).toEqual(names);
+    for (const { id, description } of operations)
+      expect(captureError).toHaveBeenCalledWith(new Error(description), { saleId: id });
+
+    server.fakes.registry.clearFaults();
+    await operations[0].retry();
+    await server.waitForTasks();
+    expect(await listStuckOperations(server.context)).toEqual([]);
+    expect(await Promise.all(names.map(market.getHolderRow))).toMatchObject([
+      { expiresAt: addYears(rows[0].expiresAt, 1) },
+      { expiresAt: addYears(rows[1].expiresAt, 2) },
+    ]);
   });
 
   test("a leased name without auto-renew is renewed before the provider's deadline", async () => {

@@ -65,22 +65,30 @@ function isResultOfRequest(
   return direction === 'in' && (status === 'pending' || (status === 'completed' && isRecent));
 }
 
+/** Returns null only if the registry confirms that it has no earlier request of ours. */
+async function findRequest(
+  { registry }: Context,
+  { domainName, statusChangedAt }: Transfer,
+  options: CallOptions,
+): Promise<RequestResult | null> {
+  const latest = await registry.getTransfer(domainName, options);
+  const isOurs = latest.ok && isResultOfRequest(latest.transfer, statusChangedAt);
+  return isOurs || isTransientFailure(latest) ? latest : null;
+}
+
 async function requestTransfer(
-  { registry, encryption }: Context,
+  context: Context,
   transfer: Transfer,
   { isRetry, ...options }: SubmissionOptions & { maxTotalMinor?: number },
 ): Promise<RequestResult> {
-  if (isRetry) {
-    const latest = await registry.getTransfer(transfer.domainName, options);
-    if (isTransientFailure(latest)) return latest;
-    if (latest.ok && isResultOfRequest(latest.transfer, transfer.statusChangedAt)) return latest;
-  }
+  const earlierResult = isRetry ? await findRequest(context, transfer, options) : null;
+  if (earlierResult) return earlierResult;
   if (!transfer.authCodeCiphertext) throw new Error(`Transfer ${transfer.id} has no auth code`);
-  return registry.transfer(
-    transfer.domainName,
-    encryption.decrypt(transfer.authCodeCiphertext),
-    options,
-  );
+  const authCode = context.encryption.decrypt(transfer.authCodeCiphertext);
+  const result = await context.registry.transfer(transfer.domainName, authCode, options);
+  if (!isRetry || result.ok || isTransientFailure(result)) return result;
+  // An earlier request that timed out can complete after the look-up above.
+  return (await findRequest(context, transfer, options)) ?? result;
 }
 
 async function recordResults(

@@ -1,4 +1,8 @@
+import { uniq } from 'es-toolkit';
 import type { Context } from '../../../infrastructure/context';
+import type { Transaction } from '../../../infrastructure/database/database';
+import { recheckTransfersOutTask } from '../../accounts/transfer-hold';
+import type { DomainTransition } from '../../domains/domain-transitions';
 import { findDomains } from '../../domains/read-domains';
 import { openTransfersOut } from './open-transfers-out';
 
@@ -21,4 +25,19 @@ export async function recheckTransfersOut(
     );
   });
   await openTransfersOut(context, domains);
+}
+
+/** A transition hook: a name that was just frozen or suspended may no longer leave. */
+export function enqueueTransferRechecks(
+  _context: Context,
+  transaction: Transaction,
+  transitions: DomainTransition[],
+): Promise<void> {
+  const userIds = transitions
+    .filter(({ reason }) => reason === 'frozen' || reason === 'suspended')
+    .map(({ domain }) => domain.userId);
+  return recheckTransfersOutTask.enqueueMany(
+    transaction,
+    uniq(userIds).map((userId) => ({ payload: { userId } })),
+  );
 }
