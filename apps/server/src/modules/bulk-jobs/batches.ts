@@ -16,6 +16,10 @@ export function getOwnerKey({ id }: JobKey): string {
   return `job:${id}`;
 }
 
+/**
+ * Batches are in the order of domain ids. Each then writes few index pages, and few rows of any one
+ * table page, which leaves room there for heap-only updates.
+ */
 export async function insertBatches(
   transaction: Transaction,
   job: JobKey,
@@ -23,7 +27,10 @@ export async function insertBatches(
   attempt = { attemptCount: 1, pendingCount: 0 },
 ): Promise<void> {
   if (targets.length === 0) return;
-  const rows = chunk(targets, BATCH_SIZE).map((batchTargets) => ({
+  const sortedTargets = targets.toSorted((left, right) =>
+    left.domainId < right.domainId ? -1 : 1,
+  );
+  const rows = chunk(sortedTargets, BATCH_SIZE).map((batchTargets) => ({
     userId: job.userId,
     jobId: job.id,
     targets: JSON.stringify(batchTargets),

@@ -50,7 +50,7 @@ function addRows(rows: RowsByOperation, { domain, zone, change }: ZoneWrite): vo
 }
 
 function createRelation(rows: RecordRow[]): RawBuilder<unknown> {
-  return sql`json_populate_recordset(NULL::dns_records, ${JSON.stringify(rows)}) AS source`;
+  return sql`jsonb_populate_recordset(NULL::dns_records, ${JSON.stringify(rows)}) AS source`;
 }
 
 const MATCHES_SOURCE = sql`

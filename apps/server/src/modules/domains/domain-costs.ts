@@ -11,17 +11,21 @@ export const IS_PAID_RENEWAL = sql<boolean>`
   order_items.status = 'delivered' AND order_items.kind IN ('renew', 'restore', 'transfer')`;
 
 /**
- * Selects the CostComponents of a row of `domains`. Orders are matched by name and period of
+ * Sums the paid renewals of a row of `domains`. Orders are matched by name and period of
  * ownership, which can span several rows. The collation is that of the index on `order_items`.
  */
-export const COST_COMPONENT_COLUMNS = sql`
-  domains.acquisition_currency, domains.acquisition_price_minor, domains.external_renewals_minor,
+export const ORDERED_RENEWALS_MINOR = sql<number>`
   (SELECT coalesce(sum(order_items.total_minor), 0)::bigint FROM order_items
     WHERE order_items.user_id = domains.user_id AND order_items.name = domains.name COLLATE "default"
       AND ${IS_PAID_RENEWAL}
       AND (SELECT created_at BETWEEN coalesce(domains.acquired_at, '-infinity') AND coalesce(domains.left_at, 'infinity')
         FROM orders WHERE orders.id = order_items.order_id)
-  ) AS ordered_renewals_minor`;
+  )`;
+
+/** Selects the CostComponents of a row of `domains`. */
+export const COST_COMPONENT_COLUMNS = sql`
+  domains.acquisition_currency, domains.acquisition_price_minor, domains.external_renewals_minor,
+  ${ORDERED_RENEWALS_MINOR} AS ordered_renewals_minor`;
 
 /** Returns lifetime costs by domain id. Listings, inquiries and reports all use this definition. */
 export async function readLifetimeCosts(

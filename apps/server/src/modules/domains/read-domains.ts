@@ -33,11 +33,11 @@ export async function getDomain(
   return domain;
 }
 
-function selectDomainsById(transaction: Transaction, ids: readonly string[]): DomainQuery {
+/** The subquery hides `ids` from the planner, which would estimate each element separately. */
+export function selectDomainsById(transaction: Transaction, ids: readonly string[]): DomainQuery {
   return transaction
     .selectFrom('domains')
-
-    .where(sql<boolean>`id = ANY(${ids}::uuid[])`);
+    .where(sql<boolean>`id = ANY((SELECT ${ids}::uuid[])::uuid[])`);
 }
 
 export function findDomains(transaction: Transaction, ids: readonly string[]): Promise<Domain[]> {

@@ -1,4 +1,4 @@
-import { groupBy, memoize, snakeCase } from 'es-toolkit';
+import { groupBy, memoize, partition, snakeCase } from 'es-toolkit';
 import { sql, type RawBuilder } from 'kysely';
 import type { Context } from '../../infrastructure/context';
 import type { Transaction } from '../../infrastructure/database/database';
@@ -6,19 +6,37 @@ import type { Domain, DomainUpdate } from './domain';
 
 const toColumnName = memoize((field: string) => snakeCase(field));
 
-/** Splits rows into sets with the same defined fields, each as a typed SQL relation. */
+function listDefinedFields(row: Partial<Domain>): (keyof Domain)[] {
+  return (Object.keys(row) as (keyof Domain)[]).filter((field) => row[field] !== undefined);
+}
+
+function createRecords(rows: readonly Partial<Domain>[], fields: (keyof Domain)[]): object[] {
+  const columns = fields.map((field) => ({ field, name: toColumnName(field) }));
+  return rows.map((row) => {
+    const record: Record<string, unknown> = {};
+    for (const { field, name } of columns) record[name] = row[field];
+    return record;
+  });
+}
+
+/**
+ * Splits rows into sets with the same defined fields, each as a typed SQL relation.
+ * A value that a whole set shares is sent once.
+ */
 export function createRecordSets(
   rows: readonly Partial<Domain>[],
 ): { fields: (keyof Domain)[]; relation: RawBuilder<unknown> }[] {
-  const rowsBySignature = groupBy(rows, (row) =>
-    (Object.keys(row) as (keyof Domain)[]).filter((field) => row[field] !== undefined).join(),
-  );
-  return Object.entries(rowsBySignature).map(([signature, similarRows]) => {
-    const fields = signature.split(',') as (keyof Domain)[];
-    const records = similarRows.map((row) =>
-      Object.fromEntries(fields.map((field) => [toColumnName(field), row[field]])),
+  const rowsBySignature = groupBy(rows, (row) => listDefinedFields(row).join());
+  return Object.values(rowsBySignature).map((similarRows) => {
+    const [firstRow = {}] = similarRows;
+    const fields = listDefinedFields(firstRow);
+    const [sharedFields, varyingFields] = partition(fields, (field) =>
+      similarRows.every((row) => row[field] === firstRow[field]),
     );
-    const relation = sql`jsonb_populate_recordset(NULL::domains, ${JSON.stringify(records)})`;
+    const [sharedRecord] = createRecords([firstRow], sharedFields);
+    const relation = sql`jsonb_populate_recordset(
+      jsonb_populate_record(NULL::domains, ${JSON.stringify(sharedRecord)}),
+      ${JSON.stringify(createRecords(similarRows, varyingFields))})`;
     return { fields, relation };
   });
 }

@@ -6,6 +6,7 @@ import { DEFAULT_CURRENCY } from '@domain-manager/core/money/currency';
 import { sql } from 'kysely';
 import type { Context } from '../../infrastructure/context';
 import type { Transaction } from '../../infrastructure/database/database';
+import { defineJsonRow } from '../../infrastructure/database/json-row';
 import type { Domain } from '../domains/domain';
 
 /** The columns that the seller controls. */
@@ -47,6 +48,11 @@ const INITIAL_FIELDS: ListingFields = {
 
 export const LISTING_FIELD_NAMES = Object.keys(INITIAL_FIELDS) as (keyof ListingFields)[];
 
+const LISTING_ROW = defineJsonRow('listings', {
+  timestampFields: ['purchasableAt'],
+  otherFields: ['id', ...LISTING_FIELD_NAMES],
+});
+
 const NEVER_LISTED: StoredListing = { ...INITIAL_FIELDS, id: null, purchasableAt: null };
 
 export function getListingPageUrl(context: Context, name: string): string {
@@ -58,12 +64,17 @@ export async function readStoredListings(
   transaction: Transaction,
   domains: readonly Domain[],
 ): Promise<(domain: Domain) => StoredListing> {
-  const { rows } = await sql<StoredListing & { domainId: string }>`
-    SELECT domain_id, id, purchasable_at, ${sql.join(LISTING_FIELD_NAMES.map((name) => sql.ref(name)))}
-    FROM unnest(${domains.map(({ userId }) => userId)}::uuid[], ${domains.map(({ id }) => id)}::uuid[])
-      AS keys(user_id, domain_id)
-    JOIN listings USING (user_id, domain_id)
+  const { rows } = await sql<{ listing: unknown[] | null }>`
+    SELECT (
+      SELECT ${LISTING_ROW.expression} FROM listings WHERE domain_id = keys.domain_id) AS listing
+    FROM unnest(${domains.map(({ id }) => id)}::uuid[]) WITH ORDINALITY AS keys(domain_id)
+    ORDER BY ordinality
   `.execute(transaction);
-  const listingByDomainId = new Map(rows.map((row) => [row.domainId, row]));
+  const listingByDomainId = new Map(
+    rows.map(({ listing }, index) => [
+      domains[index]?.id,
+      listing && LISTING_ROW.decodeRow(listing),
+    ]),
+  );
   return ({ id }) => listingByDomainId.get(id) ?? NEVER_LISTED;
 }

@@ -323,6 +323,24 @@ describe('landing pages', () => {
     await expect.poll(getPage).toContain('$5,610');
   });
 
+  test('follow a batch whose names exceed one NOTIFY payload', async () => {
+    const names = Array.from({ length: 300 }, (_, index) => `${String(index).padEnd(63, 'x')}.com`);
+    const seller = await server.createAccount({ names });
+    await runBulkJob(seller, names, 'list_for_sale', TERMS);
+    const sampleNames = names.filter((_, index) => index % 23 === 0);
+    const countRepricedPages = async () => {
+      const pages = await Promise.all(
+        sampleNames.map((name) => server.anonymous.get(`/market/${name}`)),
+      );
+      return pages.filter(({ body }) => body.includes('$5,100')).length;
+    };
+    expect(await countRepricedPages()).toBe(0);
+    await server.queryRows('UPDATE listings SET price_minor = 510000 WHERE user_id = $1', [
+      seller.userId,
+    ]);
+    await expect.poll(countRepricedPages).toBe(sampleNames.length);
+  });
+
   test('count views, but not crawlers, HEAD requests or files', async () => {
     const seller = await createSeller();
     await seller.saveListing();

@@ -31,7 +31,7 @@ function createRelation(writes: ListingWrite[], fieldNames: FieldName[]): RawBui
     for (const [column, fieldName] of columns) row[column] = listing[fieldName];
     return row;
   });
-  return sql`json_populate_recordset(NULL::listings, ${JSON.stringify(rows)}) AS source`;
+  return sql`jsonb_populate_recordset(NULL::listings, ${JSON.stringify(rows)}) AS source`;
 }
 
 /** Writes listings, their DNS records and their copy on the domain, in a constant number of statements. */
@@ -65,12 +65,11 @@ export async function writeListings(
 
   await writeZones(
     scope,
-    writes.map((write) => {
-      const { active, priceMinor, currency } = write.listing;
+    writes.map(({ domain, zone, change, listing: { active, priceMinor, currency } }) => {
       const domainFields = active
         ? { forSale: true, priceMinor, currency }
         : { forSale: false, priceMinor: null, currency: null };
-      return { ...write, domainFields };
+      return { domain, zone, change, domainFields };
     }),
   );
 

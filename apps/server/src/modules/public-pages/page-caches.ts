@@ -74,10 +74,10 @@ export function createPageCaches(context: Context): PageCaches {
 /** Applies the messages of the `invalidate_*` triggers. Returns the function that unsubscribes. */
 export function subscribeToInvalidations(context: Context): () => void {
   const { forwardings, gzipPages, identityPages } = context.getService(createPageCaches);
-  const unsubscribeFromNames = context.messageBus.subscribe<string>('public-page', (name) => {
+  const unsubscribeFromNames = context.messageBus.subscribe<string[]>('public-pages', (names) => {
     for (const cache of [forwardings, gzipPages, identityPages]) {
-      if (name === null) cache.invalidateMatching(() => true);
-      else cache.invalidateName(name);
+      if (names === null) cache.invalidateMatching(() => true);
+      else for (const name of names) cache.invalidateName(name);
     }
   });
   const unsubscribeFromSellers = context.messageBus.subscribe<string>('seller-pages', (userId) => {

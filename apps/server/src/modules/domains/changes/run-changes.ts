@@ -10,6 +10,7 @@ import {
   type ChangeTarget,
 } from './change-request';
 import { getDomainAction, type ChangeScope } from './domain-action';
+import { limitJobTransactions } from './limit-job-transactions';
 import { TRANSFER_REFUSAL } from './plan-changes';
 import { NOT_OWNED_REFUSAL, prepareChanges, type PreparedChanges } from './prepare-changes';
 import { sendChanges, TIMEOUT_REFUSAL } from './send-changes';
@@ -38,9 +39,11 @@ export async function runChanges(
   const isLastAttempt = options.attemptCount >= MAX_ATTEMPT_COUNT;
 
   function runInScope<Result>(callback: (scope: ChangeScope) => Promise<Result>): Promise<Result> {
-    return context.database.runAsUser(userId, (transaction) =>
-      callback({ context, transaction, userId, actor, jobId }),
-    );
+    const runTransaction = (): Promise<Result> =>
+      context.database.runAsUser(userId, (transaction) =>
+        callback({ context, transaction, userId, actor, jobId }),
+      );
+    return jobId === null ? runTransaction() : limitJobTransactions(context, runTransaction);
   }
 
   function createReservations(domainIds: Iterable<string>): Reservation[] {
@@ -51,18 +54,26 @@ export async function runChanges(
     scope: ChangeScope,
     prepared: PreparedChanges,
   ): Promise<ChangeResult[]> {
-    const values = prepared.changes.map(({ domain, before, after }) => ({
+    const changedResults = prepared.changes.map(({ domain, before, after }) => ({
+      outcome: 'changed' as const,
       domainId: domain.id,
       before,
       after,
     }));
-    if (values.length > 0) await action.applyChanges(scope, prepared.changes, prepared.state);
+    if (changedResults.length > 0)
+      await action.applyChanges(scope, prepared.changes, prepared.state);
     await recordHistory(
       scope,
-      values.map((value) => ({ userId, action: action.name, ...value })),
+      changedResults.map(({ domainId, before, after }) => ({
+        userId,
+        domainId,
+        action: action.name,
+        before,
+        after,
+      })),
     );
     const results: ChangeResult[] = [
-      ...values.map((value) => ({ outcome: 'changed' as const, ...value })),
+      ...changedResults,
       ...prepared.results.map((result) =>
         result.outcome === 'busy' && isLastAttempt
           ? { ...result, outcome: 'refused' as const, ...BUSY_REFUSAL }

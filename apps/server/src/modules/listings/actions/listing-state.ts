@@ -1,12 +1,14 @@
 import type { Money } from '@domain-manager/core/money/currency';
-import { maxBy } from 'es-toolkit';
+import { calculateLifetimeCost } from '@domain-manager/core/reports/domain-cost';
+import { maxBy, uniq } from 'es-toolkit';
+import { sql } from 'kysely';
 import type { Context } from '../../../infrastructure/context';
 import type { Transaction } from '../../../infrastructure/database/database';
 import { readZones, type ZoneLookup } from '../../dns/read-zones';
 import type { ChangeScope } from '../../domains/changes/domain-action';
 import type { Domain } from '../../domains/domain';
-import { readLifetimeCosts } from '../../domains/domain-costs';
-import { findTlds } from '../../tlds/read-tlds';
+import { ORDERED_RENEWALS_MINOR } from '../../domains/domain-costs';
+import { selectDomainsById } from '../../domains/read-domains';
 import { readStoredListings, type StoredListing } from '../listing';
 
 export interface ListingState {
@@ -26,16 +28,30 @@ export async function readCosts(
   transaction: Transaction,
   domains: Domain[],
 ): Promise<ListingState['getCost']> {
-  const costsById = await readLifetimeCosts(
+  const costs = selectDomainsById(
     transaction,
     domains.map(({ id }) => id),
-  );
-  const codes = domains.filter(({ id }) => !costsById.get(id)?.length).map(({ tld }) => tld);
-  const tldByCode = codes.length > 0 ? await findTlds(transaction, codes) : undefined;
-  return (domain) => {
-    const tld = tldByCode?.get(domain.tld);
-    const cost = maxBy(costsById.get(domain.id) ?? [], ({ amountMinor }) => amountMinor);
-    return cost ?? (tld ? { amountMinor: tld.registerPriceMinor, currency: tld.currency } : null);
+  ).select(['id', ORDERED_RENEWALS_MINOR.as('orderedRenewalsMinor')]);
+  const { rows } = await sql<{
+    renewalsMinorById: Record<string, number> | null;
+    priceByTld: Record<string, Money> | null;
+  }>`
+    WITH costs AS MATERIALIZED ${costs}
+    SELECT
+      (SELECT json_object_agg(id, ordered_renewals_minor) FROM costs
+        WHERE ordered_renewals_minor > 0) AS renewals_minor_by_id,
+      (SELECT json_object_agg(code, json_build_object('amountMinor', register_price_minor, 'currency', currency))
+        FROM tlds WHERE code = ANY(${uniq(domains.map(({ tld }) => tld))})) AS price_by_tld
+  `.execute(transaction);
+  const { renewalsMinorById, priceByTld } = rows[0] ?? {};
+  return ({ id, tld, acquisitionCurrency, acquisitionPriceMinor, externalRenewalsMinor }) => {
+    const costs = calculateLifetimeCost({
+      acquisitionCurrency,
+      acquisitionPriceMinor,
+      externalRenewalsMinor,
+      orderedRenewalsMinor: renewalsMinorById?.[id] ?? 0,
+    });
+    return maxBy(costs, ({ amountMinor }) => amountMinor) ?? priceByTld?.[tld] ?? null;
   };
 }
 

@@ -49,10 +49,8 @@ function createValue(
   records: ZoneRecord[] = [],
 ): ListingValue {
   const ownRecords = records.filter(({ managedBy }) => !managedBy);
-  return {
-    ...pick(listing, [...SUMMARY_FIELD_NAMES, ...changedNames]),
-    ...(ownRecords.length > 0 && { ownRecords }),
-  };
+  const value = pick(listing, [...SUMMARY_FIELD_NAMES, ...changedNames]);
+  return ownRecords.length > 0 ? { ...value, ownRecords } : value;
 }
 
 /** Validates `listing` as the next state of the domain's listing. */
