@@ -29,14 +29,29 @@
       #root {
         display: flex;
       }
+      #splash {
+        margin: auto;
+        font:
+          13px/24px Inter,
+          system-ui,
+          sans-serif;
+        text-align: center;
+      }
+      #splash b {
+        display: block;
+        font-size: 15px;
+        font-weight: 600;
+      }
       :where(:focus-visible) {
         outline: 2px solid light-dark(#2650d4, #8ca8ff);
-        outline-offset: -1px;
+        outline-offset: -2px;
       }
     </style>
   </head>
   <body>
     <noscript>Domain Manager needs JavaScript.</noscript>
-    <div id="root"></div>
+    <div id="root">
+      <p id="splash" role="status"><b>Domain Manager</b>Loading…</p>
+    </div>
   </body>
 </html>

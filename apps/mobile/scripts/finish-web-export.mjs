@@ -3,6 +3,7 @@ import { createHash } from 'node:crypto';
 import { readdir, readFile, writeFile } from 'node:fs/promises';
 import { promisify } from 'node:util';
 import { brotliCompress, constants } from 'node:zlib';
+import { arrangeStartupScripts } from './arrange-startup-scripts.mjs';
 
 const outputDirectory = new URL('../dist/web/', import.meta.url);
 const routesDirectory = new URL('../src/app/', import.meta.url);
@@ -49,6 +50,7 @@ async function compressFile(path) {
   await writeFile(new URL(`${path}.br`, outputDirectory), compressed);
 }
 
+await arrangeStartupScripts(outputDirectory);
 const outputPaths = await listPaths(outputDirectory);
 await writeServiceWorker(outputPaths);
 await Promise.all(outputPaths.filter((path) => path.endsWith('.js')).map(compressFile));

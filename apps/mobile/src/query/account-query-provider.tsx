@@ -11,6 +11,7 @@ import { usePlatform } from '@/platform/platform-context';
 import { createAccountStorage, type AccountStorage } from './account-storage';
 import { useConnectivity } from './connectivity';
 import { createQueryClient } from './create-query-client';
+import { getEarlyQueryClient } from './early-query-client';
 import { refetchOnEvents } from './refetch-on-events';
 
 const AccountStorageContext = createContext<AccountStorage | null>(null);
@@ -52,7 +53,7 @@ export function AccountQueryProvider({
   children: ReactNode;
 }): ReactNode {
   const platform = usePlatform();
-  const [queryClient] = useState(createQueryClient);
+  const [queryClient] = useState(() => getEarlyQueryClient() ?? createQueryClient());
   const [storage] = useState(() => createAccountStorage(platform.storage, userId));
   const [persistOptions] = useState(() => createPersistOptions(storage));
 

@@ -6,6 +6,7 @@ import { ToastHost } from '@/platform/toast-host';
 import { eraseOtherAccounts } from '@/query/account-storage';
 import { watchConnectivity } from '@/query/connectivity';
 import { createQueryClient } from '@/query/create-query-client';
+import { LowPriority } from '@/ui/low-priority';
 import { ThemeProvider } from '@/ui/theme';
 
 /** What every screen needs, signed in or not. Signed-in screens get their account's own query client. */
@@ -26,7 +27,9 @@ export function AppProviders({ children }: { children: ReactNode }): ReactNode {
   return (
     <ThemeProvider>
       <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
-      <ToastHost />
+      <LowPriority>
+        <ToastHost />
+      </LowPriority>
     </ThemeProvider>
   );
 }

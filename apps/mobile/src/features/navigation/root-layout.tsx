@@ -1,17 +1,17 @@
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useLayoutEffect, type ReactNode } from 'react';
-import { restoreSession } from '@/api/session';
-import { usePlatform } from '@/platform/platform-context';
+import { useEffect, type ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { registerServiceWorker } from '@/platform/register-service-worker';
+import { LowPriority } from '@/ui/low-priority';
 import { AppProviders } from './app-providers';
 import { loadDeferredComponents } from './defer-component';
+import { FirstHistoryEntry } from './first-history-entry';
 import { ScreenStack } from './screen-stack';
 
 /** Leaves the network and the main thread to the first screen. */
 const PRELOAD_DELAY_MS = 1000;
 
 export function RootLayout(): ReactNode {
-  const platform = usePlatform();
   useEffect(() => {
     const timer = setTimeout(() => {
       // A screen that needs the chunk loads it again, and shows the error.
@@ -21,13 +21,11 @@ export function RootLayout(): ReactNode {
     }, PRELOAD_DELAY_MS);
     return () => clearTimeout(timer);
   }, []);
-  useLayoutEffect(() => {
-    restoreSession(platform).catch(platform.monitoring.captureError);
-  }, [platform]);
   return (
     <AppProviders>
       <StatusBar style="auto" />
       <ScreenStack />
+      <LowPriority>{Platform.OS === 'web' && <FirstHistoryEntry />}</LowPriority>
     </AppProviders>
   );
 }

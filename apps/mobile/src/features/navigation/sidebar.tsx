@@ -10,6 +10,7 @@ import { COLLECTION_KINDS } from '@/features/collections/collection-queries';
 import { useReplicaSummary } from '@/features/domains/replica/use-replica-summary';
 import { Column, Row } from '@/ui/layout';
 import { Logo } from '@/ui/logo';
+import { LowPriority } from '@/ui/low-priority';
 import { Menu } from '@/ui/menu';
 import { Text } from '@/ui/text';
 import { createStyles } from '@/ui/theme';
@@ -27,6 +28,21 @@ const MENU_DESTINATIONS = ACCOUNT_SECTIONS.flatMap((section) => section.destinat
 export function Sidebar(): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  return (
+    <View
+      role="navigation"
+      aria-label="Main"
+      style={[styles.sidebar, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
+    >
+      <LowPriority>
+        <SidebarContent />
+      </LowPriority>
+    </View>
+  );
+}
+
+function SidebarContent(): ReactNode {
+  const styles = useStyles();
   const pathname = usePathname();
   const email = useSession((session) => session.user?.email ?? '');
   const unreadCounts = useUnreadCounts();
@@ -37,11 +53,7 @@ export function Sidebar(): ReactNode {
   };
   const openDestination = useOpenDestination();
   return (
-    <View
-      role="navigation"
-      aria-label="Main"
-      style={[styles.sidebar, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
-    >
+    <>
       <Row padding={16}>
         <Logo />
         <Text weight="semibold" style={styles.productName}>
@@ -89,7 +101,7 @@ export function Sidebar(): ReactNode {
           )}
         />
       </Column>
-    </View>
+    </>
   );
 }
 

@@ -1,7 +1,7 @@
 import type { DomainRow } from '@domain-manager/core/domains/domain-row';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { router, useScrollToTop } from 'expo-router';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useCollectionNames } from '@/features/collections/collection-queries';
 import { createStyles, useTheme } from '@/ui/theme';
@@ -15,6 +15,8 @@ import { useRowShortcuts } from './use-row-shortcuts';
 
 /** Pixels rendered beyond the viewport. Every rendered row adds to the cost of a keystroke. */
 const DRAW_DISTANCE = 120;
+/** By default FlashList fills the first screen two rows at a time, with a layout after each step. */
+const OVERRIDE_PROPS = { initialDrawBatchSize: 30 };
 
 interface DomainRowsProps extends DomainMatches {
   columns: readonly TableColumn[];
@@ -51,6 +53,7 @@ export function DomainRows({
   const store = useListStore();
   const collectionNames = useCollectionNames();
   const handlers = useRowHandlers(rows);
+  const drawDistance = useDeferredValue(DRAW_DISTANCE, 0);
   const listRef = useRef<FlashListRef<DomainRow>>(null);
 
   useScrollToTop(listRef);
@@ -88,7 +91,8 @@ export function DomainRows({
         ref={listRef}
         testID="domain-list"
         data={rows}
-        drawDistance={DRAW_DISTANCE}
+        overrideProps={OVERRIDE_PROPS}
+        drawDistance={drawDistance}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
         onEndReached={onEndReached}

@@ -1,4 +1,4 @@
-import { toFilterQuery, type DomainFilter } from '@domain-manager/core/domains/domain-filter';
+import type { DomainFilter } from '@domain-manager/core/domains/domain-filter';
 import type { DomainRow } from '@domain-manager/core/domains/domain-row';
 import {
   parseDomainSort,
@@ -6,19 +6,13 @@ import {
   type DomainSort,
 } from '@domain-manager/core/domains/domain-sort';
 import { filterDomainRows } from '@domain-manager/core/domains/filter-domain-rows';
-import {
-  infiniteQueryOptions,
-  keepPreviousData,
-  useInfiniteQuery,
-  usePrefetchInfiniteQuery,
-} from '@tanstack/react-query';
+import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useMemo } from 'react';
-import { api } from '@/api/client';
 import { useCollections } from '@/features/collections/collection-queries';
 import { useDebouncedValue } from '@/ui/use-debounced-value';
 import { useReplica } from '../replica/use-replica';
+import { createDomainPagesQuery } from './domain-pages-query';
 
-const PAGE_SIZE = 100;
 const FETCH_DEBOUNCE_MS = 100;
 const CONFIRMATION_DEBOUNCE_MS = 400;
 
@@ -69,27 +63,11 @@ export function useDomainList(filter: DomainFilter, sort: DomainSort): DomainLis
     filter,
     replicaRows ? CONFIRMATION_DEBOUNCE_MS : FETCH_DEBOUNCE_MS,
   );
-  const { autoRenew, forSale, locked } = requestedFilter;
-  const query = {
-    ...toFilterQuery(requestedFilter),
-    autoRenew,
-    forSale,
-    locked,
-    sort,
-    limit: PAGE_SIZE,
-  };
-  const pagesOptions = infiniteQueryOptions({
-    queryKey: ['domains', 'pages', query],
-    queryFn: ({ pageParam, signal }) =>
-      api.get('/v1/domains', { params: { query: { ...query, cursor: pageParam } }, signal }),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
+  const pagesQuery = useInfiniteQuery({
+    ...createDomainPagesQuery(requestedFilter, sort),
     placeholderData: keepPreviousData,
     gcTime: 0,
   });
-  // Requests the first page before other queries, without waiting for the offline cache.
-  usePrefetchInfiniteQuery(pagesOptions);
-  const pagesQuery = useInfiniteQuery(pagesOptions);
   const pages = pagesQuery.data?.pages;
   const firstPage = pages?.[0];
   // The first download waits until the first page, which is all that the user needs, is painted.

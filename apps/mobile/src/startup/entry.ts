@@ -1,0 +1,5 @@
+import 'expo-router/entry';
+import { restoreSession } from '@/api/session';
+import { deviceServices } from '@/platform/device-services';
+
+restoreSession(deviceServices).catch(deviceServices.monitoring.captureError);

@@ -1,0 +1,17 @@
+// This chunk runs while the browser downloads and compiles the rest. Import no component here.
+import '@expo/metro-runtime';
+import { formatCount } from '@domain-manager/core/text/format-count';
+import { restoreSession } from '@/api/session';
+import { keychain } from '@/platform/keychain';
+import { prefetchDomainList } from './prefetch-domain-list';
+
+const firstRequests = restoreSession({ keychain }).then(() =>
+  prefetchDomainList(new URL(location.href)),
+);
+
+// The first use of Intl blocks the main thread to load locale data. The thread is idle now.
+setTimeout(() => formatCount(0));
+
+document.addEventListener('DOMContentLoaded', () => {
+  void import('./start-router').then(({ captureError }) => firstRequests.catch(captureError));
+});

@@ -1,0 +1,4 @@
+import 'expo-router/entry';
+import { deviceServices } from '@/platform/device-services';
+
+export const { captureError } = deviceServices.monitoring;
