@@ -1,7 +1,7 @@
 import { pick } from 'es-toolkit';
 import { ConfigurationError } from '../infrastructure/configuration';
 import type { Context } from '../infrastructure/context';
-import type { DomainInfo } from '../interfaces/registry';
+import { BACKGROUND_CALL, type DomainInfo } from '../interfaces/registry';
 import { importDsRecordsTask } from '../modules/dns/tasks';
 import { insertDomains } from '../modules/domains/insert-domains';
 import { revokeSupersededProofs } from '../modules/external-domains/proofs/revoke-proofs';
@@ -35,7 +35,7 @@ export async function assignDomains(
   const activeDomains: DomainInfo[] = [];
   await Promise.all(
     [...new Set(inputs.map(parseName))].map(async (name) => {
-      const result = await context.registry.getDomainInfo(name, { priority: 'background' });
+      const result = await context.registry.getDomainInfo(name, BACKGROUND_CALL);
       if (!result.ok) failures.push(`${name}: ${result.error.message}`);
       else if (result.domain.phase !== 'active')
         failures.push(`${name}: the registry reports ${result.domain.phase}`);

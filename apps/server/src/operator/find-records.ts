@@ -1,6 +1,7 @@
 import { normalizeNameSyntax } from '@domain-manager/core/names/normalize-name';
 import { ConfigurationError } from '../infrastructure/configuration';
 import type { Transaction } from '../infrastructure/database/database';
+import { matchAny } from '../infrastructure/match-any';
 
 export async function findUserId(transaction: Transaction, email: string): Promise<string> {
   const user = await transaction
@@ -26,7 +27,7 @@ export async function findHeldDomainIds(
   const domains = await transaction
     .selectFrom('domains')
     .select(['name', 'id'])
-    .where((builder) => builder('name', '=', builder.fn.any(builder.val(names))))
+    .where('name', '=', matchAny(names))
     .where('registrar', 'is', null)
     .where('leftAt', 'is', null)
     .where('hidden', '=', false)

@@ -17,11 +17,11 @@ import { assignDomains, findUnassignedNames } from './assign-domains';
 import { parseName } from './find-records';
 import { reconcileProviders } from './reconcile-providers';
 import { listStuckOperations } from './stuck-operations';
-import { setSuspended } from './suspension';
+import { setSubjectSuspended } from './suspension';
 
 let context: Context;
 
-function throwIfAny(failures: string[]): void {
+function throwIfFailed(failures: string[]): void {
   if (failures.length > 0) throw new ConfigurationError(failures.join('\n'));
 }
 
@@ -46,7 +46,7 @@ program
     await context.paymentGateway
       .checkCredentials()
       .catch(({ message }: Error) => failures.push(`Payment gateway: ${message}`));
-    throwIfAny(failures);
+    throwIfFailed(failures);
     console.log('Every provider accepts its credentials.');
   });
 
@@ -57,7 +57,7 @@ program
     const refreshes = await refreshPrices(context);
     for (const { provider, updatedCount } of refreshes)
       console.log(`Extensions priced by ${provider}: ${updatedCount}`);
-    throwIfAny(
+    throwIfFailed(
       refreshes.flatMap(({ provider, error }) => (error ? `${provider}: ${error.message}` : [])),
     );
   });
@@ -119,7 +119,7 @@ program
   .command('suspend <name-or-email>')
   .description('stop serving a name, or lock an account out')
   .action(async (subject: string) => {
-    await setSuspended(context, subject, true);
+    await setSubjectSuspended(context, subject, true);
     console.log(`Suspended ${subject}.`);
   });
 
@@ -127,7 +127,7 @@ program
   .command('reinstate <name-or-email>')
   .description('end a suspension')
   .action(async (subject: string) => {
-    await setSuspended(context, subject, false);
+    await setSubjectSuspended(context, subject, false);
     console.log(`Reinstated ${subject}.`);
   });
 
@@ -144,7 +144,7 @@ program
   .command('assign <email> <names...>')
   .description("put names from the provider's account into a user's account")
   .action(async (email: string, names: string[]) => {
-    throwIfAny(await assignDomains(context, email, names));
+    throwIfFailed(await assignDomains(context, email, names));
     console.log(`Assigned every name to ${email}.`);
   });
 
@@ -160,7 +160,7 @@ program
   .description('check the ledger against payments, refunds, payouts and disputes')
   .action(async () => {
     const discrepancies = await context.database.runAsSystem(verifyLedger);
-    throwIfAny(discrepancies.map((discrepancy) => JSON.stringify(discrepancy)));
+    throwIfFailed(discrepancies.map((discrepancy) => JSON.stringify(discrepancy)));
     console.log('The ledger balances.');
   });
 

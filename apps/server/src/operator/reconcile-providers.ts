@@ -1,3 +1,4 @@
+import { REGISTERED_DOMAIN_STATUSES } from '@domain-manager/core/domains/domain-status';
 import { chunk } from 'es-toolkit';
 import { sql } from 'kysely';
 import { formatMoney } from '@domain-manager/core/money/format-money';
@@ -29,7 +30,7 @@ async function reconcileAllDomains(context: Context): Promise<string[]> {
       .selectFrom('domains')
       .select('id')
       .where('registrar', 'is', null)
-      .where('status', 'in', ['active', 'leased', 'expired', 'redemption'])
+      .where('status', 'in', REGISTERED_DOMAIN_STATUSES)
       .execute(),
   );
   const skippedNames: string[] = [];

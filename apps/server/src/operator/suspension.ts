@@ -5,7 +5,11 @@ import { updateDomains } from '../modules/domains/update-domains';
 import { findHeldDomainIds, findUserId, parseName } from './find-records';
 
 /** `subject` is an account's e-mail address or a domain name. */
-export function setSuspended(context: Context, subject: string, suspended: boolean): Promise<void> {
+export function setSubjectSuspended(
+  context: Context,
+  subject: string,
+  suspended: boolean,
+): Promise<void> {
   return context.database.runAsSystem(async (transaction) => {
     if (subject.includes('@')) {
       return setAccountSuspended(

@@ -1,4 +1,5 @@
 import { formatMoney } from '@domain-manager/core/money/format-money';
+import { formatCount } from '@domain-manager/core/text/format-count';
 import { router, useLocalSearchParams } from 'expo-router';
 import Printer from 'lucide-react-native/icons/printer';
 import Receipt from 'lucide-react-native/icons/receipt';
@@ -9,7 +10,6 @@ import { QueryBoundary } from '@/query/query-boundary';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { EmptyState } from '@/ui/empty-state';
-import { formatCount } from '@/ui/format-count';
 import { formatDateTime, formatShortDate } from '@/ui/format-date';
 import { KeyValueRow } from '@/ui/key-value-row';
 import { Column, Divider, Row } from '@/ui/layout';

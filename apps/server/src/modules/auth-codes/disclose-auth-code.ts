@@ -6,6 +6,7 @@ import { verifyFreshProof } from '../accounts/factors/verify-proof';
 import type { SessionActor } from '../accounts/principal';
 import type { Domain } from '../domains/domain';
 import { getDomain } from '../domains/read-domains';
+import { convertRefusalToProblem } from '../domains/refusal-problems';
 import { findAuthCodeRefusals, recordAuthCodeAccess } from './auth-code-access';
 import { readAuthCodes } from './auth-code-store';
 import { REQUEST_IN_FLIGHT, requestAuthCodes, type AuthCodeOperation } from './request-auth-codes';
@@ -26,7 +27,7 @@ export async function discloseAuthCode(
     const refusal = (await findAuthCodeRefusals(context, transaction, [domain], operation)).get(
       domain.id,
     );
-    if (refusal) throw new ProblemError(409, refusal.code, refusal.message);
+    if (refusal) throw convertRefusalToProblem(refusal);
     return domain;
   }
 

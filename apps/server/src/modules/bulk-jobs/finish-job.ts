@@ -1,3 +1,4 @@
+import { formatCount } from '@domain-manager/core/text/format-count';
 import { differenceInSeconds } from 'date-fns';
 import type { Context } from '../../infrastructure/context';
 import type { Transaction } from '../../infrastructure/database/database';
@@ -11,7 +12,7 @@ const MIN_NOTIFIED_DURATION_SECONDS = 30;
 
 async function notifyUser(context: Context, transaction: Transaction, job: Job): Promise<void> {
   const [succeeded, total, failed] = [job.succeededCount, job.totalCount, job.failedCount].map(
-    (count) => count.toLocaleString('en-US'),
+    (count) => formatCount(count),
   );
   await createNotifications(context, transaction, [
     {

@@ -1,7 +1,7 @@
 import type { Context } from '../../infrastructure/context';
 import type { Transaction } from '../../infrastructure/database/database';
 import { publishUserEvent } from '../../infrastructure/events';
-import { ProblemError } from '../../infrastructure/http/problem';
+import { createLimitError } from '../../infrastructure/http/problem';
 import type { ChangeTarget } from '../domains/changes/change-request';
 import { insertBatches } from './batches';
 import { lockJobQueue, selectJobs, type Job, type JobKey } from './job';
@@ -49,7 +49,7 @@ export async function insertJob(
     .execute();
   if (unfinishedJobs.length >= MAX_UNFINISHED_JOB_COUNT) {
     const message = `At most ${MAX_UNFINISHED_JOB_COUNT} updates can be in progress. Wait for one to finish.`;
-    throw new ProblemError(400, 'limit_exceeded', message);
+    throw createLimitError(message);
   }
 
   const job = await transaction

@@ -6,6 +6,7 @@ import type { Transaction } from '../../infrastructure/database/database';
 import type { Api } from '../../infrastructure/http/api';
 import { csvResponses, sendCsv } from '../../infrastructure/http/csv-response';
 import { createPageSchema, pageQuerySchema } from '../../infrastructure/http/pagination';
+import { idParamsSchema } from '../../infrastructure/http/route-schemas';
 import { CHANGE_ROUTE_CONFIG } from '../domains/changes/authorize-changes';
 import { cancelJob } from './cancel-job';
 import { confirmPlan } from './confirm-plan';
@@ -16,7 +17,7 @@ import { retryJob } from './retry-job';
 import { revertJob } from './revert-job';
 
 const tags = ['Bulk updates'];
-const params = z.object({ id: z.uuid() });
+const params = idParamsSchema;
 const response = { 200: jobSchema };
 
 export function registerJobRoutes(api: Api, context: Context): void {

@@ -9,6 +9,7 @@ import {
   encodeCursor,
   pageQuerySchema,
 } from '../../infrastructure/http/pagination';
+import { idParamsSchema } from '../../infrastructure/http/route-schemas';
 import { CHANGE_ROUTE_CONFIG } from '../domains/changes/authorize-changes';
 import { createPlan } from './create-plan';
 import { includeInUseDomains } from './include-in-use-domains';
@@ -23,7 +24,7 @@ import {
 import { selectionSchema } from '../domains/resolve-selection';
 
 const tags = ['Bulk updates'];
-const params = z.object({ id: z.uuid() });
+const params = idParamsSchema;
 const bodyLimit = 8 * 2 ** 20;
 
 export function registerPlanRoutes(api: Api, context: Context): void {

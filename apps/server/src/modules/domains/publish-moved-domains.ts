@@ -1,6 +1,6 @@
 import { isPastStatus } from '@domain-manager/core/domains/domain-status';
 import type { Context } from '../../infrastructure/context';
-import type { RegistryErrorCode } from '../../interfaces/registry';
+import { BACKGROUND_CALL, type RegistryErrorCode } from '../../interfaces/registry';
 import type { Domain } from './domain';
 import { lockDomains } from './read-domains';
 import { isTransientFailure } from './registry-results';
@@ -17,9 +17,10 @@ function createReservation({ id }: Domain): Reservation {
 
 /** Returns false if a later attempt can succeed, as it can after a pending transfer was rejected. */
 async function publishDomain({ registry }: Context, domain: Domain): Promise<boolean> {
-  const options = { priority: 'background' } as const;
-  const results = [await registry.updateNameservers(domain.name, domain.nameservers, options)];
-  if (domain.locked) results.push(await registry.setLock(domain.name, true, options));
+  const results = [
+    await registry.updateNameservers(domain.name, domain.nameservers, BACKGROUND_CALL),
+  ];
+  if (domain.locked) results.push(await registry.setLock(domain.name, true, BACKGROUND_CALL));
   return !results.some(
     (result) => isTransientFailure(result) || STATUS_ERROR_CODES.has(result.error?.code),
   );

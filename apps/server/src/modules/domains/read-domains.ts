@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import type { Transaction } from '../../infrastructure/database/database';
 import { createNotFoundError } from '../../infrastructure/http/problem';
+import { matchAny } from '../../infrastructure/match-any';
 import type { Domain, DomainQuery } from './domain';
 import { fetchDomains } from './fetch-domains';
 
@@ -17,9 +18,7 @@ export function findDomainsByName(
   userId: string,
   names: readonly string[],
 ): Promise<Domain[]> {
-  return fetchDomains(
-    selectListedDomains(transaction, userId).where(sql<boolean>`name = ANY(${names}::text[])`),
-  );
+  return fetchDomains(selectListedDomains(transaction, userId).where('name', '=', matchAny(names)));
 }
 
 /** Throws 404 unless the user's list has the name. The result can be a past record. */

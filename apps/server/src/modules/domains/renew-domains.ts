@@ -1,3 +1,4 @@
+import { RENEWABLE_DOMAIN_STATUSES } from '@domain-manager/core/domains/domain-status';
 import { secondsInYear } from 'date-fns/constants';
 import type { Context } from '../../infrastructure/context';
 import type { CallOptions, Registry, RegistryCall } from '../../interfaces/registry';
@@ -50,11 +51,7 @@ export function renewDomains(
         return { code: 'already_renewed', message: 'This name was renewed in the meantime.' };
       }
       // A suspension must not make a name lapse.
-      return getRegistrarRestriction({ ...domain, suspended: false }, [
-        'active',
-        'leased',
-        'expired',
-      ]);
+      return getRegistrarRestriction({ ...domain, suspended: false }, RENEWABLE_DOMAIN_STATUSES);
     },
     async callRegistry({ name, status }, item, isRetry) {
       const result =

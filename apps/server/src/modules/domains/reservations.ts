@@ -1,6 +1,7 @@
 import { sql, type Selectable } from 'kysely';
 import type { Transaction } from '../../infrastructure/database/database';
 import type { DomainReservations } from '../../infrastructure/database/schema.generated';
+import { matchAny } from '../../infrastructure/match-any';
 
 /** `ownerKey` identifies the operation, such as `order-item:<id>`. */
 export type Reservation = Omit<Selectable<DomainReservations>, 'userId'>;
@@ -13,7 +14,7 @@ export async function findReservations(
   const reservations = await transaction
     .selectFrom('domainReservations')
     .select(['domainId', 'kind', 'ownerKey'])
-    .where(sql<boolean>`domain_id = ANY(${domainIds}::uuid[])`)
+    .where('domainId', '=', matchAny(domainIds))
     .execute();
   return new Map(reservations.map((reservation) => [reservation.domainId, reservation]));
 }

@@ -7,6 +7,7 @@ import type { Context } from '../../infrastructure/context';
 import type { Transaction } from '../../infrastructure/database/database';
 import { createValidationError, ProblemError } from '../../infrastructure/http/problem';
 import { consumeRateLimit } from '../../infrastructure/rate-limit';
+import { throwIfRefused } from '../domains/refusal-problems';
 import { createNotifications } from '../notifications/create-notifications';
 import { applyInquiryEvent, type NewMessage } from './apply-inquiry-event';
 import { createCheckoutLink, findOpenLink, type CheckoutLink } from './checkout-links';
@@ -16,7 +17,6 @@ import {
   findPurchaseRestriction,
   getActiveListing,
   getListing,
-  throwIfRefused,
   type Listing,
 } from './listing-rows';
 import { mailBuyer } from './mail-buyer';

@@ -21,7 +21,11 @@ export function isPayableAmount({ paymentGateway }: Context, amountMinor: number
   return amountMinor >= minChargeMinor && amountMinor <= maxChargeMinor;
 }
 
-export function assertPayableAmount(context: Context, amountMinor: number, currency: string): void {
+export function requirePayableAmount(
+  context: Context,
+  amountMinor: number,
+  currency: string,
+): void {
   if (isPayableAmount(context, amountMinor)) return;
   const { minChargeMinor, maxChargeMinor } = context.paymentGateway.limits;
   throw createValidationError(
@@ -75,7 +79,7 @@ export async function createCheckoutLink(
   terms: CheckoutTerms,
   message: NewMessage,
 ): Promise<CheckoutLink> {
-  assertPayableAmount(context, terms.amountMinor, inquiry.currency);
+  requirePayableAmount(context, terms.amountMinor, inquiry.currency);
   await applyInquiryEvent(context, transaction, inquiry, {
     event: 'send_checkout',
     message: { ...message, kind: 'checkout', priceMinor: terms.amountMinor },

@@ -75,7 +75,3 @@ export async function findPurchaseRestriction(
   if (!restriction || restriction === NOT_FOR_SALE) return restriction;
   return NOT_PURCHASABLE;
 }
-
-export function throwIfRefused(refusal: Refusal | undefined): void {
-  if (refusal) throw new ProblemError(409, refusal.code, refusal.message);
-}

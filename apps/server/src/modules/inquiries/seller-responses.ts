@@ -4,17 +4,18 @@ import { toDisplayName } from '@domain-manager/core/names/display-name';
 import type { Context } from '../../infrastructure/context';
 import type { Transaction } from '../../infrastructure/database/database';
 import { formatUtcTime } from '../../infrastructure/format-utc';
+import { throwIfRefused } from '../domains/refusal-problems';
 import { applyInquiryEvent, type InquiryChange } from './apply-inquiry-event';
 import { getCheckoutUrl } from './buyer-links';
 import {
-  assertPayableAmount,
+  requirePayableAmount,
   createCheckoutLink,
   getProposalExpiry,
   revokeOpenLink,
   type CheckoutLink,
 } from './checkout-links';
 import type { Inquiry } from './inquiry-rows';
-import { findSaleRestriction, getListing, throwIfRefused } from './listing-rows';
+import { findSaleRestriction, getListing } from './listing-rows';
 import { mailBuyer, type BuyerMail } from './mail-buyer';
 
 // Each function takes a locked inquiry.
@@ -65,7 +66,7 @@ export async function sendCounter(
   { amountMinor, message, automatic }: Proposal,
 ): Promise<void> {
   await requireSellableListing(context, transaction, inquiry);
-  assertPayableAmount(context, amountMinor, inquiry.currency);
+  requirePayableAmount(context, amountMinor, inquiry.currency);
   const counterExpiresAt = getProposalExpiry(context);
   const price = formatAskingPrice(amountMinor, inquiry.currency);
   await supersedeCheckout(context, transaction, inquiry, {

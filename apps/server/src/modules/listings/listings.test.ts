@@ -53,10 +53,10 @@ describe('listings', () => {
   });
 
   test('need a valid price, an owned name and a verified address', async () => {
-    const [seller, stranger] = await Promise.all([createSeller(), createSeller()]);
+    const [seller, otherAccount] = await Promise.all([createSeller(), createSeller()]);
     expect((await seller.saveListing({ priceMinor: 0 })).status).toBe(400);
     expect((await seller.saveListing({ priceMinor: undefined })).status).toBe(400);
-    expect((await stranger.saveListing({}, seller.name)).status).toBe(404);
+    expect((await otherAccount.saveListing({}, seller.name)).status).toBe(404);
     await server.queryRows('UPDATE users SET email_verified_at = NULL WHERE id = $1', [
       seller.userId,
     ]);

@@ -9,6 +9,7 @@ import type { Context } from '../../infrastructure/context';
 import type { Api } from '../../infrastructure/http/api';
 import { createPageSchema } from '../../infrastructure/http/pagination';
 import { createNotFoundError } from '../../infrastructure/http/problem';
+import { emptyResponses } from '../../infrastructure/http/route-schemas';
 import { findUsage } from '../dns/find-usage';
 import { changeDomain } from '../domains/changes/change-domain';
 import { getDomain } from '../domains/read-domains';
@@ -101,14 +102,14 @@ export function registerListingRoutes(api: Api, context: Context): void {
     '/v1/domains/:name/listing',
     {
       config: { apiScopes: ['listings'] },
-      schema: { summary: 'Delist a name', tags, params, response: { 204: z.null() } },
+      schema: { summary: 'Delist a name', tags, params, response: emptyResponses },
     },
     async (request, reply) => {
       await changeDomain(context, request, request.params.name, {
         action: delistAction,
         params: {},
       });
-      return reply.status(204).send(null);
+      return reply.status(204).send();
     },
   );
 

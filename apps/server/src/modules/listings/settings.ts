@@ -1,5 +1,6 @@
 import { z } from 'zod';
+import { nonNegativeIntegerSchema } from '../../infrastructure/configuration';
 
 export const listingSettings = z.object({
-  PRICE_HOLD_MINUTES: z.coerce.number().int().min(0).default(60),
+  PRICE_HOLD_MINUTES: nonNegativeIntegerSchema.default(60),
 });

@@ -15,8 +15,9 @@ import { marketBuyKind } from './item-kinds/market-buy';
 import { notifyOrderResult } from './notify-order-result';
 import { registerOrderRoutes } from './order-routes';
 import { ORDER_PAYMENT_PURPOSE } from './order-rows';
-import { receiptSettings, registerReceiptRoutes } from './receipt-routes';
+import { registerReceiptRoutes } from './receipt-routes';
 import { refundOrderItems } from './refund-order-items';
+import { receiptSettings } from './settings';
 import { orderListeners } from './settle-order';
 import { fulfilBatchTask, handleOrderPaymentTask, handleRepaymentTask } from './tasks';
 

@@ -4,6 +4,7 @@ import type { Context } from '../../infrastructure/context';
 import type { Api } from '../../infrastructure/http/api';
 import { createPageSchema, pageQuerySchema } from '../../infrastructure/http/pagination';
 import { ProblemError } from '../../infrastructure/http/problem';
+import { emptyResponses, idParamsSchema } from '../../infrastructure/http/route-schemas';
 import { voidUnconfirmedCharge } from '../payments/sync-payment';
 import { handleOrderPayment } from './handle-order-payment';
 import { placeOrder } from './place-order';
@@ -17,7 +18,7 @@ import {
 import { createReceiptUrl } from './receipt-routes';
 
 const tags = ['Orders'];
-const params = z.object({ id: z.uuid() });
+const params = idParamsSchema;
 
 export function registerOrderRoutes(api: Api, context: Context): void {
   const { database } = context;
@@ -98,6 +99,7 @@ export function registerOrderRoutes(api: Api, context: Context): void {
         summary: 'Cancel an order whose charge awaits confirmation at `actionUrl`',
         tags,
         params,
+        response: emptyResponses,
       },
     },
     async ({ userId, params: { id } }, reply) => {

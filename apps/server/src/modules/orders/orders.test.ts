@@ -131,8 +131,8 @@ describe('checkout', () => {
     expect(repeats.map(({ body }) => body.id)).toEqual(Array(5).fill(repeats[0].body.id));
 
     await addToCart(owner, ['two-tabs.com']);
-    const rivals = await Promise.all(['first', 'second'].map(submit));
-    expect(rivals.map(({ status }) => status).sort()).toEqual([201, 409]);
+    const otherAccounts = await Promise.all(['first', 'second'].map(submit));
+    expect(otherAccounts.map(({ status }) => status).sort()).toEqual([201, 409]);
     await server.waitForTasks();
     expect((await submit('same')).body).toEqual({ id: repeats[0].body.id, status: 'paid' });
     expect((await getMovements()).charges).toEqual([cart.totalMinor, cart.totalMinor]);

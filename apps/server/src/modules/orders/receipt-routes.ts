@@ -7,11 +7,7 @@ import { createTextResponses, idParamsSchema } from '../../infrastructure/http/r
 import type { Order } from './order-rows';
 import { getOrderDetail } from './read-orders';
 import { RECEIPT_CONTENT_SECURITY_POLICY, renderReceipt } from './render-receipt';
-
-export const receiptSettings = z.object({
-  /** The operator's legal name, address and tax number, with `|` between lines. */
-  RECEIPT_ISSUER: z.string().min(1).default('Domain Manager'),
-});
+import { receiptSettings } from './settings';
 
 const tokenSchema = z.object({
   receiptOrderId: z.uuid(),

@@ -1,10 +1,10 @@
 import type { Money } from '@domain-manager/core/money/currency';
 import { sumBy } from 'es-toolkit';
-import { sql } from 'kysely';
 import type { Context } from '../../infrastructure/context';
 import type { Transaction } from '../../infrastructure/database/database';
 import { publishUserEvent } from '../../infrastructure/events';
 import { createNotFoundError, ProblemError } from '../../infrastructure/http/problem';
+import { matchAny } from '../../infrastructure/match-any';
 import { postLedgerEntries, reverseLedgerEntry } from '../payments/ledger';
 import { retryFailedRefunds } from '../payments/request-refund';
 import { getItemKind } from './item-kind';
@@ -28,7 +28,7 @@ async function refundDeliveredItems(
     .updateTable('orderItems')
     .set({ status: 'refunded', error: reason })
     .where('orderId', '=', order.id)
-    .where('id', '=', sql<string>`ANY(${orderItemIds}::uuid[])`)
+    .where('id', '=', matchAny(orderItemIds))
     .where('status', '=', 'delivered')
     .returning(['id', 'kind', 'totalMinor'])
     .execute();
@@ -51,7 +51,7 @@ export async function refundOrderItems(context: Context, refund: ItemRefund): Pr
     const items = await transaction
       .selectFrom('orderItems')
       .select(['id', 'orderId', 'status'])
-      .where('id', '=', sql<string>`ANY(${refund.orderItemIds}::uuid[])`)
+      .where('id', '=', matchAny(refund.orderItemIds))
       .orderBy('orderId')
       .execute();
     const pendingItem = items.find((item) => item.status === 'pending');

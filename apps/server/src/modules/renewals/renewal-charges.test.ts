@@ -206,8 +206,8 @@ describe('renewal through the cart', () => {
     expect(
       (await addToCart(owner, ['term.com'], { kind: 'renew', years: 10 })).body.detail,
     ).toContain('1 to 6 years');
-    const stranger = await server.createAccount();
-    expect((await addToCart(stranger, ['term.com'], { kind: 'renew' })).status).toBe(404);
+    const otherAccount = await server.createAccount();
+    expect((await addToCart(otherAccount, ['term.com'], { kind: 'renew' })).status).toBe(404);
   });
 
   test('drops a cart item that auto-renewal has paid for', async () => {

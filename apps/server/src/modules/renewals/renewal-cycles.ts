@@ -6,7 +6,7 @@ import type { Transaction } from '../../infrastructure/database/database';
 import { ESCROW_USER_ID } from '../../infrastructure/escrow-user';
 import type { Domain } from '../domains/domain';
 import { hasDisputedSale } from '../domains/sync-freezes';
-import { getDomainDates, getWindowDays } from './settings';
+import { getDomainDates, getWindowDays } from './domain-dates';
 
 interface CycleRow extends Pick<
   Domain,

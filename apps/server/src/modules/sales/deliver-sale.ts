@@ -14,12 +14,12 @@ import { fetchRegistryAvailability } from './fetch-registry-availability';
 import { createInstallments } from './leases/installments';
 import { moveToBuyer } from './move-sold-name';
 import { addThreadNotice, notifyBuyer, notifySeller } from './sale-messages';
-import { getTransferHoldEnd, recordSalePayment } from './sale-payments';
+import { calculateCardHoldEnd, recordSalePayment } from './sale-payments';
 import { lockSale, updateSale, type Sale } from './sale-rows';
 import { cancelSale } from './start-sale';
 import type { SalePayload } from './tasks';
 
-async function announceDelivery(
+async function notifyOfDelivery(
   context: Context,
   transaction: Transaction,
   sale: Sale,
@@ -62,14 +62,14 @@ export async function deliverSale(
   });
   const sale = await moveToBuyer(context, transaction, deliveredSale, {
     buyerUserId: paidSale.buyerUserId,
-    transferHoldUntil: getTransferHoldEnd(context, payment.method),
+    transferHoldUntil: calculateCardHoldEnd(context, payment.method),
   });
 
   const amountMinor = calculateFirstInstallment(sale.priceMinor, sale.leaseMonthCount ?? 1);
   await recordSalePayment(context, transaction, sale, { paymentId: payment.id, amountMinor });
   if (sale.leaseMonthCount)
     await createInstallments(context, transaction, sale, sale.leaseMonthCount);
-  await announceDelivery(context, transaction, sale, amountMinor);
+  await notifyOfDelivery(context, transaction, sale, amountMinor);
   if (!sale.claimedAt) await sendClaimLink(context, transaction, sale);
 }
 

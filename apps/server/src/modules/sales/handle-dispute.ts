@@ -54,7 +54,7 @@ async function applyLostDispute(
     : sale;
 }
 
-async function setDisputed(
+async function setSaleDisputed(
   context: Context,
   transaction: Transaction,
   sale: Sale,
@@ -106,7 +106,7 @@ export async function handleSaleDispute(
           sale = await applyLostDispute(context, transaction, sale, salePayment);
       }
       const disputed = unresolved.some(({ disputeStatus }) => disputeStatus === 'open');
-      if (disputed !== sale.disputed) await setDisputed(context, transaction, sale, disputed);
+      if (disputed !== sale.disputed) await setSaleDisputed(context, transaction, sale, disputed);
     });
   }
 }

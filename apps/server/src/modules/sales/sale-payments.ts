@@ -1,6 +1,5 @@
-import { utc } from '@date-fns/utc';
+import { addUtcDays } from '@domain-manager/core/lifecycle/lifecycle-dates';
 import { calculateFeeShare } from '@domain-manager/core/sales/sale-fee';
-import { addDays } from 'date-fns';
 import { sumBy } from 'es-toolkit';
 import { sql, type Selectable } from 'kysely';
 import type { Context } from '../../infrastructure/context';
@@ -68,7 +67,7 @@ export async function recordSalePayment(
       amountMinor,
       feeMinor: calculateFeeShare(sale, paidMinor, amountMinor),
       paidAt: now,
-      payoutDueAt: addDays(now, context.getSettings(marketSettings).payoutDelayDays, { in: utc }),
+      payoutDueAt: addUtcDays(now, context.getSettings(marketSettings).payoutDelayDays),
     })
     .returningAll()
     .executeTakeFirstOrThrow();
@@ -122,11 +121,9 @@ export async function reverseSalePayment(
 }
 
 /** Returns until when a name that was just paid for by `method` cannot leave the buyer's account. */
-export function getTransferHoldEnd(context: Context, method: Payment['method']): Date | null {
+export function calculateCardHoldEnd(context: Context, method: Payment['method']): Date | null {
   if (method === 'bank_transfer') return null;
-  return addDays(context.clock.now(), context.getSettings(marketSettings).cardTransferHoldDays, {
-    in: utc,
-  });
+  return addUtcDays(context.clock.now(), context.getSettings(marketSettings).cardTransferHoldDays);
 }
 
 /** True while a dispute is open, and from its loss until the payment has been reversed. */

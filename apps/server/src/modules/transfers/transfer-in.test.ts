@@ -167,14 +167,14 @@ describe('transfer in', () => {
   });
 
   test("an unpaid transfer blocks nobody, and cannot adopt another user's", async () => {
-    const rival = await server.createAccount();
-    await createTransfer(rival, 'contested.com', 'guess');
+    const otherAccount = await server.createAccount();
+    await createTransfer(otherAccount, 'contested.com', 'guess');
     const { account, id } = await startTransfer('contested.com');
     expect((await readTransfer(account)).status).toBe('pending_approval');
-    expect((await addToCart(rival, ['contested.com'], { kind: 'transfer' })).body.code).toBe(
+    expect((await addToCart(otherAccount, ['contested.com'], { kind: 'transfer' })).body.code).toBe(
       'transfer_conflict',
     );
-    expect((await rival.post(`/v1/transfers/${id}/cancel`)).status).toBe(404);
+    expect((await otherAccount.post(`/v1/transfers/${id}/cancel`)).status).toBe(404);
   });
 
   test('a request that completes during its retry is not refunded', async () => {

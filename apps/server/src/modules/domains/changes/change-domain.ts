@@ -2,9 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { FastifyRequest } from 'fastify';
 import type { Context } from '../../../infrastructure/context';
-import { ProblemError } from '../../../infrastructure/http/problem';
 import { getDomain } from '../read-domains';
-import type { Refusal } from '../restrictions';
+import { convertRefusalToProblem } from '../refusal-problems';
 import type { ResumeChangePayload } from '../tasks';
 import { authorizeChanges } from './authorize-changes';
 import { BUSY_REFUSAL, type ChangeResult } from './change-request';
@@ -17,15 +16,6 @@ import { runSingleChange } from './run-single-change';
 const BUSY_POLL_INTERVAL_MS = 100;
 const MAX_BUSY_POLL_COUNT = 50;
 
-const STATUS_BY_CODE: Record<string, number> = {
-  validation_failed: 400,
-  limit_exceeded: 400,
-  reauthentication_required: 403,
-  email_not_verified: 403,
-  not_found: 404,
-  registry_unavailable: 503,
-};
-
 export interface DomainEdit<Params = unknown, Value = unknown> {
   /** Must be registered in `domainActions`. */
   action: DomainAction<Params, Value>;
@@ -36,10 +26,6 @@ export interface DomainEdit<Params = unknown, Value = unknown> {
 }
 
 type EditResult<Value = unknown> = Exclude<ChangeResult<Value>, { outcome: 'refused' | 'busy' }>;
-
-export function convertRefusalToProblem({ code, message }: Refusal): ProblemError {
-  return new ProblemError(STATUS_BY_CODE[code] ?? 409, code, message);
-}
 
 async function runEdit(context: Context, payload: ResumeChangePayload): Promise<EditResult> {
   for (let pollCount = 0; pollCount < MAX_BUSY_POLL_COUNT; pollCount++) {

@@ -16,7 +16,7 @@ export type ListingValue = Pick<ListingFields, (typeof SUMMARY_FIELD_NAMES)[numb
   Partial<ListingFields> & { ownRecords?: ZoneRecord[] };
 
 /** Tells whether the change could let the name sell at all, or for less than before. */
-function isEasierToBuy(previous: ListingFields, listing: ListingFields): boolean {
+function relaxesSaleTerms(previous: ListingFields, listing: ListingFields): boolean {
   if (!listing.active) return false;
   return (
     !previous.active ||
@@ -83,6 +83,6 @@ export function planListingChange(
     after: createValue(listing, changedNames, recordChange?.after),
     warning: findWarning(state, domain, listing),
     cutsOff: recordChange?.cutsOff,
-    requiresRecentAuthentication: isEasierToBuy(previous, listing),
+    requiresRecentAuthentication: relaxesSaleTerms(previous, listing),
   };
 }

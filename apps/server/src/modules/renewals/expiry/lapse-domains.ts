@@ -6,7 +6,7 @@ import { formatUtcDate } from '../../domains/format-utc-date';
 import { updateDomains } from '../../domains/update-domains';
 import { createNotifications } from '../../notifications/create-notifications';
 import { createRenewalEvent } from '../create-renewal-event';
-import { getDomainDates } from '../settings';
+import { getDomainDates } from '../domain-dates';
 
 const MESSAGES = {
   expired: ({ graceEndsAt }: LifecycleDates) => ({

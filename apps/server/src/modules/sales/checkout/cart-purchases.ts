@@ -1,6 +1,7 @@
 import { DEFAULT_CURRENCY } from '@domain-manager/core/money/currency';
 import type { Context } from '../../../infrastructure/context';
 import type { Transaction } from '../../../infrastructure/database/database';
+import { getUserEmail } from '../../../infrastructure/user-email';
 import { lockDomains } from '../../domains/read-domains';
 import type { Refusal } from '../../domains/restrictions';
 import { createInquiry } from '../../inquiries/create-inquiry';
@@ -88,14 +89,9 @@ export async function completeCartPurchase(
   const availability = await getAvailability(transaction, domainId);
   if (availability !== 'free') return UNAVAILABLE_OUTCOMES[availability];
 
-  const buyer = await transaction
-    .selectFrom('users')
-    .select('email')
-    .where('id', '=', purchase.buyerUserId)
-    .executeTakeFirstOrThrow();
   const inquiry = await createInquiry(context, transaction, listing, {
     kind: 'cart',
-    buyerEmail: buyer.email,
+    buyerEmail: await getUserEmail(transaction, purchase.buyerUserId),
     offerMinor: purchase.priceMinor,
   });
   const sale = await startSale(context, transaction, inquiry, { ...purchase, domainId });

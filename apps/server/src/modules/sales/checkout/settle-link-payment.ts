@@ -24,7 +24,7 @@ async function lockCheckout(transaction: Transaction, id: string): Promise<Check
 }
 
 /** Returns the sale if `payment` wins the name. Otherwise the payment waits or is given back. */
-async function competeForName(
+async function startSaleIfAvailable(
   context: Context,
   transaction: Transaction,
   checkout: Checkout,
@@ -81,7 +81,7 @@ export function settleLinkPayment(context: Context, { paymentId }: PaymentPayloa
         .where('paymentId', '=', paymentId)
         .executeTakeFirst()) ??
       (isConfirmed(payment)
-        ? await competeForName(context, transaction, checkout, payment)
+        ? await startSaleIfAvailable(context, transaction, checkout, payment)
         : undefined);
     if (sale?.status !== 'pending') return;
 

@@ -1,7 +1,8 @@
 import type { Context } from '../../../infrastructure/context';
-import { assertPayableAmount, createCheckoutLink } from '../../inquiries/checkout-links';
+import { throwIfRefused } from '../../domains/refusal-problems';
+import { requirePayableAmount, createCheckoutLink } from '../../inquiries/checkout-links';
 import { createInquiry } from '../../inquiries/create-inquiry';
-import { getActiveListing, throwIfRefused } from '../../inquiries/listing-rows';
+import { getActiveListing } from '../../inquiries/listing-rows';
 import { consumePurchaseLimits } from '../../inquiries/rate-limits';
 import { findTermsRestriction, type Checkout, type PurchaseTerms } from './checkout';
 
@@ -21,7 +22,7 @@ export async function startPurchase(context: Context, request: PurchaseRequest):
   return context.database.runAsSystem(async (transaction) => {
     const listing = await getActiveListing(transaction, request.name);
     throwIfRefused(await findTermsRestriction(context, transaction, listing, request.terms));
-    assertPayableAmount(context, Math.floor(priceMinor / (leaseMonthCount ?? 1)), currency);
+    requirePayableAmount(context, Math.floor(priceMinor / (leaseMonthCount ?? 1)), currency);
     const inquiry = await createInquiry(context, transaction, listing, {
       kind: leaseMonthCount ? 'lease' : 'buy_now',
       buyerEmail: request.email,

@@ -1,8 +1,7 @@
-import { utc } from '@date-fns/utc';
+import { addUtcDays } from '@domain-manager/core/lifecycle/lifecycle-dates';
 import { DEFAULT_CURRENCY } from '@domain-manager/core/money/currency';
 import { formatMoney } from '@domain-manager/core/money/format-money';
 import { toDisplayName } from '@domain-manager/core/names/display-name';
-import { addDays } from 'date-fns';
 import { sql } from 'kysely';
 import type { Context } from '../../../infrastructure/context';
 import type { Transaction } from '../../../infrastructure/database/database';
@@ -65,7 +64,7 @@ export function billCustodyRenewals(context: Context): Promise<void> {
         .updateTable('custodyRenewals')
         .set({
           status: profile ? 'charging' : 'unbilled',
-          nextChargeAt: addDays(now, CHARGE_INTERVAL_DAYS, { in: utc }),
+          nextChargeAt: addUtcDays(now, CHARGE_INTERVAL_DAYS),
         })
         .where('id', '=', bill.id)
         .execute();

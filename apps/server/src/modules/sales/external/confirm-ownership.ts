@@ -1,12 +1,12 @@
 import type { Context } from '../../../infrastructure/context';
 import { findDomains } from '../../domains/read-domains';
+import { throwIfRefused } from '../../domains/refusal-problems';
 import { recheckProofs } from '../../external-domains/proofs/recheck-proofs';
 import { refreshDomains } from '../../external-domains/rdap/refresh-domains';
 import {
   findPurchaseRestriction,
   getListing,
   NOT_PURCHASABLE,
-  throwIfRefused,
   type Listing,
 } from '../../inquiries/listing-rows';
 

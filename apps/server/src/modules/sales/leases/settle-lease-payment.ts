@@ -9,7 +9,7 @@ import { getPayment, type Payment } from '../../payments/payment-rows';
 import { cancelPayments, requestCapture } from '../../payments/request-payment';
 import { cancelOrphanedPayment, isConfirmed } from '../payment-attempts';
 import { addThreadNotice, notifyBuyer, notifySeller } from '../sale-messages';
-import { getTransferHoldEnd, listSalePayments, recordSalePayment } from '../sale-payments';
+import { calculateCardHoldEnd, listSalePayments, recordSalePayment } from '../sale-payments';
 import { lockDeliveredDomain, updateSale, type Sale } from '../sale-rows';
 import { collectLeaseTask, type PaymentPayload } from '../tasks';
 import { listPayableInstallments, type Installment } from './installments';
@@ -35,7 +35,7 @@ async function updateLeasedDomain(
   await updateDomains(context, transaction, [
     {
       id: domain.id,
-      transferHoldUntil: getTransferHoldEnd(context, payment.method) ?? domain.transferHoldUntil,
+      transferHoldUntil: calculateCardHoldEnd(context, payment.method) ?? domain.transferHoldUntil,
       ...(isPaidOff && {
         underLease: false,
         status: domain.status === 'leased' ? 'active' : domain.status,

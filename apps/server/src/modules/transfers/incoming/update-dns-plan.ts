@@ -1,7 +1,7 @@
 import { planZoneChange } from '@domain-manager/core/dns/plan-zone-change';
 import { OPEN_TRANSFER_STATUSES } from '@domain-manager/core/transfers/transfer-status';
 import type { Context } from '../../../infrastructure/context';
-import { convertRefusalToProblem } from '../../domains/changes/change-domain';
+import { convertRefusalToProblem } from '../../domains/refusal-problems';
 import {
   lockTransfer,
   requireTransferStatus,

@@ -1,8 +1,8 @@
 import type { Context } from '../../../infrastructure/context';
 import type { Transaction } from '../../../infrastructure/database/database';
-import { convertRefusalToProblem } from '../../domains/changes/change-domain';
 import type { Domain } from '../../domains/domain';
 import { getDomain } from '../../domains/read-domains';
+import { convertRefusalToProblem } from '../../domains/refusal-problems';
 import { updateDomains } from '../../domains/update-domains';
 import { createRegistryProblem } from '../create-registry-problem';
 import { lockTransfer, requireTransferStatus } from '../transfer-rows';
