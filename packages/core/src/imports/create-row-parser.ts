@@ -2,17 +2,19 @@ import { findCurrency } from '../money/find-currency';
 import { normalizeTrackedName } from '../names/normalize-tracked-name';
 import { toHeaderKey } from './column-aliases';
 import type { KnownFormat } from './known-formats';
-import { truncateCell, type ColumnSummary } from './map-columns';
+import { truncateCell, type Column } from './map-columns';
 import { describeExpectedValue, isDateField, parseCell } from './parse-cell';
 import type { DateOrder } from './parse-date';
 import { PORTFOLIO_FIELD_LABELS, type PortfolioField, type PortfolioRow } from './portfolio-fields';
 
 interface RowLayout {
   headerCount: number;
-  columns: ColumnSummary[];
+  columns: Column[];
   dateOrder: DateOrder | undefined;
   format: KnownFormat | undefined;
 }
+
+export type RowParser = (cells: string[]) => RowResult;
 
 type RowResult = { ok: true; row: PortfolioRow } | { ok: false; reason: string };
 
@@ -28,6 +30,9 @@ const CURRENCY_FIELDS: Partial<Record<PortfolioField, PortfolioField>> = {
   minOfferMinor: 'currency',
 };
 
+/** Per column. It covers the dates of ten years. */
+const MAX_CACHED_VALUE_COUNT = 4000;
+
 function describeInvalidCell(field: PortfolioField, text: string): string {
   const subject = `${PORTFOLIO_FIELD_LABELS[field]} “${truncateCell(text)}”`;
   return isDateField(field) && parseCell(field, text, 'day_first')
@@ -36,7 +41,7 @@ function describeInvalidCell(field: PortfolioField, text: string): string {
 }
 
 function createTextReader(
-  { field, index, header }: ColumnSummary,
+  { field, index, header }: Column,
   { columns, format }: RowLayout,
 ): (cells: string[]) => string {
   if (field === 'nameservers' && /\d/.test(header)) {
@@ -56,7 +61,7 @@ function setField(row: Record<string, unknown>, field: PortfolioField, value: un
 
 function createColumnReader(
   field: PortfolioField,
-  column: ColumnSummary,
+  column: Column,
   layout: RowLayout,
 ): ColumnReader {
   const readText = createTextReader(column, layout);
@@ -66,6 +71,7 @@ function createColumnReader(
   const valueByText = new Map<string, unknown>();
   return (cells, row) => {
     const text = readText(cells);
+    if (valueByText.size > MAX_CACHED_VALUE_COUNT) valueByText.clear();
     if (!valueByText.has(text)) valueByText.set(text, parseCell(field, text, layout.dateOrder));
     const value = valueByText.get(text);
     if (value === undefined) return describeInvalidCell(field, text);
@@ -76,7 +82,12 @@ function createColumnReader(
   };
 }
 
-export function createRowParser(layout: RowLayout): (cells: string[]) => RowResult {
+function rejectRow(nameText: string, reason: string): RowResult {
+  // `join` copies. A concatenation would refer to the cells, and keep their whole chunk in memory.
+  return { ok: false, reason: [truncateCell(nameText), reason].join(': ') };
+}
+
+export function createRowParser(layout: RowLayout): RowParser {
   const { columns, headerCount } = layout;
   const nameIndex = columns.find(({ field }) => field === 'name')?.index ?? -1;
   const columnReaders = columns.flatMap((column) =>
@@ -87,7 +98,7 @@ export function createRowParser(layout: RowLayout): (cells: string[]) => RowResu
     const nameText = cells[nameIndex];
     if (!nameText) return { ok: false, reason: 'This row has no domain name.' };
     const result = normalizeTrackedName(nameText);
-    if (!result.ok) return { ok: false, reason: `${truncateCell(nameText)}: ${result.message}` };
+    if (!result.ok) return rejectRow(nameText, result.message);
 
     const row = { name: result.name };
     // An unquoted "1,299" spans two cells and shifts the rest of the row.
@@ -96,8 +107,6 @@ export function createRowParser(layout: RowLayout): (cells: string[]) => RowResu
         ? 'This row has more columns than the header. Put a value that has a comma in quotation marks.'
         : undefined;
     for (const readColumn of columnReaders) reason ??= readColumn(cells, row);
-    return reason
-      ? { ok: false, reason: `${truncateCell(nameText)}: ${reason}` }
-      : { ok: true, row };
+    return reason ? rejectRow(nameText, reason) : { ok: true, row };
   };
 }

@@ -2,11 +2,21 @@ import { findNameColumn, resemblesName } from '../names/find-name-column';
 import type { DelimitedRow } from '../text/read-delimited-text';
 import { MAX_UPLOAD_ROW_COUNT } from '../text/upload-limits';
 
-export interface Table {
+/** Each call reads the rows again from the start, so that a large file is never held as rows. */
+export type RowSource = () => AsyncIterable<DelimitedRow[]> | Iterable<DelimitedRow[]>;
+
+interface TableLayout {
   /** Empty when the input has no header row. */
   headers: string[];
-  rows: DelimitedRow[];
   nameColumnIndex: number;
+  /** Converts any range of input rows to the data rows in it. */
+  selectDataRows(inputRows: DelimitedRow[]): DelimitedRow[];
+}
+
+export interface Table extends Omit<TableLayout, 'selectDataRows'> {
+  /** The first SAMPLE_ROW_COUNT data rows. */
+  sampleRows: DelimitedRow[];
+  readBatches: RowSource;
 }
 
 export const SAMPLE_ROW_COUNT = 50;
@@ -44,29 +54,62 @@ function flattenNameList(rows: DelimitedRow[]): DelimitedRow[] {
   return nameRows;
 }
 
-/** Finds the header and the data rows, below any title rows. Returns undefined without names. */
-export function findTable(inputRows: DelimitedRow[]): Table | undefined {
-  const header = findNameColumn(inputRows);
-  if (header) {
+function findLayout(firstRows: DelimitedRow[]): TableLayout | undefined {
+  const header = findNameColumn(firstRows);
+  const headerRow = header && firstRows[header.headerRowIndex];
+  if (headerRow) {
     return {
-      headers: inputRows[header.headerRowIndex]?.cells ?? [],
-      rows: inputRows.slice(header.headerRowIndex + 1),
+      headers: headerRow.cells,
       nameColumnIndex: header.columnIndex,
+      selectDataRows: (rows) => rows.filter(({ line }) => line > headerRow.line),
     };
   }
 
-  const rows = inputRows.map(splitTypedLine);
-  const sampleRows = rows.slice(0, SAMPLE_ROW_COUNT);
+  const sampleRows = firstRows.slice(0, SAMPLE_ROW_COUNT).map(splitTypedLine);
   const firstRowIndex = sampleRows.findIndex(({ cells }) => cells.some(isNameCell));
-  const firstCells = rows[firstRowIndex]?.cells;
-  if (!firstCells) return undefined;
-  if (sampleRows.every((row) => splitWords(row).every(isNameCell)))
-    return { headers: [], rows: flattenNameList(rows), nameColumnIndex: 0 };
+  const firstRow = sampleRows[firstRowIndex];
+  if (!firstRow) return undefined;
+  if (sampleRows.every((row) => splitWords(row).every(isNameCell))) {
+    return {
+      headers: [],
+      nameColumnIndex: 0,
+      selectDataRows: (rows) => flattenNameList(rows.map(splitTypedLine)),
+    };
+  }
 
-  const nameColumnIndex = firstCells.findIndex(isNameCell);
   // A full-width row above the first name is a header with an unknown word for "domain".
-  const headers = rows[firstRowIndex - 1]?.cells ?? [];
-  return headers.length > 1 && headers.length >= firstCells.length && !/\d{4}/.test(headers.join())
-    ? { headers, rows: rows.slice(firstRowIndex), nameColumnIndex }
-    : { headers: [], rows, nameColumnIndex };
+  const headers = sampleRows[firstRowIndex - 1]?.cells ?? [];
+  const hasHeader =
+    headers.length > 1 && headers.length >= firstRow.cells.length && !/\d{4}/.test(headers.join());
+  return {
+    headers: hasHeader ? headers : [],
+    nameColumnIndex: firstRow.cells.findIndex(isNameCell),
+    selectDataRows: (rows) =>
+      rows.filter(({ line }) => !hasHeader || line >= firstRow.line).map(splitTypedLine),
+  };
+}
+
+async function readFirstRows(readInput: RowSource, rowCount: number): Promise<DelimitedRow[]> {
+  const firstRows: DelimitedRow[] = [];
+  for await (const rows of readInput()) {
+    if (firstRows.push(...rows.slice(0, rowCount - firstRows.length)) === rowCount) break;
+  }
+  return firstRows;
+}
+
+/** Finds the header and the data rows, below any title rows. Returns undefined without names. */
+export async function findTable(readInput: RowSource): Promise<Table | undefined> {
+  // One sample's worth of title rows can precede the sample.
+  const firstRows = await readFirstRows(readInput, 2 * SAMPLE_ROW_COUNT);
+  const layout = findLayout(firstRows);
+  if (!layout) return undefined;
+  const { headers, nameColumnIndex, selectDataRows } = layout;
+  return {
+    headers,
+    nameColumnIndex,
+    sampleRows: selectDataRows(firstRows).slice(0, SAMPLE_ROW_COUNT),
+    async *readBatches() {
+      for await (const rows of readInput()) yield selectDataRows(rows);
+    },
+  };
 }

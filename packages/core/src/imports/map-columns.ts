@@ -1,14 +1,12 @@
 import { ALIASES_BY_FIELD, isContactHeader, toHeaderKey } from './column-aliases';
-import { SAMPLE_ROW_COUNT, type Table } from './find-table';
+import type { Table } from './find-table';
 import type { KnownFormat } from './known-formats';
 import { parseCell } from './parse-cell';
 import { PORTFOLIO_FIELDS, type ColumnMapping, type PortfolioField } from './portfolio-fields';
 
-export interface ColumnSummary {
+export interface Column {
   index: number;
   header: string;
-  /** The first value in the column. */
-  example: string;
   field: PortfolioField | null;
 }
 
@@ -19,14 +17,14 @@ export function truncateCell(text: string): string {
   return text.length > MAX_EXCERPT_LENGTH ? `${text.slice(0, MAX_EXCERPT_LENGTH)}…` : text;
 }
 
-function listColumnIndexes({ headers, rows }: Table): number[] {
-  const widths = rows.slice(0, SAMPLE_ROW_COUNT).map(({ cells }) => cells.length);
+function listColumnIndexes({ headers, sampleRows }: Table): number[] {
+  const widths = sampleRows.map(({ cells }) => cells.length);
   const columnCount = Math.min(headers.length || Math.max(0, ...widths), MAX_COLUMN_COUNT);
   return Array.from({ length: columnCount }, (_, index) => index);
 }
 
-function getSampleCells({ rows }: Table, columnIndex: number): string[] {
-  return rows.slice(0, SAMPLE_ROW_COUNT).flatMap(({ cells }) => cells[columnIndex] || []);
+function getSampleCells({ sampleRows }: Table, columnIndex: number): string[] {
+  return sampleRows.flatMap(({ cells }) => cells[columnIndex] || []);
 }
 
 function isMostlyValid(field: PortfolioField, cells: string[]): boolean {
@@ -65,14 +63,12 @@ export function mapColumns(table: Table, format: KnownFormat | undefined): Colum
   return mapping;
 }
 
-/** Lists the columns that a user can map: all but contact columns and unmapped empty ones. */
-export function summarizeColumns(table: Table, mapping: ColumnMapping): ColumnSummary[] {
+/** Lists all columns but those with contact details. */
+export function listColumns(table: Table, mapping: ColumnMapping): Column[] {
   return listColumnIndexes(table).flatMap((index) => {
     const header = table.headers[index] ?? '';
     if (isContactHeader(header)) return [];
     const field = PORTFOLIO_FIELDS.find((candidate) => mapping[candidate] === index) ?? null;
-    const example = table.rows.find(({ cells }) => cells[index])?.cells[index] ?? '';
-    if (field === null && example === '') return [];
-    return { index, header: truncateCell(header), example: truncateCell(example), field };
+    return { index, header: truncateCell(header), field };
   });
 }

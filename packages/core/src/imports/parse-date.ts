@@ -72,23 +72,3 @@ export function parseDate(text: string, order: DateOrder): string | undefined {
   const isMonthFirst = /^\D/.test(first) || (/^\d/.test(second) && order === 'month_first');
   return isMonthFirst ? formatParts(third, first, second) : formatParts(third, second, first);
 }
-
-/**
- * Finds a date with two readings, and the order that the other dates prove.
- * `provenOrder` is undefined when they prove neither order or both.
- */
-export function analyzeDateOrder(texts: readonly string[]): {
-  ambiguousDate?: string;
-  provenOrder?: DateOrder;
-} {
-  const provenOrders = new Set<DateOrder>();
-  let ambiguousDate: string | undefined;
-  for (const text of new Set(texts)) {
-    const dayFirstDate = parseDate(text, 'day_first');
-    const monthFirstDate = parseDate(text, 'month_first');
-    if (dayFirstDate === monthFirstDate) continue;
-    if (dayFirstDate && monthFirstDate) ambiguousDate ??= text;
-    else provenOrders.add(dayFirstDate ? 'day_first' : 'month_first');
-  }
-  return { ambiguousDate, provenOrder: provenOrders.size === 1 ? [...provenOrders][0] : undefined };
-}

@@ -6,7 +6,17 @@ import { parseDate } from './parse-date';
 import { parsePortfolio } from './parse-portfolio';
 
 const readSample = (name) => readFileSync(`test/samples/${name}`, 'utf8');
-const parseText = (text, options) => parsePortfolio(findTable(readDelimitedText(text)), options);
+
+/** Every row is a batch of its own, so that each test also covers batch boundaries. */
+async function parseText(text, options) {
+  const table = await findTable(() => readDelimitedText(text).map((row) => [row]));
+  const portfolio = { ...(await parsePortfolio(table, options)), rows: [], rejectedRows: [] };
+  for await (const { rows, rejectedRows } of portfolio.readBatches()) {
+    portfolio.rows.push(...rows);
+    portfolio.rejectedRows.push(...rejectedRows);
+  }
+  return portfolio;
+}
 
 const samples = Object.entries(JSON.parse(readSample('expected.json'))).filter(
   ([, { kind }]) => kind === 'portfolio',
@@ -28,17 +38,17 @@ const VARIANTS = {
 };
 
 describe.each(samples)('%s', (fileName, { rows, currency }) => {
-  test('gives its expected rows', () => {
-    expect(parseText(readSample(fileName))).toMatchObject({
+  test('gives its expected rows', async () => {
+    expect(await parseText(readSample(fileName))).toMatchObject({
       rows,
       rejectedRows: [],
       ...(currency !== undefined && { currency }),
     });
   });
 
-  test.each(Object.entries(VARIANTS))('gives the same rows with %s', (_, formatRows) => {
+  test.each(Object.entries(VARIANTS))('gives the same rows with %s', async (_, formatRows) => {
     const text = formatRows(readDelimitedText(readSample(fileName)).map(({ cells }) => cells));
-    expect(parseText(text)).toMatchObject({ rows, rejectedRows: [] });
+    expect(await parseText(text)).toMatchObject({ rows, rejectedRows: [] });
   });
 });
 
@@ -70,21 +80,23 @@ test.each([
   expect(parseDate(text, 'day_first')).toBeUndefined();
 });
 
-test('an ambiguous date needs an order, from the user or from the other dates', () => {
+test('an ambiguous date needs an order, from the user or from the other dates', async () => {
   const text = 'Domain,Expires\noak.com,4/7/2027';
-  expect(parseText(text)).toMatchObject({
+  expect(await parseText(text)).toMatchObject({
     rows: [],
     rejectedRows: [{ line: 2, reason: expect.stringContaining('two ways') }],
     ambiguousDate: '4/7/2027',
     dateOrder: null,
   });
-  expect(parseText(text, { dateOrder: 'month_first' }).rows[0].expiresOn).toBe('2027-04-07');
-  expect(parseText(`${text}\nelm.com,25/7/2027`).rows[0].expiresOn).toBe('2027-07-04');
-  expect(parseText(`${text}\nelm.com,25/7/2027\nash.com,7/25/2027`).dateOrder).toBeNull();
+  expect((await parseText(text, { dateOrder: 'month_first' })).rows[0].expiresOn).toBe(
+    '2027-04-07',
+  );
+  expect((await parseText(`${text}\nelm.com,25/7/2027`)).rows[0].expiresOn).toBe('2027-07-04');
+  expect((await parseText(`${text}\nelm.com,25/7/2027\nash.com,7/25/2027`)).dateOrder).toBeNull();
 });
 
-test('a bad row is reported by line and does not block the rest', () => {
-  const { rows, rejectedRows } = parseText(
+test('a bad row is reported by line and does not block the rest', async () => {
+  const { rows, rejectedRows } = await parseText(
     [
       'Domain,Expires,Cost',
       'oak.be,,',
@@ -109,12 +121,12 @@ test.each([
   'oak.com, elm.net',
   'oak.com elm.net',
   '1. https://www.oak.com/\n2. Elm.net',
-])('reads the pasted list %j', (text) => {
-  expect(parseText(text).rows).toEqual([{ name: 'oak.com' }, { name: 'elm.net' }]);
+])('reads the pasted list %j', async (text) => {
+  expect((await parseText(text)).rows).toEqual([{ name: 'oak.com' }, { name: 'elm.net' }]);
 });
 
-test('reads a personal spreadsheet with currencies and numbered nameservers', () => {
-  const { rows } = parseText(
+test('reads a personal spreadsheet with currencies and numbered nameservers', async () => {
+  const { rows } = await parseText(
     'Name;Renewal;Cost (EUR);BIN;NS1;NS2\noak.de;14.03.2027;1.250,50;£900;a.example.net;b.example.net',
   );
   expect(rows).toEqual([
@@ -130,15 +142,15 @@ test('reads a personal spreadsheet with currencies and numbered nameservers', ()
   ]);
 });
 
-test('uses the date column when a spreadsheet has rounded the timestamps', () => {
+test('uses the date column when a spreadsheet has rounded the timestamps', async () => {
   const text =
     'Domain,Expiration Date,Expiration Date Timestamp\noak.com,2027/07/08 12:12 PRC,1.81502E+12';
-  expect(parseText(text).rows).toEqual([{ name: 'oak.com', expiresOn: '2027-07-08' }]);
+  expect((await parseText(text)).rows).toEqual([{ name: 'oak.com', expiresOn: '2027-07-08' }]);
 });
 
-test('a corrected mapping replaces the detected one, but cannot select a contact column', () => {
+test('a corrected mapping replaces the detected one, but cannot select a contact column', async () => {
   const text = 'Domain,Price,Registrant Email\noak.com,12,morgan@example.com';
-  const portfolio = parseText(text, { columns: { name: 0, renewalPriceMinor: 1, notes: 2 } });
+  const portfolio = await parseText(text, { columns: { name: 0, renewalPriceMinor: 1, notes: 2 } });
   expect(portfolio.rows).toEqual([{ name: 'oak.com', renewalPriceMinor: 1200 }]);
   expect(JSON.stringify(portfolio)).not.toContain('morgan');
 });

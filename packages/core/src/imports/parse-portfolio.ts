@@ -1,18 +1,28 @@
 import type { Currency } from '../money/currency';
 import { toDisplayName } from '../names/display-name';
 import { isContactHeader } from './column-aliases';
-import { createRowParser } from './create-row-parser';
+import { createRowParser, type RowParser } from './create-row-parser';
 import type { Table } from './find-table';
 import type { ImportOptions } from './import-options-schema';
 import { findKnownFormat } from './known-formats';
-import { mapColumns, summarizeColumns, type ColumnSummary } from './map-columns';
-import { isDateField } from './parse-cell';
-import { analyzeDateOrder, type DateOrder } from './parse-date';
+import { listColumns, mapColumns } from './map-columns';
+import type { DateOrder } from './parse-date';
 import type { PortfolioRow } from './portfolio-fields';
+import { scanTable, type ColumnSummary } from './scan-table';
+
+interface RejectedRow {
+  line: number;
+  reason: string;
+}
+
+export interface PortfolioBatch {
+  rows: PortfolioRow[];
+  rejectedRows: RejectedRow[];
+}
 
 export interface Portfolio {
-  rows: PortfolioRow[];
-  rejectedRows: { line: number; reason: string }[];
+  /** Parses the rows as they are consumed. */
+  readBatches(): AsyncIterable<PortfolioBatch>;
   columns: ColumnSummary[];
   contactColumnCount: number;
   vendor: string | null;
@@ -25,59 +35,69 @@ export interface Portfolio {
   dateOrder: DateOrder | null;
 }
 
-function findSoleCurrency(rows: readonly PortfolioRow[]): Currency | undefined {
-  const currencies = new Set(
-    rows.flatMap((row) => row.currency ?? row.acquisitionCurrency ?? row.renewalCurrency ?? []),
-  );
-  return currencies.size === 1 ? [...currencies][0] : undefined;
+async function* parseBatches(table: Table, parseRow: RowParser): AsyncGenerator<PortfolioBatch> {
+  const lineByName = new Map<string, number>();
+  for await (const inputRows of table.readBatches()) {
+    const rows: PortfolioRow[] = [];
+    const rejectedRows: RejectedRow[] = [];
+    for (const { line, cells } of inputRows) {
+      // Concatenated exports repeat the header.
+      if (cells.every((cell, index) => cell === table.headers[index])) continue;
+      const result = parseRow(cells);
+      if (!result.ok) {
+        rejectedRows.push({ line, reason: result.reason });
+        continue;
+      }
+      const { name } = result.row;
+      const firstLine = lineByName.get(name);
+      if (firstLine === undefined) {
+        lineByName.set(name, line);
+        rows.push(result.row);
+      } else {
+        const reason = `${toDisplayName(name)} is already on line ${firstLine}.`;
+        rejectedRows.push({ line, reason });
+      }
+    }
+    yield { rows, rejectedRows };
+  }
+}
+
+async function findSoleCurrency(batches: AsyncIterable<PortfolioBatch>): Promise<Currency | null> {
+  let soleCurrency: Currency | null = null;
+  for await (const { rows } of batches) {
+    for (const row of rows) {
+      const currency = row.currency ?? row.acquisitionCurrency ?? row.renewalCurrency;
+      if (!currency) continue;
+      soleCurrency ??= currency;
+      if (currency !== soleCurrency) return null;
+    }
+  }
+  return soleCurrency;
 }
 
 /** Converts a table from any registrar, marketplace or spreadsheet into portfolio rows. */
-export function parsePortfolio(table: Table, options: ImportOptions = {}): Portfolio {
+export async function parsePortfolio(
+  table: Table,
+  options: ImportOptions = {},
+): Promise<Portfolio> {
   const { headers } = table;
   const format = findKnownFormat(headers);
-  const columns = summarizeColumns(table, options.columns ?? mapColumns(table, format));
-  const { ambiguousDate, provenOrder } = analyzeDateOrder(
-    columns
-      .filter(({ field }) => field && isDateField(field))
-      .flatMap(({ index }) => table.rows.map(({ cells }) => cells[index] ?? '')),
+  const { columns, ambiguousDate, provenOrder } = await scanTable(
+    table,
+    listColumns(table, options.columns ?? mapColumns(table, format)),
   );
   const formatOrder = ambiguousDate?.includes('/') ? format?.dateOrder : undefined;
   const dateOrder = options.dateOrder ?? provenOrder ?? formatOrder;
   const parseRow = createRowParser({ headerCount: headers.length, columns, dateOrder, format });
-
-  const rows: PortfolioRow[] = [];
-  const rejectedRows: Portfolio['rejectedRows'] = [];
-  const lineByName = new Map<string, number>();
-  for (const { line, cells } of table.rows) {
-    // Concatenated exports repeat the header.
-    if (cells.every((cell, index) => cell === headers[index])) continue;
-    const result = parseRow(cells);
-    if (!result.ok) {
-      rejectedRows.push({ line, reason: result.reason });
-      continue;
-    }
-    const { name } = result.row;
-    const firstLine = lineByName.get(name);
-    if (firstLine === undefined) {
-      lineByName.set(name, line);
-      rows.push(result.row);
-    } else {
-      rejectedRows.push({
-        line,
-        reason: `${toDisplayName(name)} is already on line ${firstLine}.`,
-      });
-    }
-  }
+  const readBatches: Portfolio['readBatches'] = () => parseBatches(table, parseRow);
 
   return {
-    rows,
-    rejectedRows,
+    readBatches,
     columns,
     contactColumnCount: headers.filter(isContactHeader).length,
     vendor: format?.vendor ?? null,
     registrar: options.registrar ?? (format?.isRegistrar ? format.vendor : null),
-    currency: options.currency ?? format?.currency ?? findSoleCurrency(rows) ?? null,
+    currency: options.currency ?? format?.currency ?? (await findSoleCurrency(readBatches())),
     ambiguousDate: ambiguousDate ?? null,
     dateOrder: dateOrder ?? null,
   };

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { formatCsv, formatCsvRows } from './format-csv';
-import { readDelimitedText } from './read-delimited-text';
+import { readDelimitedChunks, readDelimitedText } from './read-delimited-text';
 
 const readCells = (text) => readDelimitedText(text).map(({ cells }) => cells);
 
@@ -34,6 +34,17 @@ describe('readDelimitedText', () => {
   test('stops at maxRowCount', () => {
     expect(readDelimitedText('a\n'.repeat(100), 3)).toHaveLength(3);
   });
+});
+
+test('readDelimitedChunks gives the rows and line numbers of the whole text', () => {
+  const line = fc.string({ unit: fc.constantFrom('a', 'é', ',', '"', '""'), maxLength: 6 });
+  fc.assert(
+    fc.property(fc.array(line), fc.constantFrom('\n', '\r\n'), (lines, lineEnd) => {
+      const chunks = ['sep=,', ...lines].map((text) => text + lineEnd);
+      expect([...readDelimitedChunks(chunks)].flat()).toEqual(readDelimitedText(chunks.join('')));
+    }),
+    { seed: 1, numRuns: 2000, examples: [[['a, "x', 'y", "z"'], '\n']] },
+  );
 });
 
 describe('formatCsv', () => {

@@ -6,6 +6,13 @@ export interface DelimitedRow {
   cells: string[];
 }
 
+interface ParseOptions {
+  delimiter: string;
+  firstLine: number;
+  maxRowCount: number;
+  isFinal: boolean;
+}
+
 /** In order of preference: commas also occur inside numbers and free text. */
 const DELIMITERS = ['\t', ';', ',', '|'];
 const SAMPLE_LENGTH = 64_000;
@@ -14,6 +21,8 @@ const SEPARATOR_DIRECTIVE = /^"?sep=(.)"?[^\w\n]*$/im;
 /** A code fence, or the rule below a table's header. */
 const MARKDOWN_LINE = /^(?:```\w*[ \t]*|\|[-:| ]+)$/gm;
 const QUOTED_FIELD = /(^|[\t;,|]) *(?:"[^"]*")+/gm;
+/** A quote that is still open after this many characters is taken for a stray one. */
+const MAX_OPEN_ROW_LENGTH = 1_000_000;
 const FORMULA_ESCAPE = /^'(?=[' ]*[=+\-@])/;
 
 /** Chooses the delimiter that gives the most rows one width, so title rows do not decide it. */
@@ -40,7 +49,7 @@ function detectDelimiter(text: string): string {
 function removeSpacesBeforeQuotes(text: string, delimiter: string): string {
   if (!text.includes(' "')) return text;
   // The bounded repetition keeps the regular expression's stack from overflowing.
-  const quotedField = new RegExp(`(^|[${delimiter}]) *("[^"]*(?:""[^"]*){0,10000}")`, 'gm');
+  const quotedField = new RegExp(`(^|[${delimiter}]) *("[^"]*(?:""[^"]*){0,10000}"?)`, 'gm');
   return text.replace(quotedField, '$1$2');
 }
 
@@ -49,38 +58,51 @@ function splitMalformedLine(text: string, delimiter: string): string[] {
   return errors.length === 0 ? (data[0] ?? []) : text.split(delimiter);
 }
 
-/**
- * Reads CSV, TSV or pasted text into rows of trimmed cells. It accepts any line ending, a byte
- * order mark, Excel's "sep=" line and Markdown, and omits rows without content.
- * A stray quote affects only its own line. Reading stops after `maxRowCount` rows.
- */
-export function readDelimitedText(input: string, maxRowCount = Infinity): DelimitedRow[] {
-  let text = input
+function normalizeLines(text: string): string {
+  return text
     .replace(/^\uFEFF+/, '')
     .replace(/\r\n?/g, '\n')
     .replace(MARKDOWN_LINE, '');
-  const directive = SEPARATOR_DIRECTIVE.exec(text.slice(0, SAMPLE_LENGTH));
+}
+
+/** Returns the declared or detected delimiter, and `input` without its "sep=" directive. */
+function extractDelimiter(input: string): { delimiter: string; text: string } {
+  const directive = SEPARATOR_DIRECTIVE.exec(input.slice(0, SAMPLE_LENGTH));
   const declaredDelimiter = directive?.index === 0 ? directive[1] : undefined;
-  if (declaredDelimiter !== undefined) text = text.replace(SEPARATOR_DIRECTIVE, '');
+  const text = declaredDelimiter === undefined ? input : input.replace(SEPARATOR_DIRECTIVE, '');
   const delimiter =
     DELIMITERS.find((candidate) => candidate === declaredDelimiter) ?? detectDelimiter(text);
-  text = removeSpacesBeforeQuotes(text, delimiter);
+  return { delimiter, text };
+}
 
+/** Unless `isFinal` is set, a last row with an open quote is returned unparsed, as `openRow`. */
+function parseRows(
+  input: string,
+  { delimiter, firstLine, maxRowCount, isFinal }: ParseOptions,
+): { rows: DelimitedRow[]; nextLine: number; openRow: string } {
+  const text = removeSpacesBeforeQuotes(input, delimiter);
   const rows: DelimitedRow[] = [];
   function addRow(line: number, rawCells: string[]): void {
     const cells = rawCells.map((cell) => cell.trim().replace(FORMULA_ESCAPE, ''));
     if (cells.some((cell) => cell !== '')) rows.push({ line, cells });
   }
 
-  let line = 1;
+  let line = firstLine;
   let offset = 0;
+  let openRow = '';
   Papa.parse<string[]>(text, {
     delimiter,
     newline: '\n',
     // Fast mode splits the whole input before the first step, which defeats maxRowCount.
     fastMode: false,
     step({ data, errors, meta }, parser) {
-      const sourceLines = text.slice(offset, meta.cursor).split('\n');
+      const source = text.slice(offset, meta.cursor);
+      const isOpen = errors.some(({ code }) => code === 'MissingQuotes');
+      if (isOpen && !isFinal && source.length <= MAX_OPEN_ROW_LENGTH) {
+        openRow = source;
+        return;
+      }
+      const sourceLines = source.split('\n');
       if (errors.length === 0) {
         addRow(line, data);
       } else {
@@ -94,5 +116,33 @@ export function readDelimitedText(input: string, maxRowCount = Infinity): Delimi
       if (rows.length >= maxRowCount) parser.abort();
     },
   });
-  return rows;
+  return { rows, nextLine: line, openRow };
+}
+
+/**
+ * Reads CSV, TSV or pasted text into rows of trimmed cells. It accepts any line ending, a byte
+ * order mark, Excel's "sep=" line and Markdown, and omits rows without content.
+ * A stray quote affects only its own line. Reading stops after `maxRowCount` rows.
+ */
+export function readDelimitedText(input: string, maxRowCount = Infinity): DelimitedRow[] {
+  const { delimiter, text } = extractDelimiter(normalizeLines(input));
+  return parseRows(text, { delimiter, firstLine: 1, maxRowCount, isFinal: true }).rows;
+}
+
+/**
+ * Reads a text as `readDelimitedText` does, with only one of its `chunks` in memory.
+ * Each chunk must end with a whole line. The first one determines the delimiter.
+ */
+export function* readDelimitedChunks(chunks: Iterable<string>): Generator<DelimitedRow[]> {
+  const options = { delimiter: '', firstLine: 1, maxRowCount: Infinity, isFinal: false };
+  let openRow = '';
+  for (const chunk of chunks) {
+    let text = openRow + normalizeLines(chunk);
+    if (!options.delimiter) ({ delimiter: options.delimiter, text } = extractDelimiter(text));
+    const result = parseRows(text, options);
+    options.firstLine = result.nextLine;
+    openRow = result.openRow;
+    yield result.rows;
+  }
+  if (openRow) yield parseRows(openRow, { ...options, isFinal: true }).rows;
 }

@@ -7,6 +7,7 @@ import { ImportScreen } from './import-screen';
 const preview = {
   kind: 'portfolio',
   rows: [{ name: 'oak.com', expiresOn: '2031-07-04' }],
+  rejectedCount: 1,
   rejectedRows: [{ line: 3, reason: 'This row has no domain name.' }],
   newCount: 1,
   trackedCount: 0,
@@ -28,6 +29,7 @@ test('a file is imported with the date order that the user chose', async () => {
         addedCount: 1,
         updatedCount: 0,
         unchangedCount: 0,
+        rejectedCount: 1,
         rejectedRows: preview.rejectedRows,
       },
     },

@@ -10,9 +10,14 @@ export function PreviewSummary({
 }: {
   draft: ImportDraft;
 }): ReactNode {
-  const { newCount, trackedCount, registeredHereCount, skippedCount, foreignRenewalPriceCount } =
-    preview;
-  const rejectedCount = preview.rejectedRows.length;
+  const {
+    newCount,
+    trackedCount,
+    registeredHereCount,
+    skippedCount,
+    rejectedCount,
+    foreignRenewalPriceCount,
+  } = preview;
   return (
     <Section
       title={sourceName}

@@ -13,11 +13,14 @@ import type { ImportResult } from './import-requests';
 const VISIBLE_ROW_COUNT = 5;
 
 interface RejectedRowsSectionProps {
-  rows: ImportResult['rejectedRows'];
+  rejections: Pick<ImportResult, 'rejectedCount' | 'rejectedRows'>;
   description: string;
 }
 
-export function RejectedRowsSection({ rows, description }: RejectedRowsSectionProps): ReactNode {
+export function RejectedRowsSection({
+  rejections: { rejectedCount, rejectedRows: rows },
+  description,
+}: RejectedRowsSectionProps): ReactNode {
   const { files } = usePlatform();
   const saveReport = useApiMutation({
     mutationFn: () =>
@@ -33,11 +36,19 @@ export function RejectedRowsSection({ rows, description }: RejectedRowsSectionPr
   if (rows.length === 0) return null;
   return (
     <Section
-      title={`${formatCount(rows.length, 'row')} to fix`}
+      title={`${formatCount(rejectedCount, 'row')} to fix`}
       description={description}
       action={
         rows.length > VISIBLE_ROW_COUNT && (
-          <Button variant="link" label="Save the full list" onPress={() => saveReport.mutate()} />
+          <Button
+            variant="link"
+            label={
+              rows.length < rejectedCount
+                ? `Save the first ${formatCount(rows.length, 'row')}`
+                : 'Save the full list'
+            }
+            onPress={() => saveReport.mutate()}
+          />
         )
       }
     >

@@ -45,7 +45,7 @@ export function ResultStep({ result, onRestart }: ResultStepProps): ReactNode {
         />
       )}
       <RejectedRowsSection
-        rows={result.rejectedRows}
+        rejections={result}
         description="Fix these and import the file again. No name is added twice."
       />
       <Section title="Next">

@@ -71,7 +71,7 @@ export function ReviewStep({ initialDraft, onBack, onImported }: ReviewStepProps
           <PreviewSummary draft={draft} />
           <SampleRowsSection preview={preview} />
           <RejectedRowsSection
-            rows={preview.rejectedRows}
+            rejections={preview}
             description="These rows will be left out. The rest can be imported."
           />
         </>

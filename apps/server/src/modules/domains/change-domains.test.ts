@@ -160,7 +160,7 @@ describe('ownership', () => {
       userId: otherUser.userId,
       status: 'transfer_in',
     });
-    expect(transfer.notes).toBe('Mine');
+    expect((await otherUser.get(`/v1/domains/${name}`)).body.notes).toBe('Mine');
     expect(await insertDomain({ name, userId: owner.userId, status: 'active' })).toHaveLength(1);
 
     await runAsSystem((transaction) => discardDomains(context, transaction, [transfer.id]));

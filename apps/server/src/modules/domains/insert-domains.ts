@@ -13,6 +13,8 @@ import { createRecordSets } from './write-domain-fields';
 
 export type NewDomain = Pick<Domain, 'userId' | 'name' | 'status'> & Partial<DomainFields>;
 
+type InsertedDomain = Pick<Domain, 'id' | 'userId' | 'name' | 'status'>;
+
 function getListKey({ userId, name }: Pick<Domain, 'userId' | 'name'>): string {
   return `${userId} ${name}`;
 }
@@ -44,14 +46,14 @@ async function restorePredecessors(transaction: Transaction, ids: string[]): Pro
 }
 
 /**
- * Adds names to accounts and returns the new rows. It omits a name that already has a holder or is
+ * Adds names to accounts and identifies the new rows. It omits a name that already has a holder or is
  * already in that account. Defaults: locked, auto-renewing and, for a name held here, our nameservers.
  */
 export async function insertDomains(
   context: Context,
   transaction: Transaction,
   domains: readonly NewDomain[],
-): Promise<Domain[]> {
+): Promise<InsertedDomain[]> {
   if (domains.length === 0) return [];
   const updatedAt = context.clock.now();
   const predecessors = await hidePredecessors(transaction, domains);
@@ -70,12 +72,12 @@ export async function insertDomains(
     };
   });
 
-  let inserted: Domain[] = [];
+  let inserted: InsertedDomain[] = [];
   for (const { fields, relation } of createRecordSets(records)) {
     const columns = sql.join(fields.map((field) => sql.ref(field)));
-    const { rows } = await sql<Domain>`
+    const { rows } = await sql<InsertedDomain>`
       INSERT INTO domains (${columns}) SELECT ${columns} FROM ${relation}
-      ON CONFLICT DO NOTHING RETURNING *
+      ON CONFLICT DO NOTHING RETURNING id, user_id, name, status
     `.execute(transaction);
     inserted = inserted.concat(rows);
   }

@@ -5,6 +5,7 @@ import type { Domain, DomainFields } from './domain';
 import { runTransitionHooks } from './domain-transitions';
 import { findLockableTlds } from './find-lockable-tlds';
 import { insertDomains, type NewDomain } from './insert-domains';
+import { findDomains } from './read-domains';
 import { publishMovedDomainsTask } from './tasks';
 import { applyDomainUpdates } from './update-domains';
 
@@ -68,12 +69,16 @@ export async function moveDomains(
     .map(({ domain }) => domain)
     .filter((domain) => domain.registrar === null && domain.status !== 'transfer_in');
   const lockableTlds = await findLockableTlds(context, transaction, heldDomains);
-  const successors = await insertDomains(
+  const insertedDomains = await insertDomains(
     context,
     transaction,
     heldDomains.map((domain) =>
       createSuccessor(domain, move, lockableTlds.has(domain.tld), context.clock.now()),
     ),
+  );
+  const successors = await findDomains(
+    transaction,
+    insertedDomains.map(({ id }) => id),
   );
   if (successors.length !== move.domainIds.length) {
     throw new Error(

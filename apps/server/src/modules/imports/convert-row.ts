@@ -76,7 +76,6 @@ export function getRegistrarFields(
   const hasNewExpiry = expiresAt !== undefined && expiresAt !== domain?.expiresAt;
   const nameservers = row.nameservers ?? undefined;
   return {
-    ...(hasNewExpiry && { expiresAt, status: expiresAt < defaults.now ? 'expired' : 'active' }),
     registrar: row.registrar ?? defaults.registrar ?? undefined,
     registeredAt: toInstant(row.registeredOn, domain?.registeredAt),
     autoRenew: row.autoRenew ?? undefined,
@@ -88,6 +87,7 @@ export function getRegistrarFields(
     renewalPriceMinor: hasForeignRenewalPrice(row, defaults.currency)
       ? undefined
       : (row.renewalPriceMinor ?? undefined),
+    ...(hasNewExpiry && { expiresAt, status: expiresAt < defaults.now ? 'expired' : 'active' }),
   };
 }
 

@@ -25,6 +25,7 @@ import {
   omitReportedFacts,
   type ImportDefaults,
 } from './convert-row';
+import { addRejections, type Rejections } from './rejections';
 
 export const importCountsSchema = z.object({
   addedCount: z.number(),
@@ -40,7 +41,7 @@ interface ImportScope {
   context: Context;
   transaction: Transaction;
   userId: string;
-  defaults: ImportDefaults;
+  fileDefaults: Pick<ImportDefaults, 'now' | 'registrar' | 'currency'>;
   counts: ImportCounts;
 }
 
@@ -61,9 +62,16 @@ function pickChangedFields(fields: Partial<DomainFields>, domain?: Domain): Part
 }
 
 async function importBatch(
-  { context, transaction, userId, defaults, counts }: ImportScope,
+  { context, transaction, userId, fileDefaults, counts }: ImportScope,
   rows: PortfolioRow[],
 ): Promise<void> {
+  const groupNames = rows.flatMap(({ group }) => group ?? []);
+  const portfolioNames = rows.flatMap(({ portfolio }) => portfolio ?? []);
+  const defaults = {
+    ...fileDefaults,
+    groupIdByName: await ensureCollections(transaction, userId, GROUPS, groupNames),
+    portfolioIdByName: await ensureCollections(transaction, userId, PORTFOLIOS, portfolioNames),
+  };
   const existingDomains = await fetchDomains(
     selectListedDomains(transaction, userId)
       .where(sql<boolean>`name = ANY(${rows.map(({ name }) => name)}::text[])`)
@@ -86,23 +94,25 @@ async function importBatch(
     const domain = category === 'new' ? undefined : domainByName.get(row.name);
     const registration = domain && registrationById.get(domain.id);
     const facts = registration ? omitReportedFacts(row, domain, registration) : row;
-    const fields = pickChangedFields(
-      {
-        ...getOwnerFields(row, defaults, domain),
-        ...(category !== 'registeredHere' && getRegistrarFields(facts, defaults, domain)),
-      },
-      domain,
-    );
+    const rowFields = getOwnerFields(row, defaults, domain);
+    if (category !== 'registeredHere')
+      Object.assign(rowFields, getRegistrarFields(facts, defaults, domain));
+    const fields = pickChangedFields(rowFields, domain);
     if (!domain) newDomains.push({ userId, name: row.name, ...TRACKED_DOMAIN_DEFAULTS, ...fields });
     else if (Object.keys(fields).length > 0) updates.push({ id: domain.id, ...fields });
   }
 
   const addedDomains = await insertDomains(context, transaction, newDomains);
-  for (const domain of addedDomains) domainByName.set(domain.name, domain);
   await updateDomains(context, transaction, updates);
+  const unlistedIdByName = new Map(
+    [...existingDomains.filter(({ forSale }) => !forSale), ...addedDomains].map(({ name, id }) => [
+      name,
+      id,
+    ]),
+  );
   const listings = acceptedRows.flatMap((row) => {
-    const domain = domainByName.get(row.name);
-    return (domain && !domain.forSale && getInactiveListing(row, defaults, domain.id)) || [];
+    const domainId = unlistedIdByName.get(row.name);
+    return (domainId && getInactiveListing(row, defaults, domainId)) || [];
   });
   await saveInactiveListings(context, transaction, listings);
 
@@ -117,23 +127,19 @@ async function importBatch(
 export async function importPortfolio(
   context: Context,
   userId: string,
-  { rows, registrar, currency, ambiguousDate, dateOrder }: Portfolio,
-): Promise<ImportCounts> {
+  { readBatches, registrar, currency, ambiguousDate, dateOrder }: Portfolio,
+): Promise<ImportCounts & Rejections> {
   if (ambiguousDate && !dateOrder) {
     const message = `Choose whether the day or the month comes first in ${ambiguousDate}.`;
     throw createValidationError('dateOrder', message);
   }
-  const groupNames = rows.flatMap(({ group }) => group ?? []);
-  const portfolioNames = rows.flatMap(({ portfolio }) => portfolio ?? []);
+  const fileDefaults = {
+    now: context.clock.now(),
+    registrar,
+    currency: currency ?? DEFAULT_CURRENCY,
+  };
 
   return context.database.runAsUser(userId, async (transaction) => {
-    const defaults = {
-      now: context.clock.now(),
-      registrar,
-      currency: currency ?? DEFAULT_CURRENCY,
-      groupIdByName: await ensureCollections(transaction, userId, GROUPS, groupNames),
-      portfolioIdByName: await ensureCollections(transaction, userId, PORTFOLIOS, portfolioNames),
-    };
     const counts = {
       addedCount: 0,
       updatedCount: 0,
@@ -141,9 +147,13 @@ export async function importPortfolio(
       skippedCount: 0,
       savedPriceCount: 0,
     };
-    for (const batch of chunk(rows, BATCH_SIZE))
-      await importBatch({ context, transaction, userId, defaults, counts }, batch);
+    const rejections: Rejections = { rejectedCount: 0, rejectedRows: [] };
+    for await (const batch of readBatches()) {
+      addRejections(rejections, batch);
+      for (const rows of chunk(batch.rows, BATCH_SIZE))
+        await importBatch({ context, transaction, userId, fileDefaults, counts }, rows);
+    }
     if (counts.addedCount > 0) await enqueueExternalRefresh(transaction);
-    return counts;
+    return { ...counts, ...rejections };
   });
 }

@@ -3,8 +3,8 @@ import type { Context } from '../../infrastructure/context';
 import type { Api } from '../../infrastructure/http/api';
 import { acceptUploads, uploadRoute } from '../../infrastructure/http/uploads';
 import { importCountsSchema, importPortfolio } from './import-portfolio';
-import { rejectedRowsSchema } from './portfolio-previewer';
 import { readPortfolioFile } from './read-portfolio-file';
+import { rejectionsSchema } from './rejections';
 
 export function registerImportRoutes(api: Api, context: Context): void {
   acceptUploads(api);
@@ -19,13 +19,10 @@ export function registerImportRoutes(api: Api, context: Context): void {
         description: 'Takes the file and the options of a `portfolio` preview. Safe to repeat.',
         tags: ['Imports'],
         querystring: importOptionsSchema,
-        response: { 200: importCountsSchema.extend({ rejectedRows: rejectedRowsSchema }) },
+        response: { 200: importCountsSchema.extend(rejectionsSchema.shape) },
       },
     },
-    async ({ userId, body, query }) => {
-      const portfolio = await readPortfolioFile(body, query);
-      const counts = await importPortfolio(context, userId, portfolio);
-      return { ...counts, rejectedRows: portfolio.rejectedRows };
-    },
+    async ({ userId, body, query }) =>
+      importPortfolio(context, userId, await readPortfolioFile(body, query)),
   );
 }

@@ -56,6 +56,26 @@ describe('preview', () => {
     });
   });
 
+  test('reads a file of many chunks with multi-line cells, and counts unlisted rejections', async () => {
+    const lines = Array.from(
+      { length: 10_002 },
+      (_, index) => `oak.com,"Größe ${index}\r\nand more"`,
+    );
+    const file = ['Domain,Notes', ...lines, 'elm.com,Last'].join('\r\n');
+    const { body } = await previewFile(await server.createAccount(), file);
+    expect(body).toMatchObject({
+      rows: [
+        { name: 'oak.com', notes: 'Größe 0\nand more' },
+        { name: 'elm.com', notes: 'Last' },
+      ],
+      rejectedCount: 10_001,
+    });
+    expect(body.rejectedRows.at(-1)).toEqual({
+      line: 20_002,
+      reason: 'oak.com is already on line 2.',
+    });
+  });
+
   test('reads typed cells from the longest worksheet, or from the chosen one', async () => {
     const owner = await server.createAccount();
     const file = createWorkbook({
@@ -82,6 +102,7 @@ describe('preview', () => {
   test.each([
     ['200,001 rows', () => 'oak.com\n'.repeat(200_001), 'limit_exceeded'],
     ['200,001 names on one line', () => 'oak.com '.repeat(200_001), 'limit_exceeded'],
+    ['a file of 51 MB', () => Buffer.alloc(51 * 2 ** 20, 'a'), 'limit_exceeded'],
     ['20 MB of blank lines', () => '\n'.repeat(20e6), 'limit_exceeded'],
     [
       '12 million empty cells',
@@ -101,6 +122,11 @@ describe('preview', () => {
     [
       'a truncated workbook',
       () => createWorkbook({ Names: [['oak.com']] }).subarray(0, 200),
+      'validation_failed',
+    ],
+    [
+      'a workbook with malformed XML',
+      () => createWorkbook({ Names: '<row r="1"></c>' }),
       'validation_failed',
     ],
     ['UTF-16 text', () => Buffer.from('oak.com', 'utf16le'), 'validation_failed'],

@@ -3,13 +3,14 @@ import { DATE_ORDERS } from '@domain-manager/core/imports/parse-date';
 import { PORTFOLIO_FIELDS, type PortfolioRow } from '@domain-manager/core/imports/portfolio-fields';
 import { SALE_METHODS } from '@domain-manager/core/listings/listing';
 import { CURRENCIES, DEFAULT_CURRENCY } from '@domain-manager/core/money/currency';
-import { countBy } from 'es-toolkit';
 import { z } from 'zod';
+import { matchAny } from '../../infrastructure/match-any';
 import { provideImportPreviewer } from '../../infrastructure/import-previewers';
 import { selectListedDomains } from '../domains/read-domains';
 import { classifyRow } from './classify-row';
 import { hasForeignRenewalPrice } from './convert-row';
 import { readPortfolioFile } from './read-portfolio-file';
+import { addRejections, rejectionsSchema, type Rejections } from './rejections';
 
 const textCell = z.string().nullish();
 const numberCell = z.number().nullish();
@@ -44,14 +45,12 @@ const rowSchema = z.object({
   authCode: textCell,
 } satisfies { [Field in keyof PortfolioRow]-?: z.ZodType<PortfolioRow[Field]> });
 
-export const rejectedRowsSchema = z.array(z.object({ line: z.number(), reason: z.string() }));
-
 export const portfolioPreviewer = provideImportPreviewer({
   kind: 'portfolio',
   querySchema: importOptionsSchema.extend({ rowLimit: z.coerce.number().int().min(0).optional() }),
   responseSchema: z.object({
     rows: z.array(rowSchema).describe('The first `rowLimit` rows, or all of them.'),
-    rejectedRows: rejectedRowsSchema,
+    ...rejectionsSchema.shape,
     newCount: z.number(),
     trackedCount: z.number(),
     registeredHereCount: z.number(),
@@ -75,23 +74,32 @@ export const portfolioPreviewer = provideImportPreviewer({
     sheets: z.array(z.string()),
   }),
   async previewFile(context, { userId, file, query }) {
-    const { rows, ...portfolio } = await readPortfolioFile(file, query);
-    const domains = await context.database.runAsUser(userId, (transaction) =>
-      selectListedDomains(transaction, userId)
-        .select(['name', 'status', 'registrar', 'leftAt'])
-        .execute(),
-    );
-    const domainByName = new Map(domains.map((domain) => [domain.name, domain]));
-    const counts = countBy(rows, (row) => classifyRow(row, domainByName.get(row.name)));
+    const { readBatches, ...portfolio } = await readPortfolioFile(file, query);
     const currency = portfolio.currency ?? DEFAULT_CURRENCY;
-    return {
-      ...portfolio,
-      rows: rows.slice(0, query.rowLimit),
-      newCount: counts.new ?? 0,
-      trackedCount: counts.tracked ?? 0,
-      registeredHereCount: counts.registeredHere ?? 0,
-      skippedCount: counts.skipped ?? 0,
-      foreignRenewalPriceCount: rows.filter((row) => hasForeignRenewalPrice(row, currency)).length,
+    const rows: PortfolioRow[] = [];
+    const rejections: Rejections = { rejectedCount: 0, rejectedRows: [] };
+    const counts = {
+      newCount: 0,
+      trackedCount: 0,
+      registeredHereCount: 0,
+      skippedCount: 0,
+      foreignRenewalPriceCount: 0,
     };
+    for await (const batch of readBatches()) {
+      const domains = await context.database.runAsUser(userId, (transaction) =>
+        selectListedDomains(transaction, userId)
+          .select(['name', 'status', 'registrar', 'leftAt'])
+          .where('name', '=', matchAny(batch.rows.map(({ name }) => name)))
+          .execute(),
+      );
+      const domainByName = new Map(domains.map((domain) => [domain.name, domain]));
+      for (const row of batch.rows) {
+        counts[`${classifyRow(row, domainByName.get(row.name))}Count`] += 1;
+        if (hasForeignRenewalPrice(row, currency)) counts.foreignRenewalPriceCount += 1;
+        if (rows.length < (query.rowLimit ?? Infinity)) rows.push(row);
+      }
+      addRejections(rejections, batch);
+    }
+    return { ...portfolio, ...counts, ...rejections, rows };
   },
 });

@@ -1,15 +1,13 @@
-import { findTable, SAMPLE_ROW_COUNT } from '@domain-manager/core/imports/find-table';
+import { setImmediate } from 'node:timers/promises';
+import { findTable, type RowSource } from '@domain-manager/core/imports/find-table';
 import type { ImportOptions } from '@domain-manager/core/imports/import-options-schema';
 import { parsePortfolio, type Portfolio } from '@domain-manager/core/imports/parse-portfolio';
-import {
-  readDelimitedText,
-  type DelimitedRow,
-} from '@domain-manager/core/text/read-delimited-text';
-import { exceedsUploadLimits, MAX_UPLOAD_ROW_COUNT } from '@domain-manager/core/text/upload-limits';
+import type { DelimitedRow } from '@domain-manager/core/text/read-delimited-text';
+import { MAX_UPLOAD_ROW_COUNT } from '@domain-manager/core/text/upload-limits';
 import { maxBy } from 'es-toolkit';
 import { ProblemError } from '../../infrastructure/http/problem';
-import { estimateTableSize } from './estimate-table-size';
-import { assertCellLimit, createFileLimitError, createUnreadableFileError } from './file-errors';
+import { createFileLimitError } from './file-errors';
+import { openTextFile } from './open-text-file';
 import { readWorkbook } from './read-workbook';
 
 interface PortfolioFile extends Portfolio {
@@ -20,17 +18,16 @@ interface PortfolioFile extends Portfolio {
 }
 
 const ZIP_SIGNATURE = Buffer.from('PK\x03\x04');
-/** Leaves room for title rows and the header. */
-const MAX_INPUT_ROW_COUNT = SAMPLE_ROW_COUNT + MAX_UPLOAD_ROW_COUNT;
 
-function readTextRows(file: Buffer): DelimitedRow[] {
-  if (file.includes(0)) throw createUnreadableFileError();
-  const { rowCount, cellCount } = estimateTableSize(file);
-  if (rowCount > MAX_INPUT_ROW_COUNT) throw createFileLimitError();
-  assertCellLimit(cellCount);
-  const text = new TextDecoder().decode(file);
-  if (exceedsUploadLimits(text)) throw createFileLimitError();
-  return readDelimitedText(text, MAX_INPUT_ROW_COUNT + 1);
+async function* readWithinRowLimit(readBatches: RowSource): AsyncGenerator<DelimitedRow[]> {
+  let rowCount = 0;
+  for await (const rows of readBatches()) {
+    rowCount += rows.length;
+    if (rowCount > MAX_UPLOAD_ROW_COUNT) throw createFileLimitError();
+    yield rows;
+    // Lets the process serve other requests during a large file.
+    await setImmediate();
+  }
 }
 
 /** Parses XLSX or delimited text. Without `options.sheet`, it reads the longest list of names. */
@@ -40,21 +37,22 @@ export async function readPortfolioFile(
 ): Promise<PortfolioFile> {
   const worksheets = file.subarray(0, ZIP_SIGNATURE.length).equals(ZIP_SIGNATURE)
     ? await readWorkbook(file)
-    : [{ name: null, rows: readTextRows(file) }];
-  const tables = worksheets.flatMap(({ name, rows }) => {
-    const table = findTable(rows);
-    return table ? { ...table, sheet: name } : [];
-  });
+    : [{ name: null, ...openTextFile(file) }];
+  const tables = [];
+  for (const { name, rowCount, readBatches } of worksheets) {
+    const table = await findTable(readBatches);
+    if (table) tables.push({ ...table, sheet: name, rowCount });
+  }
   const table = options.sheet
     ? tables.find(({ sheet }) => sheet === options.sheet)
-    : maxBy(tables, ({ rows }) => rows.length);
+    : maxBy(tables, ({ rowCount }) => rowCount);
   if (!table) {
     const detail = 'We found no domain names. Add a column of names such as example.com.';
     throw new ProblemError(400, 'validation_failed', detail);
   }
-  if (table.rows.length > MAX_UPLOAD_ROW_COUNT) throw createFileLimitError();
+  const readBatches: RowSource = () => readWithinRowLimit(table.readBatches);
   return {
-    ...parsePortfolio(table, options),
+    ...(await parsePortfolio({ ...table, readBatches }, options)),
     sheet: table.sheet,
     sheets: tables.flatMap(({ sheet }) => sheet ?? []),
   };

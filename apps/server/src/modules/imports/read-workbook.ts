@@ -1,19 +1,23 @@
 import { setImmediate } from 'node:timers/promises';
+import type { RowSource } from '@domain-manager/core/imports/find-table';
 import type { DelimitedRow } from '@domain-manager/core/text/read-delimited-text';
 import { MAX_UPLOAD_BYTE_COUNT } from '@domain-manager/core/text/upload-limits';
 import { sumBy } from 'es-toolkit';
 import { Unzip, UnzipInflate, zipSync } from 'fflate';
-import readXlsxFile from 'read-excel-file/node';
 import { ProblemError } from '../../infrastructure/http/problem';
 import { assertCellLimit, createFileLimitError, createUnreadableFileError } from './file-errors';
+import { readSheetsInSubprocess } from './read-sheets-in-subprocess';
 
 interface Worksheet {
   name: string;
-  rows: DelimitedRow[];
+  rowCount: number;
+  readBatches: RowSource;
 }
 
-/** DEFLATE expands at most about 1,000 times, so one chunk yields at most 16 MB. */
+const MAX_DEFLATE_RATIO = 1032;
+/** One chunk inflates to at most 17 MB. */
 const CHUNK_BYTE_COUNT = 16_384;
+const BATCH_ROW_COUNT = 1000;
 const ADDRESS_ATTRIBUTE =
   /<(?:\w+:)?(?:c|row|dimension)\s(?:[^<]*?\s)?r(?:ef)?\s*=\s*["']([^<"']*)/g;
 const LAST_ADDRESS = /^(?:\w+:)?([A-Z]{0,3})(\d+)$/;
@@ -21,15 +25,17 @@ const LAST_ADDRESS = /^(?:\w+:)?([A-Z]{0,3})(\d+)$/;
 /** Counts inflated bytes, because the sizes that an archive declares can be false. */
 async function extractXmlEntries(archive: Buffer): Promise<Record<string, Buffer>> {
   const entries: Record<string, Buffer> = {};
+  const xml = Buffer.alloc(Math.min(MAX_UPLOAD_BYTE_COUNT, archive.length * MAX_DEFLATE_RATIO));
   let byteCount = 0;
   const unzip = new Unzip((entry) => {
     if (!/\.xml(?:\.rels)?$/.test(entry.name)) return;
-    const chunks: Uint8Array[] = [];
+    let entryOffset: number | undefined;
     entry.ondata = (error, chunk, isFinal) => {
       if (error) throw error;
+      entryOffset ??= byteCount;
+      if (byteCount + chunk.length <= xml.length) xml.set(chunk, byteCount);
       byteCount += chunk.length;
-      chunks.push(chunk);
-      if (isFinal) entries[entry.name] = Buffer.concat(chunks.splice(0));
+      if (isFinal) entries[entry.name] = xml.subarray(entryOffset, byteCount);
     };
     entry.start();
   });
@@ -37,18 +43,28 @@ async function extractXmlEntries(archive: Buffer): Promise<Record<string, Buffer
   for (let offset = 0; offset < archive.length; offset += CHUNK_BYTE_COUNT) {
     const endOffset = offset + CHUNK_BYTE_COUNT;
     unzip.push(archive.subarray(offset, endOffset), endOffset >= archive.length);
-    if (byteCount > MAX_UPLOAD_BYTE_COUNT)
+    if (byteCount > xml.length)
       throw createFileLimitError('A workbook can hold at most 50 MB of data. Save it as CSV.');
     await setImmediate();
   }
   return entries;
 }
 
+/** Scans `xml` in parts that end before a tag, because one string would double its memory. */
+function* findCellReferences(xml: Buffer): Generator<string> {
+  for (let offset = 0; offset < xml.length;) {
+    const tagOffset = xml.indexOf('<', offset + CHUNK_BYTE_COUNT);
+    const text = xml.toString('latin1', offset, tagOffset < 0 ? xml.length : tagOffset);
+    for (const [, reference = ''] of text.matchAll(ADDRESS_ATTRIBUTE)) yield reference;
+    offset += text.length;
+  }
+}
+
 /** The reader allocates every cell up to the highest row and column that a sheet addresses. */
 function countGridCells(xml: Buffer): number {
   let rowCount = 0;
   let columnCount = 1;
-  for (const [, reference = ''] of xml.toString('latin1').matchAll(ADDRESS_ATTRIBUTE)) {
+  for (const reference of findCellReferences(xml)) {
     const [, letters, digits] = LAST_ADDRESS.exec(reference) ?? [];
     if (letters === undefined) throw createUnreadableFileError();
     let columnNumber = 0;
@@ -60,6 +76,13 @@ function countGridCells(xml: Buffer): number {
   return rowCount * columnCount;
 }
 
+/** Repacking guarantees that the reader sees only the entries that were measured. */
+async function repackWithinLimits(archive: Buffer): Promise<Buffer> {
+  const entries = await extractXmlEntries(archive);
+  assertCellLimit(sumBy(Object.values(entries), countGridCells));
+  return Buffer.from(zipSync(entries, { level: 1 }).buffer);
+}
+
 function formatCell(value: unknown): string {
   if (value instanceof Date) return value.toJSON()?.slice(0, 10) ?? '';
   // A formula's result has binary noise and more decimals than the sheet displays.
@@ -69,20 +92,24 @@ function formatCell(value: unknown): string {
     .trim();
 }
 
-export async function readWorkbook(file: Buffer): Promise<Worksheet[]> {
-  try {
-    const entries = await extractXmlEntries(file);
-    assertCellLimit(sumBy(Object.values(entries), countGridCells));
-    // Repacking guarantees that the reader sees only the entries that were measured.
-    const sheets = await readXlsxFile(Buffer.from(zipSync(entries, { level: 0 }).buffer));
-    return sheets.map(({ sheet, data }) => ({
-      name: sheet,
-      rows: data.flatMap((values, index) => {
-        const cells = values.map(formatCell);
-        return cells.some(Boolean) ? { line: index + 1, cells } : [];
-      }),
-    }));
-  } catch (error) {
-    throw error instanceof ProblemError ? error : createUnreadableFileError();
+function* convertRows(data: unknown[][]): Generator<DelimitedRow[]> {
+  for (let offset = 0; offset < data.length; offset += BATCH_ROW_COUNT) {
+    yield data.slice(offset, offset + BATCH_ROW_COUNT).flatMap((values, index) => {
+      const cells = values.map(formatCell);
+      return cells.some(Boolean) ? { line: offset + index + 1, cells } : [];
+    });
   }
+}
+
+export async function readWorkbook(file: Buffer): Promise<Worksheet[]> {
+  const archive = await repackWithinLimits(file).catch((error: unknown) => {
+    throw error instanceof ProblemError ? error : createUnreadableFileError();
+  });
+  const sheets = await readSheetsInSubprocess(archive);
+  if (!sheets) throw createUnreadableFileError();
+  return sheets.map(({ sheet, data }) => ({
+    name: sheet,
+    rowCount: sumBy(data, (values) => Number(values.some(Boolean))),
+    readBatches: () => convertRows(data),
+  }));
 }

@@ -1,7 +1,7 @@
-import { sql, type Selectable } from 'kysely';
+import { sql, type Selectable, type SelectQueryBuilder } from 'kysely';
 import { acquireAdvisoryLock } from '../../infrastructure/database/advisory-lock';
 import type { Transaction } from '../../infrastructure/database/database';
-import type { CartItems } from '../../infrastructure/database/schema.generated';
+import type { CartItems, DB } from '../../infrastructure/database/schema.generated';
 import { publishUserEvent } from '../../infrastructure/events';
 import type { Order } from './order-rows';
 
@@ -13,14 +13,18 @@ export async function beginCartChange(transaction: Transaction, userId: string):
   await publishUserEvent(transaction, userId, { type: 'cart' });
 }
 
-export function listCartItems(transaction: Transaction, userId: string): Promise<CartItem[]> {
+export function selectCartItems(
+  transaction: Transaction,
+  userId: string,
+): SelectQueryBuilder<DB, 'cartItems', object> {
   return transaction
     .selectFrom('cartItems')
-    .selectAll()
     .where('userId', '=', userId)
-    .where('orderId', 'is', null)
-    .orderBy('sequenceNumber')
-    .execute();
+    .where('orderId', 'is', null);
+}
+
+export function listCartItems(transaction: Transaction, userId: string): Promise<CartItem[]> {
+  return selectCartItems(transaction, userId).selectAll().orderBy('sequenceNumber').execute();
 }
 
 export function isPayable(item: CartItem): boolean {

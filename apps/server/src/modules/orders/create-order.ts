@@ -99,7 +99,10 @@ export async function createOrder(
     'billingAddress',
     'cardLast4',
   ]);
-  const indexedItems = items.map((item, itemIndex) => ({ ...item, itemIndex }));
+  const indexedItems = items.map((item, itemIndex) => ({
+    ...pick(item, ['name', 'kind', 'years', 'priceMinor', 'surchargeMinor', 'data']),
+    itemIndex,
+  }));
   const batches = groupByKind(context, indexedItems).flatMap(([, group]) =>
     chunk(group, BATCH_SIZE),
   );

@@ -6,7 +6,7 @@ import { sql } from 'kysely';
 import type { Context } from '../../infrastructure/context';
 import type { Transaction } from '../../infrastructure/database/database';
 import { ProblemError } from '../../infrastructure/http/problem';
-import { beginCartChange, isPayable, listCartItems } from './cart-rows';
+import { beginCartChange, listCartItems, selectCartItems, type CartItem } from './cart-rows';
 import { quoteItems, type CartItemInput, type QuotedItem, type RejectedItem } from './quote-items';
 import { enforceCartLimits, enforceCartItemLimit, formatCart, type Cart } from './read-cart';
 
@@ -19,6 +19,22 @@ const REJECTION_STATUSES: Partial<Record<string, number>> = {
 // recent registration quotes. The registry still refuses any price above the amount paid.
 const LARGE_CART_ITEM_COUNT = 50;
 const QUOTE_LIFETIME_MINUTES = 10;
+
+function listStaleItems(transaction: Transaction, userId: string, now: Date): Promise<CartItem[]> {
+  const cartItems = selectCartItems(transaction, userId);
+  return cartItems
+    .selectAll()
+    .where('unavailableReason', 'is', null)
+    .where(({ or, eb, fn }) =>
+      or([
+        eb(cartItems.select(fn.countAll<number>().as('itemCount')), '<', LARGE_CART_ITEM_COUNT),
+        eb('kind', '<>', 'register'),
+        eb('quotedAt', '<', subMinutes(now, QUOTE_LIFETIME_MINUTES)),
+      ]),
+    )
+    .orderBy('sequenceNumber')
+    .execute();
+}
 
 async function upsertCartItems(
   context: Context,
@@ -83,18 +99,9 @@ export async function addCartItems(
 
 /** Stores current prices, and marks the items that can no longer be ordered. */
 export async function refreshCartQuotes(context: Context, userId: string): Promise<void> {
-  const items = await context.database.runAsUser(userId, (transaction) =>
-    listCartItems(transaction, userId),
+  const staleItems = await context.database.runAsUser(userId, (transaction) =>
+    listStaleItems(transaction, userId, context.clock.now()),
   );
-  const staleBefore = subMinutes(context.clock.now(), QUOTE_LIFETIME_MINUTES);
-  const staleItems = items
-    .filter(isPayable)
-    .filter(
-      (item) =>
-        items.length < LARGE_CART_ITEM_COUNT ||
-        item.kind !== 'register' ||
-        item.quotedAt < staleBefore,
-    );
   if (staleItems.length === 0) return;
   const { quotedItems, rejectedItems } = await quoteItems(context, userId, staleItems);
   // An unanswered check keeps the earlier quote, so that a registry outage does not empty the cart.

@@ -17,7 +17,8 @@ interface LandingPage {
   sellerId: string;
   /** Alternating names and values, the form that `writeHead` sends fastest. */
   headers: string[];
-  body: Uint8Array;
+  /** One byte per character. Node sends such a string in one piece with the headers. */
+  body: string;
 }
 
 interface PageCaches {
@@ -46,8 +47,7 @@ function createLandingPageCache(
       );
       if (!listing) return undefined;
       const html = renderLandingPage(listing, getListingPageUrl(context, name));
-      // The copy lets go of the larger pooled buffer that these functions return a view of.
-      const body = new Uint8Array(isCompressed ? gzipSync(html) : Buffer.from(html));
+      const body = (isCompressed ? gzipSync(html) : Buffer.from(html)).toString('latin1');
       return {
         listingId: listing.id,
         sellerId: listing.userId,

@@ -29,16 +29,17 @@ async function getBody(owner, path, query = {}) {
   return body;
 }
 
-function addDomains({ userId }, domains) {
+async function addDomains({ userId }, domains) {
   const rows = domains.map((fields) => ({
     userId,
     name: createName(),
     status: 'active',
     ...fields,
   }));
-  return server.context.database.runAsSystem((transaction) =>
+  const inserted = await server.context.database.runAsSystem((transaction) =>
     insertDomains(server.context, transaction, rows),
   );
+  return rows.map((row) => ({ ...row, ...inserted.find(({ name }) => name === row.name) }));
 }
 
 describe('costs', () => {

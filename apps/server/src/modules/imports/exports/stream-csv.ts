@@ -1,4 +1,6 @@
+import { setImmediate } from 'node:timers/promises';
 import { formatCsv, formatCsvRows, type CsvCell } from '@domain-manager/core/text/format-csv';
+import { chunk, noop } from 'es-toolkit';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import type { Context } from '../../../infrastructure/context';
 import type { Transaction } from '../../../infrastructure/database/database';
@@ -8,10 +10,12 @@ interface CsvExport<Schema, Tables extends keyof Schema> {
   columns: Record<string, RawBuilder<unknown>>;
   /** An expression that is unique among the rows and orders them. */
   sortKey: RawBuilder<string | number>;
+  /** Smaller pages stream faster if an index has the order of `sortKey`. */
+  pageSize?: number;
   selectRows(transaction: Transaction): SelectQueryBuilder<Schema, Tables, object>;
 }
 
-const PAGE_SIZE = 10_000;
+const CHUNK_ROW_COUNT = 250;
 
 export function selectDate(column: string): RawBuilder<unknown> {
   return sql`(${sql.ref(column)} AT TIME ZONE 'UTC')::date`;
@@ -25,7 +29,7 @@ export function selectMajorUnits(column: string): RawBuilder<unknown> {
 export async function* streamCsv<Schema, Tables extends keyof Schema>(
   context: Context,
   userId: string,
-  { columns, sortKey, selectRows }: CsvExport<Schema, Tables>,
+  { columns, sortKey, pageSize = 10_000, selectRows }: CsvExport<Schema, Tables>,
 ): AsyncGenerator<string> {
   function fetchPage(previousKey: CsvCell): Promise<{ key: CsvCell; cells: CsvCell[] }[]> {
     return context.database.runAsUser(userId, (transaction) =>
@@ -36,7 +40,7 @@ export async function* streamCsv<Schema, Tables extends keyof Schema>(
           previousKey === null ? sql<boolean>`true` : sql<boolean>`${sortKey} > ${previousKey}`,
         )
         .orderBy(sortKey)
-        .limit(PAGE_SIZE)
+        .limit(pageSize)
         .$castTo<{ key: CsvCell; cells: CsvCell[] }>()
         .execute(),
     );
@@ -46,7 +50,14 @@ export async function* streamCsv<Schema, Tables extends keyof Schema>(
   let page = await fetchPage(null);
   yield formatCsv(Object.keys(columns), []);
   while (page.length > 0) {
-    yield formatCsvRows(page.map(({ cells }) => cells));
-    page = page.length < PAGE_SIZE ? [] : await fetchPage(page.at(-1)?.key);
+    // PostgreSQL reads the next page while this one is formatted and sent.
+    const nextPage = page.length < pageSize ? undefined : fetchPage(page.at(-1)?.key);
+    // A rejection is thrown by the `await` below, unless the client has disconnected.
+    nextPage?.catch(noop);
+    for (const rows of chunk(page, CHUNK_ROW_COUNT)) {
+      await setImmediate();
+      yield formatCsvRows(rows.map(({ cells }) => cells));
+    }
+    page = (await nextPage) ?? [];
   }
 }

@@ -3,7 +3,7 @@ import type { Context } from '../../../infrastructure/context';
 import type { Transaction } from '../../../infrastructure/database/database';
 import { writeZones } from '../../dns/write-zones';
 import { insertDomains } from '../../domains/insert-domains';
-import { findDomainsByName } from '../../domains/read-domains';
+import { findDomains, findDomainsByName } from '../../domains/read-domains';
 import { copyPredecessorListings } from '../../listings/copy-predecessor-listings';
 import type { Transfer } from '../transfer-rows';
 
@@ -30,7 +30,7 @@ export async function insertIncomingDomains(
     listedDomains.filter(({ leftAt }) => !leftAt),
     (domain) => domain.name,
   );
-  const domains = await insertDomains(
+  const insertedDomains = await insertDomains(
     context,
     transaction,
     transfers.map(({ domainName, renewalPriceMinor }) => {
@@ -44,6 +44,10 @@ export async function insertIncomingDomains(
         renewalPriceMinor,
       };
     }),
+  );
+  const domains = await findDomains(
+    transaction,
+    insertedDomains.map(({ id }) => id),
   );
   const successorIds = domains.filter(({ name }) => name in trackedByName).map(({ id }) => id);
   await copyPredecessorListings(transaction, successorIds);
