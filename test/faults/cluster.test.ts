@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { secondsInDay } from 'date-fns/constants';
-import { countBy, range } from 'es-toolkit';
+import { range } from 'es-toolkit';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { createMarketDriver } from '../support/market';
 import { createAccounts } from './cluster/create-accounts';
@@ -8,6 +8,7 @@ import { createWorkload } from './cluster/create-workload';
 import { registerNames } from './cluster/domain-operations';
 import { findUnfinishedWork, findViolations } from './cluster/find-violations';
 import { startCluster } from './cluster/start-cluster';
+import { summarizeRun } from './cluster/summarize-run';
 import { createRandom, SEED } from './create-random';
 
 const OPERATION_COUNT = Number(process.env.FAULT_OPERATION_COUNT ?? 240);
@@ -123,36 +124,21 @@ async function settleWork() {
   }
 }
 
-const countValues = (values) => countBy(values.toSorted(), (value) => value);
-
 test(
   `names and money agree with the providers after ${OPERATION_COUNT} operations under faults, seed ${SEED}`,
   async () => {
     cluster.updateSettings({ replyLossRate: 0.05, confirmationFaultRate: 0.3 });
+    const startTime = performance.now();
     const outcomes = await runOperations();
     await settleWork();
 
-    const rows = await cluster.queryRows(`
-      SELECT concat_ws(' ', source, kind, item.status) AS result FROM order_items AS item JOIN orders ON orders.id = order_id
-      UNION ALL SELECT CASE WHEN lease_month_count IS NULL THEN 'sale ' ELSE 'lease ' END || status FROM sales
-      UNION ALL SELECT concat_ws(' ', 'transfer', direction, status) FROM transfers
-      UNION ALL SELECT 'dispute ' || status FROM disputes
-      UNION ALL SELECT 'custody renewal ' || status FROM custody_renewals
-      UNION ALL SELECT 'payout ' || status FROM payouts
-      UNION ALL SELECT 'refund ' || status FROM refunds
-      UNION ALL SELECT 'bulk job ' || status FROM bulk_jobs`);
-    const summary = {
-      operations: countValues(outcomes),
-      results: countValues(rows.map(({ result }) => result)),
-      faults: countValues(cluster.faultKinds),
-      reportedErrors: countValues(
-        cluster.errorMessages.map((message) => message.replace(/\S*\d\S*/g, '*')),
-      ),
-    };
-    console.log(summary);
+    const summary = await summarizeRun(cluster, outcomes);
+    const violations = await findViolations(cluster, accounts, workload.acknowledged);
+    const durationSeconds = Math.round((performance.now() - startTime) / 1000);
+    console.log({ ...summary, violationCount: violations.length, durationSeconds });
 
     cluster.assertNoCrash();
-    expect(await findViolations(cluster, accounts, workload.acknowledged)).toEqual([]);
+    expect(violations).toEqual([]);
     expect(Object.keys(summary.faults)).toHaveLength(10);
     expect(
       cluster.faultKinds.filter((kind) => FAULTS.some(([faultKind]) => faultKind === kind)).length,

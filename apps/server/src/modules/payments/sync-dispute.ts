@@ -1,8 +1,8 @@
 import type { Context } from '../../infrastructure/context';
 import type { GatewayDispute } from '../../interfaces/payment-gateway';
+import { offsetFailedRefunds, resumeRefunds } from './disputed-refunds';
 import { postLedgerEntries, reverseLedgerEntry, type LedgerEntry } from './ledger';
 import { lockPayment, notifyPaymentListeners } from './payment-rows';
-import { retryFailedRefunds } from './request-refund';
 import { syncPayment } from './sync-payment';
 
 const NEXT_STATUSES: Record<GatewayDispute['status'], GatewayDispute['status'][]> = {
@@ -58,8 +58,8 @@ export async function syncDispute(context: Context, disputeRef: string): Promise
     if (status === 'lost') await postLedgerEntries(context, transaction, [entry]);
     if (previous?.status === 'lost')
       await postLedgerEntries(context, transaction, [reverseLedgerEntry(entry)]);
-    // The gateway refuses refunds while a payment is disputed.
-    if (status === 'won') await retryFailedRefunds(transaction, paymentId);
+    if (status === 'lost') await offsetFailedRefunds(context, transaction, payment);
+    if (status === 'won') await resumeRefunds(context, transaction, payment);
     await notifyPaymentListeners(context, transaction, payment);
   });
 }

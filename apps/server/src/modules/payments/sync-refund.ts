@@ -6,8 +6,9 @@ import type { Refunds } from '../../infrastructure/database/schema.generated';
 import { publishUserEvent } from '../../infrastructure/events';
 import { GatewayRejectionError } from '../../interfaces/payment-gateway';
 import { createNotifications } from '../notifications/create-notifications';
+import { offsetFailedRefunds } from './disputed-refunds';
 import { postLedgerEntries, reverseLedgerEntry, type LedgerEntry } from './ledger';
-import { getPayment, notifyPaymentListeners, type Payment } from './payment-rows';
+import { lockPayment, notifyPaymentListeners, type Payment } from './payment-rows';
 import { getPollDelayMs, syncRefundTask } from './tasks';
 
 type Refund = Selectable<Refunds> & Pick<Payment, 'currency'> & { paymentRef: string };
@@ -88,8 +89,10 @@ async function recordTransition(
   if (status === 'succeeded') await postLedgerEntries(context, transaction, [entry]);
   if (refund.status === 'succeeded')
     await postLedgerEntries(context, transaction, [reverseLedgerEntry(entry)]);
-  if (status === 'failed') await reportFailure(context, transaction, refund);
-  await notifyPaymentListeners(context, transaction, await getPayment(transaction, paymentId));
+  const payment = await lockPayment(transaction, paymentId);
+  if (status === 'failed' && !(await offsetFailedRefunds(context, transaction, payment)))
+    await reportFailure(context, transaction, refund);
+  await notifyPaymentListeners(context, transaction, payment);
   if (userId) await publishUserEvent(transaction, userId, { type: 'orders' });
 }
 
@@ -98,12 +101,12 @@ export async function syncRefund(context: Context, refundId: string): Promise<vo
   const intent = await context.database.runAsSystem((transaction) =>
     lockRefund(transaction, refundId),
   );
-  if (intent.status === 'failed') return;
+  if (intent.status === 'failed' || intent.chargedBack) return;
   const state = await sendRefund(context, intent);
 
   await context.database.runAsSystem(async (transaction) => {
     const refund = await lockRefund(transaction, refundId);
-    if (refund.idempotencyKey !== intent.idempotencyKey) return;
+    if (refund.idempotencyKey !== intent.idempotencyKey || refund.chargedBack) return;
     if (NEXT_STATUSES[refund.status].includes(state.status))
       await recordTransition(context, transaction, refund, state);
     if (state.status === 'pending') {

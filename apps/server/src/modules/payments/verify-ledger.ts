@@ -25,7 +25,7 @@ export async function verifyLedger(transaction: Transaction): Promise<LedgerDisc
       UNION ALL
       SELECT payment_id, CASE status WHEN 'succeeded' THEN 'gateway_cash' ELSE 'refunds_payable' END,
         -amount_minor
-      FROM refunds
+      FROM refunds WHERE NOT charged_back
       UNION ALL
       SELECT payment_id, 'gateway_cash', -amount_minor FROM payouts WHERE status = 'paid'
       UNION ALL

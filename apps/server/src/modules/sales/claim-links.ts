@@ -94,7 +94,10 @@ export function claimName(context: Context, userId: string, token: string): Prom
     if (status === 'claimed' && sale.buyerUserId === userId) return sale;
     if (status !== 'open') throw createClaimError(status);
     const domain = await lockDeliveredDomain(transaction, sale);
-    if (!domain) throw new Error(`The escrow account no longer holds the name of sale ${sale.id}`);
+    if (!domain) {
+      const detail = 'The registry has removed this name. Contact support for a full refund.';
+      throw new ProblemError(409, 'name_removed', detail);
+    }
     await assertUnreserved(transaction, domain);
     return moveToBuyer(context, transaction, sale, {
       buyerUserId: userId,

@@ -19,6 +19,7 @@ import { collectLease, enqueueDueLeases } from './leases/collect-lease';
 import { registerLeaseRoutes } from './leases/lease-routes';
 import { settleLeasePayment } from './leases/settle-lease-payment';
 import { enqueueLeaseTerminations } from './leases/terminate-lease';
+import { reportLostNames } from './lost-names';
 import { registerMarketRoutes } from './market/market-routes';
 import { registerPayoutRoutes } from './payout-routes';
 import { releaseDuePayouts } from './release-payouts';
@@ -75,6 +76,7 @@ export const salesModule: ServerModule = {
     paymentListeners.provide({ purpose: LEASE_INSTALLMENT_PURPOSE, task: handleSaleDisputeTask }),
     paymentListeners.provide({ purpose: CUSTODY_RENEWAL_PURPOSE, task: settleCustodyChargeTask }),
     domainTransitionHooks.provide(enqueueLeaseTerminations),
+    domainTransitionHooks.provide(reportLostNames),
     accountDeletionHooks.provide({ findBlocker: findDeletionBlocker }),
   ],
 };

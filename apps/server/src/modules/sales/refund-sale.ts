@@ -9,6 +9,7 @@ import { createNotFoundError, ProblemError } from '../../infrastructure/http/pro
 import { cancelPayments } from '../payments/request-payment';
 import { refundOrderItemsTask } from '../payments/tasks';
 import { waiveCustodyRenewals } from './custody/bill-custody-renewals';
+import { hasLostName } from './lost-names';
 import { moveToSeller } from './move-sold-name';
 import { addThreadNotice, notifyBuyer, notifySeller } from './sale-messages';
 import {
@@ -46,7 +47,7 @@ export function refundBuyer(
 
 /**
  * Returns every payment, with our fee, to the buyer, and the name to the seller unless the registry
- * has removed it from a lease.
+ * has taken it away.
  */
 async function refundSale(context: Context, transaction: Transaction, sale: Sale): Promise<Money> {
   // A terminated lease keeps its status after a lost dispute, whose money the buyer already has.
@@ -55,7 +56,7 @@ async function refundSale(context: Context, transaction: Transaction, sale: Sale
   );
   if (salePayments.some(hasUnresolvedDispute))
     throw createRefusal("A disputed sale can't be refunded.");
-  const isNameRemoved = sale.status === 'terminated';
+  const isNameRemoved = await hasLostName(transaction, sale);
   // The renewals of a refunded sale are billed to the seller, who does not get a removed name back.
   if (isNameRemoved) await waiveCustodyRenewals(transaction, sale.id);
   else if (!(await moveToSeller(context, transaction, sale)))

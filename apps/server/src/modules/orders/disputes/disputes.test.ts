@@ -56,6 +56,7 @@ test.each(['register', 'renew', 'transfer'])(
       await owner.post('/v1/transfers', { items: [{ name, authCode: 'approve-now' }] });
     const order = await orderNames(server, owner, [name], { kind });
     const disputeRef = await disputeOrder(order);
+    await server.advanceClock({ minutes: 1 });
 
     expect([await isFrozen(name), await isFrozen(otherName)]).toEqual([true, false]);
     expect((await owner.patch(`/v1/domains/${name}`, { locked: false })).body.code).toBe(
@@ -151,6 +152,34 @@ test('a refund that the gateway refused during a dispute is sent once the disput
     refunds: [order.totalMinor],
   });
 });
+
+test.each(['before', 'after'])(
+  'a refund that is refused %s a dispute is lost counts as paid, until an appeal is won',
+  async (timing) => {
+    const name = `refused-${timing}.com`;
+    const owner = await server.createAccount();
+    await owner.post('/v1/transfers', { items: [{ name, authCode: 'reject-now' }] });
+    const order = await orderNames(server, owner, [name], { kind: 'transfer' });
+    const disputeRef = await disputeOrder(order);
+    gateway.injectFault({ method: 'refund', kind: 'rejection' });
+    if (timing === 'before') await server.advanceClock({ minutes: 1 });
+    await gateway.closeDispute(disputeRef, 'lost');
+    await server.advanceClock({ minutes: 1 });
+
+    expect(await readOrder(server, owner, order)).toMatchObject({
+      owedMinor: 0,
+      refunds: [{ status: 'succeeded' }],
+    });
+    expect(await market.getLedgerBalances(`order ${order.number}`)).toEqual({});
+    expect(
+      await market.recordGatewayAmounts(() => gateway.closeDispute(disputeRef, 'won')),
+    ).toEqual({
+      charges: [],
+      refunds: [order.totalMinor],
+    });
+    expect(await market.getLedgerBalances(`order ${order.number}`)).toEqual({});
+  },
+);
 
 test('a disputed repayment freezes the names again, and a frozen name still auto-renews', async () => {
   const { owner, order } = await chargeBackOrder(['twice.com']);

@@ -1,4 +1,4 @@
-import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
 import { SAMPLE_CONTACT } from '../../../../../../dev/seed/seed-contact';
 import { addToCart, orderNames, readOrder } from '../../../../../../test/support/orders';
 import { createSalesDriver, SOLD_FOR_500 } from '../../../../../../test/support/sales';
@@ -309,6 +309,19 @@ describe('a name that is leaving for another registrar', () => {
     const order = await orderNames(server, buyer, [name], { kind: 'market_buy' });
     expect(order.status).toBe('refunded');
   });
+});
+
+test('an operator refunds a purchase whose name the registry took away before the claim', async () => {
+  const reportError = vi.spyOn(server.context, 'reportError').mockReturnValueOnce(undefined);
+  const { name, inquiry } = await market.sellName();
+  await market.releaseName(name);
+  expect(reportError.mock.lastCall[0].message).toContain(name);
+
+  const token = await market.getClaimToken(inquiry.email);
+  const buyer = await server.createAccount();
+  expect((await buyer.post('/v1/claims', { token })).body.code).toBe('name_removed');
+  await refundSaleByName(server.context, name);
+  expect(await market.getLedgerBalances(name)).toEqual({});
 });
 
 test("an operator corrects a payer's address, which revokes the links sent to the old one", async () => {
