@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { readFile } from 'node:fs/promises';
 import {
   clearUsedTotpSteps,
   enableSecurityMode,
@@ -7,7 +6,7 @@ import {
   generateWrongTotpCode,
   getMailedLink,
 } from '../support/accounts';
-import { expect, openAs, test } from '../support/browser-test';
+import { downloadFile, expect, openAs, test } from '../support/browser-test';
 import { expectNoAccessibilityViolations } from '../support/expect-no-accessibility-violations';
 
 function getButton(scope, name) {
@@ -55,11 +54,6 @@ async function signOut(page) {
   await page.goto('/account');
   await page.getByRole('main').getByRole('button', { name: 'Sign out' }).click();
   await expect(page.getByRole('heading', { name: 'Sign in' })).toBeVisible();
-}
-
-async function downloadFile(page, button) {
-  const [download] = await Promise.all([page.waitForEvent('download'), button.click()]);
-  return readFile(await download.path(), 'utf8');
 }
 
 async function readBrowserStorage(page) {
@@ -286,15 +280,28 @@ test('an account is created, verified, reset, exported and deleted', async ({ pa
   await expect(page.getByText("That e-mail address and password don't match.")).toBeVisible();
 });
 
-test('two recovery codes replace a lost phone, and tabs share the session', async ({
+test('a password reset and two recovery codes replace a lost phone, and tabs share the session', async ({
   page,
   context,
   server,
 }) => {
   const owner = await server.createAccount();
   const { recoveryCodes } = await enableSecurityMode(owner, 'both');
-  await page.goto('/security');
+  const password = 'amber-lantern-fjord-27';
+  await page.goto('/sign-in');
   await submitPassword(page, owner);
+  await getButton(page, 'I lost my authenticator app').click();
+  await getButton(page, 'Reset password').click();
+  await getField(page, 'E-mail').fill(owner.email);
+  await getButton(page, 'Send link').click();
+  await expect(page.getByText('Check your inbox')).toBeVisible();
+  await page.goto((await getMailedLink(server, owner.email)).url);
+  await getField(page, 'New password').fill(password);
+  await getButton(page, 'Save password').click();
+  await expect(page).toHaveURL(/\/sign-in/);
+
+  await page.goto('/security');
+  await submitPassword(page, { ...owner, password });
   await getButton(page, 'Use a recovery code').click();
   await getField(page, 'Recovery code').fill(recoveryCodes[0]);
   await getButton(page, 'I lost my authenticator app').click();

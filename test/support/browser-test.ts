@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import { test as baseTest, expect } from '@playwright/test';
 import { WEB_DIRECTORY } from '../../dev/chromium';
 import { startTestServer } from './test-server';
@@ -42,4 +43,10 @@ export async function openAs(page, { email, password }, path = '/domains') {
   );
   expect(status).toBe(200);
   await page.goto(path);
+}
+
+/** Clicks `button` and returns the text of the file that it downloads. */
+export async function downloadFile(page, button) {
+  const [download] = await Promise.all([page.waitForEvent('download'), button.click()]);
+  return readFile(await download.path(), 'utf8');
 }

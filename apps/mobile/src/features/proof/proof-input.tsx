@@ -1,5 +1,7 @@
+import { router } from 'expo-router';
 import FingerprintPattern from 'lucide-react-native/icons/fingerprint-pattern';
 import type { ReactNode } from 'react';
+import { Button } from '@/ui/button';
 import { FormTextField } from '@/ui/form/form-fields';
 import type { SchemaForm } from '@/ui/form/use-schema-form';
 import { Notice } from '@/ui/notice';
@@ -17,7 +19,6 @@ interface ProofInputProps {
 }
 
 export function ProofInput({ method, ...props }: ProofInputProps): ReactNode {
-  const recoveryHoldText = useRecoveryHoldText();
   switch (method) {
     case 'biometric':
       return (
@@ -44,19 +45,33 @@ export function ProofInput({ method, ...props }: ProofInputProps): ReactNode {
         />
       );
     case 'recoveryCode':
+      return <RecoveryCodeField {...props} name={method} label="Recovery code" />;
     case 'secondRecoveryCode':
       return (
-        <FormTextField
-          {...props}
-          name={method}
-          label={
-            method === 'recoveryCode' ? 'Recovery code' : 'Recovery code for the authenticator'
-          }
-          hint={`Each code works once. Afterwards, names can't leave your account for ${recoveryHoldText}.`}
-          autoCapitalize="characters"
-          autoComplete="off"
-          monospace
-        />
+        <>
+          <Notice
+            title="Reset your password first"
+            message="That signs out a lost phone. A recovery code then replaces your authenticator app for an hour."
+          >
+            <Button label="Reset password" onPress={() => router.push('/forgot-password')} />
+          </Notice>
+          <RecoveryCodeField {...props} name={method} label="Recovery code for the authenticator" />
+        </>
       );
   }
+}
+
+function RecoveryCodeField(
+  props: Omit<ProofInputProps, 'method'> & { name: keyof ProofValues; label: string },
+): ReactNode {
+  const recoveryHoldText = useRecoveryHoldText();
+  return (
+    <FormTextField
+      {...props}
+      hint={`Each code works once. Afterwards, names can't leave your account for ${recoveryHoldText}.`}
+      autoCapitalize="characters"
+      autoComplete="off"
+      monospace
+    />
+  );
 }

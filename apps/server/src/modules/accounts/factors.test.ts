@@ -168,22 +168,37 @@ describe('recovery codes', () => {
     expect(await getSignInStatus(account, { recoveryCode: recoveryCodes[0] })).toBe(200);
   });
 
-  test('in mode both, one code replaces only one factor', async () => {
+  test('in mode both, they replace biometrics but not the authenticator code', async () => {
     const account = await createProtectedAccount('both');
-    const [recoveryCode, secondCode, thirdCode] = account.recoveryCodes;
-    expect(await getSignInStatus(account, { recoveryCode })).toBe(401);
-    expect(await getSignInStatus(account, { recoveryCode, secondRecoveryCode: recoveryCode })).toBe(
-      401,
-    );
-    expect(
-      await getSignInStatus(account, {
-        recoveryCode,
-        totpCode: generateTotpCode(account.secret, 1),
-      }),
-    ).toBe(200);
-    expect(
-      await getSignInStatus(account, { recoveryCode: secondCode, secondRecoveryCode: thirdCode }),
-    ).toBe(200);
+    const [recoveryCode, secondRecoveryCode] = account.recoveryCodes;
+    for (const proof of [{}, { secondRecoveryCode }, { biometric: account.biometric }]) {
+      const { body } = await signIn(server, account, { ...proof, recoveryCode });
+      expect(body.code).toBe('password_reset_required');
+    }
+    const totpCode = generateTotpCode(account.secret, 1);
+    expect(await getSignInStatus(account, { recoveryCode, totpCode })).toBe(200);
+  });
+
+  test('in mode both, two codes replace both factors for an hour after a password reset', async () => {
+    const account = {
+      ...(await createProtectedAccount('both')),
+      password: 'amber-lantern-fjord-27',
+    };
+    const { email, password, recoveryCodes } = account;
+    const signInWithCodes = (firstIndex, secondIndex) =>
+      getSignInStatus(account, {
+        recoveryCode: recoveryCodes[firstIndex],
+        secondRecoveryCode: recoveryCodes[secondIndex],
+      });
+    await server.anonymous.post('/v1/auth/forgot-password', { email });
+    const { token } = await getMailedLink(server, email);
+    await server.anonymous.post('/v1/auth/reset-password', { token, password });
+
+    expect(await signInWithCodes(0, undefined)).toBe(401);
+    expect(await signInWithCodes(0, 0)).toBe(401);
+    expect(await signInWithCodes(0, 1)).toBe(200);
+    await server.advanceClock({ minutes: 61 });
+    expect(await signInWithCodes(2, 3)).toBe(403);
   });
 });
 

@@ -4,6 +4,7 @@ import {
   usesTotp,
   type SecurityMode,
 } from '@domain-manager/core/accounts/security-mode';
+import { subHours } from 'date-fns';
 import type { Context } from '../../../infrastructure/context';
 import { ProblemError } from '../../../infrastructure/http/problem';
 import { verifyCurrentPassword } from '../credentials/verify-password';
@@ -36,7 +37,7 @@ async function consumeFactors(attempt: FactorAttempt, proof: Proof): Promise<num
     await consumeSignInCode(attempt, proof.signInCode);
     factorCount += 1;
   }
-  // Each recovery code replaces one factor. A lost phone usually held both.
+  // Each recovery code replaces one factor.
   for (const path of ['recoveryCode', 'secondRecoveryCode'] as const) {
     const code = proof[path];
     if (!code) continue;
@@ -46,9 +47,34 @@ async function consumeFactors(attempt: FactorAttempt, proof: Proof): Promise<num
   return factorCount;
 }
 
+/** A reset proves access to the mailbox and signs out every device, including a lost one. */
+async function requireRecentPasswordReset({
+  context,
+  transaction,
+  actor,
+}: FactorAttempt): Promise<void> {
+  await transaction
+    .selectFrom('securityEvents')
+    .select('id')
+    .where('userId', '=', actor.userId)
+    .where('type', '=', 'password_reset')
+    .where('createdAt', '>', subHours(context.clock.now(), 1))
+    .executeTakeFirstOrThrow(
+      () =>
+        new ProblemError(
+          403,
+          'password_reset_required',
+          'To sign in without your authenticator app, first reset your password. A recovery code then replaces the app for an hour.',
+        ),
+    );
+}
+
 /** Requires every factor of the user's mode, as sign-in does. */
 export async function verifySecondFactor(attempt: FactorAttempt, proof: Proof): Promise<void> {
   const { mode } = attempt.settings;
+  if (mode === 'both' && !proof.totpCode && (proof.recoveryCode || proof.secondRecoveryCode)) {
+    await requireRecentPasswordReset(attempt);
+  }
   if ((await consumeFactors(attempt, proof)) < (mode === 'both' ? 2 : 1)) {
     throw usesTotp(mode) && !proof.totpCode
       ? new WrongFactorError('totpCode', 'This account needs an authenticator code.')
