@@ -61,6 +61,13 @@ function seedDemand(context: Context, userId: string): Promise<void> {
         view_count = exp(abs(hashtext(name) % 640) / 100.0)
       WHERE user_id = ${userId} AND active
     `.execute(transaction);
+    await sql`
+      INSERT INTO listing_view_snapshots (user_id, listing_id, view_count, month)
+      SELECT user_id, id, view_count * (1 - age / 25.0 - (1 + abs(hashtext(name || age) % 30)) / 1000.0) ^ 2,
+        to_char(${context.clock.now()}::timestamptz AT TIME ZONE 'UTC' - age * interval '1 month', 'YYYY-MM')
+      FROM listings, generate_series(0, 12) AS age
+      WHERE user_id = ${userId} AND active
+    `.execute(transaction);
     const listings = await selectListings(transaction)
       .innerJoin('domains', 'domains.id', 'listings.domainId')
       .where('listings.userId', '=', userId)

@@ -135,7 +135,7 @@ test('a pasted list protects names in use, and failures are exported and retried
   await expect(getButton(page, /Set nameservers/)).toHaveText([/^Retry.*Finished/, /1 failed/]);
 });
 
-test('the DNS, template and forwarding actions change the selected zones', async ({
+test('the DNS, forwarding, notes and costs actions change the selected names', async ({
   page,
   server,
 }) => {
@@ -169,6 +169,9 @@ test('the DNS, template and forwarding actions change the selected zones', async
   });
   await runAction(/^Delete DNS records/, () => selectRecordType('MX'));
   await runAction(/^Set forwarding/, () => getField('Forward to').fill('example.org/shop'));
+  await runAction(/^Set notes/, () => getField('Notes').fill('Auction lot 12'));
+  await runAction(/^Set costs/, () => getField('Purchase price').fill('40'));
+  await runAction(/^Set costs/, () => getField('Purchase date').fill('2024-03-14'));
 
   for (const name of names) {
     const { items } = (await account.get(`/v1/domains/${name}/dns-records`)).body;
@@ -177,7 +180,33 @@ test('the DNS, template and forwarding actions change the selected zones', async
       'v=spf1 mx -all',
       'verification=1',
     ]);
-    const { forwardingUrl } = (await account.get(`/v1/domains/${name}`)).body;
-    expect(forwardingUrl).toBe('https://example.org/shop');
+    expect((await account.get(`/v1/domains/${name}`)).body).toMatchObject({
+      forwardingUrl: 'https://example.org/shop',
+      notes: 'Auction lot 12',
+    });
+    expect((await account.get(`/v1/domains/${name}/costs`)).body).toMatchObject({
+      acquisitionPriceMinor: 4000,
+      acquiredOn: '2024-03-14',
+    });
   }
+});
+
+test('a typed and ticked list is renewed, and a foreign name is reported', async ({
+  page,
+  server,
+}) => {
+  const account = await server.createAccount({
+    names: ['typed-elm.com', 'ticked-elm.com', 'other-elm.com'],
+  });
+  await openAs(page, account, '/bulk-update');
+  await page.getByLabel('Domain names', { exact: true }).fill('typed-elm.com, foreign-elm.com');
+  await page.getByRole('checkbox', { name: 'ticked-elm.com' }).click();
+  await expect(page.getByRole('checkbox', { checked: true })).toHaveCount(2);
+  await getButton(page, 'Confirm selection of 3').click();
+
+  await expect(getButton(page, 'Auth codes')).toBeEnabled();
+  await getButton(page, 'Renew now').click();
+  await expect(page.getByText(/^foreign-elm\.com: /)).toBeVisible();
+  const { items } = (await account.get('/v1/cart')).body;
+  expect(items.map(({ name }) => name).sort()).toEqual(['ticked-elm.com', 'typed-elm.com']);
 });

@@ -105,3 +105,34 @@ test('a DS record is added, edited and deleted, and guards the nameservers meanw
   await expect(page.getByText('Off. If your DNS provider')).toBeVisible();
   expect(await readRecords()).toEqual([]);
 });
+
+test('a website and a mailbox are connected from Overview, without the DNS editor', async ({
+  page,
+  server,
+}) => {
+  const owner = await server.createAccount({ names: ['alderbakery.com'] });
+  await openAs(page, owner, '/domains/alderbakery.com');
+  await getButton(page, 'Connect the website').click();
+  await page.getByRole('radio', { name: /^Another web host/ }).click();
+  await getTextbox(page, 'IP address').fill('192.0.2.7');
+  await getButton(page, 'Connect website').click();
+  await expect(getButton(page, 'Change the website')).toBeVisible();
+
+  await getButton(page, "Add a provider's verification code").click();
+  await getTextbox(page, 'Verification code').fill(' google-site-verification=a_B-3 ');
+  await getButton(page, 'Add code').click();
+  await getButton(page, 'Connect the e-mail').click();
+  await page.getByRole('radio', { name: /^Google Workspace/ }).click();
+  await getButton(page, 'Connect e-mail').click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect(page.getByText('Google Workspace', { exact: true })).toBeVisible();
+
+  const { items } = (await owner.get('/v1/domains/alderbakery.com/dns-records')).body;
+  expect(items.map(({ type, host, value }) => `${type} ${host} ${value}`).sort()).toEqual([
+    'A @ 192.0.2.7',
+    'CNAME www alderbakery.com',
+    'MX @ smtp.google.com',
+    'TXT @ google-site-verification=a_B-3',
+    'TXT @ v=spf1 include:_spf.google.com ~all',
+  ]);
+});

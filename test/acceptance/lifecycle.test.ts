@@ -3,6 +3,7 @@ import { SAMPLE_CONTACT } from '../../dev/seed/seed-contact';
 import { seedPaymentProfile } from '../../dev/seed/seed-payment-profile';
 import { DESKTOP_VIEWPORT, expect, openAs, test } from '../support/browser-test';
 import { createOwner, readDomain } from '../support/lifecycle';
+import { addToCart } from '../support/orders';
 
 const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
 const findText = (page, text) => page.getByText(text).filter({ visible: true }).first();
@@ -122,10 +123,21 @@ test('a name moves to the account that accepts it', async ({ page, server }) => 
   expect((await readDomain(recipient, 'handover.com')).status).toBe('active');
 });
 
-test('an open name warns of a transfer out, which the owner rejects', async ({ page, server }) => {
-  const account = await createOwner(server, { 'requested.com': { locked: false } });
+test('a name is prepared for a transfer out, whose request the owner rejects', async ({
+  page,
+  server,
+}) => {
+  const account = await createOwner(server, { 'requested.com': {} });
   await openAs(page, account, '/domains/requested.com');
-  await expect(findText(page, 'Allowed')).toBeVisible();
+  await pressButton(page, 'Move to another registrar');
+  const sheet = page.getByRole('dialog', { name: 'Move to another registrar' });
+  await sheet.getByRole('switch', { name: 'Registrar lock' }).click();
+  await expect.poll(() => readDomain(account, 'requested.com')).toMatchObject({ locked: false });
+  await pressButton(sheet, 'Reveal auth code');
+  await page.getByLabel('Password', { exact: true }).fill(account.password);
+  await page.keyboard.press('Enter');
+  await expect(sheet.getByTestId('secret-value')).toBeVisible();
+  await pressButton(sheet, 'Close');
   await server.fakes.registry.startTransferOut('requested.com');
   await server.advanceClock({ seconds: 1 });
 
@@ -160,4 +172,85 @@ test('a name is restored from redemption and given another owner', async ({ page
     status: 'active',
     contactId: contact.id,
   });
+});
+
+test('selected transfers are approved, rejected and cancelled together', async ({
+  page,
+  server,
+}) => {
+  const names = ['leaving-1.com', 'leaving-2.com', 'staying-1.com', 'staying-2.com'];
+  const incomingNames = ['unpaid-1.com', 'unpaid-2.com'];
+  const account = await createOwner(
+    server,
+    Object.fromEntries(names.map((name) => [name, { locked: false }])),
+  );
+  for (const name of names) await server.fakes.registry.startTransferOut(name);
+  await account.post('/v1/transfers', {
+    items: incomingNames.map((name) => ({ name, authCode: 'Zq7-code-04' })),
+  });
+  await addToCart(account, incomingNames, { kind: 'transfer' });
+  await openAs(page, account, '/transfers');
+  await server.advanceClock({ minutes: 16 });
+  async function runAction(label) {
+    await pressButton(page, 'Actions');
+    await page.getByRole('menuitem', { name: label }).click();
+    await pressButton(page, 'Confirm for 2 transfers');
+  }
+
+  await pressButton(page, 'Select');
+  for (const name of names.slice(0, 2)) await page.getByRole('checkbox', { name }).click();
+  await runAction('Approve transfers out');
+  await page.getByLabel('Password', { exact: true }).fill(account.password);
+  await page.keyboard.press('Enter');
+  for (const label of ['Reject and keep the names', 'Cancel transfers in']) {
+    await pressButton(page, 'Select');
+    await pressButton(page, 'Select all 6');
+    await runAction(label);
+  }
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+
+  const { items } = (await account.get('/v1/transfers')).body;
+  expect(items.map(({ domainName, status }) => `${domainName} ${status}`).sort()).toEqual([
+    'leaving-1.com completed',
+    'leaving-2.com completed',
+    'staying-1.com rejected',
+    'staying-2.com rejected',
+    'unpaid-1.com cancelled',
+    'unpaid-2.com cancelled',
+  ]);
+  expect((await account.get('/v1/cart')).body.items).toEqual([]);
+
+  await pressButton(page, 'Cancelled');
+  await pressButton(page, 'Select');
+  await pressButton(page, 'Select all 2');
+  await pressButton(page, 'Actions');
+  await page.getByRole('menuitem', { name: 'Try again with new codes' }).click();
+  await expect(page.getByLabel('Domain name')).toHaveCount(2);
+});
+
+test('zone files are matched to transfers by file name, and a faulty one is left out', async ({
+  page,
+  server,
+}) => {
+  const account = await server.createAccount();
+  await openAs(page, account, '/transfer-in?names=zoned.com,subzoned.com');
+  for (const index of [0, 1]) await page.getByLabel('Auth code').nth(index).fill('Zq7-code-04');
+  await pressButton(page, 'Review transfer');
+  await pressButton(page, 'Continue with 2 names');
+  const fileChooser = page.waitForEvent('filechooser');
+  await pressButton(page, 'Import several zone files');
+  await (
+    await fileChooser
+  ).setFiles(
+    Object.entries({
+      'Zoned.com.txt': '@ 3600 IN A 192.0.2.1',
+      'subzoned.com.zone': '@ 3600 IN A 192.0.2.1\nwww 3600 IN A 192.0.2',
+      'unrelated.com.txt': '@ 3600 IN A 192.0.2.1',
+    }).map(([name, text]) => ({ name, mimeType: 'text/plain', buffer: Buffer.from(text) })),
+  );
+  await expect(findText(page, '1 of 3 files imported')).toBeVisible();
+  expect((await account.get('/v1/transfers')).body.items).toMatchObject([
+    { domainName: 'subzoned.com', recordCount: 0, switchNameservers: false },
+    { domainName: 'zoned.com', recordCount: 1, switchNameservers: true },
+  ]);
 });

@@ -29,6 +29,14 @@ test('acceptance check 10: offline, every domain is readable and nothing is edit
   server,
 }) => {
   const account = await server.createAccount({ domainCount: 500, names: ['zzyzx-offline.com'] });
+  await account.patch('/v1/domains/zzyzx-offline.com', {
+    forwardingUrl: 'https://example.org/shop',
+  });
+  await account.put('/v1/domains/zzyzx-offline.com/listing', {
+    method: 'buy_now',
+    priceMinor: 480_000,
+    currency: 'USD',
+  });
   await openWithReplica(page, account);
   await page.waitForFunction(() => navigator.serviceWorker.controller);
 
@@ -47,6 +55,15 @@ test('acceptance check 10: offline, every domain is readable and nothing is edit
   await page.getByTestId('domain-row').click();
   await expect(page.getByRole('switch', { name: 'Auto-renew' })).toBeDisabled();
   await expect(page.getByRole('switch', { name: 'Registrar lock' })).toBeDisabled();
+  for (const [tabName, expectedText] of [
+    ['Overview', '$4,800'],
+    ['DNS', 'DNS records need a connection'],
+    ['Forwarding', 'https://example.org/shop'],
+    ['Sale', '$4,800'],
+  ]) {
+    await page.getByRole('tab', { name: tabName }).click();
+    await expect(page.getByText(expectedText).filter({ visible: true })).toBeVisible();
+  }
   await page.getByRole('tab', { name: 'Nameservers' }).click();
   await expect(getButton(page, 'Change nameservers')).toBeDisabled();
 

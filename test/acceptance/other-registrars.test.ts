@@ -40,7 +40,7 @@ test('a name at another registrar is refreshed, verified, listed and paid for', 
   await expect(page.getByRole('textbox').first()).toHaveValue(name);
 });
 
-test('a selection is priced for transfer and untracked, and a taken name is watched', async ({
+test('a selection is priced for transfer and untracked, and watched names go into the cart', async ({
   page,
   server,
 }) => {
@@ -69,9 +69,18 @@ test('a selection is priced for transfer and untracked, and a taken name is watc
   await page.goto('/watch-list');
   await expect(page.getByText(/^Taken as of/)).toBeVisible();
   await expectNoAccessibilityViolations(page);
-  await getButton(page, 'Watch a name').click();
-  await page.getByRole('textbox', { name: 'Domain name' }).fill('far-wren.com');
+  await getButton(page, 'Watch names').click();
+  await page
+    .getByRole('textbox', { name: 'Domain names' })
+    .fill('far-wren.com\nfar-finch.org, far-finch.net far-finch.ai');
   await getButton(page, 'Watch').click();
-  await getButton(page, 'Register').click();
-  await expect(page).toHaveURL(/\/cart$/);
+  await getButton(page, 'Add all 4 available names to the cart').click();
+  for (const [term, expectedYearCount] of [
+    ['3 years', 12],
+    ['1 year', 5],
+  ]) {
+    await getButton(page, 'Set years for all').click();
+    await page.getByRole('menuitem', { name: term }).click();
+    await expect(page.getByText(`Registration, ${expectedYearCount} years in all`)).toBeVisible();
+  }
 });

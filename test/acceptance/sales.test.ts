@@ -1,6 +1,7 @@
-import { expect, openAs, test } from '../support/browser-test';
+import { downloadFile, expect, openAs, test } from '../support/browser-test';
 import { expectNoAccessibilityViolations } from '../support/expect-no-accessibility-violations';
 import { createMarketDriver } from '../support/market';
+import { orderNames } from '../support/orders';
 
 const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 const getText = (page, text) => page.getByText(text, { exact: true }).filter({ visible: true });
@@ -165,4 +166,83 @@ test('a user finds a name in the marketplace and in search, makes an offer, and 
     .poll(async () => (await buyer.get(`/v1/domains/${name}`)).body.status)
     .toBe('active');
   expect((await seller.get(`/v1/domains/${name}`)).body.status).toBe('sold');
+});
+
+test('selected inquiries are answered together, and a refusal is listed with its reason', async ({
+  page,
+  server,
+}) => {
+  const market = createMarketDriver(server);
+  const listing = await market.listName();
+  const { seller } = listing;
+  const lowOffers = [await market.makeOffer(listing), await market.makeOffer(listing)];
+  const fullOffer = await market.makeOffer(listing, { offerMinor: 480_000 });
+  const agreedSale = await market.sendCheckout(listing);
+  const readThread = async ({ path }) => (await seller.get(path)).body;
+  async function chooseAction(label) {
+    await getButton(page, 'Select').click();
+    await getButton(page, 'Select all 4').click();
+    await getButton(page, 'Actions').click();
+    await page.getByRole('menuitem', { name: label }).click();
+  }
+  await openAs(page, seller, '/inquiries');
+
+  await chooseAction('Mark as read');
+  await getButton(page, 'Confirm for 3 inquiries').click();
+  await expect(page.getByRole('tab', { name: 'Inquiries', exact: true })).toBeVisible();
+
+  await chooseAction('Reply');
+  await getButton(page, 'Confirm for 4 inquiries').click();
+  await expect(getText(page, 'Write a message.')).toBeVisible();
+  await page.getByRole('textbox', { name: 'Message' }).fill('Back on Monday.');
+  await getButton(page, 'Confirm for 4 inquiries').click();
+
+  await chooseAction('Counter with asking price');
+  await getButton(page, 'Confirm for 3 inquiries').click();
+  await expect(getText(page, 'The offer already meets your asking price.')).toBeVisible();
+  await getButton(page, 'Back to the list').click();
+  await expect(page.getByRole('checkbox', { checked: true })).toHaveAccessibleName(
+    new RegExp(fullOffer.email),
+  );
+  await expectNoAccessibilityViolations(page);
+  for (const offer of lowOffers) {
+    expect((await readThread(offer)).messages.slice(1)).toMatchObject([
+      { body: 'Back on Monday.' },
+      { kind: 'counter', priceMinor: 480_000 },
+    ]);
+  }
+
+  await getButton(page, 'Done').click();
+  await chooseAction('Decline');
+  await getButton(page, 'Confirm for 3 inquiries').click();
+  await expect(getButton(page, /, Declined$/)).toHaveCount(3);
+  expect((await readThread(agreedSale)).status).toBe('checkout_sent');
+});
+
+test('listings, sales and orders are exported as CSV files', async ({ page, server }) => {
+  const market = createMarketDriver(server);
+  const listing = await market.listName();
+  const { seller, name } = listing;
+  const downloadRows = async (control) =>
+    (await downloadFile(page, control)).trim().split('\r\n').slice(1);
+
+  await openAs(page, seller, '/sell');
+  await getButton(page, 'More selling actions').click();
+  expect(await downloadRows(page.getByRole('menuitem', { name: 'Export for Afternic' }))).toEqual([
+    `${name},4800,,100,N,,,,,,N`,
+  ]);
+
+  const { link, email } = await market.sendCheckout(listing);
+  await market.payLink(link);
+  await page.goto('/sales');
+  await getButton(page, 'More actions').click();
+  expect(await downloadRows(page.getByRole('menuitem', { name: 'Export sales as CSV' }))).toEqual([
+    expect.stringMatching(`,${name},.+,${email},USD,500.00,25.00,475.00,$`),
+  ]);
+
+  await orderNames(server, seller, ['exported-order.com']);
+  await page.goto('/orders');
+  expect(await downloadRows(getButton(page, 'Export orders as CSV'))).toEqual([
+    expect.stringMatching(/,cart,exported-order\.com,register,1,12\.17,USD,\w+,paid$/),
+  ]);
 });

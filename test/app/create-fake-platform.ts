@@ -41,7 +41,11 @@ export function createFakePlatform(overrides = {}) {
       setBadgeCount: jest.fn(async () => {}),
       subscribeToResponses: jest.fn(() => () => {}),
     },
-    files: { pickFile: jest.fn(async () => null), saveFile: jest.fn(async () => {}) },
+    files: {
+      pickFile: jest.fn(async () => null),
+      pickFiles: jest.fn(async () => []),
+      saveFile: jest.fn(async () => {}),
+    },
     browser: {
       openUrl: jest.fn(async () => {}),
       openHostedPage: jest.fn(async () => {}),

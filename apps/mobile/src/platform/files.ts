@@ -1,15 +1,19 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import type { FileService } from './platform-services';
+import type { FileService, PickedFile } from './platform-services';
+
+async function pickDocuments(options: { multiple: boolean }): Promise<PickedFile[]> {
+  const { assets } = await getDocumentAsync(options);
+  return (assets ?? []).map(({ name, uri }) => {
+    const file = new File(uri);
+    return { name, byteCount: file.size, readBytes: () => file.bytes() };
+  });
+}
 
 export const files: FileService = {
-  async pickFile() {
-    const asset = (await getDocumentAsync()).assets?.[0];
-    if (!asset) return null;
-    const file = new File(asset.uri);
-    return { name: asset.name, byteCount: file.size, readBytes: () => file.bytes() };
-  },
+  pickFile: async () => (await pickDocuments({ multiple: false }))[0] ?? null,
+  pickFiles: () => pickDocuments({ multiple: true }),
 
   async saveFile({ name, mimeType, content }) {
     // On Android the receiving app reads the file after shareAsync resolves, so it is deleted by the next export.

@@ -1,18 +1,22 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import type { FileService } from './platform-services';
+import type { FileService, PickedFile } from './platform-services';
 
 const objectUrlLifetimeMs = 60_000;
 
-export const files: FileService = {
-  async pickFile() {
-    const file = (await getDocumentAsync({ base64: false })).assets?.[0]?.file;
-    if (!file) return null;
-    return {
+async function pickDocuments(options: { multiple: boolean }): Promise<PickedFile[]> {
+  const { assets } = await getDocumentAsync({ ...options, base64: false });
+  return (assets ?? [])
+    .flatMap(({ file }) => file ?? [])
+    .map((file) => ({
       name: file.name,
       byteCount: file.size,
       readBytes: async () => new Uint8Array(await file.arrayBuffer()),
-    };
-  },
+    }));
+}
+
+export const files: FileService = {
+  pickFile: async () => (await pickDocuments({ multiple: false }))[0] ?? null,
+  pickFiles: () => pickDocuments({ multiple: true }),
 
   async saveFile({ name, mimeType, content }) {
     const link = document.createElement('a');

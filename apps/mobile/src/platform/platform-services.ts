@@ -18,6 +18,7 @@ export interface PickedFile {
 export interface FileService {
   /** Resolves to null when the user cancels. */
   pickFile(): Promise<PickedFile | null>;
+  pickFiles(): Promise<PickedFile[]>;
   /** Downloads the file in a browser and opens the share sheet on a phone. */
   saveFile(file: {
     name: string;

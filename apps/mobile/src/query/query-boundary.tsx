@@ -7,6 +7,7 @@ import { EmptyState } from '@/ui/empty-state';
 import { Column } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { Skeleton } from '@/ui/skeleton';
+import { Text } from '@/ui/text';
 import { gutter } from '@/ui/tokens';
 import { useIsOffline } from './connectivity';
 
@@ -39,9 +40,19 @@ export function ErrorBanner({ query, inset }: ErrorBannerProps): ReactNode {
   );
 }
 
+const DEFAULT_OFFLINE_STATE = (
+  <EmptyState
+    icon={WifiOff}
+    title="Not saved on this device"
+    message="This will load when you are connected again."
+  />
+);
+
 interface QueryBoundaryProps<Data> extends ErrorBannerProps {
   query: QueryState & { data: Data | undefined };
   skeleton?: ReactNode;
+  /** Replaces the full-size offline state: one sentence, or what is known without the query. */
+  offlineState?: ReactNode;
   children: (data: Data) => ReactNode;
 }
 
@@ -50,18 +61,17 @@ export function QueryBoundary<Data>({
   query,
   inset,
   skeleton,
+  offlineState = DEFAULT_OFFLINE_STATE,
   children,
 }: QueryBoundaryProps<Data>): ReactNode {
   const isOffline = useIsOffline();
   function renderContent(): ReactNode {
     if (query.data !== undefined) return children(query.data);
     if (isOffline)
-      return (
-        <EmptyState
-          icon={WifiOff}
-          title="Not saved on this device"
-          message="This will load when you are connected again."
-        />
+      return typeof offlineState === 'string' ? (
+        <Text color="secondary">{offlineState}</Text>
+      ) : (
+        offlineState
       );
     return query.error ? null : (skeleton ?? <Skeleton />);
   }

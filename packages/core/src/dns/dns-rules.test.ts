@@ -1,6 +1,8 @@
+import { BUILT_IN_TEMPLATES } from './built-in-templates';
 import { dnsRecordSchema, replaceDnsRecordParamsSchema } from './dns-record-schema';
-import { BUILT_IN_TEMPLATES, createTemplateRecords, planTemplate } from './dns-templates';
+import { createTemplateRecords, planTemplate } from './dns-templates';
 import { dsRecordSchema } from './ds-record-schema';
+import { findServiceProvider } from './find-service-provider';
 import { getForwardingLocation } from './forwarding';
 import { forwardingUrlSchema } from './forwarding-schema';
 import { planZoneChange, planZoneRevert, selectRecords } from './plan-zone-change';
@@ -106,13 +108,38 @@ describe('planZoneChange', () => {
 
 describe('templates', () => {
   test.each(BUILT_IN_TEMPLATES)('$name is valid and idempotent', (template) => {
-    const plan = planTemplate({ origin, records: [] }, template, 'tenant.example');
+    const parameter = template.parameter?.placeholder;
+    const plan = planTemplate({ origin, records: [] }, template, parameter);
     expect(plan.added).toHaveLength(template.records.length);
-    expect(planTemplate({ origin, records: plan.added }, template, 'tenant.example')).toEqual({
+    expect(planTemplate({ origin, records: plan.added }, template, parameter)).toEqual({
       ok: true,
       removed: [],
       added: [],
     });
+  });
+
+  test.each(BUILT_IN_TEMPLATES.filter((template) => template.targetSuffixes))(
+    '$name is recognized as the provider of only its own service',
+    (template) => {
+      const { added } = planTemplate(
+        { origin, records: [] },
+        template,
+        template.parameter?.placeholder,
+      );
+      const otherService = template.service === 'mail' ? 'website' : 'mail';
+      expect(findServiceProvider(added, template.service)).toBe(template.name);
+      expect(findServiceProvider(added, otherService)).toBeUndefined();
+    },
+  );
+
+  test.each([
+    ['mail', createRecord('MX', '@', 'mx.notgoogle.com', 10), 'mx.notgoogle.com'],
+    ['mail', createRecord('MX', '@', '.', 0), undefined],
+    ['mail', createRecord('MX', 'news', 'smtp.google.com', 1), undefined],
+    ['website', createRecord('A', '@', '192.0.2.1'), '192.0.2.1'],
+    ['website', createRecord('CNAME', 'shop', 'shops.myshopify.com'), undefined],
+  ])('the %s provider of %j is %s', (service, record, expected) => {
+    expect(findServiceProvider([record], service)).toBe(expected);
   });
 
   test('a mail template replaces MX and SPF and keeps other records', () => {

@@ -15,6 +15,8 @@ interface ActionStepProps {
   onSelect: (action: BulkAction) => void;
   onEditSelection: () => void;
   onBack: () => void;
+  /** Sections after those of the bulk actions. */
+  children: ReactNode;
 }
 
 export function ActionStep({
@@ -22,6 +24,7 @@ export function ActionStep({
   onSelect,
   onEditSelection,
   onBack,
+  children,
 }: ActionStepProps): ReactNode {
   return (
     <Screen title="Choose an action" onBack={onBack} actions={<StepLabel stepNumber={2} />}>
@@ -44,6 +47,7 @@ export function ActionStep({
           </Card>
         </Section>
       ))}
+      {children}
     </Screen>
   );
 }

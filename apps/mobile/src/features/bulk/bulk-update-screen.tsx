@@ -10,6 +10,7 @@ import { findBulkAction } from './bulk-actions';
 import { useBulkUpdateRequest } from './open-bulk-update';
 import { createPlan, type Plan } from './review/plan-queries';
 import { ReviewStep } from './review/review-step';
+import { SelectionActionsSection } from './selection-actions-section';
 import { createSelectionDraft, useResolvedSelection } from './selection/selection-draft';
 import { SelectionStep } from './selection/selection-step';
 
@@ -51,6 +52,7 @@ export function BulkUpdateScreen(): ReactNode {
     if (isSelecting || isSelectionInvalid) {
       return (
         <SelectionStep
+          title={action?.title ?? 'Bulk update'}
           draft={draft}
           list={list}
           domainCount={domainCount}
@@ -74,7 +76,15 @@ export function BulkUpdateScreen(): ReactNode {
           }}
           onEditSelection={() => setIsSelecting(true)}
           onBack={() => (hasEditedSelection ? setIsSelecting(true) : navigateBack('/domains'))}
-        />
+        >
+          {domainCount !== undefined && (
+            <SelectionActionsSection
+              selection={selection}
+              domainCount={domainCount}
+              onUntracked={() => setIsSelecting(true)}
+            />
+          )}
+        </ActionStep>
       );
     }
 

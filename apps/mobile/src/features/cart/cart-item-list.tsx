@@ -6,6 +6,7 @@ import { Card } from '@/ui/card';
 import { Column } from '@/ui/layout';
 import { SearchField } from '@/ui/search-field';
 import { Text } from '@/ui/text';
+import { AllItemsControls } from './all-items-controls';
 import { CartItemRow } from './cart-item-row';
 import type { Cart } from './cart-queries';
 
@@ -26,6 +27,7 @@ export function CartItemList({ cart: { items, currency } }: { cart: Cart }): Rea
 
   return (
     <Column gap={8}>
+      <AllItemsControls items={items} />
       {(items.length > PAGE_SIZE || filterText !== '') && (
         <SearchField
           label="Find a name in the cart"

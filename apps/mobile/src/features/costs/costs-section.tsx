@@ -6,7 +6,6 @@ import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { api } from '@/api/client';
 import { formatAmounts, formatUtcDay } from '@/features/insights/format-figures';
-import { useIsOffline } from '@/query/connectivity';
 import { QueryBoundary } from '@/query/query-boundary';
 import { Button } from '@/ui/button';
 import { KeyValueRow } from '@/ui/key-value-row';
@@ -18,7 +17,6 @@ import { CostsSheet, type DomainCosts } from './costs-sheet';
 export function CostsSection({ row }: { row: Pick<DomainRow, 'name' | 'registrar'> }): ReactNode {
   const { name } = row;
   const [isEditing, setIsEditing] = useState(false);
-  const isOffline = useIsOffline();
   const query = useQuery({
     queryKey: ['domains', 'costs', name],
     queryFn: ({ signal }) =>
@@ -39,13 +37,13 @@ export function CostsSection({ row }: { row: Pick<DomainRow, 'name' | 'registrar
         />
       }
     >
-      {isOffline && !query.data ? (
-        <Text color="secondary">Costs load when you are connected again.</Text>
-      ) : (
-        <QueryBoundary query={query} skeleton={<Skeleton rowCount={2} />}>
-          {(costs) => <CostRows costs={costs} />}
-        </QueryBoundary>
-      )}
+      <QueryBoundary
+        query={query}
+        skeleton={<Skeleton rowCount={2} />}
+        offlineState="Costs load when you are connected again."
+      >
+        {(costs) => <CostRows costs={costs} />}
+      </QueryBoundary>
       {isEditing && query.data && (
         <CostsSheet
           name={name}

@@ -1,12 +1,12 @@
-import { CURRENCIES, DEFAULT_CURRENCY } from '@domain-manager/core/money/currency';
+import { DEFAULT_CURRENCY } from '@domain-manager/core/money/currency';
 import { costChangesSchema, type CostChanges } from '@domain-manager/core/reports/cost-schema';
 import type { ReactNode } from 'react';
 import type { ApiResponse } from '@/api/api-response';
 import { api } from '@/api/client';
 import { useApiMutation } from '@/query/use-api-mutation';
-import { FormMoneyField, FormSelect, FormTextField } from '@/ui/form/form-fields';
 import { FormSheet } from '@/ui/form/form-sheet';
 import { useSchemaForm } from '@/ui/form/use-schema-form';
+import { CostFields } from './cost-fields';
 
 export type DomainCosts = ApiResponse<'get', '/v1/domains/{name}/costs'>;
 
@@ -38,44 +38,9 @@ export function CostsSheet({ name, costs, isExternal, onClose }: CostsSheetProps
     toInput: (values) => ({ ...values, acquiredOn: values.acquiredOn.trim() || null }),
     onSubmit: (body) => saveCosts.mutateAsync(body),
   });
-  const currency = form.values.acquisitionCurrency;
   return (
     <FormSheet form={form} title="Edit costs" onClose={onClose}>
-      <FormMoneyField
-        form={form}
-        name="acquisitionPriceMinor"
-        label="Purchase price"
-        currency={currency}
-      />
-      <FormSelect
-        form={form}
-        name="acquisitionCurrency"
-        label="Currency"
-        options={CURRENCIES.map((code) => ({ value: code, label: code }))}
-      />
-      <FormTextField
-        form={form}
-        name="acquiredOn"
-        label="Purchase date"
-        placeholder="YYYY-MM-DD"
-        keyboardType="numbers-and-punctuation"
-      />
-      <FormMoneyField
-        form={form}
-        name="externalRenewalsMinor"
-        label="Renewals paid elsewhere"
-        hint="The total so far. We add the renewals that you pay here."
-        currency={currency}
-      />
-      {isExternal && (
-        <FormMoneyField
-          form={form}
-          name="renewalPriceMinor"
-          label="Renewal price per year"
-          hint="What your registrar charges. Leave it empty to estimate with our price."
-          currency={DEFAULT_CURRENCY}
-        />
-      )}
+      <CostFields form={form} showsRenewalPrice={isExternal} />
     </FormSheet>
   );
 }

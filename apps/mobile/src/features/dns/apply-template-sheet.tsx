@@ -1,6 +1,10 @@
+import {
+  BUILT_IN_TEMPLATES,
+  type DomainService,
+} from '@domain-manager/core/dns/built-in-templates';
 import { formatRecordCount } from '@domain-manager/core/dns/describe-records';
 import { applyTemplateParamsSchema } from '@domain-manager/core/dns/dns-template-schema';
-import { BUILT_IN_TEMPLATES, planTemplate } from '@domain-manager/core/dns/dns-templates';
+import { planTemplate } from '@domain-manager/core/dns/dns-templates';
 import { useState, type ReactNode } from 'react';
 import { api } from '@/api/client';
 import { useApiMutation } from '@/query/use-api-mutation';
@@ -8,6 +12,7 @@ import { Button } from '@/ui/button';
 import { ConfirmDialog } from '@/ui/confirm-dialog';
 import { FormSheet } from '@/ui/form/form-sheet';
 import { useSchemaForm } from '@/ui/form/use-schema-form';
+import { Notice } from '@/ui/notice';
 import {
   DOMAIN_QUERY_KEYS,
   TEMPLATES_QUERY_KEY,
@@ -17,13 +22,28 @@ import {
 import { ZonePlanPreview } from './record-preview';
 import { TemplateFields } from './template-fields';
 
+const SHEET_LABELS = {
+  any: { title: 'Use a template', submit: 'Apply template', success: 'Template applied' },
+  website: { title: 'Connect a website', submit: 'Connect website', success: 'Website connected' },
+  mail: { title: 'Connect e-mail', submit: 'Connect e-mail', success: 'E-mail settings saved' },
+};
+
+interface ApplyTemplateSheetProps {
+  zone: DomainZone;
+  /** Offers only the built-in templates that set up this service. */
+  service?: DomainService;
+  /** Shown below the templates until one is chosen. */
+  alternatives?: ReactNode;
+  onClose: () => void;
+}
+
 export function ApplyTemplateSheet({
   zone,
+  service,
+  alternatives,
   onClose,
-}: {
-  zone: DomainZone;
-  onClose: () => void;
-}): ReactNode {
+}: ApplyTemplateSheetProps): ReactNode {
+  const labels = SHEET_LABELS[service ?? 'any'];
   const [isDeleting, setIsDeleting] = useState(false);
   const { templates } = useDnsTemplates();
   const applyTemplate = useApiMutation({
@@ -33,7 +53,7 @@ export function ApplyTemplateSheet({
         body,
       }),
     invalidates: DOMAIN_QUERY_KEYS,
-    successMessage: 'Template applied',
+    successMessage: labels.success,
     onSuccess: onClose,
   });
   const form = useSchemaForm({
@@ -54,12 +74,15 @@ export function ApplyTemplateSheet({
   const { templateId, parameter } = form.values;
   const template = templates.find(({ id }) => id === templateId);
   const isComplete = template && (!template.parameter || parameter.trim() !== '');
+  const plan = isComplete ? planTemplate(zone, template, parameter) : undefined;
+  // With `service`, records are shown only when existing ones are affected.
+  const hidesRecords = service && plan?.ok && plan.removed.length === 0;
   return (
     <FormSheet
       // A choice alone is not worth a question on closing; typed text is.
       form={{ ...form, isDirty: parameter !== '' }}
-      title="Use a template"
-      submitLabel="Apply template"
+      title={labels.title}
+      submitLabel={labels.submit}
       onClose={onClose}
       footer={
         template &&
@@ -73,8 +96,14 @@ export function ApplyTemplateSheet({
         )
       }
     >
-      <TemplateFields form={form} />
-      {isComplete && <ZonePlanPreview plan={planTemplate(zone, template, parameter)} />}
+      <TemplateFields form={form} service={service} />
+      {!template && alternatives}
+      {service && template?.targetSuffixes && (
+        <Notice
+          message={`Also add this name in your ${template.name} account. It can take an hour to start working.`}
+        />
+      )}
+      {plan && !hidesRecords && <ZonePlanPreview plan={plan} />}
       {template && isDeleting && (
         <ConfirmDialog
           title={`Delete ${template.name}?`}

@@ -1,4 +1,4 @@
-import { BUILT_IN_TEMPLATES, type DnsTemplate } from '@domain-manager/core/dns/dns-templates';
+import { BUILT_IN_TEMPLATES, type DnsTemplate } from '@domain-manager/core/dns/built-in-templates';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { ApiResponse } from '@/api/api-response';
 import { api } from '@/api/client';
@@ -29,4 +29,15 @@ export function useDnsTemplates(): {
       (await api.get('/v1/dns-templates', { params: { query: { limit: 1000 } }, signal })).items,
   });
   return { templates: [...BUILT_IN_TEMPLATES, ...(query.data ?? [])], query };
+}
+
+export function fetchZonePreview(
+  origin: string,
+  body: Uint8Array,
+): Promise<ApiResponse<'post', '/v1/imports/preview'>> {
+  return api.post('/v1/imports/preview', {
+    params: { query: { kind: 'zone', origin } },
+    headers: { 'Content-Type': 'application/octet-stream' },
+    body,
+  });
 }

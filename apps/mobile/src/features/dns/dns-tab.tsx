@@ -8,6 +8,7 @@ import LayoutTemplate from 'lucide-react-native/icons/layout-template';
 import Mail from 'lucide-react-native/icons/mail';
 import Network from 'lucide-react-native/icons/network';
 import Plus from 'lucide-react-native/icons/plus';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState, type ReactNode } from 'react';
 import { api } from '@/api/client';
 import { usePlatform } from '@/platform/platform-context';
@@ -170,7 +171,17 @@ function ZoneEditor({ zone }: { zone: DomainZone }): ReactNode {
 export function DnsTab({ domain }: { domain: { name: string } }): ReactNode {
   const query = useZoneQuery(domain.name);
   return (
-    <QueryBoundary query={query} inset>
+    <QueryBoundary
+      query={query}
+      inset
+      offlineState={
+        <EmptyState
+          icon={WifiOff}
+          title="DNS records need a connection"
+          message="Once you open this name online, its records stay on this device."
+        />
+      }
+    >
       {(zone) => <ZoneEditor key={zone.origin} zone={zone} />}
     </QueryBoundary>
   );

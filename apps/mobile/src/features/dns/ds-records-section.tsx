@@ -18,6 +18,7 @@ export function DsRecordsSection({ domain: { name } }: { domain: { name: string 
       api.get('/v1/domains/{name}/ds-records', { params: { path: { name } }, signal }),
     meta: { persist: true },
   });
+  if (query.data?.unavailableReason && query.data.records.length === 0) return null;
   return (
     <Section
       title="DNSSEC"
@@ -32,14 +33,17 @@ export function DsRecordsSection({ domain: { name } }: { domain: { name: string 
         )
       }
     >
-      <QueryBoundary query={query} skeleton={<Skeleton rowCount={1} />}>
-        {({ records, unavailableReason }) => (
+      <QueryBoundary
+        query={query}
+        skeleton={<Skeleton rowCount={1} />}
+        offlineState="DS records load when you are connected again."
+      >
+        {({ records }) => (
           <>
             <Text variant="base" color="secondary">
               {records.length > 0
                 ? 'On. Delete the DS records before you move to another DNS provider.'
-                : (unavailableReason ??
-                  'Off. If your DNS provider gives you a DS record, add it here to protect the name against forged answers.')}
+                : 'Off. If your DNS provider gives you a DS record, add it here to protect the name against forged answers.'}
             </Text>
             {records.length > 0 && (
               <Card divided>

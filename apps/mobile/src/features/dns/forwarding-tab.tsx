@@ -1,7 +1,9 @@
 import { isAddressRecord } from '@domain-manager/core/dns/dns-record';
 import { MANAGED_RECORD_HINTS } from '@domain-manager/core/dns/find-record-conflict';
+import { FORWARDING_TYPE_LABELS } from '@domain-manager/core/dns/forwarding';
 import { forwardingParamsSchema } from '@domain-manager/core/dns/forwarding-schema';
 import { selectReplacedWebRecords } from '@domain-manager/core/dns/web-records';
+import type { DomainRow } from '@domain-manager/core/domains/domain-row';
 import type { ReactNode } from 'react';
 import type { z } from 'zod';
 import { api } from '@/api/client';
@@ -11,6 +13,7 @@ import { Button } from '@/ui/button';
 import { FormError, SubmitButton } from '@/ui/form/form-fields';
 import { useSchemaForm } from '@/ui/form/use-schema-form';
 import { FormScrollView } from '@/ui/form-scroll-view';
+import { KeyValueRow } from '@/ui/key-value-row';
 import { Column } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
@@ -77,12 +80,29 @@ function ForwardingForm({ zone }: { zone: DomainZone }): ReactNode {
   );
 }
 
-export function ForwardingTab({ domain }: { domain: { name: string } }): ReactNode {
+/** The part of the forwarding settings that the replica's row holds. */
+function StoredForwarding({
+  domain: { forwardingUrl, forwardingType },
+}: {
+  domain: DomainRow;
+}): ReactNode {
+  if (forwardingUrl === null) return <KeyValueRow label="Forwarding" value="Off" />;
+  return (
+    <>
+      <KeyValueRow label="Forward to" value={forwardingUrl} />
+      {forwardingType && (
+        <KeyValueRow label="Type" value={FORWARDING_TYPE_LABELS[forwardingType]} />
+      )}
+    </>
+  );
+}
+
+export function ForwardingTab({ domain }: { domain: DomainRow }): ReactNode {
   const query = useZoneQuery(domain.name);
   return (
     <FormScrollView>
       <Column padding={16} gap={16}>
-        <QueryBoundary query={query}>
+        <QueryBoundary query={query} offlineState={<StoredForwarding domain={domain} />}>
           {(zone) => (
             <>
               <ZoneNotice

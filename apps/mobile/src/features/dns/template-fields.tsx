@@ -1,3 +1,4 @@
+import type { DomainService } from '@domain-manager/core/dns/built-in-templates';
 import { formatRecordCount } from '@domain-manager/core/dns/describe-records';
 import type { ReactNode } from 'react';
 import { ErrorBanner } from '@/query/query-boundary';
@@ -6,24 +7,38 @@ import type { SchemaForm } from '@/ui/form/use-schema-form';
 import { useDnsTemplates } from './dns-queries';
 import { VERBATIM_INPUT } from './record-fields';
 
+const CHOICE_LABELS: Record<DomainService, string> = {
+  website: 'Where is your website?',
+  mail: 'Who provides your mailbox?',
+};
+
 export function TemplateFields({
   form,
+  service,
 }: {
   form: SchemaForm<{ templateId: string; parameter: string }>;
+  service?: DomainService;
 }): ReactNode {
   const { templates, query } = useDnsTemplates();
   const selectedTemplate = templates.find(({ id }) => id === form.values.templateId);
-  const options = templates.map(({ id, name, description, records }) => ({
-    value: id,
-    label: name,
-    description: description ?? `Your template with ${formatRecordCount(records.length)}.`,
-  }));
+  const options = templates
+    .filter((template) => !service || template.service === service)
+    .map(({ id, name, description, records }) => ({
+      value: id,
+      label: name,
+      description: description ?? `Your template with ${formatRecordCount(records.length)}.`,
+    }));
   // The list collapses after a choice, which leaves room for the preview.
   const TemplateChoice = selectedTemplate ? FormSelect : FormRadioList;
   return (
     <>
       <ErrorBanner query={query} />
-      <TemplateChoice form={form} name="templateId" label="Template" options={options} />
+      <TemplateChoice
+        form={form}
+        name="templateId"
+        label={service ? CHOICE_LABELS[service] : 'Template'}
+        options={options}
+      />
       {selectedTemplate?.parameter && (
         <FormTextField
           form={form}

@@ -8,7 +8,6 @@ import { getImportedRecords } from '@domain-manager/core/dns/zone-file/zone-prev
 import { MAX_UPLOAD_BYTE_COUNT } from '@domain-manager/core/text/upload-limits';
 import FileUp from 'lucide-react-native/icons/file-up';
 import { useState, type ReactNode } from 'react';
-import { api } from '@/api/client';
 import { usePlatform } from '@/platform/platform-context';
 import { useApiMutation } from '@/query/use-api-mutation';
 import { Button } from '@/ui/button';
@@ -17,7 +16,7 @@ import { Notice } from '@/ui/notice';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import { TextField } from '@/ui/text-field';
-import { DOMAIN_QUERY_KEYS } from './dns-queries';
+import { DOMAIN_QUERY_KEYS, fetchZonePreview } from './dns-queries';
 import { VERBATIM_INPUT } from './record-fields';
 import { ZonePlanPreview } from './record-preview';
 import { ZoneImportReview } from './zone-import-review';
@@ -40,12 +39,7 @@ export function ZoneImportSheet({
   const [zoneText, setZoneText] = useState('');
   const [replacesExisting, setReplacesExisting] = useState(false);
   const previewZone = useApiMutation({
-    mutationFn: (body: Uint8Array) =>
-      api.post('/v1/imports/preview', {
-        params: { query: { kind: 'zone', origin } },
-        headers: { 'Content-Type': 'application/octet-stream' },
-        body,
-      }),
+    mutationFn: (body: Uint8Array) => fetchZonePreview(origin, body),
   });
   const importZone = useApiMutation({
     mutationFn: ({ records, replacesExisting }: ZoneImport) => onImport(records, replacesExisting),

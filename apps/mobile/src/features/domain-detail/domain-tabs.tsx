@@ -44,11 +44,7 @@ export function DomainTabs({ detail, tab, onChangeTab }: DomainTabsProps): React
         {(row) => (
           <Fragment key={row.name}>
             {tab === 'overview' && (
-              <OverviewTab
-                row={row}
-                domain={query.data}
-                onOpenSaleTab={() => onChangeTab('sale')}
-              />
+              <OverviewTab row={row} domain={query.data} onOpenTab={onChangeTab} />
             )}
             {tab === 'nameservers' && <NameserversTab row={row} domain={query.data} />}
             {tab === 'dns' && <DnsTab domain={row} />}

@@ -1,7 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import type { ApiResponse } from '@/api/api-response';
 import { api } from '@/api/client';
-import { useIsOffline } from '@/query/connectivity';
 import { ErrorBanner, QueryBoundary } from '@/query/query-boundary';
 import { usePagedQuery } from '@/query/use-paged-query';
 import { Button } from '@/ui/button';
@@ -16,9 +15,14 @@ const RECENT_ENTRY_COUNT = 3;
 
 type HistoryEntry = ApiResponse<'get', '/v1/domains/{name}/history'>['items'][number];
 
+const ACTOR_LABELS: Record<HistoryEntry['actor'], string> = {
+  user: 'You',
+  api_token: 'API token',
+  system: 'Automatic',
+};
+
 export function HistorySection({ name }: { name: string }): ReactNode {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const isOffline = useIsOffline();
   const query = usePagedQuery({
     queryKey: ['domains', 'history', name],
     fetchPage: (cursor, signal) =>
@@ -38,21 +42,21 @@ export function HistorySection({ name }: { name: string }): ReactNode {
         )
       }
     >
-      {isOffline && !query.data ? (
-        <Text color="secondary">History loads when you are connected again.</Text>
-      ) : (
-        <QueryBoundary query={query} skeleton={<Skeleton rowCount={2} />}>
-          {() =>
-            entries.length === 0 ? (
-              <Text color="secondary">Changes to this name will appear here.</Text>
-            ) : (
-              entries
-                .slice(0, RECENT_ENTRY_COUNT)
-                .map((entry) => <HistoryRow key={entry.id} entry={entry} lineCount={2} />)
-            )
-          }
-        </QueryBoundary>
-      )}
+      <QueryBoundary
+        query={query}
+        skeleton={<Skeleton rowCount={2} />}
+        offlineState="History loads when you are connected again."
+      >
+        {() =>
+          entries.length === 0 ? (
+            <Text color="secondary">Changes to this name will appear here.</Text>
+          ) : (
+            entries
+              .slice(0, RECENT_ENTRY_COUNT)
+              .map((entry) => <HistoryRow key={entry.id} entry={entry} lineCount={2} />)
+          )
+        }
+      </QueryBoundary>
       <Sheet visible={isSheetOpen} title="History" onClose={() => setIsSheetOpen(false)}>
         {entries.map((entry) => (
           <HistoryRow key={entry.id} entry={entry} />
@@ -81,7 +85,7 @@ function HistoryRow({ entry, lineCount }: { entry: HistoryEntry; lineCount?: num
           variant="caption"
           color="secondary"
           align="right"
-        >{`${entry.actor} · ${formatDateTime(entry.createdAt)}`}</Text>
+        >{`${ACTOR_LABELS[entry.actor]} · ${formatDateTime(entry.createdAt)}`}</Text>
       </Row>
       {change !== '' && (
         <Text variant="base" color="secondary" numberOfLines={lineCount} selectable>

@@ -8,6 +8,7 @@ import {
 } from '@/features/collections/collection-queries';
 import { CollectionSheet } from '@/features/collections/collection-sheet';
 import { useUpdateDomain, type Domain } from '@/features/domains/domain-queries';
+import { useIsOffline } from '@/query/connectivity';
 import { Button } from '@/ui/button';
 import { FormTextField } from '@/ui/form/form-fields';
 import { FormSheet } from '@/ui/form/form-sheet';
@@ -22,19 +23,24 @@ const CREATE_OPTION = 'create';
 
 export function OrganiseSection({ row, domain }: DomainViewProps): ReactNode {
   const [isEditingNotes, setIsEditingNotes] = useState(false);
+  const isOffline = useIsOffline();
   return (
     <Section title="Organise" gap={0}>
       {COLLECTION_KINDS.map((kind) => (
         <CollectionRow key={kind} kind={kind} row={row} />
       ))}
       <KeyValueRow label="Notes">
-        <Button
-          variant="link"
-          label={domain?.notes ? 'Edit notes' : 'Add notes'}
-          requiresNetwork
-          disabled={!domain}
-          onPress={() => setIsEditingNotes(true)}
-        />
+        {isOffline && !domain ? (
+          <Text color="secondary">Not saved on this device</Text>
+        ) : (
+          <Button
+            variant="link"
+            label={domain?.notes ? 'Edit notes' : 'Add notes'}
+            requiresNetwork
+            disabled={!domain}
+            onPress={() => setIsEditingNotes(true)}
+          />
+        )}
       </KeyValueRow>
       {domain?.notes ? <Text selectable>{domain.notes}</Text> : null}
       {domain && isEditingNotes && (

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { AuthCodeRow } from '@/features/auth-codes/auth-code-row';
 import { CostsSection } from '@/features/costs/costs-section';
+import { ServicesSection } from '@/features/dns/services-section';
 import { TrackingSection } from '@/features/external-domains/tracking-section';
 import { SaleSummarySection } from '@/features/listings/sale-summary-section';
 import { isRegisteredHere } from '@/features/renewals/renewal-queries';
@@ -20,8 +21,8 @@ import type { DomainViewProps } from './use-domain-detail';
 export function OverviewTab({
   row,
   domain,
-  onOpenSaleTab,
-}: DomainViewProps & { onOpenSaleTab: () => void }): ReactNode {
+  onOpenTab,
+}: DomainViewProps & { onOpenTab: (tab: 'dns' | 'forwarding' | 'sale') => void }): ReactNode {
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
       <DomainNotice row={row} domain={domain} />
@@ -29,20 +30,16 @@ export function OverviewTab({
         <>
           <RegistrationSection row={row} domain={domain} />
           <Divider />
-          {row.registrar !== null && (
-            <>
-              <TrackingSection name={row.name} />
-              <Divider />
-            </>
+          {row.registrar === null ? (
+            <ServicesSection row={row} onOpenTab={onOpenTab} />
+          ) : (
+            <TrackingSection name={row.name} />
           )}
+          <Divider />
           <Section title="Security" gap={0}>
             <SettingSwitchRow row={row} domain={domain} field="locked" />
             {isRegisteredHere(row) && <AuthCodeRow domain={row} />}
           </Section>
-          <Divider />
-          <OrganiseSection row={row} domain={domain} />
-          <Divider />
-          <SaleSummarySection domain={row} onOpenSaleTab={onOpenSaleTab} />
           <Divider />
           {domain && isRegisteredHere(row) && (
             <>
@@ -50,6 +47,10 @@ export function OverviewTab({
               <Divider />
             </>
           )}
+          <OrganiseSection row={row} domain={domain} />
+          <Divider />
+          <SaleSummarySection domain={row} onOpenSaleTab={() => onOpenTab('sale')} />
+          <Divider />
         </>
       )}
       <CostsSection row={row} />

@@ -10,12 +10,14 @@ const SETTINGS = {
     label: 'Auto-renew',
     onLabel: 'On',
     offLabel: 'Off',
+    onHint: null,
     offHint: 'You will lose this name unless you renew it yourself.',
   },
   locked: {
     label: 'Registrar lock',
     onLabel: 'Locked',
     offLabel: 'Unlocked',
+    onHint: 'Stops anyone moving this name to another company.',
     offHint: 'Anyone with the auth code can move this name to another registrar.',
   },
 };
@@ -25,11 +27,11 @@ export function SettingSwitchRow({
   domain,
   field,
 }: DomainViewProps & { field: keyof typeof SETTINGS }): ReactNode {
-  const { label, onLabel, offLabel, offHint } = SETTINGS[field];
+  const { label, onLabel, offLabel, onHint, offHint } = SETTINGS[field];
   const updateDomain = useUpdateDomain(row.name);
   const value = (updateDomain.isPending ? updateDomain.variables[field] : undefined) ?? row[field];
   const restriction = domain?.restrictions[field];
-  const hint = restriction ?? (value ? null : offHint);
+  const hint = restriction ?? (value ? onHint : offHint);
   return (
     <>
       <KeyValueRow label={label} value={value ? onLabel : offLabel}>

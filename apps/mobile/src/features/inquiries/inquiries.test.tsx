@@ -46,6 +46,7 @@ test('lists inquiries with their unread state, and filters by status', async () 
     api: {
       'GET /v1/inquiries': ({ query }) => ({
         items: query.status ? [] : [{ ...thread, unread: true }],
+        totalCount: query.status ? 0 : 1,
         nextCursor: null,
       }),
     },

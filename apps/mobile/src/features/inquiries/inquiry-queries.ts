@@ -16,14 +16,22 @@ export type InquiryThread = ApiResponse<'get', '/v1/inquiries/{id}'>;
 
 const PREFETCHED_THREAD_COUNT = 20;
 
-export function useInquiriesQuery(filter: {
+interface InquiryFilter {
   status?: InquiryStatus;
   name?: string;
-}): PagedQuery<InquirySummary> {
+}
+
+export function fetchInquiries(
+  query: InquiryFilter & { cursor?: string; limit?: number },
+  signal?: AbortSignal,
+): Promise<ApiResponse<'get', '/v1/inquiries'>> {
+  return api.get('/v1/inquiries', { params: { query }, signal });
+}
+
+export function useInquiriesQuery(filter: InquiryFilter): PagedQuery<InquirySummary> {
   return usePagedQuery({
     queryKey: ['inquiries', 'list', filter],
-    fetchPage: (cursor, signal) =>
-      api.get('/v1/inquiries', { params: { query: { ...filter, cursor } }, signal }),
+    fetchPage: (cursor, signal) => fetchInquiries({ ...filter, cursor }, signal),
     meta: { persist: true },
   });
 }

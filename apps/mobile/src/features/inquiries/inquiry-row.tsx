@@ -1,7 +1,6 @@
 import { INQUIRY_STATUS_LABELS } from '@domain-manager/core/inquiries/inquiry-status';
 import { formatAskingPrice } from '@domain-manager/core/listings/listing';
 import { toDisplayName } from '@domain-manager/core/names/display-name';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { DomainName } from '@/ui/domain-name';
@@ -14,14 +13,20 @@ import { Touchable } from '@/ui/touchable';
 import type { InquirySummary } from './inquiry-queries';
 import { InquiryStatusBadge } from './inquiry-status-badge';
 
-export function InquiryRow({ inquiry }: { inquiry: InquirySummary }): ReactNode {
+export function InquiryRow({
+  inquiry,
+  onPress,
+}: {
+  inquiry: InquirySummary;
+  onPress: () => void;
+}): ReactNode {
   const styles = useStyles();
-  const { id, name, status, unread, buyerEmail, preview, updatedAt } = inquiry;
+  const { name, status, unread, buyerEmail, preview, updatedAt } = inquiry;
   const offer = formatAskingPrice(inquiry.offerMinor, inquiry.currency);
   return (
     <Touchable
       aria-label={`${unread ? 'Unread, ' : ''}${toDisplayName(name)}, ${offer} from ${buyerEmail}, ${INQUIRY_STATUS_LABELS[status]}`}
-      onPress={() => router.push(`/inquiries/${id}`)}
+      onPress={onPress}
       style={styles.row}
     >
       <Row>

@@ -3,7 +3,7 @@ import type { ComponentProps, ReactNode } from 'react';
 import { StatTiles } from '@/ui/stat-tiles';
 import { calculateNet, calculateSpend } from './cash-flow';
 import { openPeriodList, useOpenDomainList } from './figure-links';
-import { formatProfit, formatTotal, getProfitColor } from './format-figures';
+import { formatMonth, formatProfit, formatTotal, getProfitColor } from './format-figures';
 import type { Figure, YearReport } from './insight-queries';
 
 interface SummaryTilesProps {
@@ -27,7 +27,7 @@ export function SummaryTiles({
   const openDomainList = useOpenDomainList();
   const tiles: ComponentProps<typeof StatTiles>['tiles'][number][] = [
     {
-      label: 'Renewals, next 12 months',
+      label: `Renewals to ${formatMonth(String(renewals.filter.expiresBefore).slice(0, 7))}`,
       value: formatTotal(renewals.renewalMinor),
       detail: describeAverage(renewals.domainCount, renewals.renewalMinor),
       onPress: () => openDomainList(renewals),

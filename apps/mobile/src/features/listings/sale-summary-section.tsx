@@ -1,16 +1,31 @@
+import type { DomainRow } from '@domain-manager/core/domains/domain-row';
 import { formatAskingPrice, SALE_METHOD_LABELS } from '@domain-manager/core/listings/listing';
+import { formatCount } from '@domain-manager/core/text/format-count';
 import type { ReactNode } from 'react';
+import { describePrice } from '@/features/domains/describe-domain';
 import { QueryBoundary } from '@/query/query-boundary';
 import { Button } from '@/ui/button';
-import { formatCount } from '@/ui/format-count';
 import { KeyValueRow } from '@/ui/key-value-row';
 import { Section } from '@/ui/section';
 import { Skeleton } from '@/ui/skeleton';
 import { useDomainSaleQuery } from './listing-queries';
 
-function ListingSummary({ name }: { name: string }): ReactNode {
+/** The part of a listing that the replica's row holds. */
+export function AskingPriceRow({ domain }: { domain: DomainRow }): ReactNode {
+  return domain.forSale ? (
+    <KeyValueRow label="For sale" value={describePrice(domain) ?? undefined} />
+  ) : (
+    <KeyValueRow label="Listing" value="Not for sale" />
+  );
+}
+
+function ListingSummary({ domain }: { domain: DomainRow }): ReactNode {
   return (
-    <QueryBoundary query={useDomainSaleQuery(name)} skeleton={<Skeleton rowCount={1} />}>
+    <QueryBoundary
+      query={useDomainSaleQuery(domain.name)}
+      offlineState={<AskingPriceRow domain={domain} />}
+      skeleton={<Skeleton rowCount={1} />}
+    >
       {({ listing }) =>
         listing && (
           <>
@@ -34,7 +49,7 @@ function ListingSummary({ name }: { name: string }): ReactNode {
 }
 
 interface SaleSummarySectionProps {
-  domain: { name: string; forSale: boolean };
+  domain: DomainRow;
   onOpenSaleTab: () => void;
 }
 
@@ -51,11 +66,7 @@ export function SaleSummarySection({ domain, onOpenSaleTab }: SaleSummarySection
         />
       }
     >
-      {domain.forSale ? (
-        <ListingSummary name={domain.name} />
-      ) : (
-        <KeyValueRow label="Listing" value="Not for sale" />
-      )}
+      {domain.forSale ? <ListingSummary domain={domain} /> : <AskingPriceRow domain={domain} />}
     </Section>
   );
 }

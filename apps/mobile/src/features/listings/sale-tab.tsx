@@ -1,6 +1,8 @@
+import type { DomainRow } from '@domain-manager/core/domains/domain-row';
 import { formatAskingPrice, SALE_METHOD_LABELS } from '@domain-manager/core/listings/listing';
 import { toDisplayName } from '@domain-manager/core/names/display-name';
 import { calculateFirstInstallment } from '@domain-manager/core/sales/lease-schedule';
+import { formatCount } from '@domain-manager/core/text/format-count';
 import { router } from 'expo-router';
 import Copy from 'lucide-react-native/icons/copy';
 import ExternalLink from 'lucide-react-native/icons/external-link';
@@ -9,13 +11,13 @@ import { useState, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { api } from '@/api/client';
 import { VerifyOwnershipSheet } from '@/features/external-domains/verify-ownership-sheet';
+import { VerifyEmailNotice } from '@/features/security/verify-email-notice';
 import { usePlatform } from '@/platform/platform-context';
 import { QueryBoundary } from '@/query/query-boundary';
 import { useApiMutation } from '@/query/use-api-mutation';
 import { Button } from '@/ui/button';
 import { ConfirmDialog } from '@/ui/confirm-dialog';
 import { EmptyState } from '@/ui/empty-state';
-import { formatCount } from '@/ui/format-count';
 import { formatTime } from '@/ui/format-date';
 import { KeyValueRow } from '@/ui/key-value-row';
 import { Column, Divider, Row } from '@/ui/layout';
@@ -25,6 +27,8 @@ import { StatTiles } from '@/ui/stat-tiles';
 import { Text } from '@/ui/text';
 import { useDomainSaleQuery, type Listing } from './listing-queries';
 import { ListingSheet } from './listing-sheet';
+import { MonthlyViewsSection } from './monthly-views-section';
+import { AskingPriceRow } from './sale-summary-section';
 
 function DelistButton({ name }: { name: string }): ReactNode {
   const [isConfirming, setIsConfirming] = useState(false);
@@ -137,12 +141,14 @@ function ListingDetails({ listing, onEdit }: { listing: Listing; onEdit: () => v
         </Row>
       </Section>
       <Divider />
+      {listing.viewCount > 0 && <MonthlyViewsSection name={listing.name} />}
       <DelistButton name={listing.name} />
     </>
   );
 }
 
-export function SaleTab({ domain: { name } }: { domain: { name: string } }): ReactNode {
+export function SaleTab({ domain }: { domain: DomainRow }): ReactNode {
+  const { name } = domain;
   const query = useDomainSaleQuery(name);
   const [isEditing, setIsEditing] = useState(false);
   const [isVerifying, setIsVerifying] = useState(false);
@@ -150,9 +156,22 @@ export function SaleTab({ domain: { name } }: { domain: { name: string } }): Rea
   return (
     <ScrollView keyboardShouldPersistTaps="handled">
       <Column padding={16} gap={16}>
-        <QueryBoundary query={query}>
+        <QueryBoundary
+          query={query}
+          offlineState={
+            <>
+              <AskingPriceRow domain={domain} />
+              {domain.forSale && (
+                <Text color="secondary">
+                  The other terms, views and offers load when you are connected again.
+                </Text>
+              )}
+            </>
+          }
+        >
           {(sale) => (
             <>
+              {!sale.listing?.active && <VerifyEmailNotice />}
               {sale.listing?.active ? (
                 <ListingDetails listing={sale.listing} onEdit={startEditing} />
               ) : (

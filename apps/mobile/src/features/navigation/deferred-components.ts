@@ -2,10 +2,10 @@
 // dynamic import of its own screens: Expo moves each module that two chunks share, such as zod,
 // into the first load.
 export { ApiTokensScreen } from '@/features/api-tokens/api-tokens-screen';
-export { AuthCodeExportSheet } from '@/features/auth-codes/auth-code-export-sheet';
 export { JobScreen } from '@/features/bulk-jobs/job-screen';
 export { JobsScreen } from '@/features/bulk-jobs/jobs-screen';
 export { BulkUpdateScreen } from '@/features/bulk/bulk-update-screen';
+export { SelectionDialog } from '@/features/bulk/selection-dialog';
 export { CartScreen } from '@/features/cart/cart-screen';
 export { CollectionSheet } from '@/features/collections/collection-sheet';
 export { CollectionsScreen } from '@/features/collections/collections-screen';
@@ -13,9 +13,6 @@ export { ContactsScreen } from '@/features/contacts/contacts-screen';
 export { DomainDetailPane } from '@/features/domain-detail/domain-detail-pane';
 export { DomainDetailScreen } from '@/features/domain-detail/domain-detail-screen';
 export { SavedFiltersSheet } from '@/features/domains/filters/saved-filters-sheet';
-export { TransferCostSheet } from '@/features/external-domains/transfer-cost-sheet';
-export { UntrackDialog } from '@/features/external-domains/untrack-dialog';
-export { VerifyOwnershipSheet } from '@/features/external-domains/verify-ownership-sheet';
 export { CalendarFeedScreen } from '@/features/exports/calendar-feed-screen';
 export { ImportScreen } from '@/features/imports/import-screen';
 export { InquiriesScreen } from '@/features/inquiries/inquiries-screen';

@@ -64,22 +64,37 @@ export const SIDEBAR_DESTINATIONS: Destination[] = [
 /** The Account screen. On a desktop, the account menu lists those that the sidebar lacks. */
 export const ACCOUNT_SECTIONS: { title: string; destinations: Destination[] }[] = [
   {
+    title: 'Your account',
+    destinations: [
+      notifications,
+      orders,
+      { href: '/payment-profiles', label: 'Payment profiles', icon: CreditCard },
+      { href: '/contacts', label: 'Contacts', icon: Contact },
+      { href: '/security', label: 'Security', icon: ShieldCheck },
+    ],
+  },
+  {
     title: 'Your domains',
-    destinations: [notifications, insights, groups, importNames, transfers, bulkJobs],
+    destinations: [
+      transfers,
+      importNames,
+      { href: '/calendar-feed', label: 'Calendar feed', icon: CalendarDays },
+      insights,
+    ],
   },
   {
     title: 'Buying and selling',
-    destinations: [marketplace, watchList, cart, orders, sales, leases],
+    destinations: [
+      cart,
+      marketplace,
+      watchList,
+      sales,
+      leases,
+      { href: '/sale-defaults', label: 'Sale defaults', icon: Settings2 },
+    ],
   },
   {
-    title: 'Settings',
-    destinations: [
-      { href: '/payment-profiles', label: 'Payment profiles', icon: CreditCard },
-      { href: '/contacts', label: 'Contacts', icon: Contact },
-      { href: '/sale-defaults', label: 'Sale defaults', icon: Settings2 },
-      { href: '/security', label: 'Security', icon: ShieldCheck },
-      { href: '/calendar-feed', label: 'Calendar feed', icon: CalendarDays },
-      { href: '/api-tokens', label: 'API tokens', icon: KeyRound },
-    ],
+    title: 'For many names',
+    destinations: [groups, bulkJobs, { href: '/api-tokens', label: 'API tokens', icon: KeyRound }],
   },
 ];

@@ -29,9 +29,7 @@ export function SecurityScreen(): ReactNode {
                 message="Your password was reset or a recovery code was used. Transfers out and sales wait, in case that wasn't you."
               />
             )}
-            {!security.isEmailVerified && (
-              <VerifyEmailNotice email={security.pendingEmail ?? security.email} />
-            )}
+            <VerifyEmailNotice />
             <ProtectionSection security={security} />
             <CredentialsSection security={security} />
             <Section title="Activity">

@@ -1,10 +1,15 @@
 import type { ReactNode } from 'react';
 import { Button } from '@/ui/button';
 import { Notice } from '@/ui/notice';
+import { useSecurityQuery } from './security-queries';
 import { useSendVerificationLink } from './use-send-verification-link';
 
-export function VerifyEmailNotice({ email }: { email: string }): ReactNode {
+/** Renders nothing unless the account's address is unconfirmed. */
+export function VerifyEmailNotice(): ReactNode {
   const sendLink = useSendVerificationLink();
+  const security = useSecurityQuery().data;
+  if (!security || security.isEmailVerified) return null;
+  const email = security.pendingEmail ?? security.email;
   return (
     <Notice
       tone="warning"

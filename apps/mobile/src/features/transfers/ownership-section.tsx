@@ -14,6 +14,7 @@ import { Section } from '@/ui/section';
 import { Select } from '@/ui/select';
 import { Text } from '@/ui/text';
 import { openPush } from './pushes/open-push';
+import { TransferOutSheet } from './transfer-out-sheet';
 
 function RegistrantRow({ domain }: { domain: Domain }): ReactNode {
   const { data: contacts } = useContactsQuery();
@@ -76,6 +77,12 @@ export function OwnershipSection({ domain }: { domain: Domain }): ReactNode {
       api.get('/v1/domains/{name}/transfer-restrictions', { params: { path: { name } }, signal }),
     meta: { refetchOn: ['transfers'] },
   });
+  const [isTransferring, setIsTransferring] = useState(false);
+  const isTransferRequested = domain.pendingOperation === 'transfer';
+  // Unlocking is the first step of the sheet.
+  const transferRestriction =
+    restrictions?.registrarCode === 'domain_locked' ? null : restrictions?.registrar;
+  const hint = restrictions?.account ?? transferRestriction;
 
   return (
     <Section title="Ownership" gap={0}>
@@ -89,22 +96,28 @@ export function OwnershipSection({ domain }: { domain: Domain }): ReactNode {
           onPress={() => openPush({ names: [name] }, 1)}
         />
       </KeyValueRow>
-      {domain.pendingOperation === 'transfer' ? (
+      {isTransferRequested ? (
         <KeyValueRow label="Transfer out" value="Requested" />
       ) : (
-        restrictions && (
-          <>
-            <KeyValueRow
-              label="Transfer out"
-              value={restrictions.registrar ? 'Blocked' : 'Allowed'}
+        <>
+          <KeyValueRow label="Transfer out">
+            <Button
+              variant="link"
+              label="Move to another registrar"
+              requiresNetwork
+              disabled={Boolean(transferRestriction)}
+              onPress={() => setIsTransferring(true)}
             />
+          </KeyValueRow>
+          {hint ? (
             <Text variant="caption" color="secondary">
-              {restrictions.account ??
-                restrictions.registrar ??
-                'Give the auth code to your new registrar, then approve its request in Transfers.'}
+              {hint}
             </Text>
-          </>
-        )
+          ) : null}
+        </>
+      )}
+      {isTransferring && (
+        <TransferOutSheet domain={domain} onClose={() => setIsTransferring(false)} />
       )}
     </Section>
   );

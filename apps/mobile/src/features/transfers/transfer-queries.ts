@@ -7,11 +7,19 @@ import { usePagedQuery, type PagedQuery } from '@/query/use-paged-query';
 
 export type Transfer = ApiResponse<'get', '/v1/transfers'>['items'][number];
 
-export function useTransfersQuery(status?: Transfer['status']): PagedQuery<Transfer> {
+export type TransferFilter = Partial<Pick<Transfer, 'direction' | 'status'>>;
+
+export function fetchTransfers(
+  query: TransferFilter & { cursor?: string; limit?: number },
+  signal?: AbortSignal,
+): Promise<ApiResponse<'get', '/v1/transfers'>> {
+  return api.get('/v1/transfers', { params: { query }, signal });
+}
+
+export function useTransfersQuery(filter: TransferFilter): PagedQuery<Transfer> {
   return usePagedQuery({
-    queryKey: ['transfers', 'list', status],
-    fetchPage: (cursor, signal) =>
-      api.get('/v1/transfers', { params: { query: { cursor, status } }, signal }),
+    queryKey: ['transfers', 'list', filter],
+    fetchPage: (cursor, signal) => fetchTransfers({ ...filter, cursor }, signal),
     meta: { refetchOn: ['domains'] },
   });
 }

@@ -14,6 +14,7 @@ import { Sheet } from '@/ui/sheet';
 import { describeTransfer, getTransferBadge } from './describe-transfer';
 import { DnsPlan } from './dns-plan';
 import { PayTransfersButton } from './pay-transfers-button';
+import { isCancellable } from './transfer-actions';
 import type { Transfer } from './transfer-queries';
 
 const SUCCESS_MESSAGES = {
@@ -59,8 +60,6 @@ export function TransferSheet({
       onClose();
     },
   });
-  const isCancellable =
-    direction === 'in' && (status === 'awaiting_payment' || status === 'pending_approval');
   const needsAnswer = direction === 'out' && status === 'pending_approval';
 
   function openRoute(href: string): void {
@@ -89,7 +88,7 @@ export function TransferSheet({
         </>
       );
     }
-    if (isCancellable) {
+    if (isCancellable(transfer)) {
       return (
         <>
           {status === 'awaiting_payment' && (
@@ -126,7 +125,7 @@ export function TransferSheet({
         label={`Transfer ${direction}, started`}
         value={formatDate(transfer.createdAt)}
       />
-      {isCancellable && (
+      {isCancellable(transfer) && (
         <Section title="Website and e-mail">
           <DnsPlan
             transfer={transfer}

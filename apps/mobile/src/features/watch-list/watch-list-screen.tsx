@@ -1,5 +1,4 @@
 import { toDisplayName } from '@domain-manager/core/names/display-name';
-import { watchedNameSchema } from '@domain-manager/core/watch-list/watched-name-schema';
 import { router } from 'expo-router';
 import Eye from 'lucide-react-native/icons/eye';
 import Trash2 from 'lucide-react-native/icons/trash-2';
@@ -10,45 +9,15 @@ import { QueryBoundary } from '@/query/query-boundary';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { EmptyState } from '@/ui/empty-state';
-import { FormTextField } from '@/ui/form/form-fields';
-import { FormSheet } from '@/ui/form/form-sheet';
-import { useSchemaForm } from '@/ui/form/use-schema-form';
 import { formatDateTime } from '@/ui/format-date';
 import { IconButton } from '@/ui/icon-button';
 import { ListRow } from '@/ui/list-row';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
-import {
-  useUnwatchName,
-  useWatchListQuery,
-  useWatchName,
-  type WatchedName,
-} from './watch-list-queries';
+import { useUnwatchName, useWatchListQuery, type WatchedName } from './watch-list-queries';
+import { WatchNamesSheet } from './watch-names-sheet';
 
 const EXPLANATION = 'We check each name every hour, and tell you when it can be registered.';
-
-function WatchNameSheet({ onClose }: { onClose: () => void }): ReactNode {
-  const watchName = useWatchName();
-  const form = useSchemaForm({
-    schema: watchedNameSchema,
-    defaultValues: { name: '' },
-    onSubmit: ({ name }) => watchName.mutateAsync(name, { onSuccess: onClose }),
-  });
-  return (
-    <FormSheet form={form} title="Watch a name" submitLabel="Watch" onClose={onClose}>
-      <FormTextField
-        form={form}
-        name="name"
-        label="Domain name"
-        placeholder="example.com"
-        inputMode="url"
-        autoCapitalize="none"
-        autoCorrect={false}
-        autoFocus
-      />
-    </FormSheet>
-  );
-}
 
 function WatchedNameRow({ name, available, checkedAt }: WatchedName): ReactNode {
   const addToCart = useAddToCart();
@@ -86,6 +55,24 @@ function WatchedNameRow({ name, available, checkedAt }: WatchedName): ReactNode 
   );
 }
 
+function RegisterAllButton({ items }: { items: WatchedName[] }): ReactNode {
+  const addToCart = useAddToCart();
+  if (items.length < 2) return null;
+  return (
+    <Button
+      label={`Add all ${items.length} available names to the cart`}
+      requiresNetwork
+      loading={addToCart.isPending}
+      onPress={() =>
+        addToCart.mutate(
+          items.map(({ name }) => ({ name, kind: 'register' })),
+          { onSuccess: () => router.push('/cart') },
+        )
+      }
+    />
+  );
+}
+
 export function WatchListScreen(): ReactNode {
   const query = useWatchListQuery();
   const [isAdding, setIsAdding] = useState(false);
@@ -97,7 +84,7 @@ export function WatchListScreen(): ReactNode {
       footer={
         <Button
           variant="primary"
-          label="Watch a name"
+          label="Watch names"
           requiresNetwork
           onPress={() => setIsAdding(true)}
         />
@@ -114,6 +101,7 @@ export function WatchListScreen(): ReactNode {
           ) : (
             <>
               <Text color="secondary">{EXPLANATION}</Text>
+              <RegisterAllButton items={items.filter((item) => item.available)} />
               <Card divided>
                 {items.map((item) => (
                   <WatchedNameRow key={item.name} {...item} />
@@ -123,7 +111,7 @@ export function WatchListScreen(): ReactNode {
           )
         }
       </QueryBoundary>
-      {isAdding && <WatchNameSheet onClose={() => setIsAdding(false)} />}
+      {isAdding && <WatchNamesSheet onClose={() => setIsAdding(false)} />}
     </Screen>
   );
 }

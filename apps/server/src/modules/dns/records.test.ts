@@ -1,5 +1,6 @@
+import { BUILT_IN_TEMPLATES } from '@domain-manager/core/dns/built-in-templates';
+import { planTemplate } from '@domain-manager/core/dns/dns-templates';
 import { readFile } from 'node:fs/promises';
-import { BUILT_IN_TEMPLATES, planTemplate } from '@domain-manager/core/dns/dns-templates';
 import { afterAll, afterEach, beforeAll, describe, expect, test, vi } from 'vitest';
 import {
   ADDRESS,
@@ -10,7 +11,7 @@ import {
   OTHER_NAMESERVERS,
   THIRD_NAMESERVERS,
 } from '../../../../../test/support/dns';
-import { runBulkJob } from '../../../../../test/support/run-bulk-job';
+import { revertBulkJob, runBulkJob } from '../../../../../test/support/run-bulk-job';
 import { startTestServer } from '../../../../../test/support/test-server';
 
 let server;
@@ -116,6 +117,22 @@ describe('DS records', () => {
     });
     expect(protectedChange.body.detail).toContain('DNSSEC was on');
     expect((await setNameservers(THIRD_NAMESERVERS)).status).toBe(200);
+  });
+
+  test('are removed, but never added, by a bulk job, and restored by its undo', async () => {
+    const owner = await createZoneOwner(server);
+    const readRegistryRecords = async () =>
+      (await server.fakes.registry.getDsRecords(owner.name)).records;
+    await owner.patch(owner.path, { nameservers: OTHER_NAMESERVERS });
+    const params = { records: [DS_RECORD] };
+    const plan = { selection: { names: [owner.name] }, action: 'set_ds_records', params };
+    expect((await owner.post('/v1/bulk-plans', plan)).status).toBe(400);
+
+    await owner.put(`${owner.path}/ds-records`, params);
+    const job = await runBulkJob(owner, [owner.name], 'set_ds_records', { records: [] });
+    expect(await readRegistryRecords()).toEqual([]);
+    await revertBulkJob(owner, job);
+    expect(await readRegistryRecords()).toEqual([DS_RECORD]);
   });
 
   test('are read from the registry', async () => {

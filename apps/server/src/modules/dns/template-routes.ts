@@ -1,5 +1,6 @@
+import type { DnsTemplate } from '@domain-manager/core/dns/built-in-templates';
 import { templateNameSchema } from '@domain-manager/core/dns/dns-template-schema';
-import { createTemplateRecords, type DnsTemplate } from '@domain-manager/core/dns/dns-templates';
+import { createTemplateRecords } from '@domain-manager/core/dns/dns-templates';
 import { nameSchema } from '@domain-manager/core/names/name-schema';
 import { sumBy } from 'es-toolkit';
 import { sql } from 'kysely';

@@ -13,6 +13,7 @@ import type { Transaction } from '../../infrastructure/database/database';
 import { COST_COMPONENT_COLUMNS } from '../domains/domain-costs';
 import { compileDomainFilter } from '../domains/select-matching-domains';
 import type { QueueItem, QueueQuery } from './report-schemas';
+import { selectRecentViewCount } from './views/view-snapshots';
 
 interface QueueRow
   extends CostComponents, Omit<QueueItem, 'bestOffer' | 'lifetimeCost' | 'suggestion'> {
@@ -33,7 +34,7 @@ export async function readRenewalQueue(
   const { rows } = await sql<QueueRow>`
     SELECT domains.name, registrar, expires_at, total_count, ${COST_COMPONENT_COLUMNS},
       coalesce(renewal_price_minor, tlds.renew_price_minor) AS renewal_price_minor,
-      coalesce(view_count, 0) AS view_count, coalesce(offer_count, 0) AS offer_count,
+      coalesce(${selectRecentViewCount(now)}, 0) AS view_count, coalesce(offer_count, 0) AS offer_count,
       best_offer_minor, listings.currency,
       CASE WHEN listings.active AND shows_landing_page
         THEN date_part('day', ${now}::timestamptz - listings.created_at) ELSE 0 END AS measured_day_count

@@ -8,6 +8,7 @@ import { revertBulkJob, runBulkJob } from '../../../../../test/support/run-bulk-
 import { startTestServer } from '../../../../../test/support/test-server';
 import { insertDomains } from '../domains/insert-domains';
 import { updateDomains } from '../domains/update-domains';
+import { recordViewSnapshots } from './views/view-snapshots';
 
 let server;
 let market;
@@ -87,6 +88,16 @@ describe('costs', () => {
     expect((await getBody(owner, '/v1/insights')).registrars).toContainEqual(
       expect.objectContaining({ label: 'Porkbun', renewalMinor: 999 }),
     );
+  });
+
+  test('an amount in a new currency never relabels an amount that is kept', async () => {
+    const name = createName();
+    const owner = await server.createAccount({ names: [name] });
+    const setCosts = async (body) => (await owner.patch(`/v1/domains/${name}/costs`, body)).status;
+    await setCosts({ acquisitionPriceMinor: 5000, acquisitionCurrency: 'USD' });
+    expect(await setCosts({ externalRenewalsMinor: 900, acquisitionCurrency: 'EUR' })).toBe(400);
+    expect(await setCosts({ acquisitionPriceMinor: 4000, acquisitionCurrency: 'EUR' })).toBe(200);
+    expect(await setCosts({ acquisitionCurrency: 'GBP' })).toBe(200);
   });
 
   test('the listing, the inquiry and the sale use the same cost', async () => {
@@ -316,4 +327,40 @@ describe('renew-or-drop queue', () => {
     });
     expect(renewed.items).toMatchObject([{ name: names[0] }]);
   });
+});
+
+test('views are reported by month, and the queue counts only the last 12 months', async () => {
+  const { seller, name } = await market.listName();
+  const startTime = server.context.clock.now();
+  const addViews = (count) =>
+    server.queryRows('UPDATE listings SET view_count = view_count + $2 WHERE name = $1', [
+      name,
+      count,
+    ]);
+  async function startMonth(monthOffset) {
+    await server.fakes.clock.setTime(
+      new Date(Date.UTC(startTime.getUTCFullYear(), startTime.getUTCMonth() + monthOffset)),
+    );
+    await recordViewSnapshots(server.context);
+  }
+  const readMonthlyCounts = async () =>
+    (await getBody(seller, `/v1/domains/${name}/listing/views`)).items.map(
+      ({ viewCount }) => viewCount,
+    );
+  const readQueueItem = async () =>
+    (await getBody(seller, '/v1/renewal-queue', { dayCount: 365 })).items[0];
+
+  await addViews(300);
+  await startMonth(1);
+  await addViews(7);
+  await recordViewSnapshots(server.context);
+  expect(await readMonthlyCounts()).toEqual([7, 300]);
+  expect(await readQueueItem()).toMatchObject({ viewCount: 307, suggestion: 'renew' });
+
+  await startMonth(12);
+  await addViews(2);
+  await startMonth(13);
+  expect(await readMonthlyCounts()).toEqual([0, 2]);
+  expect(await readQueueItem()).toMatchObject({ viewCount: 9, suggestion: 'review' });
+  await server.fakes.clock.setTime(startTime);
 });

@@ -59,7 +59,11 @@ export function registerTransferRoutes(api: Api, context: Context): void {
         tags,
         params: nameParamsSchema,
         response: {
-          200: z.object({ registrar: z.string().nullable(), account: z.string().nullable() }),
+          200: z.object({
+            registrar: z.string().nullable(),
+            registrarCode: z.string().nullable().describe('The problem code of `registrar`.'),
+            account: z.string().nullable(),
+          }),
         },
       },
     },
@@ -70,6 +74,7 @@ export function registerTransferRoutes(api: Api, context: Context): void {
         const pushRefusals = await findPushRestrictions(context, transaction, [domain]);
         return {
           registrar: transferRefusals.get(domain.id)?.message ?? null,
+          registrarCode: transferRefusals.get(domain.id)?.code ?? null,
           account: pushRefusals.get(domain.id)?.message ?? null,
         };
       }),

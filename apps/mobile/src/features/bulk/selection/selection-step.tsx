@@ -8,6 +8,7 @@ import { Screen } from '@/ui/screen';
 import { Tabs } from '@/ui/tabs';
 import { StepLabel } from '../step-label';
 import { FilterInput } from './filter-input';
+import { NameChecklist } from './name-checklist';
 import { NameListInput } from './name-list-input';
 import { NameSample } from './name-sample';
 import type { ResolvedSelection, SelectionDraft } from './selection-draft';
@@ -19,12 +20,14 @@ const SOURCE_TABS = [
 ] as const;
 
 interface SelectionStepProps extends Pick<ResolvedSelection, 'domainCount' | 'list'> {
+  title: string;
   draft: SelectionDraft;
   onChange: (fields: Partial<SelectionDraft>) => void;
   onConfirm: () => void;
 }
 
 export function SelectionStep({
+  title,
   draft,
   list,
   domainCount = 0,
@@ -37,7 +40,7 @@ export function SelectionStep({
   );
   return (
     <Screen
-      title="Bulk update"
+      title={title}
       backHref="/domains"
       actions={<StepLabel stepNumber={1} />}
       toolbar={
@@ -67,6 +70,9 @@ export function SelectionStep({
       }
     >
       {draft.source === 'selected' && <NameSample names={draft.selectedNames} />}
+      {draft.source === 'list' && list.ok && !draft.file && (
+        <NameChecklist list={list} onChangeText={(text) => onChange({ text })} />
+      )}
       {draft.source === 'list' && <NameListInput draft={draft} list={list} onChange={onChange} />}
       {draft.source === 'filter' && (
         <FilterInput filter={draft.filter} onChange={(filter) => onChange({ filter })} />

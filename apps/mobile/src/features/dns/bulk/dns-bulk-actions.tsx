@@ -1,6 +1,6 @@
+import { BUILT_IN_TEMPLATES } from '@domain-manager/core/dns/built-in-templates';
 import { describeRecord } from '@domain-manager/core/dns/describe-records';
 import { applyTemplateParamsSchema } from '@domain-manager/core/dns/dns-template-schema';
-import { BUILT_IN_TEMPLATES } from '@domain-manager/core/dns/dns-templates';
 import { DEFAULT_FORWARDING_TYPE } from '@domain-manager/core/dns/forwarding';
 import { forwardingParamsSchema } from '@domain-manager/core/dns/forwarding-schema';
 import CornerUpRight from 'lucide-react-native/icons/corner-up-right';
@@ -8,11 +8,13 @@ import LayoutTemplate from 'lucide-react-native/icons/layout-template';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import ListX from 'lucide-react-native/icons/list-x';
 import Replace from 'lucide-react-native/icons/replace';
+import ShieldOff from 'lucide-react-native/icons/shield-off';
 import { useState, type ReactNode } from 'react';
-import type { z } from 'zod';
+import { z } from 'zod';
 import { ActionForm } from '@/features/bulk/action-form';
 import { defineBulkAction, type BulkActionFormProps } from '@/features/bulk/bulk-action';
 import { useSchemaForm } from '@/ui/form/use-schema-form';
+import { Notice } from '@/ui/notice';
 import { RadioList } from '@/ui/radio-list';
 import { ForwardingFields } from '../forwarding-fields';
 import { TemplateFields } from '../template-fields';
@@ -68,6 +70,19 @@ function ForwardingForm({
   );
 }
 
+function DnssecForm({ onSubmit }: BulkActionFormProps<{ records: [] }>): ReactNode {
+  const form = useSchemaForm({
+    schema: z.object({}),
+    defaultValues: {},
+    onSubmit: () => onSubmit({ records: [] }),
+  });
+  return (
+    <ActionForm form={form}>
+      <Notice message="This removes each name's DS records. Keep the current nameservers for two days afterwards, until cached copies have expired." />
+    </ActionForm>
+  );
+}
+
 const DNS_ACTION = { category: 'DNS', isMonospace: true } as const;
 
 export const dnsBulkActions = [
@@ -117,5 +132,14 @@ export const dnsBulkActions = [
     description: 'Send visitors to another web address',
     Form: ForwardingForm,
     describeParams: ({ forwardingUrl }) => forwardingUrl ?? 'Off',
+  }),
+  defineBulkAction({
+    category: 'DNS',
+    name: 'set_ds_records',
+    icon: ShieldOff,
+    title: 'Turn DNSSEC off',
+    description: 'Needed before signed names change nameservers',
+    Form: DnssecForm,
+    describeParams: () => 'No DS records',
   }),
 ];

@@ -50,13 +50,14 @@ export function ActiveFilterChips({
   ));
 }
 
-/** The most used ways to narrow the current matches, with their counts. */
+/** The most used ways to narrow the current matches, with their counts. Empty ones are omitted. */
 export function SuggestedFilterChips({
   rows,
   filter,
   onChangeFields,
 }: FilterChipsProps): ReactNode {
-  const matchingRows = rows && filterDomainRows(rows, filter);
+  if (!rows) return null;
+  const matchingRows = filterDomainRows(rows, filter);
   const suggestions = [
     {
       label: 'Expiring',
@@ -68,17 +69,14 @@ export function SuggestedFilterChips({
   ].filter(({ isSet }) => !isSet);
   return (
     <>
-      {suggestions.map(({ label, fields }) => (
-        <Chip
-          key={label}
-          label={label}
-          count={
-            matchingRows &&
-            filterDomainRows(matchingRows, { status: filter.status, ...fields }).length
-          }
-          onPress={() => onChangeFields(fields)}
-        />
-      ))}
+      {suggestions.map(({ label, fields }) => {
+        const count = filterDomainRows(matchingRows, { status: filter.status, ...fields }).length;
+        return (
+          count > 0 && (
+            <Chip key={label} label={label} count={count} onPress={() => onChangeFields(fields)} />
+          )
+        );
+      })}
       {MENU_FACETS.map((facet) => (
         <FacetMenu
           key={facet.key}

@@ -18,7 +18,7 @@ import {
 
 export function describeQueueFilter({ dayCount }: QueueFilter): string {
   const { description } = QUEUE_WINDOWS.find(({ value }) => value === dayCount) ?? QUEUE_WINDOWS[0];
-  return `${description}. Offers cover the last 12 months.`;
+  return `${description}. Views and offers cover the last 12 months.`;
 }
 
 export function QueueFilters({

@@ -11,9 +11,10 @@ import { DnsPlan } from '../dns-plan';
 import { PayTransfersButton } from '../pay-transfers-button';
 import { useTransfersQuery } from '../transfer-queries';
 import { useTransferSummary } from '../use-transfer-summary';
+import { ZoneFilesImport } from './zone-files-import';
 
 export function DnsStep(): ReactNode {
-  const query = useTransfersQuery('awaiting_payment');
+  const query = useTransfersQuery({ status: 'awaiting_payment' });
   const names = useTransferSummary()?.unpaidNames ?? [];
   return (
     <Screen
@@ -22,11 +23,12 @@ export function DnsStep(): ReactNode {
       scroll={false}
       actions={<StepLabel stepNumber={3} />}
       toolbar={
-        <Column padding={16}>
+        <Column padding={16} gap={12}>
           <Notice
             title="Is a name in use?"
             message="Many registrars stop serving a name's DNS records once it leaves. Export its zone file there and import it here, and its website and e-mail keep working. Skip this for unused names, or if another company hosts the DNS."
           />
+          {names.length > 1 && <ZoneFilesImport />}
         </Column>
       }
       footer={

@@ -1,9 +1,6 @@
+import { BUILT_IN_TEMPLATES, type DnsTemplate } from '@domain-manager/core/dns/built-in-templates';
 import { applyTemplateParamsSchema } from '@domain-manager/core/dns/dns-template-schema';
-import {
-  BUILT_IN_TEMPLATES,
-  planTemplate,
-  type DnsTemplate,
-} from '@domain-manager/core/dns/dns-templates';
+import { planTemplate } from '@domain-manager/core/dns/dns-templates';
 import { z } from 'zod';
 import type { ChangeScope } from '../../domains/changes/domain-action';
 import { createRecordAction } from './create-record-action';

@@ -32,8 +32,10 @@ export function getSigningRestriction(domain: Domain, context: Context): Refusal
 export const setDsRecordsAction: DomainAction<{ records: DsRecord[] }, DsRecord[], DsState> = {
   name: 'set_ds_records',
   title: 'DS records',
-  // A digest covers the domain's name, so no bulk job can use one.
-  paramsSchema: z.never(),
+  // A digest covers the domain's name, so a bulk job can only remove records.
+  paramsSchema: z.object({
+    records: z.array(z.never('A bulk update can only remove DS records.')),
+  }),
   apiTokenScope: 'nameservers',
   getRestriction: getDsRestriction,
   loadState: async (scope, domains) => ({

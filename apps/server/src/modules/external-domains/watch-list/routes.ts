@@ -1,6 +1,9 @@
 import { splitName } from '@domain-manager/core/names/display-name';
 import { nameParamsSchema as params } from '@domain-manager/core/names/name-schema';
-import { watchedNameSchema } from '@domain-manager/core/watch-list/watched-name-schema';
+import {
+  MAX_WATCHED_NAME_COUNT,
+  watchedNameSchema,
+} from '@domain-manager/core/watch-list/watched-name-schema';
 import { addHours } from 'date-fns';
 import { z } from 'zod';
 import type { Context } from '../../../infrastructure/context';
@@ -15,7 +18,6 @@ import { consumeRateLimit } from '../../../infrastructure/rate-limit';
 import { findTlds } from '../../tlds/read-tlds';
 import { CHECK_INTERVAL_HOURS } from './check-watched-names';
 
-const MAX_WATCHED_NAME_COUNT = 500;
 const WATCH_LIMIT = { name: 'watch-name', maxCount: 1000, windowSeconds: 3600 };
 
 const tags = ['Watch list'];

@@ -33,6 +33,16 @@ function resolveAcquiredAt(
     : `${acquiredOn}T00:00:00.000Z`;
 }
 
+/** Both amounts share one currency, so setting one in a new currency would relabel the other. */
+function relabelsKeptAmount(before: Value, changes: CostChanges): boolean {
+  const fields = ['acquisitionPriceMinor', 'externalRenewalsMinor'] as const;
+  return (
+    (changes.acquisitionCurrency ?? before.acquisitionCurrency) !== before.acquisitionCurrency &&
+    fields.some((field) => changes[field] != null) &&
+    fields.some((field) => changes[field] === undefined && before[field] !== null)
+  );
+}
+
 export const setCostsAction: DomainAction<CostChanges, Value, { latestDate: string }> = {
   name: 'set_costs',
   title: 'Costs',
@@ -66,6 +76,13 @@ export const setCostsAction: DomainAction<CostChanges, Value, { latestDate: stri
         outcome: 'refused',
         code: 'validation_failed',
         message: 'You can set the renewal price only for a name at another registrar.',
+      };
+    }
+    if (relabelsKeptAmount(before, amounts)) {
+      return {
+        outcome: 'refused',
+        code: 'validation_failed',
+        message: `Its other costs are in ${before.acquisitionCurrency}. Enter both amounts to change the currency.`,
       };
     }
     if (isEqual(before, after)) return { outcome: 'unchanged' };
