@@ -1,6 +1,7 @@
 import expoConfig from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import typescriptEslint from 'typescript-eslint';
+import { hermesConfig } from './eslint.hermes.js';
 
 const untypedFiles = ['**/*.test.{ts,tsx}', 'test/**', '*.config.ts', 'apps/mobile/*.ts'];
 
@@ -54,4 +55,5 @@ export default defineConfig(
       '@typescript-eslint/no-non-null-assertion': 'error',
     },
   },
+  hermesConfig,
 );

@@ -25,6 +25,9 @@ const linkPathPrefixes = [
   '/bulk-jobs',
   '/notifications',
   '/payment-profiles',
+  '/contacts',
+  '/sell',
+  '/watch-list',
   '/security',
   '/claim',
 ];
@@ -49,7 +52,7 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APP_IDENTIFIER,
     supportsTablet: true,
-    associatedDomains: linkHost ? [`applinks:${linkHost}`] : [],
+    associatedDomains: linkHost ? [`applinks:${linkHost}`, `webcredentials:${linkHost}`] : [],
     config: { usesNonExemptEncryption: false },
     infoPlist: {
       NSFaceIDUsageDescription:

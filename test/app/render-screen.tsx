@@ -15,7 +15,7 @@ import { stubApi } from './stub-api';
 
 export const TEST_USER = { id: '00000000-0000-4000-8000-000000000001', email: 'owner@example.com' };
 
-const APP_DIRECTORY = path.resolve(__dirname, '../../apps/mobile/src/app');
+export const APP_DIRECTORY = path.resolve(__dirname, '../../apps/mobile/src/app');
 const STORED_SESSION = { user: TEST_USER, refreshToken: 'refresh-token' };
 
 function createEnvironment({ api = {}, platform: overrides, signedIn = true, offline = false }) {
@@ -74,6 +74,8 @@ export async function renderScreen(element, options = {}) {
 /**
  * Renders the whole app at `url`, with its real routes. Takes the options of `renderScreen`.
  */
-export function renderApp(url, options = {}) {
-  return renderRoutes(APP_DIRECTORY, createEnvironment(options), url);
+export async function renderApp(url, options = {}) {
+  const environment = createEnvironment(options);
+  await restoreSession(environment.platform);
+  return renderRoutes(APP_DIRECTORY, environment, url);
 }

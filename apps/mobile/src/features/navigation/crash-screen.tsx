@@ -5,7 +5,8 @@ import { useEffect, type ReactNode } from 'react';
 import { usePlatform } from '@/platform/platform-context';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
-import { ThemeProvider } from '@/ui/theme';
+import { Column } from '@/ui/layout';
+import { ThemeProvider, useTheme } from '@/ui/theme';
 
 /** Replaces the root layout after a render error. Reloading also recovers from a chunk that failed to load. */
 export function CrashScreen({ error }: ErrorBoundaryProps): ReactNode {
@@ -13,6 +14,16 @@ export function CrashScreen({ error }: ErrorBoundaryProps): ReactNode {
   useEffect(() => monitoring.captureError(error, { source: 'render' }), [error, monitoring]);
   return (
     <ThemeProvider>
+      <CrashMessage />
+    </ThemeProvider>
+  );
+}
+
+/** Sets its own background, because a phone's root view is white in dark mode too. */
+function CrashMessage(): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <Column fill style={{ backgroundColor: colors.surface }}>
       <EmptyState
         icon={TriangleAlert}
         title="Something went wrong"
@@ -20,6 +31,6 @@ export function CrashScreen({ error }: ErrorBoundaryProps): ReactNode {
       >
         <Button variant="primary" label="Reload" onPress={() => void reloadAppAsync()} />
       </EmptyState>
-    </ThemeProvider>
+    </Column>
   );
 }

@@ -1,4 +1,4 @@
-import { Redirect, useGlobalSearchParams, usePathname, useSegments, type Href } from 'expo-router';
+import { Redirect } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 import { connectEventChannel } from '@/api/event-channel';
 import { useSession } from '@/api/session';
@@ -9,6 +9,7 @@ import { AccountQueryProvider } from '@/query/account-query-provider';
 import { useIsOffline } from '@/query/connectivity';
 import { Column, Row } from '@/ui/layout';
 import { useTheme } from '@/ui/theme';
+import { DeepLinkRedirect } from './deep-link-redirect';
 import { ScreenStack } from './screen-stack';
 import { Sidebar } from './sidebar';
 
@@ -50,19 +51,4 @@ function AccountFrame(): ReactNode {
 function StoredReplicaLoader(): ReactNode {
   useReplica({ isSyncEnabled: false });
   return null;
-}
-
-/** Opens Sign in, which then returns to the requested route. */
-function DeepLinkRedirect(): ReactNode {
-  const pathname = usePathname();
-  const segments: string[] = useSegments();
-  const params = useGlobalSearchParams<Record<string, string>>();
-  const [href] = useState((): Href => {
-    const query = new URLSearchParams(
-      Object.entries(params).filter(([key]) => !segments.includes(`[${key}]`)),
-    ).toString();
-    const next = query ? `${pathname}?${query}` : pathname;
-    return { pathname: '/sign-in', params: next === '/' || next === '/domains' ? {} : { next } };
-  });
-  return <Redirect href={href} />;
 }
