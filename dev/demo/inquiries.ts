@@ -1,5 +1,4 @@
 import { addHours, subHours } from 'date-fns';
-import { sql } from 'kysely';
 import type { Context } from '@domain-manager/server/infrastructure/context';
 import type { Transaction } from '@domain-manager/server/infrastructure/database/database';
 import { addBuyerMessage, addOffer } from '@domain-manager/server/modules/inquiries/buyer-actions';
@@ -14,6 +13,7 @@ import {
   sendCounter,
   sendReply,
 } from '@domain-manager/server/modules/inquiries/seller-responses';
+import { getContextAt, runWithoutNotifications } from './past-events';
 
 /** `percent` is the step's amount as a share of the asking price. */
 export type Step = [
@@ -88,25 +88,6 @@ export function calculateStepAmount({ priceMinor }: Listing, percent: number): n
   return Math.round(((priceMinor ?? 0) * percent) / 100 / 5000) * 5000;
 }
 
-export function getContextAt(context: Context, time: Date): Context {
-  return { ...context, clock: { now: () => time } };
-}
-
-/** Runs `callback`, and discards the mail and notifications that it would have sent back then. */
-export function runSilently(
-  context: Context,
-  callback: (transaction: Transaction) => Promise<unknown>,
-): Promise<void> {
-  return context.database.runAsSystem(async (transaction) => {
-    await callback(transaction);
-    for (const table of ['outgoing_mail', 'notifications']) {
-      await sql`DELETE FROM ${sql.table(table)} WHERE xmin = pg_current_xact_id()::xid`.execute(
-        transaction,
-      );
-    }
-  });
-}
-
 /** Applies `steps` so that the last one happens at `endsAt`. */
 export async function seedConversation(
   context: Context,
@@ -150,7 +131,7 @@ export async function seedDemoInquiries(
   userId: string,
   listings: Listing[],
 ): Promise<void> {
-  await runSilently(context, async (transaction) => {
+  await runWithoutNotifications(context, async (transaction) => {
     for (const [index, { ageHours, ...conversation }] of OPEN_CONVERSATIONS.entries()) {
       // The last two conversations become earlier offers on the first two names.
       const listing = listings[index % (OPEN_CONVERSATIONS.length - 2)];

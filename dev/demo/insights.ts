@@ -9,7 +9,8 @@ import {
 import { requestCharge } from '@domain-manager/server/modules/payments/request-payment';
 import { syncPayment } from '@domain-manager/server/modules/payments/sync-payment';
 import { INSERT_PAST_RENEWALS_SQL } from '../seed/past-renewals';
-import { getContextAt, seedConversation, runSilently } from './inquiries';
+import { seedConversation } from './inquiries';
+import { getContextAt, runWithoutNotifications } from './past-events';
 
 /** An eighth of the names had their last renewal here, and the others at a previous registrar. */
 async function seedPastRenewals(context: Context, userId: string): Promise<void> {
@@ -55,7 +56,7 @@ async function seedPastRenewals(context: Context, userId: string): Promise<void>
 
 /** Gives listings an age and views, and declined offers to some of those that expire next. */
 function seedDemand(context: Context, userId: string): Promise<void> {
-  return runSilently(context, async (transaction) => {
+  return runWithoutNotifications(context, async (transaction) => {
     await sql`
       UPDATE listings SET created_at = created_at - interval '25 months',
         view_count = exp(abs(hashtext(name) % 640) / 100.0)

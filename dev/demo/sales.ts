@@ -23,14 +23,8 @@ import { waitForTasks } from '../control-tasks';
 import type { Fakes } from '../create-fakes';
 import { applyDomainAction } from '../seed/apply-domain-action';
 import { seedAccount } from '../seed/seed-account';
-import {
-  calculateStepAmount,
-  getContextAt,
-  seedConversation,
-  runSilently,
-  seedDemoInquiries,
-  type Step,
-} from './inquiries';
+import { calculateStepAmount, seedConversation, seedDemoInquiries, type Step } from './inquiries';
+import { getContextAt, runWithoutNotifications } from './past-events';
 
 const SALE_COUNT = 48;
 const AVERAGE_SALE_INTERVAL_HOURS = (2 * 365 * 24) / SALE_COUNT;
@@ -105,7 +99,7 @@ async function seedPastSale(
     payments.push({ paymentId, amountMinor, dueAt });
   }
 
-  await runSilently(context, async (transaction) => {
+  await runWithoutNotifications(context, async (transaction) => {
     const inquiry = await seedConversation(context, transaction, listing, {
       email: `${BUYER_NAMES[index % BUYER_NAMES.length]}@${BUYER_DOMAINS[index % BUYER_DOMAINS.length]}`,
       steps: createSteps(index, percent),

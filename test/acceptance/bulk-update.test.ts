@@ -1,11 +1,11 @@
 import { readFile } from 'node:fs/promises';
 import { DESKTOP_VIEWPORT, expect, openAs, test } from '../support/browser-test';
 import { expectNoAccessibilityViolations } from '../support/expect-no-accessibility-violations';
+import { getButton } from '../support/locators';
 
 const NAMESERVERS = ['ns1.example.net', 'ns2.example.net'];
 const LARGE_JOB_TIMEOUT_MS = 60_000;
 
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 const getFigure = (page, name) => page.getByLabel(name, { exact: true });
 
 async function reviewNameservers(page) {

@@ -1,8 +1,8 @@
 import { readFile } from 'node:fs/promises';
 import { expect, openAs, test } from '../support/browser-test';
+import { getButton } from '../support/locators';
 import { requestHost } from '../support/request-host';
 
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 const getTextbox = (page, name) => page.getByRole('textbox', { name, exact: true });
 
 async function chooseMenuItem(page, buttonName, itemName) {

@@ -1,7 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect, openAs, test } from '../support/browser-test';
-
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
+import { getButton } from '../support/locators';
 
 test('a name is listed, repriced in place, and repriced from a list with a warning', async ({
   page,

@@ -1,6 +1,6 @@
 import { expect, openAs, test } from '../support/browser-test';
+import { getButton } from '../support/locators';
 
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 const getOfflineBanner = (page) => page.getByRole('status').filter({ hasText: 'Offline' });
 
 function listCacheKeys(page) {

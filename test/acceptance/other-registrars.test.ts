@@ -1,9 +1,8 @@
 import { expect, openAs, test } from '../support/browser-test';
 import { expectNoAccessibilityViolations } from '../support/expect-no-accessibility-violations';
 import { createTracker } from '../support/external-domains';
+import { getButton } from '../support/locators';
 import { createMarketDriver } from '../support/market';
-
-const getButton = (scope, name) => scope.getByRole('button', { name, exact: true });
 
 test('a name at another registrar is refreshed, verified, listed and paid for', async ({
   page,

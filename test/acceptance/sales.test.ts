@@ -1,9 +1,9 @@
 import { downloadFile, expect, openAs, test } from '../support/browser-test';
 import { expectNoAccessibilityViolations } from '../support/expect-no-accessibility-violations';
+import { getButton } from '../support/locators';
 import { createMarketDriver } from '../support/market';
 import { orderNames } from '../support/orders';
 
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 const getText = (page, text) => page.getByText(text, { exact: true }).filter({ visible: true });
 
 test('acceptance check 9: a paid checkout of 500 completes the inquiry and sells the domain', async ({

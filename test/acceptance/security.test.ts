@@ -8,10 +8,7 @@ import {
 } from '../support/accounts';
 import { downloadFile, expect, openAs, test } from '../support/browser-test';
 import { expectNoAccessibilityViolations } from '../support/expect-no-accessibility-violations';
-
-function getButton(scope, name) {
-  return scope.getByRole('button', { name, exact: true });
-}
+import { getButton } from '../support/locators';
 
 function getField(scope, label) {
   return scope.getByLabel(label, { exact: true }).filter({ visible: true });

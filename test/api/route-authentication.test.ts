@@ -44,6 +44,7 @@ beforeAll(async () => {
       url: path.replace('{name}', 'example.com').replace(/{\w+}/g, randomUUID()),
       isPublic: operation.security.length === 0,
       apiScopes: operation['x-api-scopes'],
+      statuses: Object.keys(operation.responses),
     })),
   );
 });
@@ -58,6 +59,13 @@ async function findAcceptedRoutes(client, candidates, code) {
   }
   return names.sort();
 }
+
+test('every operation documents a success or a redirect', () => {
+  const undocumented = operations.filter(
+    ({ statuses }) => !statuses.some((status) => /^[23]/.test(status)),
+  );
+  expect(undocumented.map(({ name }) => name)).toEqual([]);
+});
 
 test('every operation outside the public list requires a token', async () => {
   const expectedNames = PUBLIC_OPERATIONS.toSorted();

@@ -1,7 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import type { FileService, PickedFile } from './platform-services';
 
-const objectUrlLifetimeMs = 60_000;
+const OBJECT_URL_LIFETIME_MS = 60_000;
 
 async function pickDocuments(options: { multiple: boolean }): Promise<PickedFile[]> {
   const { assets } = await getDocumentAsync({ ...options, base64: false });
@@ -23,6 +23,6 @@ export const files: FileService = {
     link.href = URL.createObjectURL(new Blob([content], { type: mimeType }));
     link.download = name;
     link.click();
-    setTimeout(() => URL.revokeObjectURL(link.href), objectUrlLifetimeMs);
+    setTimeout(() => URL.revokeObjectURL(link.href), OBJECT_URL_LIFETIME_MS);
   },
 };

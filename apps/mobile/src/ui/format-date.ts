@@ -8,7 +8,7 @@ const DAY_MS = 86_400_000;
 // A fixed table: engines disagree on Intl's abbreviations ("Sep" and "Sept").
 const MONTH_NAMES = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
 
-/** "14 Mar", in the device's time zone like every function here. */
+/** "14 Mar", in the device's time zone. */
 export function formatShortDate(input: DateInput): string {
   const date = new Date(input);
   return `${date.getDate()} ${MONTH_NAMES[date.getMonth()]}`;
@@ -55,4 +55,9 @@ export function formatAge(input: DateInput, now: DateInput = Date.now()): string
   if (minuteCount < 60) return `${minuteCount} min ago`;
   if (minuteCount < 24 * 60) return `${formatCount(Math.floor(minuteCount / 60), 'hour')} ago`;
   return formatRelativeDays(input, now);
+}
+
+/** Formats the date part of an ISO 8601 string, whatever the device's time zone. */
+export function formatUtcDay(isoDate: string): string {
+  return formatDate(`${isoDate.slice(0, 10)}T12:00:00`);
 }

@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import { formatMoney } from '@domain-manager/core/money/format-money';
 import type { Context } from '../infrastructure/context';
 import { findDomains } from '../modules/domains/read-domains';
-import { findUnrecordedPayments } from '../modules/payments/verify-ledger';
+import { findUnrecordedPayments } from '../modules/payments/find-unrecorded-payments';
 import { reconcileDomains } from '../modules/renewals/reconciliation/reconcile-domains';
 import { findUnassignedNames } from './assign-domains';
 

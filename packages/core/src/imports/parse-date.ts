@@ -1,3 +1,5 @@
+import { formatIsoDate } from '../lifecycle/format-iso-date';
+
 export const DATE_ORDERS = ['day_first', 'month_first'] as const;
 
 export type DateOrder = (typeof DATE_ORDERS)[number];
@@ -19,7 +21,7 @@ const WEEKDAY_PREFIX = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*[,.]?\s+/;
 function formatInstant(timeMs: number): string | undefined {
   const date = new Date(timeMs);
   const year = date.getUTCFullYear();
-  return year >= MIN_YEAR && year <= MAX_YEAR ? date.toISOString().slice(0, 10) : undefined;
+  return year >= MIN_YEAR && year <= MAX_YEAR ? formatIsoDate(date) : undefined;
 }
 
 function formatParts(yearText: string, monthText: string, dayText: string): string | undefined {

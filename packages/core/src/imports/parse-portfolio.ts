@@ -62,17 +62,19 @@ async function* parseBatches(table: Table, parseRow: RowParser): AsyncGenerator<
   }
 }
 
-async function findSoleCurrency(batches: AsyncIterable<PortfolioBatch>): Promise<Currency | null> {
-  let soleCurrency: Currency | null = null;
+async function findSingleCurrency(
+  batches: AsyncIterable<PortfolioBatch>,
+): Promise<Currency | null> {
+  let singleCurrency: Currency | null = null;
   for await (const { rows } of batches) {
     for (const row of rows) {
       const currency = row.currency ?? row.acquisitionCurrency ?? row.renewalCurrency;
       if (!currency) continue;
-      soleCurrency ??= currency;
-      if (currency !== soleCurrency) return null;
+      singleCurrency ??= currency;
+      if (currency !== singleCurrency) return null;
     }
   }
-  return soleCurrency;
+  return singleCurrency;
 }
 
 /** Converts a table from any registrar, marketplace or spreadsheet into portfolio rows. */
@@ -97,7 +99,7 @@ export async function parsePortfolio(
     contactColumnCount: headers.filter(isContactHeader).length,
     vendor: format?.vendor ?? null,
     registrar: options.registrar ?? (format?.isRegistrar ? format.vendor : null),
-    currency: options.currency ?? format?.currency ?? (await findSoleCurrency(readBatches())),
+    currency: options.currency ?? format?.currency ?? (await findSingleCurrency(readBatches())),
     ambiguousDate: ambiguousDate ?? null,
     dateOrder: dateOrder ?? null,
   };

@@ -1,6 +1,8 @@
 import { readDelimitedText, type DelimitedRow } from '../text/read-delimited-text';
 import {
+  BINARY_FILE_MESSAGE,
   exceedsUploadLimits,
+  isBinaryFile,
   MAX_UPLOAD_ROW_COUNT,
   UPLOAD_LIMIT_MESSAGE,
 } from '../text/upload-limits';
@@ -21,7 +23,6 @@ export type NameListResult = ({ ok: true } & NameList) | { ok: false; message: s
 
 const SAMPLE_ROW_COUNT = 100;
 const TOKEN_SEPARATOR = /[\s,;，；、|•*"'`“”‘’<>()[\]]+|:(?=\s|$)/;
-const BINARY_FILE_MESSAGE = "This file isn't plain text. Save it as CSV (UTF-8) and try again.";
 
 /**
  * Returns the index of the first column of names in a table without a header, or undefined if
@@ -69,7 +70,7 @@ function extractEntries(text: string): string[] {
 /** Reads names from a pasted list, in any layout, or from the domain column of an export. */
 export function parseNameList(text: string): NameListResult {
   if (exceedsUploadLimits(text)) return { ok: false, message: UPLOAD_LIMIT_MESSAGE };
-  if (text.slice(0, 8).includes('\0')) return { ok: false, message: BINARY_FILE_MESSAGE };
+  if (isBinaryFile(text)) return { ok: false, message: BINARY_FILE_MESSAGE };
 
   const allRows = readDelimitedText(text, MAX_UPLOAD_ROW_COUNT + SAMPLE_ROW_COUNT);
   const { rows, headerColumnIndex } = selectDataRows(allRows);

@@ -1,6 +1,6 @@
 import { toDisplayName } from '../names/display-name';
 import { normalizeName } from '../names/normalize-name';
-import { exceedsUploadLimits } from '../text/upload-limits';
+import { BINARY_FILE_MESSAGE, exceedsUploadLimits, isBinaryFile } from '../text/upload-limits';
 import { authCodeSchema } from './auth-code-schema';
 import { readTransferEntries, type TransferEntry } from './read-transfer-entries';
 
@@ -21,12 +21,7 @@ export function parseTransferList(
   text: string,
   supportedTlds: { has(tld: string): boolean },
 ): TransferListResult {
-  if (text.slice(0, 8).includes('\0')) {
-    return {
-      ok: false,
-      message: "This file isn't plain text. Save it as CSV (UTF-8) and try again.",
-    };
-  }
+  if (isBinaryFile(text)) return { ok: false, message: BINARY_FILE_MESSAGE };
   if (exceedsUploadLimits(text)) return { ok: false, message: TRANSFER_LIMIT_MESSAGE };
   const entries = readTransferEntries(text, MAX_TRANSFER_COUNT + MAX_TITLE_ROW_COUNT);
   if (entries.length > MAX_TRANSFER_COUNT) return { ok: false, message: TRANSFER_LIMIT_MESSAGE };

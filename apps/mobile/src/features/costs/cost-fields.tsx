@@ -1,5 +1,6 @@
-import { CURRENCIES, DEFAULT_CURRENCY } from '@domain-manager/core/money/currency';
+import { DEFAULT_CURRENCY } from '@domain-manager/core/money/currency';
 import type { ReactNode } from 'react';
+import { CURRENCY_OPTIONS } from '@/ui/currency-options';
 import { FormMoneyField, FormSelect, FormTextField } from '@/ui/form/form-fields';
 import type { SchemaForm } from '@/ui/form/use-schema-form';
 
@@ -31,7 +32,7 @@ export function CostFields({
         form={form}
         name="acquisitionCurrency"
         label="Currency"
-        options={CURRENCIES.map((code) => ({ value: code, label: code }))}
+        options={CURRENCY_OPTIONS}
       />
       <FormTextField
         form={form}

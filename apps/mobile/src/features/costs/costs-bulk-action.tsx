@@ -6,8 +6,8 @@ import type { ReactNode } from 'react';
 import { ActionForm } from '@/features/bulk/action-form';
 import { defineBulkAction, type BulkActionFormProps } from '@/features/bulk/bulk-action';
 import { useReplicaSummary } from '@/features/domains/replica/use-replica-summary';
-import { formatUtcDay } from '@/features/insights/format-figures';
 import { useSchemaForm } from '@/ui/form/use-schema-form';
+import { formatUtcDay } from '@/ui/format-date';
 import { Notice } from '@/ui/notice';
 import { CostFields, type CostValues } from './cost-fields';
 

@@ -5,9 +5,10 @@ import { calculateLifetimeCost } from '@domain-manager/core/reports/domain-cost'
 import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { api } from '@/api/client';
-import { formatAmounts, formatUtcDay } from '@/features/insights/format-figures';
+import { formatAmounts } from '@/features/insights/format-figures';
 import { QueryBoundary } from '@/query/query-boundary';
 import { Button } from '@/ui/button';
+import { formatUtcDay } from '@/ui/format-date';
 import { KeyValueRow } from '@/ui/key-value-row';
 import { Section } from '@/ui/section';
 import { Skeleton } from '@/ui/skeleton';

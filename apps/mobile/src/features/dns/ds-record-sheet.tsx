@@ -10,8 +10,8 @@ import { FormSheet } from '@/ui/form/form-sheet';
 import { useSchemaForm } from '@/ui/form/use-schema-form';
 import { Row } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
+import { VERBATIM_INPUT_PROPS } from '@/ui/verbatim-input-props';
 import { DOMAIN_QUERY_KEYS } from './dns-queries';
-import { VERBATIM_INPUT } from './record-fields';
 import { parseIntegerText } from './record-form';
 
 export type DsRecord = z.output<typeof dsRecordSchema>;
@@ -85,7 +85,7 @@ export function DsRecordSheet({ name, records, record, onClose }: DsRecordSheetP
         label="Digest"
         multiline
         monospace
-        {...VERBATIM_INPUT}
+        {...VERBATIM_INPUT_PROPS}
       />
       {isDeleting && (
         <ConfirmDialog

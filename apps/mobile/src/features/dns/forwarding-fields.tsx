@@ -7,7 +7,7 @@ import { FORWARDING_TYPES, type ForwardingType } from '@domain-manager/core/doma
 import type { ReactNode } from 'react';
 import { FormCheckbox, FormRadioList, FormTextField } from '@/ui/form/form-fields';
 import type { SchemaForm } from '@/ui/form/use-schema-form';
-import { VERBATIM_INPUT } from './record-fields';
+import { VERBATIM_INPUT_PROPS } from '@/ui/verbatim-input-props';
 
 interface ForwardingFormValues {
   forwardingUrl: string;
@@ -46,7 +46,7 @@ export function ForwardingFields({ form }: { form: SchemaForm<ForwardingFormValu
         hint="Applies with and without www. Mail is not affected."
         inputMode="url"
         requiresNetwork
-        {...VERBATIM_INPUT}
+        {...VERBATIM_INPUT_PROPS}
       />
       <FormRadioList
         form={form}

@@ -7,6 +7,7 @@ import type { ReactNode } from 'react';
 import { FormSelect, FormTextField } from '@/ui/form/form-fields';
 import type { SchemaForm } from '@/ui/form/use-schema-form';
 import { Row } from '@/ui/layout';
+import { VERBATIM_INPUT_PROPS } from '@/ui/verbatim-input-props';
 import type { RecordFormValues } from './record-form';
 
 const TYPE_TEXTS: Record<DnsRecordType, { purpose: string; label: string; placeholder: string }> = {
@@ -54,15 +55,8 @@ export const RECORD_TYPE_OPTIONS = DNS_RECORD_TYPES.map((type) => ({
   description: TYPE_TEXTS[type].purpose,
 }));
 
-/** Keeps a phone's keyboard from altering host names and codes. */
-export const VERBATIM_INPUT = {
-  autoCapitalize: 'none',
-  autoCorrect: false,
-  spellCheck: false,
-} as const;
-
 export const HOST_FIELD = {
-  ...VERBATIM_INPUT,
+  ...VERBATIM_INPUT_PROPS,
   label: 'Host',
   placeholder: '@',
   hint: 'Such as www or mail. Use @ for the domain itself.',
@@ -96,7 +90,7 @@ export function RecordFields({ form }: { form: SchemaForm<RecordFormValues> }): 
             label="Tag"
             hint="issue, issuewild or iodef"
             fill
-            {...VERBATIM_INPUT}
+            {...VERBATIM_INPUT_PROPS}
           />
           <FormTextField
             form={form}
@@ -114,7 +108,7 @@ export function RecordFields({ form }: { form: SchemaForm<RecordFormValues> }): 
         placeholder={placeholder}
         multiline={type === 'TXT'}
         monospace
-        {...VERBATIM_INPUT}
+        {...VERBATIM_INPUT_PROPS}
       />
       {type === 'SRV' && (
         <Row gap={12} align="flex-start">

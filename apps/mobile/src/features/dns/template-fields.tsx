@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import { ErrorBanner } from '@/query/query-boundary';
 import { FormRadioList, FormSelect, FormTextField } from '@/ui/form/form-fields';
 import type { SchemaForm } from '@/ui/form/use-schema-form';
+import { VERBATIM_INPUT_PROPS } from '@/ui/verbatim-input-props';
 import { useDnsTemplates } from './dns-queries';
-import { VERBATIM_INPUT } from './record-fields';
 
 const CHOICE_LABELS: Record<DomainService, string> = {
   website: 'Where is your website?',
@@ -44,7 +44,7 @@ export function TemplateFields({
           form={form}
           name="parameter"
           {...selectedTemplate.parameter}
-          {...VERBATIM_INPUT}
+          {...VERBATIM_INPUT_PROPS}
         />
       )}
     </>

@@ -6,8 +6,8 @@ import { useApiMutation } from '@/query/use-api-mutation';
 import { FormTextField } from '@/ui/form/form-fields';
 import { FormSheet } from '@/ui/form/form-sheet';
 import { useSchemaForm } from '@/ui/form/use-schema-form';
+import { VERBATIM_INPUT_PROPS } from '@/ui/verbatim-input-props';
 import { DOMAIN_QUERY_KEYS } from './dns-queries';
-import { VERBATIM_INPUT } from './record-fields';
 
 const schema = z.object({ value: z.string().trim().min(1, 'Paste the code from your provider.') });
 
@@ -43,7 +43,7 @@ export function VerificationCodeSheet({
         placeholder="google-site-verification=…"
         hint="It shows a provider such as Google or Microsoft that this name is yours. They may call it a TXT record."
         autoFocus
-        {...VERBATIM_INPUT}
+        {...VERBATIM_INPUT_PROPS}
       />
     </FormSheet>
   );

@@ -5,10 +5,10 @@ import {
   type ZoneImport,
 } from '@domain-manager/core/dns/zone-file/plan-zone-import';
 import { getImportedRecords } from '@domain-manager/core/dns/zone-file/zone-preview';
-import { MAX_UPLOAD_BYTE_COUNT } from '@domain-manager/core/text/upload-limits';
 import FileUp from 'lucide-react-native/icons/file-up';
 import { useState, type ReactNode } from 'react';
 import { usePlatform } from '@/platform/platform-context';
+import { useFilePicker } from '@/platform/use-file-picker';
 import { useApiMutation } from '@/query/use-api-mutation';
 import { Button } from '@/ui/button';
 import { Checkbox } from '@/ui/checkbox';
@@ -16,8 +16,8 @@ import { Notice } from '@/ui/notice';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import { TextField } from '@/ui/text-field';
+import { VERBATIM_INPUT_PROPS } from '@/ui/verbatim-input-props';
 import { DOMAIN_QUERY_KEYS, fetchZonePreview } from './dns-queries';
-import { VERBATIM_INPUT } from './record-fields';
 import { ZonePlanPreview } from './record-preview';
 import { ZoneImportReview } from './zone-import-review';
 
@@ -35,7 +35,7 @@ export function ZoneImportSheet({
   onImport,
   onClose,
 }: ZoneImportSheetProps): ReactNode {
-  const { files, toasts } = usePlatform();
+  const { toasts } = usePlatform();
   const [zoneText, setZoneText] = useState('');
   const [replacesExisting, setReplacesExisting] = useState(false);
   const previewZone = useApiMutation({
@@ -48,12 +48,10 @@ export function ZoneImportSheet({
     onSuccess: onClose,
   });
 
-  async function previewFile(): Promise<void> {
-    const file = await files.pickFile();
-    if (!file) return;
-    if (file.byteCount > MAX_UPLOAD_BYTE_COUNT) toasts.showError('A file can be at most 50 MB.');
-    else previewZone.mutate(await file.readBytes());
-  }
+  const pickFile = useFilePicker({
+    onPick: ({ bytes }) => previewZone.mutate(bytes),
+    onError: toasts.showError,
+  });
 
   const sheetProps = {
     title: 'Import zone file',
@@ -80,12 +78,7 @@ export function ZoneImportSheet({
           Export the zone file at your previous DNS provider. You will see every change before it is
           made.
         </Text>
-        <Button
-          icon={FileUp}
-          label="Choose a file"
-          requiresNetwork
-          onPress={() => void previewFile()}
-        />
+        <Button icon={FileUp} label="Choose a file" requiresNetwork onPress={pickFile} />
         <TextField
           label="Or paste its text"
           placeholder="www 3600 IN A 192.0.2.1"
@@ -93,7 +86,7 @@ export function ZoneImportSheet({
           onChangeText={setZoneText}
           multiline
           monospace
-          {...VERBATIM_INPUT}
+          {...VERBATIM_INPUT_PROPS}
         />
       </Sheet>
     );

@@ -1,7 +1,7 @@
 import { DATE_ORDERS, parseDate } from '@domain-manager/core/imports/parse-date';
 import type { ReactNode } from 'react';
+import { formatUtcDay } from '@/ui/format-date';
 import { RadioList } from '@/ui/radio-list';
-import { formatCalendarDate } from './format-calendar-date';
 import type { ImportControlProps } from './import-control-props';
 
 const DESCRIPTIONS = { day_first: 'The day comes first', month_first: 'The month comes first' };
@@ -11,7 +11,7 @@ export function DateOrderQuestion({ preview, disabled, onChange }: ImportControl
   if (ambiguousDate === null) return null;
   const options = DATE_ORDERS.flatMap((value) => {
     const date = parseDate(ambiguousDate, value);
-    return date ? { value, label: formatCalendarDate(date), description: DESCRIPTIONS[value] } : [];
+    return date ? { value, label: formatUtcDay(date), description: DESCRIPTIONS[value] } : [];
   });
   return (
     <RadioList

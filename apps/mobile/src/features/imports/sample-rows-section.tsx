@@ -3,9 +3,9 @@ import { formatMoney } from '@domain-manager/core/money/format-money';
 import type { ReactNode } from 'react';
 import { Card } from '@/ui/card';
 import { DomainName } from '@/ui/domain-name';
+import { formatUtcDay } from '@/ui/format-date';
 import { ListRow } from '@/ui/list-row';
 import { Section } from '@/ui/section';
-import { formatCalendarDate } from './format-calendar-date';
 import type { PortfolioPreview } from './import-requests';
 
 function describeRow(row: PortfolioPreview['rows'][number], defaultCurrency: Currency): string {
@@ -23,7 +23,7 @@ function describeRow(row: PortfolioPreview['rows'][number], defaultCurrency: Cur
       : [],
   );
   const expiry = row.expiresOn
-    ? `Expires ${formatCalendarDate(row.expiresOn)}`
+    ? `Expires ${formatUtcDay(row.expiresOn)}`
     : 'No expiry date in the file';
   return [expiry, ...amounts].join(' · ');
 }

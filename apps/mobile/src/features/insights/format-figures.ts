@@ -4,7 +4,7 @@ import {
   type Money,
 } from '@domain-manager/core/money/currency';
 import { formatMoney } from '@domain-manager/core/money/format-money';
-import { formatDate } from '@/ui/format-date';
+import { formatUtcDay } from '@/ui/format-date';
 import type { ColorName } from '@/ui/tokens';
 
 const ROUNDING_THRESHOLD_MINOR = 100_000;
@@ -50,11 +50,6 @@ export function formatAmounts(amounts: readonly Money[]): string {
 
 export function formatPercent(part: number, total: number): string {
   return `${Number(((100 * part) / (total || 1)).toPrecision(2))}%`;
-}
-
-/** Formats the date part of an ISO 8601 string, whatever the device's time zone. */
-export function formatUtcDay(isoDate: string): string {
-  return formatDate(`${isoDate.slice(0, 10)}T12:00:00`);
 }
 
 /** Formats "2027-03" as "Mar 2027". */

@@ -10,12 +10,12 @@ import { PagedList } from '@/query/paged-list';
 import { usePagedQuery } from '@/query/use-paged-query';
 import { DomainName } from '@/ui/domain-name';
 import { EmptyState } from '@/ui/empty-state';
-import { formatDate } from '@/ui/format-date';
+import { formatDate, formatUtcDay } from '@/ui/format-date';
 import { Column } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
-import { formatAmounts, formatProfit, formatUtcDay, getProfitColor } from './format-figures';
+import { formatAmounts, formatProfit, getProfitColor } from './format-figures';
 
 const EXPENSE_LABELS = {
   purchase: 'Purchase',

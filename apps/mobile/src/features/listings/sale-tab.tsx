@@ -15,6 +15,7 @@ import { VerifyEmailNotice } from '@/features/security/verify-email-notice';
 import { usePlatform } from '@/platform/platform-context';
 import { QueryBoundary } from '@/query/query-boundary';
 import { useApiMutation } from '@/query/use-api-mutation';
+import { useCopyText } from '@/query/use-copy-text';
 import { Button } from '@/ui/button';
 import { ConfirmDialog } from '@/ui/confirm-dialog';
 import { EmptyState } from '@/ui/empty-state';
@@ -60,15 +61,11 @@ function DelistButton({ name }: { name: string }): ReactNode {
 }
 
 function ListingDetails({ listing, onEdit }: { listing: Listing; onEdit: () => void }): ReactNode {
-  const { browser, clipboard, toasts } = usePlatform();
+  const { browser } = usePlatform();
+  const copyLink = useCopyText('Link copied');
   const { priceMinor, leaseMonthCount, purchasableAt, pageUrl } = listing;
   const formatAmount = (amountMinor: number | null): string =>
     amountMinor === null ? 'None' : formatAskingPrice(amountMinor, listing.currency);
-
-  async function copyLink(): Promise<void> {
-    await clipboard.copyText(pageUrl);
-    toasts.showSuccess('Link copied');
-  }
 
   return (
     <>
@@ -137,7 +134,7 @@ function ListingDetails({ listing, onEdit }: { listing: Listing; onEdit: () => v
             requiresNetwork
             onPress={() => void browser.openUrl(pageUrl)}
           />
-          <Button fill icon={Copy} label="Copy link" onPress={() => void copyLink()} />
+          <Button fill icon={Copy} label="Copy link" onPress={() => copyLink(pageUrl)} />
         </Row>
       </Section>
       <Divider />

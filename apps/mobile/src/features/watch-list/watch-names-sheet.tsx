@@ -55,8 +55,6 @@ export function WatchNamesSheet({ onClose }: { onClose: () => void }): ReactNode
         hint="One name, or a pasted list."
         multiline
         numberOfLines={4}
-        autoCapitalize="none"
-        autoCorrect={false}
         autoFocus
       />
       {failures.length > 0 && (

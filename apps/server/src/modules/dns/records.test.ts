@@ -23,13 +23,18 @@ afterEach(() => vi.restoreAllMocks());
 
 describe('records', () => {
   test('are added, replaced and deleted by their owner only', async () => {
-    const [owner, stranger] = await Promise.all([createZoneOwner(server), createZoneOwner(server)]);
+    const [owner, otherAccount] = await Promise.all([
+      createZoneOwner(server),
+      createZoneOwner(server),
+    ]);
     const { status, body } = await owner.addRecord({ ...MX, value: 'MX.Example.org.' });
     expect([status, body]).toEqual([201, { ...MX, id: expect.any(String), managedBy: null }]);
 
     const recordPath = `${owner.path}/dns-records/${body.id}`;
-    expect((await stranger.delete(recordPath)).status).toBe(404);
-    expect((await stranger.put(`${stranger.path}/dns-records/${body.id}`, MX)).status).toBe(404);
+    expect((await otherAccount.delete(recordPath)).status).toBe(404);
+    expect((await otherAccount.put(`${otherAccount.path}/dns-records/${body.id}`, MX)).status).toBe(
+      404,
+    );
     for (const record of [{ ...MX, ttl: 600 }, CNAME]) {
       await owner.put(recordPath, record);
       expect((await owner.get(`${owner.path}/dns-records`)).body.items).toMatchObject([
@@ -180,7 +185,7 @@ describe('zone files and templates', () => {
   });
 
   test("a saved template applies to the owner's other domains", async () => {
-    const [owner, stranger] = await Promise.all([
+    const [owner, otherAccount] = await Promise.all([
       createZoneOwner(server, 2),
       createZoneOwner(server),
     ]);
@@ -192,7 +197,8 @@ describe('zone files and templates', () => {
     await owner.post(`/v1/domains/${owner.names[1]}/zone/template`, { templateId: body.id });
     expect(await owner.listRecords(owner.names[1])).toEqual([`CNAME www ${owner.names[1]}`]);
     expect(
-      (await stranger.post(`${stranger.path}/zone/template`, { templateId: body.id })).status,
+      (await otherAccount.post(`${otherAccount.path}/zone/template`, { templateId: body.id }))
+        .status,
     ).toBe(404);
   });
 });

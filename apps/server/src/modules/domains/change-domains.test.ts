@@ -1,8 +1,9 @@
 import { afterAll, afterEach, describe, expect, test } from 'vitest';
 import { seedDomains } from '../../../../../dev/seed/seed-domains';
 import { startTestServer } from '../../../../../test/support/test-server';
+import { discardDomains } from './discard-domains';
 import { findDepartureRestrictions } from './find-departure-restrictions';
-import { discardDomains, insertDomains } from './insert-domains';
+import { insertDomains } from './insert-domains';
 import { moveDomains } from './move-domains';
 import { findDomains } from './read-domains';
 import { renewDomains } from './renew-domains';

@@ -5,10 +5,8 @@ import type { Context } from '../../infrastructure/context';
 import type { Transaction } from '../../infrastructure/database/database';
 import { publishUserEvent } from '../../infrastructure/events';
 import type { Domain, DomainFields } from './domain';
-import { findDomains } from './read-domains';
 import { recordHistory } from './record-history';
 import { getDefaultNameservers } from './settings';
-import { updateDomains } from './update-domains';
 import { createRecordSets } from './write-domain-fields';
 
 export type NewDomain = Pick<Domain, 'userId' | 'name' | 'status'> & Partial<DomainFields>;
@@ -36,7 +34,7 @@ async function hidePredecessors(
   return new Map(rows.map((row) => [getListKey(row), row]));
 }
 
-async function restorePredecessors(transaction: Transaction, ids: string[]): Promise<void> {
+export async function restorePredecessors(transaction: Transaction, ids: string[]): Promise<void> {
   if (ids.length === 0) return;
   await sql`
     UPDATE domains
@@ -103,24 +101,4 @@ export async function insertDomains(
     { type: 'domains' },
   );
   return inserted;
-}
-
-/** Takes back `insertDomains`, after a failed registration or transfer, or to stop tracking a name. */
-export async function discardDomains(
-  context: Context,
-  transaction: Transaction,
-  domainIds: readonly string[],
-): Promise<void> {
-  const domains = (await findDomains(transaction, domainIds)).filter(
-    ({ hidden, leftAt }) => !hidden && leftAt === null,
-  );
-  await updateDomains(
-    context,
-    transaction,
-    domains.map(({ id }) => ({ id, status: 'released', hidden: true, leftAt: null })),
-  );
-  await restorePredecessors(
-    transaction,
-    domains.flatMap(({ predecessorId }) => predecessorId ?? []),
-  );
 }

@@ -7,7 +7,8 @@ import { nameSchema } from '@domain-manager/core/names/name-schema';
 import fc from 'fast-check';
 import { afterAll, describe, expect, test } from 'vitest';
 import { startTestServer } from '../../../../../test/support/test-server';
-import { discardDomains, insertDomains } from './insert-domains';
+import { discardDomains } from './discard-domains';
+import { insertDomains } from './insert-domains';
 import { getDomain } from './read-domains';
 import { updateDomains } from './update-domains';
 

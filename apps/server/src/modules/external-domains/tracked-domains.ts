@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
 import type { Context } from '../../infrastructure/context';
 import type { Transaction } from '../../infrastructure/database/database';
+import { discardDomains } from '../domains/discard-domains';
 import type { Domain } from '../domains/domain';
-import { discardDomains } from '../domains/insert-domains';
 import { lockDomains } from '../domains/read-domains';
 import { findReservations } from '../domains/reservations';
 import { resolveSelection, type Selection } from '../domains/resolve-selection';

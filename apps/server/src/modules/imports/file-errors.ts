@@ -1,8 +1,8 @@
 import { UPLOAD_LIMIT_MESSAGE } from '@domain-manager/core/text/upload-limits';
-import { ProblemError } from '../../infrastructure/http/problem';
+import { createLimitError, ProblemError } from '../../infrastructure/http/problem';
 
 export function createFileLimitError(detail = UPLOAD_LIMIT_MESSAGE): ProblemError {
-  return new ProblemError(400, 'limit_exceeded', detail);
+  return createLimitError(detail);
 }
 
 export function createUnreadableFileError(): ProblemError {
@@ -16,7 +16,7 @@ export function createUnreadableFileError(): ProblemError {
 const MAX_CELL_COUNT = 10_000_000;
 
 /** Empty cells take memory too, so the byte and row limits alone do not bound it. */
-export function assertCellLimit(cellCount: number): void {
+export function enforceCellLimit(cellCount: number): void {
   if (cellCount <= MAX_CELL_COUNT) return;
   throw createFileLimitError(
     'A file can have at most 10,000,000 cells. Remove the columns and empty rows you don’t need.',

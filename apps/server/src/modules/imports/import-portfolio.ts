@@ -2,11 +2,11 @@ import type { Portfolio } from '@domain-manager/core/imports/parse-portfolio';
 import type { PortfolioRow } from '@domain-manager/core/imports/portfolio-fields';
 import { DEFAULT_CURRENCY } from '@domain-manager/core/money/currency';
 import { chunk, isEqual, pickBy } from 'es-toolkit';
-import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Context } from '../../infrastructure/context';
 import type { Transaction } from '../../infrastructure/database/database';
 import { createValidationError } from '../../infrastructure/http/problem';
+import { matchAny } from '../../infrastructure/match-any';
 import { GROUPS, PORTFOLIOS } from '../domains/collection-kinds';
 import type { Domain, DomainFields, DomainUpdate } from '../domains/domain';
 import { ensureCollections } from '../domains/ensure-collections';
@@ -74,7 +74,7 @@ async function importBatch(
   };
   const existingDomains = await fetchDomains(
     selectListedDomains(transaction, userId)
-      .where(sql<boolean>`name = ANY(${rows.map(({ name }) => name)}::text[])`)
+      .where('name', '=', matchAny(rows.map(({ name }) => name)))
       .orderBy('id')
       .forNoKeyUpdate(),
   );

@@ -6,7 +6,7 @@ import {
   MAX_UPLOAD_ROW_COUNT,
 } from '@domain-manager/core/text/upload-limits';
 import { estimateTableSize } from './estimate-table-size';
-import { assertCellLimit, createFileLimitError, createUnreadableFileError } from './file-errors';
+import { enforceCellLimit, createFileLimitError, createUnreadableFileError } from './file-errors';
 
 const [LINE_FEED, CARRIAGE_RETURN] = Buffer.from('\n\r');
 const MIN_CHUNK_BYTE_COUNT = 100_000;
@@ -37,6 +37,6 @@ export function openTextFile(file: Buffer): { rowCount: number; readBatches: Row
   const { lineCount, rowCount, cellCount } = estimateTableSize(file);
   if (rowCount > MAX_INPUT_ROW_COUNT || lineCount > MAX_UPLOAD_LINE_COUNT)
     throw createFileLimitError();
-  assertCellLimit(cellCount);
+  enforceCellLimit(cellCount);
   return { rowCount, readBatches: () => readDelimitedChunks(decodeChunks(file)) };
 }

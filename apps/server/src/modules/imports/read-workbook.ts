@@ -5,7 +5,7 @@ import { MAX_UPLOAD_BYTE_COUNT } from '@domain-manager/core/text/upload-limits';
 import { sumBy } from 'es-toolkit';
 import { Unzip, UnzipInflate, zipSync } from 'fflate';
 import { ProblemError } from '../../infrastructure/http/problem';
-import { assertCellLimit, createFileLimitError, createUnreadableFileError } from './file-errors';
+import { enforceCellLimit, createFileLimitError, createUnreadableFileError } from './file-errors';
 import { readSheetsInSubprocess } from './read-sheets-in-subprocess';
 
 interface Worksheet {
@@ -79,7 +79,7 @@ function countGridCells(xml: Buffer): number {
 /** Repacking guarantees that the reader sees only the entries that were measured. */
 async function repackWithinLimits(archive: Buffer): Promise<Buffer> {
   const entries = await extractXmlEntries(archive);
-  assertCellLimit(sumBy(Object.values(entries), countGridCells));
+  enforceCellLimit(sumBy(Object.values(entries), countGridCells));
   return Buffer.from(zipSync(entries, { level: 1 }).buffer);
 }
 

@@ -4,7 +4,7 @@ import type { Context } from '../../infrastructure/context';
 import type { Transaction } from '../../infrastructure/database/database';
 import { publishUserEvent } from '../../infrastructure/events';
 import { postLedgerEntries } from '../payments/ledger';
-import { getPollDelayMs } from '../payments/tasks';
+import { getPollDelayMs } from '../payments/poll-delay';
 import { syncOrderFreezes } from './disputes/sync-order-dispute';
 import { getItemKind, type ItemKind, type ItemOutcome, type PaidItemBatch } from './item-kind';
 import { createRevenueEntry, lockOrder, ORDER_ITEM_COLUMNS, type Order } from './order-rows';

@@ -5,6 +5,7 @@ import {
   seedPaymentProfile,
 } from '../../../../../dev/seed/seed-payment-profile';
 import { startTestServer } from '../../../../../test/support/test-server';
+import { findUnrecordedPayments } from './find-unrecorded-payments';
 import { getAccountBalances, postLedgerEntries } from './ledger';
 import { getPayment } from './payment-rows';
 import { startPayoutOnboarding } from './payout-accounts';
@@ -12,7 +13,7 @@ import { cancelPayments, requestCapture } from './request-payment';
 import { requestPayout, requestPayoutReversal } from './request-payout';
 import { requestRefund, retryFailedRefunds } from './request-refund';
 import { startCheckout } from './start-checkout';
-import { findUnrecordedPayments, verifyLedger } from './verify-ledger';
+import { verifyLedger } from './verify-ledger';
 
 let server, context, gateway;
 

@@ -3,7 +3,8 @@ import type { Context } from '../../infrastructure/context';
 import type { CheckoutRequest } from '../../interfaces/payment-gateway';
 import { callGateway } from './call-gateway';
 import type { PaymentRequest } from './payment-rows';
-import { getPollDelayMs, syncPaymentTask } from './tasks';
+import { getPollDelayMs } from './poll-delay';
+import { syncPaymentTask } from './tasks';
 
 /**
  * Creates a hosted payment page. Call it outside a transaction. No intent precedes the gateway

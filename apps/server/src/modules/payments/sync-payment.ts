@@ -4,8 +4,9 @@ import { GatewayRejectionError, type SavedCard } from '../../interfaces/payment-
 import { callGateway } from './call-gateway';
 import { postLedgerEntries } from './ledger';
 import { getPayment, lockPayment, notifyPaymentListeners, type Payment } from './payment-rows';
+import { getPollDelayMs } from './poll-delay';
 import { refundRemainder } from './request-refund';
-import { getPollDelayMs, syncPaymentTask } from './tasks';
+import { syncPaymentTask } from './tasks';
 
 type PaymentStatus = Payment['status'];
 type PaymentState = Pick<Payment, 'status'> &

@@ -9,7 +9,8 @@ import { createNotifications } from '../notifications/create-notifications';
 import { offsetFailedRefunds } from './disputed-refunds';
 import { postLedgerEntries, reverseLedgerEntry, type LedgerEntry } from './ledger';
 import { lockPayment, notifyPaymentListeners, type Payment } from './payment-rows';
-import { getPollDelayMs, syncRefundTask } from './tasks';
+import { getPollDelayMs } from './poll-delay';
+import { syncRefundTask } from './tasks';
 
 type Refund = Selectable<Refunds> & Pick<Payment, 'currency'> & { paymentRef: string };
 type RefundState = Pick<Refund, 'status' | 'refundRef'>;

@@ -1,8 +1,6 @@
 import type { Currency } from '@domain-manager/core/money/currency';
 import { sql } from 'kysely';
-import type { Context } from '../../infrastructure/context';
 import type { Transaction } from '../../infrastructure/database/database';
-import type { GatewayMovement } from '../../interfaces/payment-gateway';
 import type { LedgerAccount } from './ledger';
 
 /** Amounts are debits minus credits. */
@@ -47,24 +45,4 @@ export async function verifyLedger(transaction: Transaction): Promise<LedgerDisc
       ELSE sum(actual_minor) <> sum(expected_minor) END
   `.execute(transaction);
   return rows;
-}
-
-/** Lists the gateway's charges, refunds and payouts since `since` that have no row in our tables. */
-export async function findUnrecordedPayments(
-  context: Context,
-  since: Date,
-): Promise<GatewayMovement[]> {
-  const movements = await context.paymentGateway.listMovements(since);
-  const keys = movements.map((movement) => movement.idempotencyKey);
-  const { rows } = await context.database.runAsSystem((transaction) =>
-    sql<{ key: string | null }>`
-      SELECT unnest(${keys}::text[]) AS key
-      INTERSECT (
-        SELECT id::text FROM payments
-        UNION ALL SELECT idempotency_key::text FROM refunds
-        UNION ALL SELECT id::text FROM payouts)
-    `.execute(transaction),
-  );
-  const recordedKeys = new Set(rows.map((row) => row.key));
-  return movements.filter((movement) => !recordedKeys.has(movement.idempotencyKey));
 }

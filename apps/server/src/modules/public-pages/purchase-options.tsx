@@ -1,11 +1,10 @@
+import { MAX_MESSAGE_LENGTH } from '@domain-manager/core/inquiries/inquiry-message';
 import { formatAskingPrice } from '@domain-manager/core/listings/listing';
 import { formatMajorUnits } from '@domain-manager/core/money/format-money';
 import { calculateFirstInstallment } from '@domain-manager/core/sales/lease-schedule';
 import { getPurchaseOptions } from '@domain-manager/core/sales/purchase-options';
 import type { ReactElement } from 'react';
 import type { PublicListing } from './read-public-domain';
-
-const MAX_MESSAGE_LENGTH = 10_000;
 
 interface PurchaseOptionsProps {
   listing: PublicListing;

@@ -6,6 +6,7 @@ import { z } from 'zod';
 import type { Context } from '../../infrastructure/context';
 import type { Api } from '../../infrastructure/http/api';
 import { createNotFoundError } from '../../infrastructure/http/problem';
+import { createTextResponses } from '../../infrastructure/http/route-schemas';
 import { createPageCaches } from './page-caches';
 import { sendForward } from './send-forward';
 import { sendNoticePage } from './send-notice-page';
@@ -78,6 +79,7 @@ export function registerPublicPageRoutes(api: Api, context: Context): void {
       schema: {
         summary: 'Get a landing page',
         tags: ['Market'],
+        response: createTextResponses('text/html'),
         params: z.object({ name: z.string() }),
       },
     },

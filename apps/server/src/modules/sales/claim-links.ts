@@ -1,7 +1,6 @@
-import { utc } from '@date-fns/utc';
+import { addUtcDays } from '@domain-manager/core/lifecycle/lifecycle-dates';
 import { toDisplayName } from '@domain-manager/core/names/display-name';
 import { isDelivered } from '@domain-manager/core/sales/sale-status';
-import { addDays } from 'date-fns';
 import { secondsInDay } from 'date-fns/constants';
 import type { Context } from '../../infrastructure/context';
 import type { Transaction } from '../../infrastructure/database/database';
@@ -13,7 +12,7 @@ import { formatUtcDate } from '../domains/format-utc-date';
 import { marketSettings } from '../inquiries/settings';
 import { moveToBuyer } from './move-sold-name';
 import {
-  assertUnreserved,
+  requireUnreservedDomain,
   lockDeliveredDomain,
   lockSale,
   updateSale,
@@ -59,10 +58,9 @@ export async function sendClaimLink(
 ): Promise<void> {
   const token = generateToken();
   const name = toDisplayName(sale.name);
-  const claimExpiresAt = addDays(
+  const claimExpiresAt = addUtcDays(
     context.clock.now(),
     context.getSettings(marketSettings).claimLinkDays,
-    { in: utc },
   );
   await updateSale(transaction, sale, { claimTokenHash: hashToken(token), claimExpiresAt });
   await enqueueMail(context, transaction, {
@@ -98,7 +96,7 @@ export function claimName(context: Context, userId: string, token: string): Prom
       const detail = 'The registry has removed this name. Contact support for a full refund.';
       throw new ProblemError(409, 'name_removed', detail);
     }
-    await assertUnreserved(transaction, domain);
+    await requireUnreservedDomain(transaction, domain);
     return moveToBuyer(context, transaction, sale, {
       buyerUserId: userId,
       transferHoldUntil: domain.transferHoldUntil,

@@ -5,7 +5,7 @@ import { ESCROW_USER_ID } from '../../infrastructure/escrow-user';
 import { moveDomains } from '../domains/move-domains';
 import { findDomains } from '../domains/read-domains';
 import { syncFreezes } from '../domains/sync-freezes';
-import { assertUnreserved, lockDeliveredDomain, updateSale, type Sale } from './sale-rows';
+import { requireUnreservedDomain, lockDeliveredDomain, updateSale, type Sale } from './sale-rows';
 
 /** Moves the name from the seller or from escrow. Without `buyerUserId`, it goes into escrow. */
 export async function moveToBuyer(
@@ -45,7 +45,7 @@ export async function moveToSeller(
 ): Promise<boolean> {
   const domain = await lockDeliveredDomain(transaction, sale);
   if (!domain) return false;
-  await assertUnreserved(transaction, domain);
+  await requireUnreservedDomain(transaction, domain);
   const [soldRecord] = await findDomains(transaction, [sale.domainId]);
   const successors = await moveDomains(context, transaction, {
     domainIds: [domain.id],

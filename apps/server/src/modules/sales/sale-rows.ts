@@ -78,7 +78,10 @@ export async function lockDeliveredDomain(
 }
 
 /** A move during a renewal or another registry call would lose that call's result. */
-export async function assertUnreserved(transaction: Transaction, domain: Domain): Promise<void> {
+export async function requireUnreservedDomain(
+  transaction: Transaction,
+  domain: Domain,
+): Promise<void> {
   if ((await findReservations(transaction, [domain.id])).size === 0) return;
   throw new ProblemError(409, 'domain_busy', 'This name is being updated. Try again in a minute.');
 }

@@ -12,7 +12,8 @@ import type { BulkActionFormProps } from '@/features/bulk/bulk-action';
 import { FormSelect, FormTextField } from '@/ui/form/form-fields';
 import { useSchemaForm } from '@/ui/form/use-schema-form';
 import { Notice } from '@/ui/notice';
-import { HOST_FIELD, RECORD_TYPE_OPTIONS, RecordFields, VERBATIM_INPUT } from '../record-fields';
+import { VERBATIM_INPUT_PROPS } from '@/ui/verbatim-input-props';
+import { HOST_FIELD, RECORD_TYPE_OPTIONS, RecordFields } from '../record-fields';
 import { getRecordFormValues, parseRecordForm, recordFormSchema } from '../record-form';
 
 const paramsFormSchema = recordFormSchema.transform(
@@ -62,7 +63,7 @@ export function ReplaceRecordForm({
           placeholder={getTxtVersionTag(form.values.content) ?? undefined}
           hint="Other TXT records, such as verification codes, are kept."
           monospace
-          {...VERBATIM_INPUT}
+          {...VERBATIM_INPUT_PROPS}
         />
       ) : (
         <Notice message={`This becomes the only ${form.values.type} record on that host.`} />
@@ -90,7 +91,7 @@ export function DeleteRecordForm({
         label="Only values that start with (optional)"
         hint={`Leave blank to delete every ${form.values.type} record on that host.`}
         monospace
-        {...VERBATIM_INPUT}
+        {...VERBATIM_INPUT_PROPS}
       />
     </ActionForm>
   );

@@ -1,7 +1,7 @@
 import type { DomainFilter } from '@domain-manager/core/domains/domain-filter';
 import { formatIsoDate } from '@domain-manager/core/lifecycle/format-iso-date';
 import { addUtcDays } from '@domain-manager/core/lifecycle/lifecycle-dates';
-import { formatDate } from '@/ui/format-date';
+import { formatUtcDay } from '@/ui/format-date';
 
 /** Selects the names that expire within `dayCount` days, including those that already have. */
 export function getExpiryRange(
@@ -22,9 +22,7 @@ export function describeExpiryRange({
   expiresAfter,
   expiresBefore,
 }: DomainFilter): string | undefined {
-  const [start, end] = [expiresAfter, expiresBefore].map(
-    (bound) => bound && formatDate(`${bound.slice(0, 10)}T00:00:00`),
-  );
+  const [start, end] = [expiresAfter, expiresBefore].map((bound) => bound && formatUtcDay(bound));
   if (start && end) return `Expires ${start} to ${end}`;
   if (start) return `Expires from ${start}`;
   return end && `Expires by ${end}`;

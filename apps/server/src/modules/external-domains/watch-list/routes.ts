@@ -14,6 +14,7 @@ import {
   createNotFoundError,
   createValidationError,
 } from '../../../infrastructure/http/problem';
+import { emptyResponses } from '../../../infrastructure/http/route-schemas';
 import { consumeRateLimit } from '../../../infrastructure/rate-limit';
 import { findTlds } from '../../tlds/read-tlds';
 import { CHECK_INTERVAL_HOURS } from './check-watched-names';
@@ -112,7 +113,7 @@ export function registerWatchListRoutes(api: Api, context: Context): void {
     '/v1/watched-names/:name',
     {
       config: { apiScopes: ['domains'] },
-      schema: { summary: 'Stop watching a name', tags, params },
+      schema: { summary: 'Stop watching a name', tags, params, response: emptyResponses },
     },
     async ({ userId, params: { name } }, reply) => {
       await context.database.runAsUser(userId, async (transaction) => {

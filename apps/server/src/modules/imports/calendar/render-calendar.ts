@@ -1,4 +1,5 @@
 import { toDisplayName } from '@domain-manager/core/names/display-name';
+import { formatCount } from '@domain-manager/core/text/format-count';
 import { ICalCalendar, ICalEventTransparency } from 'ical-generator';
 import { sql } from 'kysely';
 import type { Context } from '../../../infrastructure/context';
@@ -34,7 +35,7 @@ function listExpiryDays(context: Context, userId: string): Promise<ExpiryDay[]> 
 function summarizeDay({ domainCount, domains: [domain] }: ExpiryDay): string {
   return domain && domainCount === 1
     ? `${toDisplayName(domain.name)} expires`
-    : `${domainCount.toLocaleString('en-US')} domains expire`;
+    : `${formatCount(domainCount)} domains expire`;
 }
 
 function describeDay({ domainCount, domains }: ExpiryDay): string {

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import type { Context } from '../../../infrastructure/context';
 import type { Api } from '../../../infrastructure/http/api';
 import { createNotFoundError } from '../../../infrastructure/http/problem';
+import { createTextResponses, emptyResponses } from '../../../infrastructure/http/route-schemas';
 import { generateToken, hashToken } from '../../../infrastructure/secret-tokens';
 import { requireRecentAuthentication } from '../../accounts/guards';
 import { renderCalendar } from './render-calendar';
@@ -63,10 +64,10 @@ export function registerCalendarRoutes(api: Api, context: Context): void {
 
   api.delete(
     '/v1/calendar-feed',
-    { schema: { summary: 'Revoke the calendar link', tags, response: { 204: z.null() } } },
+    { schema: { summary: 'Revoke the calendar link', tags, response: emptyResponses } },
     async ({ userId }, reply) => {
       await database.runAsUser(userId, (transaction) => revokeCalendarFeed(transaction, userId));
-      return reply.status(204).send(null);
+      return reply.status(204).send();
     },
   );
 
@@ -78,9 +79,7 @@ export function registerCalendarRoutes(api: Api, context: Context): void {
         summary: 'Get expiry dates as an iCalendar feed',
         tags,
         querystring: z.object({ token: z.string().max(100) }),
-        response: {
-          200: { description: 'iCalendar', content: { 'text/calendar': { schema: z.string() } } },
-        },
+        response: createTextResponses('text/calendar'),
       },
     },
     async ({ query }, reply) => {

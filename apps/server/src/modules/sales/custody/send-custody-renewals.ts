@@ -3,7 +3,7 @@ import type { Context } from '../../../infrastructure/context';
 import { BACKGROUND_CALL } from '../../../interfaces/registry';
 import { renewDomains } from '../../domains/renew-domains';
 import { restoreDomains } from '../../domains/restore-domains';
-import { getPollDelayMs } from '../../payments/tasks';
+import { getPollDelayMs } from '../../payments/poll-delay';
 import { CUSTODY_SCHEDULE_NAME, sendCustodyRenewalsTask } from '../tasks';
 
 /** Sends each requested renewal to the registry, and repeats those with an unknown outcome. */

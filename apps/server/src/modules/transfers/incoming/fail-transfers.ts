@@ -1,7 +1,7 @@
 import { groupBy } from 'es-toolkit';
 import type { Context } from '../../../infrastructure/context';
 import type { Transaction } from '../../../infrastructure/database/database';
-import { discardDomains } from '../../domains/insert-domains';
+import { discardDomains } from '../../domains/discard-domains';
 import { createNotifications } from '../../notifications/create-notifications';
 import { refundOrderItemsTask } from '../../payments/tasks';
 import { createTransferEvent } from '../create-transfer-event';
