@@ -1,1 +1,0 @@
-export { formatCount } from '@domain-manager/core/text/format-count';
