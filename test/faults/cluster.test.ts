@@ -22,8 +22,8 @@ const START_DAY = 200;
 const CLOCK_STEP_COUNT = 5;
 const CLOCK_STEP_DAYS = 9;
 const QUEUE_STALL_TIMEOUT_MS = 60_000;
-const MAX_SETTLEMENT_STEP_COUNT = 9;
-const SETTLEMENT_STEP_DAYS = 2;
+const MAX_SETTLEMENT_STEP_COUNT = 6;
+const SETTLEMENT_STEP_DAYS = 3;
 
 let cluster;
 let accounts;

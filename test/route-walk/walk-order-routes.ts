@@ -1,6 +1,6 @@
 import { reconcileNames } from '@domain-manager/server/modules/renewals/reconciliation/reconciliation-tasks';
 import { PAYMENT_PROFILE_DETAILS } from '../../dev/seed/seed-payment-profile';
-import { addToCart, submitOrder } from '../support/orders';
+import { addToCart, orderNames, submitOrder } from '../support/orders';
 
 /** Adds a card whose charges await the bank's confirmation, and cancels an order on it. */
 async function walkPaymentProfiles({ server, owner, anonymous, generateNames }) {
@@ -25,6 +25,19 @@ async function walkRenewalOrder({ owner, anonymous, selection }, names) {
   await addToCart(owner, names, { kind: 'renew' });
   const { id } = (await submitOrder(owner)).body;
   await anonymous.get((await owner.get(`/v1/orders/${id}`)).body.receiptUrl);
+}
+
+async function walkRepayment({ server, owner, generateNames }) {
+  const { paymentGateway } = server.fakes;
+  const { id } = await orderNames(server, owner, generateNames(1));
+  const [{ paymentRef }] = await server.queryRows(
+    'SELECT payment_ref FROM payments WHERE reference_id = $1',
+    [id],
+  );
+  await paymentGateway.closeDispute(await paymentGateway.openDispute(paymentRef), 'lost');
+  await server.waitForTasks();
+  const { url } = (await owner.post(`/v1/orders/${id}/repayments`, { returnUrl: server.url })).body;
+  await paymentGateway.payCheckout(url.split('/').at(-1));
 }
 
 async function walkPushes({ server, owner, createClient }, names) {
@@ -68,6 +81,7 @@ export async function walkOrderRoutes(walk) {
   const names = await walk.addDomains(walk.nameCount);
   await walkPaymentProfiles(walk);
   await walkRenewalOrder(walk, names);
+  await walkRepayment(walk);
   await walkPushes(walk, names);
   await walkTransfers(walk);
 }

@@ -6,6 +6,7 @@ import { registerEventChannel } from './infrastructure/http/event-channel';
 import { registerHealthRoutes } from './infrastructure/http/health-routes';
 import { registerWebApp } from './infrastructure/http/web-app';
 import { sendMailHandler } from './infrastructure/mail/outbox';
+import { retryExhaustedTasksSchedule } from './infrastructure/queue/retry-exhausted-tasks';
 import { startWorker } from './infrastructure/queue/start-worker';
 import type { Schedule } from './infrastructure/queue/tasks';
 import type { StopFunction } from './infrastructure/server-module';
@@ -32,7 +33,10 @@ export const settingsSchemas = [
   serverSettings,
   ...serverModules.flatMap((module) => module.settings ?? []),
 ];
-export const schedules = serverModules.flatMap((module) => module.schedules ?? []);
+export const schedules = [
+  retryExhaustedTasksSchedule,
+  ...serverModules.flatMap((module) => module.schedules ?? []),
+];
 const taskHandlers = [
   sendMailHandler,
   ...schedules,

@@ -17,9 +17,11 @@ export async function findUnfinishedWork({ queryRows, context }) {
       WHERE status <> 'finished' OR succeeded_count + failed_count <> total_count
     UNION ALL SELECT kind || ' reservation ' || owner_key FROM domain_reservations
     UNION ALL SELECT 'mail ' || id FROM outgoing_mail`);
+  // A schedule can have started a moment ago.
   const { rows: tasks } = await context.database.pool.query(`
     SELECT format('task %s, locked by %L, last error %L', task_identifier, locked_by, last_error) AS description
-    FROM graphile_worker.jobs WHERE locked_at IS NOT NULL OR (attempts < max_attempts AND (attempts > 0 OR run_at <= now()))`);
+    FROM graphile_worker.jobs
+    WHERE (locked_at IS NULL AND attempts > 0) OR coalesce(locked_at, run_at) < now() - interval '30 seconds'`);
   return [...rows, ...tasks].map(({ description }) => `unfinished ${description}`);
 }
 

@@ -44,6 +44,8 @@ export async function startCluster(roles) {
     WORKER_CONCURRENCY: '8',
     INBOUND_SMTP_PORT: undefined,
     PAYOUT_DELAY_DAYS: '1',
+    // Longer than a step of the clock, which would otherwise cancel every payment in the queue.
+    CHECKOUT_LINK_DAYS: '30',
     LOG_LEVEL: 'silent',
   };
   const seedServer = await createDevServer({

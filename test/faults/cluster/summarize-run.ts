@@ -10,6 +10,7 @@ export async function summarizeRun(cluster, outcomes) {
     UNION ALL SELECT concat_ws(' ', 'transfer', direction, status) FROM transfers
     UNION ALL SELECT 'dispute ' || status FROM disputes
     UNION ALL SELECT 'custody renewal ' || status FROM custody_renewals
+    UNION ALL SELECT 'correction from the registry' FROM notifications WHERE title LIKE 'We corrected %'
     UNION ALL SELECT 'payout ' || status FROM payouts
     UNION ALL SELECT 'refund ' || status FROM refunds
     UNION ALL SELECT 'bulk job ' || status FROM bulk_jobs`);

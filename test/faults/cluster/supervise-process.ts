@@ -12,7 +12,8 @@ const BUNDLE_URL = new URL(
 );
 
 const MAX_OUTPUT_LENGTH = 20_000;
-const CONNECTION_LOSS_PATTERN = /Connection terminated|terminating connection|ECONNRESET|EPIPE/;
+const CONNECTION_LOSS_PATTERN =
+  /Connection terminated|terminating connection|connection error|ECONNRESET|EPIPE/;
 
 /** Returns the function that deletes the bundle. */
 export async function bundleServerProcess() {

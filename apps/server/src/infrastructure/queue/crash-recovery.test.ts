@@ -31,3 +31,11 @@ test("runs another worker's task only after that worker's connection ends", asyn
   connection.release(true);
   await expect.poll(listTaskKeys).toEqual([]);
 });
+
+test('runs an interrupted task that another with the same key had replaced', async () => {
+  await insertLockedTask('replaced');
+  await server.context.database.pool.query(`
+    SELECT graphile_worker.add_job('send-mail', json_build_object('mailId', gen_random_uuid()), job_key := 'replaced')`);
+  await server.advanceClock({ hours: 1 });
+  expect(await listTaskKeys()).toEqual([]);
+});

@@ -10,18 +10,23 @@ import { getOwnershipRestriction, getRegistrarRestriction, type Refusal } from '
 /** The registrar lock stops only a transfer to another registrar, not a sale or a push. */
 type Destination = 'registrar' | 'account';
 
+/** The hold follows a purchase by card. */
+export function getHoldRestriction(domain: Domain, now: Date): Refusal | undefined {
+  if (!domain.transferHoldUntil || domain.transferHoldUntil <= now) return undefined;
+  const message = `This name can't leave your account until ${formatUtcDate(domain.transferHoldUntil)}.`;
+  return { code: 'transfer_hold', message };
+}
+
 function getDomainRestriction(
   domain: Domain,
   destination: Destination,
   now: Date,
 ): Refusal | undefined {
   const restriction =
-    getOwnershipRestriction(domain) ?? getRegistrarRestriction(domain, ['active', 'expired']);
+    getOwnershipRestriction(domain) ??
+    getRegistrarRestriction(domain, ['active', 'expired']) ??
+    getHoldRestriction(domain, now);
   if (restriction) return restriction;
-  if (domain.transferHoldUntil && domain.transferHoldUntil > now) {
-    const message = `This name can't leave your account until ${formatUtcDate(domain.transferHoldUntil)}.`;
-    return { code: 'transfer_hold', message };
-  }
   if (destination === 'registrar' && domain.locked) {
     return { code: 'domain_locked', message: 'This name is locked. Unlock it first.' };
   }

@@ -58,6 +58,9 @@ describe('payment and delivery', () => {
       ((await market.getHolderRow(name)).transferHoldUntil - server.context.clock.now()) /
       86_400_000;
     expect(Math.round(holdDayCount)).toBe(60);
+    expect((await buyer.patch(`/v1/domains/${name}`, { locked: false })).body.code).toBe(
+      'transfer_hold',
+    );
     const token = await market.getClaimToken(inquiry.email);
     expect((await seller.post('/v1/claims', { token })).body.code).toBe('claim_claimed');
   });
