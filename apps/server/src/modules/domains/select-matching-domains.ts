@@ -35,7 +35,17 @@ function compileCondition(condition: FilterCondition): RawBuilder<boolean> {
 
 /** Returns the condition on a row of `domains`. It checks neither `user_id` nor `hidden`. */
 export function compileDomainFilter(filter: DomainFilter): RawBuilder<boolean> {
-  return sql`(${sql.join(toFilterConditions(filter).map(compileCondition), sql` AND `)})`;
+  const conditions = toFilterConditions(filter);
+  const nameCondition = conditions.find(({ operator }) => operator === 'nameContains');
+  const expressions = conditions.flatMap((condition) => {
+    if (condition === nameCondition) return [];
+    const isStatus = 'field' in condition && condition.field === 'status';
+    // Every filter has a status condition. Nearly all rows meet it, yet PostgreSQL would test it first.
+    return isStatus && nameCondition
+      ? sql`CASE WHEN ${compileCondition(nameCondition)} THEN ${compileCondition(condition)} ELSE false END`
+      : compileCondition(condition);
+  });
+  return sql`(${sql.join(expressions, sql` AND `)})`;
 }
 
 /** Starts a query over the user's domains that match `filter`: for lists, selections and exports. */

@@ -7,6 +7,7 @@ import { orderNames } from '../../../../../test/support/orders';
 import { revertBulkJob, runBulkJob } from '../../../../../test/support/run-bulk-job';
 import { startTestServer } from '../../../../../test/support/test-server';
 import { insertDomains } from '../domains/insert-domains';
+import { findDomains } from '../domains/read-domains';
 import { updateDomains } from '../domains/update-domains';
 import { recordViewSnapshots } from './views/view-snapshots';
 
@@ -30,17 +31,21 @@ async function getBody(owner, path, query = {}) {
   return body;
 }
 
-async function addDomains({ userId }, domains) {
+function addDomains({ userId }, domains) {
   const rows = domains.map((fields) => ({
     userId,
     name: createName(),
     status: 'active',
     ...fields,
   }));
-  const inserted = await server.context.database.runAsSystem((transaction) =>
-    insertDomains(server.context, transaction, rows),
-  );
-  return rows.map((row) => ({ ...row, ...inserted.find(({ name }) => name === row.name) }));
+  return server.context.database.runAsSystem(async (transaction) => {
+    const insertedDomains = await insertDomains(server.context, transaction, rows);
+    const domains = await findDomains(
+      transaction,
+      insertedDomains.map(({ id }) => id),
+    );
+    return rows.map((row) => domains.find(({ name }) => name === row.name));
+  });
 }
 
 describe('costs', () => {
