@@ -1,10 +1,9 @@
 import { uniq } from 'es-toolkit';
 import type { Context } from '../../infrastructure/context';
 import type { Transaction } from '../../infrastructure/database/database';
-import { formatUtcTime } from '../../infrastructure/format-utc';
+import { formatUtcDate, formatUtcTime } from '../../infrastructure/format-utc';
 import { matchAny } from '../../infrastructure/match-any';
 import type { Domain } from './domain';
-import { formatUtcDate } from './format-utc-date';
 import { getOwnershipRestriction, getRegistrarRestriction, type Refusal } from './restrictions';
 
 /** The registrar lock stops only a transfer to another registrar, not a sale or a push. */

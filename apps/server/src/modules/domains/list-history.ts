@@ -5,13 +5,13 @@ import {
 import { z } from 'zod';
 import type { Context } from '../../infrastructure/context';
 import type { Transaction } from '../../infrastructure/database/database';
+import { formatUtcDate } from '../../infrastructure/format-utc';
 import { fetchPage, type Page, type PageQuery } from '../../infrastructure/http/pagination';
 import { setAutoRenewAction } from './actions/set-auto-renew';
 import { setLockAction } from './actions/set-lock';
 import { setNameserversAction } from './actions/set-nameservers';
 import { domainActions, type DomainAction } from './changes/domain-action';
 import type { Domain } from './domain';
-import { formatUtcDate } from './format-utc-date';
 import { CHANGE_ACTORS, type HISTORY_FIELDS } from './record-history';
 
 type ValueFormat = Pick<DomainAction, 'title' | 'describeValue'>;

@@ -4,11 +4,11 @@ import { isDelivered } from '@domain-manager/core/sales/sale-status';
 import { secondsInDay } from 'date-fns/constants';
 import type { Context } from '../../infrastructure/context';
 import type { Transaction } from '../../infrastructure/database/database';
+import { formatUtcDate } from '../../infrastructure/format-utc';
 import { ProblemError } from '../../infrastructure/http/problem';
 import { enqueueMail } from '../../infrastructure/mail/outbox';
 import { consumeRateLimit } from '../../infrastructure/rate-limit';
 import { generateToken, hashToken } from '../../infrastructure/secret-tokens';
-import { formatUtcDate } from '../domains/format-utc-date';
 import { marketSettings } from '../inquiries/settings';
 import { moveToBuyer } from './move-sold-name';
 import {

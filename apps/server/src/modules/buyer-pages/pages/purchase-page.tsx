@@ -1,7 +1,6 @@
 import { formatMoney } from '@domain-manager/core/money/format-money';
 import type { ReactNode } from 'react';
-import { formatUtcTime } from '../../../infrastructure/format-utc';
-import { formatUtcDate } from '../../domains/format-utc-date';
+import { formatUtcDate, formatUtcTime } from '../../../infrastructure/format-utc';
 import type { Payment } from '../../payments/payment-rows';
 import { isInProgress } from '../../sales/payment-attempts';
 import { isRefundableByAgreement } from '../../sales/refund-sale';

@@ -2,7 +2,7 @@ import { formatMoney } from '@domain-manager/core/money/format-money';
 import { isDelivered, type SaleStatus } from '@domain-manager/core/sales/sale-status';
 import { sumBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
-import { formatUtcDate } from '../../domains/format-utc-date';
+import { formatUtcDate } from '../../../infrastructure/format-utc';
 import type { SalePayment } from '../../sales/sale-payments';
 import type { Sale } from '../../sales/sale-rows';
 import { ActionButton, Detail, Notice, renderBuyerPage } from './page-parts';

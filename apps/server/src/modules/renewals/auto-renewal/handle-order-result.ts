@@ -3,7 +3,7 @@ import { keyBy } from 'es-toolkit';
 import { sql } from 'kysely';
 import type { Context } from '../../../infrastructure/context';
 import type { Transaction } from '../../../infrastructure/database/database';
-import { formatUtcDate } from '../../domains/format-utc-date';
+import { formatUtcDate } from '../../../infrastructure/format-utc';
 import {
   createNotifications,
   type NotificationEvent,

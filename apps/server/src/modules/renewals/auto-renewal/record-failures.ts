@@ -2,7 +2,7 @@ import { getNextStepDate } from '@domain-manager/core/lifecycle/renewal-schedule
 import type { Context } from '../../../infrastructure/context';
 import type { Transaction } from '../../../infrastructure/database/database';
 import { publishUserEvent } from '../../../infrastructure/events';
-import { formatUtcDate } from '../../domains/format-utc-date';
+import { formatUtcDate } from '../../../infrastructure/format-utc';
 import { createNotifications } from '../../notifications/create-notifications';
 import { createRenewalEvent } from '../create-renewal-event';
 import { saveCycles, type RenewalCycle } from '../renewal-cycles';

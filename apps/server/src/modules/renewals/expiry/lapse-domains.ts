@@ -1,8 +1,8 @@
 import type { LifecycleDates } from '@domain-manager/core/lifecycle/lifecycle-dates';
 import type { Context } from '../../../infrastructure/context';
 import type { Transaction } from '../../../infrastructure/database/database';
+import { formatUtcDate } from '../../../infrastructure/format-utc';
 import type { Domain } from '../../domains/domain';
-import { formatUtcDate } from '../../domains/format-utc-date';
 import { updateDomains } from '../../domains/update-domains';
 import { createNotifications } from '../../notifications/create-notifications';
 import { createRenewalEvent } from '../create-renewal-event';

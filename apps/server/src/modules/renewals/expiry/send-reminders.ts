@@ -2,7 +2,7 @@ import { addUtcDays } from '@domain-manager/core/lifecycle/lifecycle-dates';
 import { selectDueItems } from '@domain-manager/core/lifecycle/renewal-schedule';
 import { partition } from 'es-toolkit';
 import type { Context } from '../../../infrastructure/context';
-import { formatUtcDate } from '../../domains/format-utc-date';
+import { formatUtcDate } from '../../../infrastructure/format-utc';
 import {
   createNotifications,
   type NotificationEvent,

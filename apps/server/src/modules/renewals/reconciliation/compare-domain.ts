@@ -2,9 +2,9 @@ import { addUtcDays } from '@domain-manager/core/lifecycle/lifecycle-dates';
 import { addHours } from 'date-fns';
 import { xor } from 'es-toolkit';
 import type { Context } from '../../../infrastructure/context';
+import { formatUtcDate } from '../../../infrastructure/format-utc';
 import type { DomainInfo } from '../../../interfaces/registry';
 import type { Domain, DomainFields } from '../../domains/domain';
-import { formatUtcDate } from '../../domains/format-utc-date';
 
 interface Difference {
   fields: Partial<DomainFields>;

@@ -4,9 +4,9 @@ import { formatMoney } from '@domain-manager/core/money/format-money';
 import { costChangesSchema, type CostChanges } from '@domain-manager/core/reports/cost-schema';
 import { addHours } from 'date-fns';
 import { isEqual, pick } from 'es-toolkit';
+import { formatUtcDate } from '../../../infrastructure/format-utc';
 import { CHANGED_SINCE, type DomainAction } from '../../domains/changes/domain-action';
 import type { Domain } from '../../domains/domain';
-import { formatUtcDate } from '../../domains/format-utc-date';
 import { writeDomainFields } from '../../domains/write-domain-fields';
 
 const AMOUNT_FIELDS = [

@@ -337,8 +337,8 @@ test("an operator corrects a payer's address, which revokes the links sent to th
   ).rejects.toThrow('has not bought');
 
   await correctBuyerEmail(server.context, correction);
-  const stranger = await server.createAccount();
-  expect((await stranger.post('/v1/claims', { token: oldToken })).status).toBe(404);
+  const otherAccount = await server.createAccount();
+  expect((await otherAccount.post('/v1/claims', { token: oldToken })).status).toBe(404);
   expect((await server.anonymous.get(inquiry.threadUrl)).status).toBe(404);
   const [warning] = await market.listMail(inquiry.email, /was changed/);
   expect(warning.text).not.toMatch(/http|payer@/);

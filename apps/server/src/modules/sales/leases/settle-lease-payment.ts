@@ -3,7 +3,7 @@ import { toDisplayName } from '@domain-manager/core/names/display-name';
 import { sumBy } from 'es-toolkit';
 import type { Context } from '../../../infrastructure/context';
 import type { Transaction } from '../../../infrastructure/database/database';
-import { formatUtcDate } from '../../domains/format-utc-date';
+import { formatUtcDate } from '../../../infrastructure/format-utc';
 import { updateDomains } from '../../domains/update-domains';
 import { getPayment, type Payment } from '../../payments/payment-rows';
 import { cancelPayments, requestCapture } from '../../payments/request-payment';

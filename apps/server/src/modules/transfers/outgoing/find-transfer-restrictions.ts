@@ -1,9 +1,9 @@
 import { getTransferLockEnd } from '@domain-manager/core/lifecycle/transfer-lock';
 import type { Context } from '../../../infrastructure/context';
 import type { Transaction } from '../../../infrastructure/database/database';
+import { formatUtcDate } from '../../../infrastructure/format-utc';
 import type { Domain } from '../../domains/domain';
 import { findDepartureRestrictions } from '../../domains/find-departure-restrictions';
-import { formatUtcDate } from '../../domains/format-utc-date';
 import { findReservations } from '../../domains/reservations';
 import type { Refusal } from '../../domains/restrictions';
 import { domainSettings } from '../../domains/settings';

@@ -1,9 +1,9 @@
 import type { Context } from '../../../infrastructure/context';
 import type { Transaction } from '../../../infrastructure/database/database';
 import { publishUserEvent } from '../../../infrastructure/events';
+import { formatUtcDate } from '../../../infrastructure/format-utc';
 import { BACKGROUND_CALL, type TransferInfo } from '../../../interfaces/registry';
 import type { Domain } from '../../domains/domain';
-import { formatUtcDate } from '../../domains/format-utc-date';
 import { lockDomains } from '../../domains/read-domains';
 import { reserveDomains } from '../../domains/reservations';
 import {

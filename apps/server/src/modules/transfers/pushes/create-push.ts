@@ -1,8 +1,8 @@
 import { addUtcDays } from '@domain-manager/core/lifecycle/lifecycle-dates';
 import { sortBy } from 'es-toolkit';
 import type { Context } from '../../../infrastructure/context';
+import { formatUtcDate } from '../../../infrastructure/format-utc';
 import { createValidationError, ProblemError } from '../../../infrastructure/http/problem';
-import { formatUtcDate } from '../../domains/format-utc-date';
 import { resolveSelection, type Selection } from '../../domains/resolve-selection';
 import { transferSettings } from '../settings';
 import { notifyPushParties } from './announce-push';
