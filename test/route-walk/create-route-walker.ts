@@ -11,13 +11,15 @@ import { walkDomainRoutes } from './walk-domain-routes';
 import { walkOrderRoutes } from './walk-order-routes';
 import { walkSaleRoutes } from './walk-sale-routes';
 
+const SEPARATE_READ_PATHS = ['/v1/domains/{name}/tracking', '/v1/account/export'];
+
 /** Requests each read whose only required input is a name listed here, so a new one needs no code here. */
 async function walkSimpleReads({ owner, name }, operations) {
   for (const { method, path, parameters = [] } of operations) {
     const isSimple = parameters.every(
       (parameter) => !parameter.required || parameter.name === 'name',
     );
-    if (method === 'get' && isSimple && !path.endsWith('/tracking'))
+    if (method === 'get' && isSimple && !SEPARATE_READ_PATHS.includes(path))
       await owner.get(path.replace('{name}', name));
   }
 }
@@ -31,11 +33,13 @@ export async function createRouteWalker(seedServer, url) {
     const recorder = createRecorder(server, operations);
     const generateNames = (count) => Array.from({ length: count }, () => `${randomUUID()}.com`);
     await server.queryRows('DELETE FROM rate_limits');
+    const accessToken = await seedSession(server.context, account.userId);
     await walkSteps({
       ...recorder,
       server,
       account,
-      owner: recorder.createClient(await seedSession(server.context, account.userId)),
+      accessToken,
+      owner: recorder.createClient(accessToken),
       anonymous: recorder.createClient(),
       /** The number of names for a request that adds or removes some. */
       nameCount: Math.ceil(account.domainCount / 100),

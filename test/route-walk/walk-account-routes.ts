@@ -20,6 +20,16 @@ async function walkTokens({ owner, anonymous }) {
   await owner.delete('/v1/calendar-feed');
 }
 
+/** Discards the body, which has hundreds of megabytes for a large account. */
+function downloadAccountData({ server, accessToken, recordDuration }) {
+  return recordDuration('GET /v1/account/export', async () => {
+    const headers = { authorization: `Bearer ${accessToken}` };
+    const { status, body } = await fetch(`${server.url}/v1/account/export`, { headers });
+    if (status !== 200) throw new Error(`GET /v1/account/export returned ${status}`);
+    await body.pipeTo(new WritableStream());
+  });
+}
+
 async function walkSessions({ owner, anonymous, createClient, account: { email, password } }) {
   await anonymous.post('/v1/auth/sign-up', { email: `${randomUUID()}@example.com`, password });
   await owner.post('/v1/security/totp');
@@ -68,6 +78,7 @@ async function walkMailedLinks({ server, anonymous, account }) {
 export async function walkAccountRoutes(walk) {
   await walkNotifications(walk);
   await walkTokens(walk);
+  await downloadAccountData(walk);
   await walkSessions(walk);
   await walkMailedLinks(walk);
 }

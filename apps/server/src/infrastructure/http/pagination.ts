@@ -55,6 +55,8 @@ export async function fetchPage<Tables, Table extends keyof Tables, Item>(
 ): Promise<Page<Item>> {
   const offset = cursor ? decodeCursor(cursor, z.int().min(0)) : 0;
   const items = (await query.limit(limit).offset(offset).execute()) as Item[];
+  const isLastPage = items.length < limit && (items.length > 0 || offset === 0);
+  if (isLastPage) return { items, totalCount: offset + items.length, nextCursor: null };
   const { totalCount } = await transaction
     .selectFrom(query.clearOrderBy().as('matches'))
     .select((builder) => builder.fn.countAll<number>().as('totalCount'))

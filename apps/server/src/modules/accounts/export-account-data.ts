@@ -2,6 +2,7 @@ import { PassThrough, type Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { camelCase } from 'es-toolkit';
 import { sql } from 'kysely';
+import pg from 'pg';
 import type { Context } from '../../infrastructure/context';
 import type { Transaction } from '../../infrastructure/database/database';
 import { ProblemError } from '../../infrastructure/http/problem';
@@ -24,13 +25,13 @@ interface ExportedTable {
 /** Reads the catalog, so that a new table is exported without a change here. */
 async function listUserTables(transaction: Transaction): Promise<ExportedTable[]> {
   const { rows } = await sql<ExportedTable>`
-    SELECT table_name, array_agg(column_name::text ORDER BY ordinal_position) AS column_names
-    FROM information_schema.columns JOIN information_schema.tables USING (table_schema, table_name)
-    WHERE table_schema = 'public' AND table_type = 'BASE TABLE'
-      AND column_name !~ ${SECRET_COLUMN_PATTERN}
-    GROUP BY table_name
-    HAVING table_name = 'users' OR bool_or(column_name = 'user_id')
-    ORDER BY table_name
+    SELECT relname AS table_name, array_agg(attname::text ORDER BY attnum) AS column_names
+    FROM pg_class JOIN pg_attribute ON attrelid = pg_class.oid
+    WHERE relnamespace = 'public'::regnamespace AND relkind = 'r' AND attnum > 0 AND NOT attisdropped
+      AND attname !~ ${SECRET_COLUMN_PATTERN}
+    GROUP BY relname
+    HAVING relname = 'users' OR bool_or(attname = 'user_id')
+    ORDER BY relname
   `.execute(transaction);
   return rows;
 }
@@ -40,16 +41,20 @@ async function* serializeRows(
   userId: string,
   { tableName, columnNames }: ExportedTable,
 ): AsyncGenerator<string> {
+  const columns = columnNames.map(
+    (name) => sql`${sql.id(name)} AS ${sql.raw(pg.escapeIdentifier(camelCase(name)))}`,
+  );
   await sql`
     DECLARE exported_rows CURSOR FOR
-    SELECT ${sql.join(columnNames.map((name) => sql.id(name)))} FROM ${sql.id(tableName)}
-    WHERE ${sql.id(tableName === 'users' ? 'id' : 'user_id')} = ${userId}
+    SELECT row_to_json(exported_row)::text AS json FROM (
+      SELECT ${sql.join(columns)} FROM ${sql.id(tableName)}
+      WHERE ${sql.id(tableName === 'users' ? 'id' : 'user_id')} = ${userId}) AS exported_row
   `.execute(transaction);
   for (let separator = '\n'; ; separator = ',\n') {
-    const { rows } = await sql`FETCH ${sql.lit(FETCH_ROW_COUNT)} exported_rows`.execute(
-      transaction,
-    );
-    if (rows.length > 0) yield separator + rows.map((row) => JSON.stringify(row)).join(',\n');
+    const { rows } = await sql<{
+      json: string;
+    }>`FETCH ${sql.lit(FETCH_ROW_COUNT)} exported_rows`.execute(transaction);
+    if (rows.length > 0) yield separator + rows.map(({ json }) => json).join(',\n');
     if (rows.length < FETCH_ROW_COUNT) break;
   }
   await sql`CLOSE exported_rows`.execute(transaction);

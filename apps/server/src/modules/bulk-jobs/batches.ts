@@ -1,4 +1,4 @@
-import { chunk } from 'es-toolkit';
+import { chunk, shuffle } from 'es-toolkit';
 import { sql } from 'kysely';
 import type { Transaction } from '../../infrastructure/database/database';
 import type { ChangeResult, ChangeTarget } from '../domains/changes/change-request';
@@ -17,8 +17,8 @@ export function getOwnerKey({ id }: JobKey): string {
 }
 
 /**
- * Batches are in the order of domain ids. Each then writes few index pages, and few rows of any one
- * table page, which leaves room there for heap-only updates.
+ * A shuffled batch changes few rows of any one table page, whatever the order of their insertion.
+ * That leaves room in the page for heap-only updates, which write no index.
  */
 export async function insertBatches(
   transaction: Transaction,
@@ -27,10 +27,7 @@ export async function insertBatches(
   attempt = { attemptCount: 1, pendingCount: 0 },
 ): Promise<void> {
   if (targets.length === 0) return;
-  const sortedTargets = targets.toSorted((left, right) =>
-    left.domainId < right.domainId ? -1 : 1,
-  );
-  const rows = chunk(sortedTargets, BATCH_SIZE).map((batchTargets) => ({
+  const rows = chunk(shuffle(targets), BATCH_SIZE).map((batchTargets) => ({
     userId: job.userId,
     jobId: job.id,
     targets: JSON.stringify(batchTargets),

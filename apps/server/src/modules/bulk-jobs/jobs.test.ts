@@ -48,6 +48,28 @@ describe('jobs', () => {
     expect((await sendCommand(otherUser, first.body, 'revert')).status).toBe(404);
   });
 
+  test('leave database connections to requests, however many wait for locks', async () => {
+    const accounts = [];
+    while (accounts.length < 5) accounts.push(await server.createAccount({ domainCount: 400 }));
+    const jobs = await context.database.runAsSystem(async (transaction) => {
+      await transaction.selectFrom('domains').select('id').forUpdate().execute();
+      const startedJobs = await Promise.all(
+        accounts.map((account) => startJob(account, DISABLE_AUTO_RENEW)),
+      );
+      const countWaitingBatches = async () =>
+        (
+          await server.queryRows(
+            `SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`,
+          )
+        ).length;
+      await expect.poll(countWaitingBatches).toBe(context.configuration.databasePoolSize / 2);
+      expect(await countDomains(accounts[0], 'autoRenew=true')).toBe(400);
+      return startedJobs;
+    });
+    for (const [index, job] of jobs.entries())
+      expect(await waitForJob(accounts[index], job)).toMatchObject({ succeededCount: 400 });
+  });
+
   test('continue past a failure, poll a timeout, and export and retry the failures', async () => {
     const account = await server.createAccount({
       names: ['refusing.com', 'silent.com'],

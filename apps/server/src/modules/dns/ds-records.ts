@@ -2,6 +2,7 @@ import { isEqual, sortBy } from 'es-toolkit';
 import { sql } from 'kysely';
 import type { Context } from '../../infrastructure/context';
 import type { Transaction } from '../../infrastructure/database/database';
+import { hideFromPlanner } from '../../infrastructure/database/hide-from-planner';
 import type { CallOptions, DsRecord, RegistryCall } from '../../interfaces/registry';
 import type { ChangeScope } from '../domains/changes/domain-action';
 import type { Domain } from '../domains/domain';
@@ -25,7 +26,8 @@ export async function readDsRecords(
 ): Promise<Map<string, DsRecord[]>> {
   const { rows } = await sql<{ domainId: string; records: DsRecord[] }>`
     SELECT domain_id, records FROM ds_record_sets
-    WHERE user_id = ${userId} AND domain_id = ANY(${domains.map(({ id }) => id)}::uuid[])
+    WHERE user_id = ${hideFromPlanner(userId)}
+      AND domain_id = ANY(${domains.map(({ id }) => id)}::uuid[])
       AND records <> '[]'
   `.execute(transaction);
   return new Map(rows.map(({ domainId, records }) => [domainId, records]));

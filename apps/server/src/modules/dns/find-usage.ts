@@ -3,6 +3,7 @@ import { areNameserversEqual } from '@domain-manager/core/names/nameservers';
 import { subHours } from 'date-fns';
 import { sql } from 'kysely';
 import type { Context } from '../../infrastructure/context';
+import { hideFromPlanner } from '../../infrastructure/database/hide-from-planner';
 import type { ChangeScope } from '../domains/changes/domain-action';
 import type { Domain } from '../domains/domain';
 import { usesOurNameservers } from '../domains/settings';
@@ -67,7 +68,8 @@ async function readEvidence(
       SELECT user_id, domain_id, 'answer', 0::bigint, nameservers, detail
       FROM dns_usage_answers WHERE checked_at > ${subHours(now, ANSWER_LIFETIME_HOURS)}
     ) AS evidence
-    WHERE user_id = ${userId} AND domain_id = ANY(${domains.map(({ id }) => id)}::uuid[])
+    WHERE user_id = ${hideFromPlanner(userId)}
+      AND domain_id = ANY(${domains.map(({ id }) => id)}::uuid[])
   `.execute(transaction);
   return new Map(rows.map((row) => [`${row.kind} ${row.domainId}`, row]));
 }

@@ -14,6 +14,7 @@ import {
   type Page,
   type PageQuery,
 } from '../../infrastructure/http/pagination';
+import { hideFromPlanner } from '../../infrastructure/database/hide-from-planner';
 import { GROUPS, PORTFOLIOS } from './collection-kinds';
 import { domainListItemSchema, type DomainListItem } from './domain-schemas';
 import { selectMatchingDomains } from './select-matching-domains';
@@ -86,7 +87,7 @@ export async function listDomains(
     LEFT JOIN (
       SELECT sort_key, domain.* FROM page, LATERAL (
         SELECT ${ITEM_COLUMNS} FROM domains
-        WHERE user_id = ${userId} AND name = page.name AND NOT hidden LIMIT 1) AS domain
+        WHERE user_id = ${hideFromPlanner(userId)} AND name = page.name AND NOT hidden LIMIT 1) AS domain
     ) AS items ON true
     ORDER BY ${order}
   `.execute(transaction);

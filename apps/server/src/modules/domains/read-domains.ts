@@ -1,16 +1,32 @@
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { Transaction } from '../../infrastructure/database/database';
 import { createNotFoundError } from '../../infrastructure/http/problem';
 import { matchAny } from '../../infrastructure/match-any';
+import { hideFromPlanner } from '../../infrastructure/database/hide-from-planner';
 import type { Domain, DomainQuery } from './domain';
 import { fetchDomains } from './fetch-domains';
 
 /** Starts a query over the rows of a user's list, past records included. */
-export function selectListedDomains(transaction: Transaction, userId: string): DomainQuery {
+export function selectListedDomains(
+  transaction: Transaction,
+  userId: string | RawBuilder<string>,
+): DomainQuery {
   return transaction
     .selectFrom('domains')
     .where('domains.userId', '=', userId)
     .where(sql<boolean>`NOT domains.hidden`);
+}
+
+export function selectDomainsByName(
+  transaction: Transaction,
+  userId: string,
+  names: readonly string[],
+): DomainQuery {
+  return selectListedDomains(transaction, hideFromPlanner(userId)).where(
+    'name',
+    '=',
+    matchAny(names),
+  );
 }
 
 export function findDomainsByName(
@@ -18,7 +34,7 @@ export function findDomainsByName(
   userId: string,
   names: readonly string[],
 ): Promise<Domain[]> {
-  return fetchDomains(selectListedDomains(transaction, userId).where('name', '=', matchAny(names)));
+  return fetchDomains(selectDomainsByName(transaction, userId, names));
 }
 
 /** Throws 404 unless the user's list has the name. The result can be a past record. */

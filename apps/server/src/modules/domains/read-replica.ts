@@ -1,6 +1,7 @@
 import { REPLICA_SHARED_FIELDS } from '@domain-manager/core/domains/replica';
 import { sql } from 'kysely';
 import type { Transaction } from '../../infrastructure/database/database';
+import { hideFromPlanner } from '../../infrastructure/database/hide-from-planner';
 
 /** Identifies the cluster and its timeline: transaction ids mean nothing after a restore. */
 const DATABASE_EPOCH = sql`(
@@ -64,7 +65,7 @@ export async function readReplica(
         SELECT removed_name FROM segments, unnest(names) AS removed_name
         WHERE segments.hidden AND NOT EXISTS (
           SELECT FROM domains
-          WHERE user_id = ${userId} AND name = removed_name AND NOT domains.hidden OFFSET 0))
+          WHERE user_id = ${hideFromPlanner(userId)} AND name = removed_name AND NOT domains.hidden OFFSET 0))
     )::text AS body
   `.execute(transaction);
   return rows.map(({ body }) => body).join('');

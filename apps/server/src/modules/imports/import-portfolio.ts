@@ -6,13 +6,12 @@ import { z } from 'zod';
 import type { Context } from '../../infrastructure/context';
 import type { Transaction } from '../../infrastructure/database/database';
 import { createValidationError } from '../../infrastructure/http/problem';
-import { matchAny } from '../../infrastructure/match-any';
 import { GROUPS, PORTFOLIOS } from '../domains/collection-kinds';
 import type { Domain, DomainFields, DomainUpdate } from '../domains/domain';
 import { ensureCollections } from '../domains/ensure-collections';
 import { fetchDomains } from '../domains/fetch-domains';
 import { insertDomains, type NewDomain } from '../domains/insert-domains';
-import { selectListedDomains } from '../domains/read-domains';
+import { selectDomainsByName } from '../domains/read-domains';
 import { updateDomains } from '../domains/update-domains';
 import { findRegistrations } from '../external-domains/rdap/refresh-domains';
 import { enqueueExternalRefresh } from '../external-domains/tasks';
@@ -73,8 +72,11 @@ async function importBatch(
     portfolioIdByName: await ensureCollections(transaction, userId, PORTFOLIOS, portfolioNames),
   };
   const existingDomains = await fetchDomains(
-    selectListedDomains(transaction, userId)
-      .where('name', '=', matchAny(rows.map(({ name }) => name)))
+    selectDomainsByName(
+      transaction,
+      userId,
+      rows.map(({ name }) => name),
+    )
       .orderBy('id')
       .forNoKeyUpdate(),
   );

@@ -4,9 +4,8 @@ import { PORTFOLIO_FIELDS, type PortfolioRow } from '@domain-manager/core/import
 import { SALE_METHODS } from '@domain-manager/core/listings/listing';
 import { CURRENCIES, DEFAULT_CURRENCY } from '@domain-manager/core/money/currency';
 import { z } from 'zod';
-import { matchAny } from '../../infrastructure/match-any';
 import { provideImportPreviewer } from '../../infrastructure/import-previewers';
-import { selectListedDomains } from '../domains/read-domains';
+import { selectDomainsByName } from '../domains/read-domains';
 import { classifyRow } from './classify-row';
 import { hasForeignRenewalPrice } from './convert-row';
 import { readPortfolioFile } from './read-portfolio-file';
@@ -87,9 +86,12 @@ export const portfolioPreviewer = provideImportPreviewer({
     };
     for await (const batch of readBatches()) {
       const domains = await context.database.runAsUser(userId, (transaction) =>
-        selectListedDomains(transaction, userId)
+        selectDomainsByName(
+          transaction,
+          userId,
+          batch.rows.map(({ name }) => name),
+        )
           .select(['name', 'status', 'registrar', 'leftAt'])
-          .where('name', '=', matchAny(batch.rows.map(({ name }) => name)))
           .execute(),
       );
       const domainByName = new Map(domains.map((domain) => [domain.name, domain]));

@@ -3,7 +3,7 @@ import {
   type ListingTerms,
 } from '@domain-manager/core/listings/listing';
 import { DEFAULT_CURRENCY } from '@domain-manager/core/money/currency';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { Context } from '../../infrastructure/context';
 import type { Transaction } from '../../infrastructure/database/database';
 import { defineJsonRow } from '../../infrastructure/database/json-row';
@@ -25,6 +25,12 @@ export interface StoredListing extends ListingFields {
 /** Matches the rows of `listings` that a buyer may see. Requires the system scope. */
 export const isPublicListing = sql<boolean>`(listings.active AND NOT EXISTS (
   SELECT FROM users WHERE users.id = listings.user_id AND users.suspended_at IS NOT NULL))`;
+
+/** Matches the rows of `listings` whose name contains `text`, in punycode or Unicode. */
+export function matchListingName(text: string): RawBuilder<boolean> {
+  return sql`(strpos(name, ${text}) > 0 OR (strpos(name, 'xn--') > 0
+    AND (SELECT strpos(unicode_name, ${text}) FROM domains WHERE id = domain_id) > 0))`;
+}
 
 export const DELISTED_FIELDS = {
   active: false,

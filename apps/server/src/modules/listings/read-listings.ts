@@ -7,7 +7,7 @@ import type { Listings } from '../../infrastructure/database/schema.generated';
 import { fetchPage, pageQuerySchema, type Page } from '../../infrastructure/http/pagination';
 import type { ChangeScope } from '../domains/changes/domain-action';
 import type { Domain } from '../domains/domain';
-import { getListingPageUrl } from './listing';
+import { getListingPageUrl, matchListingName } from './listing';
 
 export const listingSchema = z.object({
   id: z.string(),
@@ -60,14 +60,14 @@ type Listing = z.output<typeof listingSchema>;
 type ReadScope = Pick<ChangeScope, 'context' | 'transaction' | 'userId'>;
 
 async function completeListings(
-  { context, transaction, userId }: ReadScope,
+  { context, transaction }: ReadScope,
   listings: Selectable<Listings>[],
 ): Promise<Listing[]> {
   const { rows } = await sql<Pick<Listing, 'id' | 'offerCount' | 'highestOfferMinor'>>`
     SELECT listings.id, count(*) AS offer_count,
       max(offer_minor) FILTER (WHERE inquiries.currency = listings.currency) AS highest_offer_minor
     FROM inquiries JOIN listings ON listings.id = inquiries.listing_id
-    WHERE inquiries.user_id = ${userId} AND inquiries.kind = 'offer'
+    WHERE inquiries.kind = 'offer'
       AND inquiries.listing_id = ANY(${listings.map(({ id }) => id)}::uuid[])
     GROUP BY listings.id
   `.execute(transaction);
@@ -87,7 +87,6 @@ export async function findListing(scope: ReadScope, domain: Domain): Promise<Lis
   const listings = await scope.transaction
     .selectFrom('listings')
     .selectAll()
-    .where('userId', '=', scope.userId)
     .where('domainId', '=', domain.id)
     .execute();
   return (await completeListings(scope, listings))[0] ?? null;
@@ -107,11 +106,7 @@ export async function listActiveListings(
     .orderBy(sql`${sql.ref(sort.replace('-', ''))} ${direction}`)
     .orderBy('name');
   if (method) query = query.where('method', '=', method);
-  if (nameContains) {
-    query = query.where(sql<boolean>`domain_id IN (
-      SELECT id FROM domains WHERE user_id = ${userId} AND for_sale
-        AND (strpos(name, ${nameContains}) > 0 OR strpos(unicode_name, ${nameContains}) > 0))`);
-  }
+  if (nameContains) query = query.where(matchListingName(nameContains));
   const page = await fetchPage(transaction, query, pageQuery);
   return { ...page, items: await completeListings(scope, page.items) };
 }

@@ -3,6 +3,7 @@ import { acquireAdvisoryLock } from '../../infrastructure/database/advisory-lock
 import type { Transaction } from '../../infrastructure/database/database';
 import type { CartItems, DB } from '../../infrastructure/database/schema.generated';
 import { publishUserEvent } from '../../infrastructure/events';
+import { hideFromPlanner } from '../../infrastructure/database/hide-from-planner';
 import type { Order } from './order-rows';
 
 export type CartItem = Selectable<CartItems>;
@@ -50,7 +51,7 @@ export async function deleteOrderedCartItems(
 ): Promise<void> {
   await sql`
     DELETE FROM cart_items AS cart USING order_items AS item
-    WHERE cart.user_id = ${userId} AND item.user_id = ${userId} AND item.order_id = ${id}
+    WHERE cart.user_id = ${hideFromPlanner(userId)} AND item.order_id = ${id}
       AND item.name = cart.name AND item.kind = cart.kind AND item.years >= cart.years
   `.execute(transaction);
   await publishUserEvent(transaction, userId, { type: 'cart' });

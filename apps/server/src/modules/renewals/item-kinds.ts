@@ -3,11 +3,10 @@ import { getYearRange } from '@domain-manager/core/pricing/get-year-range';
 import { keyBy, zip } from 'es-toolkit';
 import type { Context } from '../../infrastructure/context';
 import type { Transaction } from '../../infrastructure/database/database';
-import { matchAny } from '../../infrastructure/match-any';
 import { NOT_OWNED_REFUSAL } from '../domains/changes/prepare-changes';
 import type { Domain } from '../domains/domain';
 import type { RegistrationItem, RegistrationResult } from '../domains/extend-registrations';
-import { selectListedDomains } from '../domains/read-domains';
+import { selectDomainsByName } from '../domains/read-domains';
 import { renewDomains } from '../domains/renew-domains';
 import { findReservations } from '../domains/reservations';
 import { restoreDomains } from '../domains/restore-domains';
@@ -54,9 +53,12 @@ function findRenewalCandidates(
   userId: string,
   items: { name: string }[],
 ): Promise<RenewalCandidate[]> {
-  return selectListedDomains(transaction, userId)
+  return selectDomainsByName(
+    transaction,
+    userId,
+    items.map(({ name }) => name),
+  )
     .select(COLUMNS)
-    .where('name', '=', matchAny(items.map(({ name }) => name)))
     .execute();
 }
 

@@ -4,6 +4,7 @@ import { sql, type RawBuilder } from 'kysely';
 import type { Context } from '../../infrastructure/context';
 import type { Transaction } from '../../infrastructure/database/database';
 import { ESCROW_USER_ID } from '../../infrastructure/escrow-user';
+import { hideFromPlanner } from '../../infrastructure/database/hide-from-planner';
 import type { Domain } from '../domains/domain';
 import { hasDisputedSale } from '../domains/sync-freezes';
 import { getDomainDates, getWindowDays } from './domain-dates';
@@ -55,7 +56,7 @@ export async function listCycles(
       SELECT * FROM renewal_cycles
       WHERE (user_id, domain_id, expires_at) = (domains.user_id, domains.id, domains.expires_at)
       LIMIT 1) AS cycle ON true
-    WHERE domains.user_id = ${userId} AND domains.expires_at IS NOT NULL AND ${condition}
+    WHERE domains.user_id = ${hideFromPlanner(userId)} AND domains.expires_at IS NOT NULL AND ${condition}
     ORDER BY domains.expires_at, name
   `.execute(transaction);
   return rows.map((row) => ({ ...row, ...getDomainDates(context, row) }));

@@ -23,28 +23,33 @@ export function selectAcquisitions(scope: ReportScope): RawBuilder<unknown> {
         AND coalesce(acquired_at, 'infinity') >= (SELECT left_at FROM domains WHERE id = successor.predecessor_id))))`;
 }
 
+/** Looks up the one row of `domains` that satisfies `key`, for each row of the outer query. */
+function matchPortfolio(scope: ReportScope, key: RawBuilder<unknown>): RawBuilder<unknown> {
+  return scope.portfolioId
+    ? sql`(SELECT ${matchScope(scope)} FROM domains WHERE ${key})`
+    : sql`true`;
+}
+
 /** Selects the renewals, restores and transfers that the user paid for here. */
 export function selectOrderedRenewals(scope: ReportScope): RawBuilder<unknown> {
-  const isInPortfolio = scope.portfolioId
-    ? sql`order_items.name IN (SELECT name FROM domains WHERE ${matchScope(scope)} AND NOT hidden)`
-    : sql`true`;
+  const domainKey = sql`user_id = order_items.user_id AND name = order_items.name AND NOT hidden`;
   return sql`(
-    SELECT order_items.id, name, kind, created_at AS paid_at, order_items.total_minor AS amount_minor, currency
-    FROM order_items JOIN orders ON orders.id = order_id
-    WHERE order_items.user_id = ${scope.userId} AND orders.user_id = ${scope.userId}
-      AND ${IS_PAID_RENEWAL} AND ${isInPortfolio})`;
+    SELECT item.id, name, kind, created_at AS paid_at, item.total_minor AS amount_minor, currency
+    FROM orders, LATERAL (
+      SELECT id, name, kind, total_minor FROM order_items
+      WHERE order_id = orders.id AND ${IS_PAID_RENEWAL} AND ${matchPortfolio(scope, domainKey)}
+      OFFSET 0) AS item
+    WHERE orders.user_id = ${scope.userId})`;
 }
 
 /** Selects the payments that the user's sales have received and kept, after fees. */
 export function selectSaleIncome(scope: ReportScope): RawBuilder<unknown> {
-  const isInPortfolio = scope.portfolioId
-    ? sql`EXISTS (SELECT FROM domains WHERE domains.id = sales.domain_id AND ${matchScope(scope)})`
-    : sql`true`;
   return sql`(
-    SELECT sale_id, domain_id, currency, paid_at, amount_minor - sale_payments.fee_minor AS amount_minor,
+    SELECT sale_id, domain_id, currency, paid_at, amount_minor - payment.fee_minor AS amount_minor,
       sales.created_at AS sold_at, lease_month_count IS NOT NULL AS is_lease,
       sales.status IN ('paid', 'leasing', 'completed') AS is_sold
-    FROM sale_payments JOIN sales ON sales.id = sale_id
-    WHERE sale_payments.user_id = ${scope.userId} AND sales.user_id = ${scope.userId}
-      AND sale_payments.status <> 'reversed' AND ${isInPortfolio})`;
+    FROM sales, LATERAL (
+      SELECT * FROM sale_payments
+      WHERE user_id = sales.user_id AND sale_id = sales.id AND status <> 'reversed' OFFSET 0) AS payment
+    WHERE sales.user_id = ${scope.userId} AND ${matchPortfolio(scope, sql`id = sales.domain_id`)})`;
 }

@@ -34,7 +34,7 @@ export async function readRenewalQueue(
   const { rows } = await sql<QueueRow>`
     SELECT domains.name, registrar, expires_at, total_count, ${COST_COMPONENT_COLUMNS},
       coalesce(renewal_price_minor, tlds.renew_price_minor) AS renewal_price_minor,
-      coalesce(${selectRecentViewCount(now)}, 0) AS view_count, coalesce(offer_count, 0) AS offer_count,
+      coalesce(${selectRecentViewCount(now)}, 0) AS view_count, offer_count,
       best_offer_minor, listings.currency,
       CASE WHEN listings.active AND shows_landing_page
         THEN date_part('day', ${now}::timestamptz - listings.created_at) ELSE 0 END AS measured_day_count
@@ -43,17 +43,16 @@ export async function readRenewalQueue(
       WHERE user_id = ${userId} AND NOT hidden
         AND ${compileDomainFilter({ ...filter, status: ['active'], expiresBefore })}
         AND NOT EXISTS (
-          SELECT FROM renewal_decisions AS decided
-          WHERE decided.user_id = ${userId} AND domain_id = domains.id AND decided.expires_at = domains.expires_at)
+          SELECT FROM renewal_decisions
+          WHERE (user_id, domain_id, expires_at) = (domains.user_id, domains.id, domains.expires_at) OFFSET 0)
       ORDER BY expires_at, name LIMIT ${MAX_BULK_DOMAIN_COUNT}) AS domains
-    LEFT JOIN tlds ON code = domains.tld
-    LEFT JOIN listings ON listings.user_id = ${userId} AND listings.domain_id = domains.id
-    LEFT JOIN (
-      SELECT listing_id, count(*) AS offer_count,
+    LEFT JOIN LATERAL (SELECT * FROM tlds WHERE code = domains.tld OFFSET 0) AS tlds ON true
+    LEFT JOIN LATERAL (SELECT * FROM listings WHERE domain_id = domains.id OFFSET 0) AS listings ON true
+    CROSS JOIN LATERAL (
+      SELECT count(*) AS offer_count,
         max(offer_minor) FILTER (WHERE inquiries.currency = listings.currency) AS best_offer_minor
-      FROM inquiries JOIN listings ON listings.id = listing_id
-      WHERE inquiries.user_id = ${userId} AND kind = 'offer' AND inquiries.created_at >= ${subYears(now, 1)}
-      GROUP BY listing_id) AS offers ON listing_id = listings.id
+      FROM inquiries
+      WHERE listing_id = listings.id AND kind = 'offer' AND created_at >= ${subYears(now, 1)}) AS offers
     ORDER BY expires_at, domains.name
   `.execute(transaction);
   const items = rows.map(({ bestOfferMinor, currency, ...row }) => {

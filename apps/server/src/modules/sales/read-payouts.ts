@@ -12,7 +12,16 @@ export function selectPayouts(
   const payouts = transaction
     .selectFrom('salePayments as earning')
     .innerJoin('sales', 'sales.id', 'earning.saleId')
-    .leftJoin('payouts', (join) => join.on('payouts.key', '=', sql`earning.id::text`))
+    .leftJoinLateral(
+      (builder) =>
+        builder
+          .selectFrom('payouts')
+          .select(['status', 'paidAt'])
+          .where('key', '=', sql<string>`earning.id::text`)
+          .limit(1)
+          .as('payouts'),
+      (join) => join.onTrue(),
+    )
     .leftJoin('payoutAccounts', 'payoutAccounts.userId', 'earning.userId')
     .select([
       'earning.id',

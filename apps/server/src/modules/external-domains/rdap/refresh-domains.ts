@@ -1,5 +1,5 @@
 import { addHours, addSeconds } from 'date-fns';
-import { pick } from 'es-toolkit';
+import { chunk, groupBy, pick } from 'es-toolkit';
 import { sql } from 'kysely';
 import type { Context } from '../../../infrastructure/context';
 import type { Transaction } from '../../../infrastructure/database/database';
@@ -18,6 +18,8 @@ const FAILURE_RETRY_HOURS = 1;
 const BATCH_SIZE = 500;
 /** Keeps a large extension from starving the others. */
 const BATCH_SIZE_PER_TLD = 100;
+const MAX_TARGET_COUNT = 20_000;
+const TIME_SLICE_MS = 8000;
 
 type LookupTarget = Pick<Domain, 'id' | 'name'>;
 
@@ -111,20 +113,32 @@ export async function refreshDomains(context: Context, targets: LookupTarget[]):
   });
 }
 
-/** Refreshes one batch of due names, longest waiting first, and enqueues the next batch. */
-export async function refreshDueDomains(context: Context): Promise<void> {
-  const { rows: targets } = await context.database.runAsSystem((transaction) =>
-    sql<LookupTarget>`
-      SELECT id, name FROM (
+/** Returns the due names, longest waiting first. One scan of all tracked names yields many batches. */
+async function listDueBatches(context: Context): Promise<LookupTarget[][]> {
+  const { rows } = await context.database.runAsSystem((transaction) =>
+    sql<LookupTarget & { rank: number }>`
+      SELECT * FROM (
         SELECT id, name,
           row_number() OVER (PARTITION BY tld ORDER BY coalesce(next_lookup_at, updated_at)) AS rank
-        FROM domains LEFT JOIN rdap_lookups ON domain_id = id
+        FROM domains LEFT JOIN LATERAL (
+          SELECT next_lookup_at FROM rdap_lookups WHERE domain_id = id OFFSET 0) AS lookup ON true
         WHERE ${isTrackedRow} AND (next_lookup_at IS NULL OR next_lookup_at <= ${context.clock.now()})
       ) AS due
-      WHERE rank <= ${BATCH_SIZE_PER_TLD} ORDER BY rank LIMIT ${BATCH_SIZE}
+      ORDER BY rank LIMIT ${MAX_TARGET_COUNT}
     `.execute(transaction),
   );
-  if (targets.length === 0) return;
-  await refreshDomains(context, targets);
+  const rounds = groupBy(rows, ({ rank }) => Math.ceil(rank / BATCH_SIZE_PER_TLD));
+  return Object.values(rounds).flatMap((targets) => chunk(targets, BATCH_SIZE));
+}
+
+/** Refreshes due names for one time slice, and enqueues the next slice. */
+export async function refreshDueDomains(context: Context): Promise<void> {
+  const batches = await listDueBatches(context);
+  if (batches.length === 0) return;
+  const endTime = performance.now() + TIME_SLICE_MS;
+  for (const targets of batches) {
+    await refreshDomains(context, targets);
+    if (performance.now() > endTime) break;
+  }
   await context.database.runAsSystem(enqueueExternalRefresh);
 }

@@ -21,10 +21,19 @@ export function exportOrders(context: Context, userId: string): AsyncIterable<st
     columns: COLUMNS,
     // item_index is below 2^20.
     sortKey: sql`((orders.number << 20) + item_index)`,
-    selectRows: (transaction) =>
+    // With the orders already sorted, a page reads only its own items.
+    selectRows: (transaction, previousKey) =>
       transaction
-        .selectFrom('orders')
+        .selectFrom((builder) =>
+          builder
+            .selectFrom('orders')
+            .selectAll()
+            .where('userId', '=', userId)
+            .where('number', '>=', sql<number>`${previousKey ?? 0}::bigint >> 20`)
+            .orderBy('number')
+            .as('orders'),
+        )
         .innerJoin('orderItems', 'orderItems.orderId', 'orders.id')
-        .where('orders.userId', '=', userId),
+        .orderBy('orders.number'),
   });
 }

@@ -12,7 +12,11 @@ interface CsvExport<Schema, Tables extends keyof Schema> {
   sortKey: RawBuilder<string | number>;
   /** Smaller pages stream faster if an index has the order of `sortKey`. */
   pageSize?: number;
-  selectRows(transaction: Transaction): SelectQueryBuilder<Schema, Tables, object>;
+  /** `previousKey` is the `sortKey` of the previous page's last row, or null. */
+  selectRows(
+    transaction: Transaction,
+    previousKey: CsvCell,
+  ): SelectQueryBuilder<Schema, Tables, object>;
 }
 
 const CHUNK_ROW_COUNT = 250;
@@ -33,7 +37,7 @@ export async function* streamCsv<Schema, Tables extends keyof Schema>(
 ): AsyncGenerator<string> {
   function fetchPage(previousKey: CsvCell): Promise<{ key: CsvCell; cells: CsvCell[] }[]> {
     return context.database.runAsUser(userId, (transaction) =>
-      selectRows(transaction)
+      selectRows(transaction, previousKey)
         .select(sortKey.as('key'))
         .select(sql`json_build_array(${sql.join(Object.values(columns))})`.as('cells'))
         .where(

@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import type { Context } from '../../../infrastructure/context';
 import type { Transaction } from '../../../infrastructure/database/database';
 import { matchAny } from '../../../infrastructure/match-any';
+import { hideFromPlanner } from '../../../infrastructure/database/hide-from-planner';
 import type { Domain, DomainQuery } from '../../domains/domain';
 import { reconcileAccountTask, reconcileNamesTask } from '../tasks';
 import { reconcileDomains } from './reconcile-domains';
@@ -63,7 +64,7 @@ export async function reconcileAccount(
 ): Promise<void> {
   const domains = await context.database.runAsUser(userId, (transaction) =>
     selectHeldDomains(transaction)
-      .where('userId', '=', userId)
+      .where('userId', '=', hideFromPlanner(userId))
       .where(sql<boolean>`NOT hidden`)
       .where('name', '>', afterName)
       .orderBy('name')

@@ -7,6 +7,7 @@ import {
 import { intersection, isEqual } from 'es-toolkit';
 import { sql } from 'kysely';
 import { z } from 'zod';
+import { hideFromPlanner } from '../../../infrastructure/database/hide-from-planner';
 import { setAutoRenewAction } from '../../domains/actions/set-auto-renew';
 import { CHANGED_SINCE, type DomainAction } from '../../domains/changes/domain-action';
 import type { Domain } from '../../domains/domain';
@@ -58,7 +59,8 @@ export const decideRenewalAction: DomainAction<z.output<typeof paramsSchema>, Va
     const { rows } = await sql<{ id: string; decision: RenewalDecision }>`
       SELECT id, decision FROM renewal_decisions AS decided
       JOIN domains ON id = domain_id AND domains.expires_at = decided.expires_at
-      WHERE decided.user_id = ${userId} AND domain_id = ANY(${domains.map(({ id }) => id)}::uuid[])
+      WHERE decided.user_id = ${hideFromPlanner(userId)}
+      AND domain_id = ANY(${domains.map(({ id }) => id)}::uuid[])
     `.execute(transaction);
     const requestedByName = new Map<string, RenewalDecision>();
     for (const name of renewNames) requestedByName.set(name, 'renew');
@@ -99,7 +101,8 @@ export const decideRenewalAction: DomainAction<z.output<typeof paramsSchema>, Va
     const records = changes.map(({ domain, after }) => ({ id: domain.id, ...after }));
     await sql`
       DELETE FROM renewal_decisions
-      WHERE user_id = ${userId} AND domain_id = ANY(${records.map(({ id }) => id)}::uuid[])
+      WHERE user_id = ${hideFromPlanner(userId)}
+      AND domain_id = ANY(${records.map(({ id }) => id)}::uuid[])
     `.execute(transaction);
     await sql`
       INSERT INTO renewal_decisions (user_id, domain_id, expires_at, decision)

@@ -8,7 +8,7 @@ import type { Transaction } from '../../../infrastructure/database/database';
 import { fetchPage, type Page, type PageQuery } from '../../../infrastructure/http/pagination';
 import type { Listing } from '../../inquiries/listing-rows';
 import { marketSettings } from '../../inquiries/settings';
-import { getListingPageUrl, isPublicListing } from '../../listings/listing';
+import { getListingPageUrl, isPublicListing, matchListingName } from '../../listings/listing';
 import { getCartRestriction } from '../checkout/cart-purchases';
 import { findTermsRestriction, getListedTerms } from '../checkout/checkout';
 
@@ -61,10 +61,7 @@ export function listMarket(
     .where(isPublicListing)
     .where((builder) => builder.and({ tld, method, currency }))
     .orderBy(ORDER_EXPRESSIONS[sort]);
-  if (nameContains) {
-    query = query.where(sql<boolean>`(strpos(name, ${nameContains}) > 0 OR (strpos(name, 'xn--') > 0
-      AND (SELECT strpos(unicode_name, ${nameContains}) FROM domains WHERE id = domain_id) > 0))`);
-  }
+  if (nameContains) query = query.where(matchListingName(nameContains));
   if (minPriceMinor) query = query.where('priceMinor', '>=', minPriceMinor);
   if (maxPriceMinor) query = query.where('priceMinor', '<=', maxPriceMinor);
   return fetchPage(transaction, query, page);
