@@ -5,6 +5,10 @@ import { restoreSession } from '@/api/session';
 import { keychain } from '@/platform/keychain';
 import { prefetchDomainList } from './prefetch-domain-list';
 
+// The development server sends each import() on demand, through a loader that `expo` installs.
+// eslint-disable-next-line @typescript-eslint/no-require-imports
+if (__DEV__) require('expo');
+
 const firstRequests = restoreSession({ keychain }).then(() =>
   prefetchDomainList(new URL(location.href)),
 );
