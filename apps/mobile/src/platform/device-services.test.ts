@@ -1,11 +1,13 @@
 import { changeAppState } from '@test/app/device-events';
 import { toast } from 'burnt';
+import { File } from 'expo-file-system';
 import { getNetworkStateAsync } from 'expo-network';
 import * as Notifications from 'expo-notifications';
 import { openAuthSessionAsync } from 'expo-web-browser';
 import { Alert, Platform } from 'react-native';
 import { getGenericPassword } from 'react-native-keychain';
 import { browser } from './browser';
+import { files } from './files';
 import { redirectSystemPath } from './incoming-links';
 import { keychain } from './keychain';
 import { network } from './network';
@@ -14,6 +16,11 @@ import { toasts } from './toasts';
 
 jest.mock('burnt', () => ({ toast: jest.fn() }));
 jest.mock('expo-device', () => ({}));
+jest.mock('expo-sharing', () => ({}));
+jest.mock('expo-file-system', () => ({ File: jest.fn() }));
+jest.mock('expo-document-picker', () => ({
+  getDocumentAsync: async () => ({ assets: [{ name: 'codes.csv', uri: 'file:///cache/copy' }] }),
+}));
 jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
 jest.mock('expo-network', () => ({
   getNetworkStateAsync: jest.fn(),
@@ -79,4 +86,15 @@ test('a message that a toast would truncate is shown in an alert', () => {
   toasts.showError(longMessage);
   expect(toast.mock.calls).toMatchObject([[{ title: 'Card added' }]]);
   expect(alert.mock.calls).toEqual([['', longMessage]]);
+});
+
+test("a picked file's cached copy is deleted by the first read, and the file stays readable", async () => {
+  const content = new Uint8Array([1, 2]);
+  const cachedCopy = { bytes: jest.fn(async () => content), delete: jest.fn() };
+  File.mockReturnValue(cachedCopy);
+  const file = await files.pickFile();
+  expect(await file.readBytes()).toBe(content);
+  expect(cachedCopy.delete).toHaveBeenCalled();
+  expect(await file.readBytes()).toBe(content);
+  expect(cachedCopy.bytes).toHaveBeenCalledTimes(1);
 });

@@ -4,10 +4,16 @@ import { shareAsync } from 'expo-sharing';
 import type { FileService, PickedFile } from './platform-services';
 
 async function pickDocuments(options: { multiple: boolean }): Promise<PickedFile[]> {
-  const { assets } = await getDocumentAsync(options);
+  const { assets } = await getDocumentAsync({ ...options, copyToCacheDirectory: true });
   return (assets ?? []).map(({ name, uri }) => {
     const file = new File(uri);
-    return { name, byteCount: file.size, readBytes: () => file.bytes() };
+    let content: ReturnType<PickedFile['readBytes']> | undefined;
+    return {
+      name,
+      byteCount: file.size,
+      // `uri` is the picker's copy in the app's cache, and can contain auth codes.
+      readBytes: () => (content ??= file.bytes().finally(() => file.delete())),
+    };
   });
 }
 

@@ -58,7 +58,6 @@ export function TransfersScreen(): ReactNode {
       }
       toolbar={
         <>
-          {' '}
           <Tabs
             value={tab}
             onChange={(value) => router.setParams({ tab: value })}
