@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { DESKTOP_VIEWPORT, expect, openAs, test } from '../support/browser-test';
+import { DESKTOP_VIEWPORT, downloadFile, expect, openAs, test } from '../support/browser-test';
 import { expectNoAccessibilityViolations } from '../support/expect-no-accessibility-violations';
 import { getButton } from '../support/locators';
 
@@ -191,7 +191,7 @@ test('the DNS, forwarding, notes and costs actions change the selected names', a
   }
 });
 
-test('a typed and ticked list is renewed, and a foreign name is reported', async ({
+test('a typed and ticked list is exported and renewed, and a foreign name is reported', async ({
   page,
   server,
 }) => {
@@ -205,6 +205,11 @@ test('a typed and ticked list is renewed, and a foreign name is reported', async
   await getButton(page, 'Confirm selection of 3').click();
 
   await expect(getButton(page, 'Auth codes')).toBeEnabled();
+  const zones = await downloadFile(page, getButton(page, 'Export zone files'));
+  expect(zones.match(/^\$ORIGIN .*/gm)).toEqual([
+    '$ORIGIN ticked-elm.com.',
+    '$ORIGIN typed-elm.com.',
+  ]);
   await getButton(page, 'Renew now').click();
   await expect(page.getByText(/^foreign-elm\.com: /)).toBeVisible();
   const { items } = (await account.get('/v1/cart')).body;

@@ -74,6 +74,7 @@ async function walkContacts({ owner, name }) {
 }
 
 async function walkBulkJobs({ server, owner, selection, account: { userId } }) {
+  await owner.post('/v1/exports/zones', { selection });
   const change = { selection, action: 'adjust_price', params: { percent: 10 } };
   const { id: planId } = (await owner.post('/v1/bulk-plans', change)).body;
   await owner.patch(`/v1/bulk-plans/${planId}`, { includeInUse: 'all' });

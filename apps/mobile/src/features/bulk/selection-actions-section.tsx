@@ -1,6 +1,10 @@
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import FileDown from 'lucide-react-native/icons/file-down';
 import type { ReactNode } from 'react';
+import { api } from '@/api/client';
 import { useRenewSelection } from '@/features/renewals/use-renew-selection';
+import { usePlatform } from '@/platform/platform-context';
+import { useApiMutation } from '@/query/use-api-mutation';
 import { Card } from '@/ui/card';
 import { ListRow } from '@/ui/list-row';
 import { Section } from '@/ui/section';
@@ -14,7 +18,7 @@ interface SelectionActionsSectionProps {
   onUntracked: () => void;
 }
 
-/** Offers the actions of the Domains list's selection bar for a pasted list or a filter too. */
+/** The actions on a selection that are not bulk jobs. */
 export function SelectionActionsSection({
   selection,
   domainCount,
@@ -22,8 +26,19 @@ export function SelectionActionsSection({
 }: SelectionActionsSectionProps): ReactNode {
   const renewSelection = useRenewSelection(selection);
   const { items, dialogProps } = useSelectionActions(selection, domainCount);
+  const { files } = usePlatform();
+  const exportZones = useApiMutation({
+    async mutationFn() {
+      const content = await api.post('/v1/exports/zones', {
+        body: { selection },
+        parseAs: 'text',
+        timeoutMs: 120_000,
+      });
+      await files.saveFile({ name: 'zones.txt', mimeType: 'text/plain', content });
+    },
+  });
   return (
-    <Section title="Renew and move">
+    <Section title="Renew, move and export">
       <Card divided>
         <ListRow
           icon={CalendarPlus}
@@ -36,6 +51,13 @@ export function SelectionActionsSection({
         {items.map(({ label, icon, onPress }) => (
           <ListRow key={label} icon={icon} title={label} requiresNetwork onPress={onPress} />
         ))}
+        <ListRow
+          icon={FileDown}
+          title="Export zone files"
+          requiresNetwork
+          disabled={exportZones.isPending}
+          onPress={() => exportZones.mutate()}
+        />
       </Card>
       {dialogProps && <SelectionDialog {...dialogProps} onUntracked={onUntracked} />}
     </Section>

@@ -6,6 +6,7 @@ import { Button } from '@/ui/button';
 import { Row } from '@/ui/layout';
 import { Menu, type MenuItem } from '@/ui/menu';
 import { Text } from '@/ui/text';
+import { useSystemBack } from '@/ui/use-system-back';
 import type { ItemAction, ItemType } from './item-action';
 import { ItemActionSheet } from './item-action-sheet';
 import type { ItemSelection } from './use-item-selection';
@@ -38,6 +39,7 @@ export function ItemActionBar<Item>({
 }: ItemActionBarProps<Item>): ReactNode {
   const { selectedItems } = selection;
   const [request, setRequest] = useState<{ action: ItemAction<Item>; items: Item[] }>();
+  useSystemBack(selection.endSelection);
   const selectAll = useApiMutation({
     mutationFn: () => fetchAllItems(fetchPage),
     onSuccess: selection.setItems,

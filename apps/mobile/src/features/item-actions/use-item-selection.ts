@@ -17,7 +17,7 @@ export interface ItemSelection<Item> {
  */
 export function useItemSelection<Item extends { id: string }>(
   loadedItems: readonly Item[] | undefined,
-  filterKey: string,
+  filterKey = '',
 ): ItemSelection<Item> {
   const [itemsById, setItemsById] = useState<ReadonlyMap<string, Item>>();
   const [previousFilterKey, setPreviousFilterKey] = useState(filterKey);

@@ -1,8 +1,10 @@
+import { BULK_LIMIT_MESSAGE, MAX_BULK_DOMAIN_COUNT } from '@domain-manager/core/bulk/bulk-limit';
 import type { SaleMethod } from '@domain-manager/core/listings/listing';
 import { formatCount } from '@domain-manager/core/text/format-count';
 import { router } from 'expo-router';
 import Download from 'lucide-react-native/icons/download';
 import FileUp from 'lucide-react-native/icons/file-up';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import Percent from 'lucide-react-native/icons/percent';
 import Plus from 'lucide-react-native/icons/plus';
 import Receipt from 'lucide-react-native/icons/receipt';
@@ -13,7 +15,9 @@ import { useState, type ReactNode } from 'react';
 import { api } from '@/api/client';
 import { openBulkUpdate } from '@/features/bulk/open-bulk-update';
 import { useCsvExport } from '@/features/exports/use-csv-export';
+import { fetchAllItems } from '@/query/fetch-all-items';
 import { PagedList } from '@/query/paged-list';
+import { useApiMutation } from '@/query/use-api-mutation';
 import { usePagedQuery } from '@/query/use-paged-query';
 import { Button, type ButtonProps } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
@@ -56,7 +60,29 @@ const MENU_ITEMS: MenuItem[] = [
   { icon: Receipt, label: 'Sales and payouts', onPress: () => router.push('/sales') },
 ];
 
-function SellingMenu(): ReactNode {
+function SellingMenu({
+  filter,
+  matchCount = 0,
+}: {
+  filter: { nameContains: string; method?: SaleMethod };
+  matchCount?: number;
+}): ReactNode {
+  const updateMatches = useApiMutation({
+    mutationFn: () =>
+      fetchAllItems((page) =>
+        api.get('/v1/listings', { params: { query: { ...filter, ...page } } }),
+      ),
+    onSuccess: (listings) => openBulkUpdate({ names: listings.map(({ name }) => name) }),
+  });
+  const updateItem = {
+    icon: ListChecks,
+    label: `Bulk update ${formatCount(matchCount, 'listing')}`,
+    description:
+      matchCount > MAX_BULK_DOMAIN_COUNT ? BULK_LIMIT_MESSAGE : 'Those that match the filter',
+    requiresNetwork: true,
+    disabled: matchCount > MAX_BULK_DOMAIN_COUNT || updateMatches.isPending,
+    onPress: () => updateMatches.mutate(),
+  };
   const exportListings = useCsvExport('afternic.csv', (options) =>
     api.get('/v1/exports/afternic.csv', options),
   );
@@ -67,7 +93,12 @@ function SellingMenu(): ReactNode {
     requiresNetwork: true,
     onPress: () => exportListings.mutate(),
   };
-  return <Menu label="More selling actions" items={[...MENU_ITEMS, exportItem]} />;
+  return (
+    <Menu
+      label="More selling actions"
+      items={[...(matchCount > 1 ? [updateItem] : []), ...MENU_ITEMS, exportItem]}
+    />
+  );
 }
 
 function ListNamesButton({ variant }: Pick<ButtonProps, 'variant'>): ReactNode {
@@ -111,7 +142,7 @@ export function ListingsScreen(): ReactNode {
       width="full"
       actions={
         <>
-          <SellingMenu />
+          <SellingMenu filter={{ nameContains, method }} matchCount={totalCount} />
           {!hasNoListings && <ListNamesButton variant={isDesktop ? 'primary' : 'link'} />}
         </>
       }

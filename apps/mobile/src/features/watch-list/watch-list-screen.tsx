@@ -3,14 +3,19 @@ import { router } from 'expo-router';
 import Eye from 'lucide-react-native/icons/eye';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactNode } from 'react';
+import { api } from '@/api/client';
 import { CartButton } from '@/features/cart/cart-button';
 import { useAddToCart } from '@/features/cart/cart-queries';
+import type { ItemType } from '@/features/item-actions/item-action';
+import { ItemActionBar, SelectButton } from '@/features/item-actions/item-action-bar';
+import { SelectableRow } from '@/features/item-actions/selectable-row';
+import { useItemSelection } from '@/features/item-actions/use-item-selection';
 import { QueryBoundary } from '@/query/query-boundary';
 import { Button } from '@/ui/button';
-import { Card } from '@/ui/card';
 import { EmptyState } from '@/ui/empty-state';
 import { formatDateTime } from '@/ui/format-date';
 import { IconButton } from '@/ui/icon-button';
+import { Column } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
@@ -19,15 +24,37 @@ import { WatchNamesSheet } from './watch-names-sheet';
 
 const EXPLANATION = 'We check each name every hour, and tell you when it can be registered.';
 
-function WatchedNameRow({ name, available, checkedAt }: WatchedName): ReactNode {
+const WATCHED_ITEM_TYPE: ItemType<WatchedName & { id: string }> = {
+  singular: 'name',
+  plural: 'names',
+  invalidates: [['watch-list']],
+  describeItem: (item) => ({ name: item.name, message: describeAvailability(item) }),
+  actions: [
+    {
+      label: 'Stop watching',
+      description: "We won't tell you when these names become available.",
+      destructive: true,
+      appliesTo: () => true,
+      run: ({ name }) => api.delete('/v1/watched-names/{name}', { params: { path: { name } } }),
+    },
+  ],
+};
+
+function describeAvailability({ available, checkedAt }: WatchedName): string {
+  if (available) return 'Available';
+  return checkedAt ? `Taken as of ${formatDateTime(checkedAt)}` : 'Not known yet';
+}
+
+function WatchedNameRow(item: WatchedName): ReactNode {
+  const { name, available } = item;
   const addToCart = useAddToCart();
   const unwatchName = useUnwatchName();
   const displayName = toDisplayName(name);
-  const takenStatus = checkedAt ? `Taken as of ${formatDateTime(checkedAt)}` : 'Not known yet';
   return (
     <ListRow
+      bordered
       title={displayName}
-      subtitle={available ? 'Available' : takenStatus}
+      subtitle={describeAvailability(item)}
       actions={
         <>
           {available && (
@@ -76,18 +103,34 @@ function RegisterAllButton({ items }: { items: WatchedName[] }): ReactNode {
 export function WatchListScreen(): ReactNode {
   const query = useWatchListQuery();
   const [isAdding, setIsAdding] = useState(false);
+  const rows = query.data?.items.map((item) => ({ ...item, id: item.name })) ?? [];
+  const selection = useItemSelection(rows);
   return (
     <Screen
       title="Watch list"
       backHref="/account"
-      actions={<CartButton />}
+      actions={
+        <>
+          {(rows.length > 1 || selection.isActive) && <SelectButton selection={selection} />}
+          <CartButton />
+        </>
+      }
       footer={
-        <Button
-          variant="primary"
-          label="Watch names"
-          requiresNetwork
-          onPress={() => setIsAdding(true)}
-        />
+        selection.isActive ? (
+          <ItemActionBar
+            type={WATCHED_ITEM_TYPE}
+            selection={selection}
+            totalCount={rows.length}
+            fetchPage={async () => ({ items: rows, nextCursor: null })}
+          />
+        ) : (
+          <Button
+            variant="primary"
+            label="Watch names"
+            requiresNetwork
+            onPress={() => setIsAdding(true)}
+          />
+        )
       }
     >
       <QueryBoundary query={query}>
@@ -102,11 +145,18 @@ export function WatchListScreen(): ReactNode {
             <>
               <Text color="secondary">{EXPLANATION}</Text>
               <RegisterAllButton items={items.filter((item) => item.available)} />
-              <Card divided>
-                {items.map((item) => (
-                  <WatchedNameRow key={item.name} {...item} />
+              <Column>
+                {rows.map((row) => (
+                  <SelectableRow
+                    key={row.id}
+                    label={toDisplayName(row.name)}
+                    isSelected={selection.isSelected(row)}
+                    onToggle={() => selection.toggleItem(row)}
+                  >
+                    <WatchedNameRow {...row} />
+                  </SelectableRow>
                 ))}
-              </Card>
+              </Column>
             </>
           )
         }

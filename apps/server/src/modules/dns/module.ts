@@ -30,6 +30,7 @@ import {
 import { clearDsRecordsTask, importDsRecordsTask, publishZoneTask } from './tasks';
 import { registerTemplateRoutes } from './template-routes';
 import { storeZoneAuthority } from './zone-authority';
+import { registerZoneExportRoutes } from './zone-export-routes';
 import { zonePreviewer } from './zone-previewer';
 import { registerZoneRoutes } from './zone-routes';
 
@@ -49,6 +50,7 @@ export const dnsModule: ServerModule = {
   routes: [
     registerRecordRoutes,
     registerZoneRoutes,
+    registerZoneExportRoutes,
     registerTemplateRoutes,
     registerDsRecordRoutes,
   ],

@@ -148,6 +148,25 @@ describe('DS records', () => {
 });
 
 describe('zone files and templates', () => {
+  test("a selection's export joins its zone files, and other entries appear only as comments", async () => {
+    const owner = await createZoneOwner(server, 2);
+    const otherOwner = await createZoneOwner(server);
+    await owner.addRecord(ADDRESS);
+    await owner.addRecord(MX, owner.names[1]);
+    await otherOwner.addRecord(CNAME);
+    const zoneFiles = await Promise.all(
+      owner.names.map(async (name) => (await owner.get(`/v1/domains/${name}/zone/export`)).body),
+    );
+    const names = [otherOwner.name, 'a\n@ IN A 192.0.2.9', ...owner.names];
+    const { body } = await owner.post('/v1/exports/zones', { selection: { names } });
+    const [firstLine, secondLine, ...zoneLines] = body.split('\n');
+    expect([firstLine, secondLine]).toEqual([
+      expect.stringMatching(/^; .*192\.0\.2\.9/),
+      expect.stringMatching(`^; .*${otherOwner.name}`),
+    ]);
+    expect(zoneLines.join('\n')).toBe(`${zoneFiles.join('\n')}\n`);
+  });
+
   test('a sample is previewed, imported, exported and read back', async () => {
     const { origin, rows } = JSON.parse(await readFile('test/samples/expected.json'))[
       'godaddy-legacy.zone'

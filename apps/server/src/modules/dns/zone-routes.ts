@@ -1,21 +1,13 @@
-import {
-  APEX_HOST,
-  DEFAULT_TTL,
-  getRecordKey,
-  MAX_ZONE_RECORD_COUNT,
-  type DnsRecord,
-} from '@domain-manager/core/dns/dns-record';
+import { MAX_ZONE_RECORD_COUNT } from '@domain-manager/core/dns/dns-record';
 import { dnsRecordSchema } from '@domain-manager/core/dns/dns-record-schema';
 import { applyTemplateParamsSchema } from '@domain-manager/core/dns/dns-template-schema';
 import { ZONE_LIMIT_MESSAGE } from '@domain-manager/core/dns/plan-zone-change';
-import { formatZoneFile } from '@domain-manager/core/dns/zone-file/format-zone-file';
 import { FORWARDING_TYPES } from '@domain-manager/core/domains/domain-row';
 import { nameParamsSchema as params } from '@domain-manager/core/names/name-schema';
-import { uniqBy } from 'es-toolkit';
 import { z } from 'zod';
 import type { Context } from '../../infrastructure/context';
 import type { Api } from '../../infrastructure/http/api';
-import { createTextResponses, emptyResponses } from '../../infrastructure/http/route-schemas';
+import { emptyResponses } from '../../infrastructure/http/route-schemas';
 import { changeDomain } from '../domains/changes/change-domain';
 import { getDefaultNameservers, usesOurNameservers } from '../domains/settings';
 import { applyDnsTemplateAction } from './actions/apply-dns-template';
@@ -24,7 +16,6 @@ import { importZoneAction } from './actions/record-actions';
 import { getForwarding } from './forwarding';
 import { getDomainZone } from './read-zones';
 import { DNS_TAGS as tags, storedRecordSchema } from './response-schemas';
-import { formatSoaData } from './zone-authority';
 import { MAX_ZONE_BYTE_COUNT } from './zone-previewer';
 
 const zoneSchema = z.object({
@@ -72,35 +63,6 @@ export function registerZoneRoutes(api: Api, context: Context): void {
         ourNameservers: getDefaultNameservers(context),
         readOnlyReason: getZoneRestriction(domain)?.message ?? null,
       };
-    },
-  );
-
-  api.get(
-    '/v1/domains/:name/zone/export',
-    {
-      config: { apiScopes: ['read'] },
-      schema: {
-        summary: 'Export a zone file',
-        tags,
-        params,
-        response: createTextResponses('text/dns'),
-      },
-    },
-    async (request, reply) => {
-      const { domain, zone } = await readZone(request.userId, request.params.name);
-      const nameserverRecords = getDefaultNameservers(context).map((value): DnsRecord => ({
-        type: 'NS',
-        host: APEX_HOST,
-        value,
-        ttl: DEFAULT_TTL,
-      }));
-      const records = uniqBy([...zone.records, ...nameserverRecords], getRecordKey);
-      return reply
-        .type('text/dns')
-        .header('content-disposition', `attachment; filename="${domain.name}.zone"`)
-        .send(
-          formatZoneFile({ ...zone, records }, formatSoaData(context, String(domain.dnsSerial))),
-        );
     },
   );
 
