@@ -5,7 +5,7 @@ import { nameSchema } from '@domain-manager/core/names/name-schema';
 import type { Context } from '@domain-manager/server/infrastructure/context';
 import { ProblemError } from '@domain-manager/server/infrastructure/http/problem';
 import type { DomainFields } from '@domain-manager/server/modules/domains/domain';
-import { getDefaultNameservers } from '@domain-manager/server/modules/domains/settings';
+import { getDefaultNameservers } from '@domain-manager/server/modules/domains/our-nameservers';
 import { createRecordSets } from '@domain-manager/server/modules/domains/write-domain-fields';
 import { range, uniq } from 'es-toolkit';
 import { sql } from 'kysely';

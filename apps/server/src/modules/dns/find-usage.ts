@@ -6,7 +6,7 @@ import type { Context } from '../../infrastructure/context';
 import { hideFromPlanner } from '../../infrastructure/database/hide-from-planner';
 import type { ChangeScope } from '../domains/changes/domain-action';
 import type { Domain } from '../domains/domain';
-import { usesOurNameservers } from '../domains/settings';
+import { usesOurNameservers } from '../domains/our-nameservers';
 
 const ANSWER_LIFETIME_HOURS = 1;
 

@@ -1,5 +1,5 @@
 import type { Context } from '../../infrastructure/context';
-import { getDefaultNameservers } from '../domains/settings';
+import { getDefaultNameservers } from '../domains/our-nameservers';
 
 /** Refresh, retry, expire and negative-caching TTL, in seconds. */
 const SOA_TIMERS = '10800 3600 1209600 300';

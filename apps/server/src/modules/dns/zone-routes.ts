@@ -9,7 +9,7 @@ import type { Context } from '../../infrastructure/context';
 import type { Api } from '../../infrastructure/http/api';
 import { emptyResponses } from '../../infrastructure/http/route-schemas';
 import { changeDomain } from '../domains/changes/change-domain';
-import { getDefaultNameservers, usesOurNameservers } from '../domains/settings';
+import { getDefaultNameservers, usesOurNameservers } from '../domains/our-nameservers';
 import { applyDnsTemplateAction } from './actions/apply-dns-template';
 import { getZoneRestriction } from './actions/create-record-action';
 import { importZoneAction } from './actions/record-actions';

@@ -7,9 +7,9 @@ import { setNameserversAction } from './actions/set-nameservers';
 import type { DomainAction } from './changes/domain-action';
 import { getActionRestriction, planChanges } from './changes/plan-changes';
 import type { DomainDetail } from './domain-schemas';
+import { usesOurNameservers } from './our-nameservers';
 import { getDomain } from './read-domains';
 import { findReservations } from './reservations';
-import { usesOurNameservers } from './settings';
 
 export function getDomainDetail(
   context: Context,

@@ -5,8 +5,8 @@ import type { Context } from '../../infrastructure/context';
 import type { Transaction } from '../../infrastructure/database/database';
 import { publishUserEvent } from '../../infrastructure/events';
 import type { Domain, DomainFields } from './domain';
+import { getDefaultNameservers } from './our-nameservers';
 import { recordHistory } from './record-history';
-import { getDefaultNameservers } from './settings';
 import { createRecordSets } from './write-domain-fields';
 
 export type NewDomain = Pick<Domain, 'userId' | 'name' | 'status'> & Partial<DomainFields>;

@@ -5,7 +5,7 @@ import type { Context } from '../../infrastructure/context';
 import type { Api } from '../../infrastructure/http/api';
 import { createPageSchema, fetchPage, pageQuerySchema } from '../../infrastructure/http/pagination';
 import { registerDeleteRoute, writeNamedItem, type NamedItemKind } from './named-items';
-import { getDefaultNameservers } from './settings';
+import { getDefaultNameservers } from './our-nameservers';
 
 const kind: NamedItemKind = {
   table: 'nameserverSets',

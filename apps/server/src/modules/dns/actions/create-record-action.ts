@@ -16,8 +16,8 @@ import {
   type DomainChange,
 } from '../../domains/changes/domain-action';
 import type { Domain } from '../../domains/domain';
+import { usesOurNameservers } from '../../domains/our-nameservers';
 import { getRegistrarRestriction, type Refusal } from '../../domains/restrictions';
-import { usesOurNameservers } from '../../domains/settings';
 import { createUpsertCall, getHostedZoneRefusal } from '../hosted-zones';
 import { readZones, type StoredZone, type ZoneLookup } from '../read-zones';
 import { writeZones, type ZoneWrite } from '../write-zones';

@@ -4,8 +4,8 @@ import type { Context } from '../../../infrastructure/context';
 import { createValuePlanner } from '../../domains/actions/create-value-planner';
 import type { DomainAction } from '../../domains/changes/domain-action';
 import type { Domain } from '../../domains/domain';
+import { usesOurNameservers } from '../../domains/our-nameservers';
 import { getRegistrarRestriction, type Refusal } from '../../domains/restrictions';
-import { usesOurNameservers } from '../../domains/settings';
 import { areDsRecordsEqual, readDsRecords, writeDsRecords } from '../ds-records';
 
 interface DsState {

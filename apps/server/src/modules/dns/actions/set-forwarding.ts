@@ -14,7 +14,7 @@ import {
   type DomainChange,
 } from '../../domains/changes/domain-action';
 import type { Domain } from '../../domains/domain';
-import { usesOurNameservers } from '../../domains/settings';
+import { usesOurNameservers } from '../../domains/our-nameservers';
 import {
   getForwarding,
   getForwardingChain,

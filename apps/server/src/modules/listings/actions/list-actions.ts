@@ -1,7 +1,7 @@
 import { listingParamsSchema } from '@domain-manager/core/listings/listing-schemas';
 import { z } from 'zod';
 import { findUsage } from '../../dns/find-usage';
-import { usesOurNameservers } from '../../domains/settings';
+import { usesOurNameservers } from '../../domains/our-nameservers';
 import { DELISTED_FIELDS } from '../listing';
 import { createListingAction } from './create-listing-action';
 

@@ -5,7 +5,7 @@ import type { DomainInfo } from '../../../interfaces/registry';
 import { enqueueRegistrantUpdates } from '../../contacts/tasks';
 import { setLockAction } from '../../domains/actions/set-lock';
 import { setNameserversAction } from '../../domains/actions/set-nameservers';
-import { getDefaultNameservers } from '../../domains/settings';
+import { getDefaultNameservers } from '../../domains/our-nameservers';
 import { updateDomains } from '../../domains/update-domains';
 import { createNotifications } from '../../notifications/create-notifications';
 import { createTransferEvent } from '../create-transfer-event';
