@@ -17,8 +17,7 @@ interface LandingPage {
   sellerId: string;
   /** Alternating names and values, the form that `writeHead` sends fastest. */
   headers: string[];
-  /** One byte per character. Node sends such a string in one piece with the headers. */
-  body: string;
+  body: Uint8Array;
 }
 
 interface PageCaches {
@@ -47,7 +46,8 @@ function createLandingPageCache(
       );
       if (!listing) return undefined;
       const html = renderLandingPage(listing, getListingPageUrl(context, name));
-      const body = (isCompressed ? gzipSync(html) : Buffer.from(html)).toString('latin1');
+      // The copy lets go of the larger pooled buffer that these functions return a view of.
+      const body = new Uint8Array(isCompressed ? gzipSync(html) : Buffer.from(html));
       return {
         listingId: listing.id,
         sellerId: listing.userId,

@@ -44,7 +44,7 @@ function sendLandingPage(
   const pages = ACCEPTS_GZIP.test(headers['accept-encoding'] ?? '') ? gzipPages : identityPages;
   return continueWithValue(pages.getValue(name), (page) => {
     if (!page) return sendNoticePage(response, fallbackNotice);
-    response.writeHead(200, page.headers).end(page.body, 'latin1');
+    response.writeHead(200, page.headers).end(page.body);
     if (method === 'GET')
       context.getService(createViewCounter).countView(page.listingId, headers['user-agent']);
   });
