@@ -17,6 +17,9 @@ function navigateInPage(page, path) {
 async function closeScreen(page) {
   const notFoundHeading = page.getByText('Page not found');
   const discardButton = page.getByLabel('Discard', { exact: true });
+  // The re-authentication sheet belongs to no screen, so navigation would leave it open.
+  const closeButton = page.getByLabel('Close', { exact: true });
+  if (await closeButton.isVisible()) await closeButton.click();
   await navigateInPage(page, '/unknown');
   await notFoundHeading.or(discardButton).waitFor();
   if (await discardButton.isVisible()) await discardButton.click();

@@ -122,7 +122,7 @@ export const SIGNED_IN_SCREENS = [
   {
     name: 'renewal-decisions',
     path: '/insights/renewals',
-    steps: [clickButton(/^Review \d/)],
+    steps: [clickButton('Mark all'), clickMenuItem(/^Renew all/), clickButton(/^Review \d/)],
     route: '/insights/decisions',
   },
   { name: 'transfers', path: '/transfers' },

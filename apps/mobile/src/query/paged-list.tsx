@@ -1,6 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { Skeleton } from '@/ui/skeleton';
+import { VirtualList } from '@/ui/virtual-list';
 import { QueryBoundary } from './query-boundary';
 import type { PagedQuery } from './use-paged-query';
 
@@ -22,12 +23,12 @@ export function PagedList<Item extends { id: string | number }>({
         items.length === 0 ? (
           emptyState
         ) : (
-          <FlashList
+          <VirtualList
+            // Safari scrolls by keyboard only when the list, or a row in it, can take focus.
+            tabIndex={Platform.OS === 'web' ? 0 : undefined}
             data={items}
             keyExtractor={(item) => String(item.id)}
             renderItem={({ item }) => renderItem(item)}
-            keyboardShouldPersistTaps="handled"
-            maintainVisibleContentPosition={{ disabled: true }}
             onEndReached={() => {
               if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false });
             }}

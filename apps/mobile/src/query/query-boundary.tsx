@@ -1,6 +1,8 @@
 import type { UseQueryResult } from '@tanstack/react-query';
+import SearchX from 'lucide-react-native/icons/search-x';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useEffect, type ReactNode } from 'react';
+import { hasErrorCode } from '@/api/api-error';
 import { usePlatform } from '@/platform/platform-context';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
@@ -48,6 +50,14 @@ const DEFAULT_OFFLINE_STATE = (
   />
 );
 
+const NOT_FOUND_STATE = (
+  <EmptyState
+    icon={SearchX}
+    title="We couldn't find this"
+    message="It may have been removed, or belong to another account."
+  />
+);
+
 interface QueryBoundaryProps<Data> extends ErrorBannerProps {
   query: QueryState & { data: Data | undefined };
   skeleton?: ReactNode;
@@ -56,7 +66,7 @@ interface QueryBoundaryProps<Data> extends ErrorBannerProps {
   children: (data: Data) => ReactNode;
 }
 
-/** Renders the loading, failed and offline states of `query`. Cached data stays visible below the banner. */
+/** Renders the loading, not-found, failed and offline states of `query`. Cached data stays visible below the banner. */
 export function QueryBoundary<Data>({
   query,
   inset,
@@ -65,6 +75,7 @@ export function QueryBoundary<Data>({
   children,
 }: QueryBoundaryProps<Data>): ReactNode {
   const isOffline = useIsOffline();
+  if (query.data === undefined && hasErrorCode(query.error, 'not_found')) return NOT_FOUND_STATE;
   function renderContent(): ReactNode {
     if (query.data !== undefined) return children(query.data);
     if (isOffline)

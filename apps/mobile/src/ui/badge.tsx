@@ -34,7 +34,7 @@ export function CountBadge({ count }: { count: number }): ReactNode {
   if (count === 0) return null;
   return (
     <View style={styles.count}>
-      <Text variant="badge" color="onAccent" weight="semibold" maxFontSizeMultiplier={1.2}>
+      <Text variant="compact" color="onAccent" weight="semibold">
         {count > 99 ? '99+' : count}
       </Text>
     </View>

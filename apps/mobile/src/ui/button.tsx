@@ -73,18 +73,21 @@ const useStyles = createStyles(({ colors, sizes, isDesktop }) => {
     button: {
       minHeight: sizes.control,
       minWidth: sizes.control,
+      maxWidth: '100%',
       paddingHorizontal: isDesktop ? 12 : 16,
+      paddingVertical: 4,
       borderRadius: radii.control,
       flexDirection: 'row',
       alignItems: 'center',
       justifyContent: 'center',
       gap: 6,
     },
-    primary: { backgroundColor: colors.accent },
+    // An inset focus ring would be invisible on the fill, and would cover a link's text.
+    primary: { backgroundColor: colors.accent, outlineOffset: 2 },
     secondary: outlined,
     danger: outlined,
-    link: { paddingHorizontal: 0 },
-    fill: { flex: 1 },
+    link: { paddingHorizontal: 0, outlineOffset: 2 },
+    fill: { flex: 1, paddingHorizontal: 8 },
     spinner: { width: 16, height: 16, transform: [{ scale: 0.8 }] },
   };
 });

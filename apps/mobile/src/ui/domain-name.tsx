@@ -9,14 +9,20 @@ interface DomainNameProps extends Omit<TextProps, 'children'> {
   showPunycode?: boolean;
 }
 
+/** A longer name is set no larger than `heading`. */
+const MAX_LARGE_NAME_LENGTH = 40;
+
 /** The Unicode form of a name, with a dimmed extension. It wraps unless `numberOfLines` is set. */
 export function DomainName({
   name,
   showPunycode,
-  variant = 'body',
+  variant: requestedVariant = 'body',
   ...props
 }: DomainNameProps): ReactNode {
   const displayName = toDisplayName(name);
+  const isLarge = requestedVariant === 'display' || requestedVariant === 'title';
+  const variant =
+    isLarge && displayName.length > MAX_LARGE_NAME_LENGTH ? 'heading' : requestedVariant;
   const { label, tld } = splitName(displayName);
   return (
     <Text

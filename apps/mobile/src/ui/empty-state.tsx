@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { Icon, type IconComponent } from './icon';
 import { Text } from './text';
 import { createStyles } from './theme';
@@ -16,7 +16,11 @@ interface EmptyStateProps {
 export function EmptyState({ icon, title, message, children }: EmptyStateProps): ReactNode {
   const styles = useStyles();
   return (
-    <View style={styles.container}>
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      alwaysBounceVertical={false}
+      contentContainerStyle={styles.container}
+    >
       <View style={styles.content}>
         <View style={styles.icon}>
           <Icon icon={icon} color="accent" size={28} />
@@ -31,7 +35,7 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps):
         )}
         {children ? <View style={styles.actions}>{children}</View> : null}
       </View>
-    </View>
+    </ScrollView>
   );
 }
 

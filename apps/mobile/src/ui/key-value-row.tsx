@@ -43,11 +43,17 @@ export function KeyValueRow({
   );
 }
 
-const useStyles = createStyles(({ isDesktop }) => ({
-  row: { minHeight: isDesktop ? 28 : 32, flexDirection: 'row', alignItems: 'center', gap: 12 },
-  label: { maxWidth: '65%' },
+const useStyles = createStyles(({ isDesktop, hasLargeText }) => ({
+  row: {
+    minHeight: isDesktop ? 28 : 32,
+    flexDirection: 'row',
+    flexWrap: hasLargeText ? 'wrap' : 'nowrap',
+    alignItems: 'center',
+    columnGap: 12,
+  },
+  label: { maxWidth: hasLargeText ? '100%' : '65%' },
   value: {
-    flex: 1,
+    ...(hasLargeText ? { flexGrow: 1, maxWidth: '100%', flexWrap: 'wrap' } : { flex: 1 }),
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'flex-end',

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { Children, type ReactNode } from 'react';
 import { View, type FlexStyle, type ViewProps } from 'react-native';
 import { useTheme } from './theme';
 import type { Spacing } from './tokens';
@@ -38,6 +38,21 @@ export function Column({
 
 export function Row({ gap = 8, align = 'center', style, ...props }: FlexProps): ReactNode {
   return <Column {...props} gap={gap} align={align} style={[{ flexDirection: 'row' }, style]} />;
+}
+
+/** A `Row` that gives each child its own line when the text is large. */
+export function AdaptiveRow({ children, align, ...props }: FlexProps): ReactNode {
+  if (!useTheme().hasLargeText)
+    return (
+      <Row {...props} align={align}>
+        {children}
+      </Row>
+    );
+  return (
+    <Column gap={8} {...props}>
+      {Children.map(children, (child) => child && <Row>{child}</Row>)}
+    </Column>
+  );
 }
 
 export function Divider(): ReactNode {

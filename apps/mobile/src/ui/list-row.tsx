@@ -2,9 +2,9 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon, type IconComponent } from './icon';
-import { Column } from './layout';
+import { Column, Row } from './layout';
 import { Text } from './text';
-import { createStyles } from './theme';
+import { createStyles, useTheme } from './theme';
 import { gutter } from './tokens';
 import { Touchable, type ControlProps } from './touchable';
 
@@ -37,6 +37,15 @@ export function ListRow({
   ...props
 }: ListRowProps): ReactNode {
   const styles = useStyles();
+  const { hasLargeText } = useTheme();
+  const trailingContent =
+    typeof trailing === 'string' ? (
+      <Text variant="base" color="secondary">
+        {trailing}
+      </Text>
+    ) : (
+      trailing
+    );
   const content = (
     <>
       {icon && <Icon icon={icon} size={18} />}
@@ -50,14 +59,9 @@ export function ListRow({
         ) : (
           subtitle
         )}
+        {hasLargeText && trailingContent ? <Row>{trailingContent}</Row> : null}
       </Column>
-      {typeof trailing === 'string' ? (
-        <Text variant="base" color="secondary">
-          {trailing}
-        </Text>
-      ) : (
-        trailing
-      )}
+      {!hasLargeText && trailingContent}
       {onPress && !actions && <Icon icon={ChevronRight} />}
     </>
   );
@@ -80,11 +84,15 @@ export function ListRow({
   );
 }
 
-const useStyles = createStyles(({ colors, isDesktop }) => ({
-  row: { flexDirection: 'row' },
+const useStyles = createStyles(({ colors, isDesktop, hasLargeText }) => ({
+  row: {
+    flexDirection: 'row',
+    ...(hasLargeText && { flexWrap: 'wrap', justifyContent: 'flex-end' }),
+  },
   bordered: { borderBottomWidth: 1, borderColor: colors.border },
   content: {
-    flex: 1,
+    // With large text, actions that need more than the remaining width wrap below.
+    ...(hasLargeText ? { flexGrow: 1, width: '60%' } : { flex: 1 }),
     minHeight: isDesktop ? 40 : 52,
     paddingHorizontal: gutter,
     paddingVertical: isDesktop ? 8 : 10,
@@ -92,5 +100,11 @@ const useStyles = createStyles(({ colors, isDesktop }) => ({
     alignItems: 'center',
     gap: 12,
   },
-  actions: { paddingRight: 8, flexDirection: 'row', alignItems: 'center', gap: 4 },
+  actions: {
+    paddingRight: 12,
+    paddingVertical: 4,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+  },
 }));

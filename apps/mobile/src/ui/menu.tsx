@@ -2,12 +2,15 @@ import Check from 'lucide-react-native/icons/check';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, View, type LayoutRectangle } from 'react-native';
+import { useIsOffline } from '@/query/connectivity';
+import { getArrowKeyProps } from './arrow-key-props';
 import { Icon, type IconComponent } from './icon';
 import { IconButton } from './icon-button';
 import { Column } from './layout';
 import { Overlay } from './overlay';
 import { SearchField } from './search-field';
 import { SheetHeader } from './sheet';
+import { getSpaceKeyProps } from './space-key-props';
 import { Text } from './text';
 import { createStyles, useTheme } from './theme';
 import { radii } from './tokens';
@@ -38,6 +41,7 @@ const searchableItemCount = 14;
 export function Menu({ label, items, renderTrigger }: MenuProps): ReactNode {
   const styles = useStyles();
   const { isDesktop } = useTheme();
+  const isOffline = useIsOffline();
   const [trigger, setTrigger] = useState<View | null>(null);
   const [popup, setPopup] = useState<{ anchor?: LayoutRectangle }>();
   const [searchText, setSearchText] = useState('');
@@ -51,10 +55,20 @@ export function Menu({ label, items, renderTrigger }: MenuProps): ReactNode {
     else setPopup({});
   }
   const closeMenu = (): void => setPopup(undefined);
+  function selectItem(item: MenuItem): void {
+    closeMenu();
+    item.onPress();
+  }
   const isSearchable = items.length >= searchableItemCount;
   const matchingItems = items.filter((item) =>
     item.label.toLowerCase().includes(searchText.trim().toLowerCase()),
   );
+  function selectFirstMatch(): void {
+    const item = matchingItems.find(
+      ({ disabled, requiresNetwork }) => !disabled && !(requiresNetwork && isOffline),
+    );
+    if (item && searchText.trim() !== '') selectItem(item);
+  }
 
   return (
     <View ref={setTrigger} collapsable={false} style={styles.trigger}>
@@ -72,38 +86,35 @@ export function Menu({ label, items, renderTrigger }: MenuProps): ReactNode {
           onClose={closeMenu}
         >
           {!isDesktop && <SheetHeader title={label} onClose={closeMenu} />}
-          {isSearchable && (
-            <View style={styles.search}>
-              <SearchField
-                label="Find"
-                autoFocus={isDesktop}
-                value={searchText}
-                onChangeText={setSearchText}
-              />
-            </View>
-          )}
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            style={isSearchable && styles.searchableList}
-          >
-            {matchingItems.length === 0 && (
-              <Text color="secondary" style={styles.empty}>
-                Nothing matches.
-              </Text>
-            )}
-            <View role="menu" style={styles.list}>
-              {matchingItems.map((item, index) => (
-                <MenuRow
-                  key={index}
-                  {...item}
-                  onPress={() => {
-                    closeMenu();
-                    item.onPress();
-                  }}
+          <View {...getArrowKeyProps({ itemRole: 'menuitem' })} style={styles.body}>
+            {isSearchable && (
+              <View style={styles.search}>
+                <SearchField
+                  label="Find"
+                  autoFocus={isDesktop}
+                  value={searchText}
+                  onChangeText={setSearchText}
+                  blurOnSubmit={false}
+                  onSubmitEditing={selectFirstMatch}
                 />
-              ))}
-            </View>
-          </ScrollView>
+              </View>
+            )}
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              style={isSearchable && styles.searchableList}
+            >
+              {matchingItems.length === 0 && (
+                <Text color="secondary" style={styles.empty}>
+                  Nothing matches.
+                </Text>
+              )}
+              <View role="menu" style={styles.list}>
+                {matchingItems.map((item, index) => (
+                  <MenuRow key={index} {...item} onPress={() => selectItem(item)} />
+                ))}
+              </View>
+            </ScrollView>
+          </View>
         </Overlay>
       )}
     </View>
@@ -124,6 +135,7 @@ function MenuRow({
   return (
     <Touchable
       {...props}
+      {...getSpaceKeyProps(props.onPress)}
       role="menuitem"
       aria-current={selected}
       accessibilityState={{ selected }}
@@ -150,6 +162,7 @@ function MenuRow({
 
 const useStyles = createStyles(({ isDesktop }) => ({
   trigger: { maxWidth: '100%' },
+  body: { flexShrink: 1 },
   search: isDesktop
     ? { padding: 8, paddingBottom: 4 }
     : { paddingHorizontal: 16, paddingBottom: 8 },

@@ -4,7 +4,7 @@ import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { Icon, type IconComponent } from './icon';
-import { Column, Row } from './layout';
+import { AdaptiveRow, Column, Row } from './layout';
 import { Text } from './text';
 import { useTheme } from './theme';
 import { radii, toneColors, type Tone } from './tokens';
@@ -47,7 +47,7 @@ export function Notice({
       padding={12}
       style={{ borderRadius: radii.card, backgroundColor: colors[background] }}
     >
-      <Row gap={12}>
+      <AdaptiveRow gap={12}>
         <Row fill align="flex-start">
           <Column style={{ paddingTop: 1 }}>
             <Icon icon={icon ?? toneIcons[tone]} color={foreground} />
@@ -70,7 +70,7 @@ export function Notice({
           </Column>
         </Row>
         {action}
-      </Row>
+      </AdaptiveRow>
       {children}
     </Column>
   );

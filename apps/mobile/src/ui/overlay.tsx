@@ -12,6 +12,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useOverlayFocus } from './focus-management';
 import { OverlayHost } from './overlay-host';
 import type { OverlayHostProps } from './overlay-host-props';
 import { createStyles, useTheme } from './theme';
@@ -63,6 +64,7 @@ export function Overlay({
   const insets = useSafeAreaInsets();
   const window = useWindowDimensions();
   const isScreenFocused = useIsFocused();
+  const panelRef = useOverlayFocus();
   const isPopover = isDesktop && anchor !== undefined;
   useLayoutEffect(() => {
     // KeyboardAvoidingView ignores a keyboard that is already open when it mounts.
@@ -80,6 +82,7 @@ export function Overlay({
         style={[styles.container, !isPopover && [styles.backdrop, { paddingTop: insets.top + 24 }]]}
       >
         <View
+          ref={panelRef}
           onAccessibilityEscape={onClose}
           style={[
             styles.panel,

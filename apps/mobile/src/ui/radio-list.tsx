@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { getArrowKeyProps, getTabStopProps } from './arrow-key-props';
 import { Card } from './card';
 import { Field, type FieldProps } from './field';
 import { Column } from './layout';
@@ -32,9 +33,19 @@ export function RadioList<Value>({
   ...fieldProps
 }: RadioListProps<Value>): ReactNode {
   const styles = useStyles();
+  const enabledOptions = disabled ? [] : options.filter((option) => !option.disabled);
+  const tabStopOption =
+    enabledOptions.find((option) => option.value === value) ?? enabledOptions[0];
   return (
     <Field {...fieldProps}>
-      <Card divided role="radiogroup" aria-label={fieldProps.label} testID={testID}>
+      <Card
+        // A choice that writes at once is confirmed with Space or Enter.
+        {...getArrowKeyProps({ itemRole: 'radio', selectsOnFocus: !requiresNetwork })}
+        divided
+        role="radiogroup"
+        aria-label={fieldProps.label}
+        testID={testID}
+      >
         {options.map((option) => {
           const isSelected = option.value === value;
           const selectOption = (): void => onChange(option.value);
@@ -42,6 +53,7 @@ export function RadioList<Value>({
             <Touchable
               key={String(option.value)}
               {...getSpaceKeyProps(selectOption)}
+              {...getTabStopProps(option === tabStopOption)}
               role="radio"
               aria-checked={isSelected}
               disabled={disabled || option.disabled}

@@ -4,6 +4,7 @@ import { createContext, use, type ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { OfflineBanner } from '@/query/offline-banner';
+import { useScreenFocus } from './focus-management';
 import { FormScrollView } from './form-scroll-view';
 import { IconButton } from './icon-button';
 import { Row } from './layout';
@@ -60,9 +61,10 @@ export function Screen({
   children,
 }: ScreenProps): ReactNode {
   const styles = useStyles();
-  const { isDesktop } = useTheme();
+  const { isDesktop, hasLargeText } = useTheme();
   const insets = useSafeAreaInsets();
   const hasTabBar = use(TabBarContext);
+  const headerRef = useScreenFocus();
   useDocumentTitle(title);
   const handleBack = onBack ?? (backHref === undefined ? undefined : () => navigateBack(backHref));
   useSystemBack(handleBack, onBack !== undefined);
@@ -82,20 +84,20 @@ export function Screen({
     >
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <OfflineBanner />
-        <View style={styles.headerBar}>
+        <View ref={headerRef} style={styles.headerBar}>
           <View style={[columnStyle, styles.header]}>
             {handleBack && (
               <View style={styles.backButton}>
                 <IconButton icon={ChevronLeft} label="Back" onPress={handleBack} />
               </View>
             )}
-            <Row fill align="baseline">
+            <Row align="baseline" wrap={hasLargeText} style={styles.title}>
               {titleContent ?? (
                 <Text
                   role="heading"
                   aria-level={1}
                   variant={handleBack || isDesktop ? 'heading' : 'title'}
-                  numberOfLines={1}
+                  numberOfLines={hasLargeText ? 2 : 1}
                 >
                   {title}
                 </Text>
@@ -129,17 +131,24 @@ export function Screen({
   );
 }
 
-const useStyles = createStyles(({ colors, sizes, isDesktop }) => ({
+const useStyles = createStyles(({ colors, sizes, isDesktop, hasLargeText }) => ({
   screen: { flex: 1, backgroundColor: colors.surface },
   fill: { flex: 1 },
   column: { width: '100%', alignSelf: 'center' },
-  headerBar: { borderBottomWidth: isDesktop ? 1 : 0, borderColor: colors.border },
+  headerBar: { borderBottomWidth: isDesktop ? 1 : 0, borderColor: colors.border, outlineWidth: 0 },
   header: {
     minHeight: isDesktop ? sizes.header - 1 : sizes.header,
     paddingHorizontal: gutter,
     flexDirection: 'row',
+    flexWrap: hasLargeText ? 'wrap' : 'nowrap',
     alignItems: 'center',
-    gap: 8,
+    columnGap: 8,
+  },
+  // With large text the actions wrap below the title, which stays beside the back button.
+  title: {
+    paddingVertical: 6,
+    rowGap: 0,
+    ...(hasLargeText ? { flexGrow: 1, maxWidth: '90%' } : { flex: 1 }),
   },
   backButton: isDesktop
     ? { marginLeft: -8, marginRight: -4 }

@@ -23,11 +23,11 @@ export function Section({
   gap = 8,
   children,
 }: SectionProps): ReactNode {
-  const { sizes } = useTheme();
+  const { sizes, hasLargeText } = useTheme();
   return (
     <Column gap={8}>
       <Column gap={2}>
-        <Row justify="space-between">
+        <Row justify="space-between" wrap={hasLargeText}>
           <Text role="heading" aria-level={2} variant="base" weight="semibold">
             {title}
           </Text>

@@ -57,7 +57,7 @@ export function SheetHeader({ title, onClose }: Pick<SheetProps, 'title' | 'onCl
   const styles = useStyles();
   return (
     <View style={styles.header}>
-      <Text role="heading" aria-level={2} variant="heading" numberOfLines={2}>
+      <Text role="heading" aria-level={2} variant="heading" style={styles.title}>
         {title}
       </Text>
       <IconButton icon={X} label="Close" color="secondary" onPress={onClose} />
@@ -68,12 +68,14 @@ export function SheetHeader({ title, onClose }: Pick<SheetProps, 'title' | 'onCl
 const useStyles = createStyles(({ colors }) => ({
   header: {
     minHeight: 56,
+    paddingVertical: 6,
     paddingLeft: gutter,
     paddingRight: 8,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
   },
+  title: { paddingVertical: 8 },
   content: { padding: gutter, paddingTop: 4, gap: 16 },
   fixedBody: { height: 520, flexShrink: 1 },
   footer: {

@@ -14,10 +14,17 @@ interface StatTile {
   onPress?: () => void;
 }
 
+/** Characters of `title` text that fit across the tiles of a 360 px screen. */
+const PHONE_LINE_LENGTH = 20;
+
 /** Figures side by side. More than three wrap into two columns on a phone. */
 export function StatTiles({ tiles }: { tiles: readonly StatTile[] }): ReactNode {
   const styles = useStyles();
-  const isWrapped = !useTheme().isDesktop && tiles.length > 3;
+  const { isDesktop, hasLargeText } = useTheme();
+  const isWrapped = !isDesktop && tiles.length > 3;
+  const columnCount = isWrapped ? 2 : tiles.length;
+  const hasLongValue =
+    !isDesktop && tiles.some(({ value }) => value.length * columnCount > PHONE_LINE_LENGTH);
   return (
     <View style={styles.frame}>
       <View style={styles.grid}>
@@ -25,12 +32,13 @@ export function StatTiles({ tiles }: { tiles: readonly StatTile[] }): ReactNode 
           const style = [
             styles.tile,
             isWrapped && styles.wrappedTile,
+            hasLargeText && styles.fullWidthTile,
             selected && styles.selectedTile,
           ];
           const content = (
             <>
               <Text
-                variant="title"
+                variant={hasLongValue ? 'heading' : 'title'}
                 color={color ?? (selected ? 'accent' : 'text')}
                 numberOfLines={1}
                 adjustsFontSizeToFit
@@ -93,5 +101,6 @@ const useStyles = createStyles(({ colors, isDesktop }) => ({
     borderColor: colors.border,
   },
   wrappedTile: { flexBasis: '50%' },
+  fullWidthTile: { flexBasis: '100%' },
   selectedTile: { backgroundColor: colors.accentTint },
 }));

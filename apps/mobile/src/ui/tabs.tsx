@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { useRef, type ReactNode } from 'react';
+import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
+import { getArrowKeyProps, getTabStopProps } from './arrow-key-props';
 import { Text } from './text';
 import { createStyles } from './theme';
 import { gutter } from './tokens';
@@ -13,18 +14,34 @@ interface TabsProps<Value extends string> {
 
 export function Tabs<Value extends string>({ tabs, value, onChange }: TabsProps<Value>): ReactNode {
   const styles = useStyles();
+  const scrollViewRef = useRef<ScrollView>(null);
+  /** With large text the bar overflows, and a link can select a tab beyond its edge. */
+  function revealTab({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    scrollViewRef.current?.scrollTo({ x: layout.x - gutter, animated: false });
+  }
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.bar}>
-      <View role="tablist" style={styles.list}>
+    <ScrollView
+      ref={scrollViewRef}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.bar}
+    >
+      <View
+        {...getArrowKeyProps({ itemRole: 'tab', selectsOnFocus: true })}
+        role="tablist"
+        style={styles.list}
+      >
         {tabs.map((tab) => {
           const isSelected = tab.value === value;
           return (
             <Touchable
               key={tab.value}
+              {...getTabStopProps(isSelected)}
               role="tab"
               aria-selected={isSelected}
               feedback="opacity"
               onPress={() => onChange(tab.value)}
+              onLayout={isSelected ? revealTab : undefined}
               style={styles.target}
             >
               <View style={[styles.tab, isSelected && styles.selectedTab]}>
@@ -45,7 +62,7 @@ export function Tabs<Value extends string>({ tabs, value, onChange }: TabsProps<
   );
 }
 
-const tabPadding = 9;
+const tabPadding = 8;
 
 const useStyles = createStyles(({ colors, isDesktop }) => ({
   bar: { flexGrow: 0, flexShrink: 0, borderBottomWidth: 1, borderColor: colors.border },
@@ -59,5 +76,5 @@ const useStyles = createStyles(({ colors, isDesktop }) => ({
     borderColor: 'transparent',
   },
   selectedTab: { borderColor: colors.accent },
-  label: { fontSize: isDesktop ? 12 : 13 },
+  label: isDesktop ? { fontSize: 12 } : {},
 }));

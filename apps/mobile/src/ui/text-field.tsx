@@ -93,7 +93,7 @@ export function TextField({
   );
 }
 
-const useStyles = createStyles(({ colors, sizes, isDesktop }) => ({
+const useStyles = createStyles(({ colors, sizes, isDesktop, scaleFont }) => ({
   input: {
     flex: 1,
     minWidth: 0,
@@ -102,12 +102,17 @@ const useStyles = createStyles(({ colors, sizes, isDesktop }) => ({
     color: colors.text,
     fontFamily: fontFamilies.sans,
     // Mobile Safari zooms the page when an input below 16 px gains focus.
-    fontSize: isDesktop ? 13 : 16,
+    fontSize: scaleFont(isDesktop ? 13 : 16),
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
   monospace: { fontFamily: fontFamilies.mono },
-  multiline: { paddingVertical: 10, lineHeight: 20, maxHeight: 260, textAlignVertical: 'top' },
+  multiline: {
+    paddingVertical: 10,
+    lineHeight: scaleFont(20),
+    maxHeight: 260,
+    textAlignVertical: 'top',
+  },
   suffix: { maxWidth: '50%' },
   trailing: { marginRight: isDesktop ? -11 : -13, marginVertical: -1 },
 }));

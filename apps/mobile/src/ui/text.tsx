@@ -6,7 +6,7 @@ import {
   type TextProps as NativeTextProps,
 } from 'react-native';
 import { createStyles } from './theme';
-import type { ColorName, TextVariant } from './tokens';
+import { maxFontScales, type ColorName, type TextVariant } from './tokens';
 
 export interface TextProps extends NativeTextProps {
   /** Defaults to `body`: 15 px on a phone, 13 px on a desktop. */
@@ -44,7 +44,7 @@ export function Text({
   const colorStyles = useColorStyles();
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={maxFontScales[variant]}
       {...props}
       style={[
         variant === 'mono' ? styles.mono : styles.sans,
@@ -66,10 +66,10 @@ const useColorStyles = createStyles(({ colors }) =>
 );
 
 const styles = StyleSheet.create({
-  sans: { fontFamily: fontFamilies.sans, flexShrink: 1 },
+  sans: { fontFamily: fontFamilies.sans, flexShrink: 1, minWidth: 0 },
   tabular: { fontVariant: ['tabular-nums'] },
   proportional: { fontVariant: ['proportional-nums'] },
-  mono: { fontFamily: fontFamilies.mono, flexShrink: 1 },
+  mono: { fontFamily: fontFamilies.mono, flexShrink: 1, minWidth: 0 },
   regular: { fontWeight: '400' },
   medium: { fontWeight: '500' },
   semibold: { fontWeight: '600' },

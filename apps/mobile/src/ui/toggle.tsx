@@ -46,7 +46,7 @@ export function Toggle({
     >
       {leading}
       {!hideLabel && (
-        <Column gap={2} style={labelStyle}>
+        <Column gap={2} style={[{ paddingVertical: 4 }, labelStyle]}>
           <Text>{label}</Text>
           {description !== undefined && (
             <Text variant="caption" color="secondary">

@@ -68,9 +68,23 @@ export const phoneTypography = {
   base: { fontSize: 13, lineHeight: 18, fontWeight: '400' },
   caption: { fontSize: 12, lineHeight: 16, fontWeight: '400' },
   badge: { fontSize: 11, lineHeight: 14, fontWeight: '500' },
+  compact: { fontSize: 11, lineHeight: 14, fontWeight: '500' },
   mono: { fontSize: 12, lineHeight: 18, fontWeight: '400' },
 } as const;
 
 export const desktopTypography = { ...phoneTypography, body: phoneTypography.base };
 
 export type TextVariant = keyof typeof phoneTypography;
+
+/** Limits of the text size setting. `compact` is for fixed slots, such as the tab bar and charts. */
+export const maxFontScales: Record<TextVariant, number> = {
+  display: 1.2,
+  title: 1.4,
+  heading: 1.6,
+  body: 2,
+  base: 2,
+  caption: 2,
+  badge: 1.6,
+  compact: 1.2,
+  mono: 2,
+};

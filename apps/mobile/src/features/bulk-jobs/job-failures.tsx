@@ -9,7 +9,7 @@ import { Button } from '@/ui/button';
 import { Checkbox } from '@/ui/checkbox';
 import { DomainName } from '@/ui/domain-name';
 import { Icon } from '@/ui/icon';
-import { Column, Row } from '@/ui/layout';
+import { AdaptiveRow, Column } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { useExportFailures, useJobCommand, useJobFailuresQuery, type Job } from './job-queries';
 
@@ -43,7 +43,7 @@ export function JobFailures({ job }: { job: Job }): ReactNode {
           onChange={setIncludeInUse}
         />
       )}
-      <Row>
+      <AdaptiveRow>
         <Button
           fill
           icon={Download}
@@ -69,7 +69,7 @@ export function JobFailures({ job }: { job: Job }): ReactNode {
             onPress={() => router.push(`/bulk-jobs/${job.retryJobId}`)}
           />
         )}
-      </Row>
+      </AdaptiveRow>
     </Column>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
-import { Row } from '@/ui/layout';
+import { AdaptiveRow } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
@@ -28,10 +28,10 @@ export function ActionStep({
 }: ActionStepProps): ReactNode {
   return (
     <Screen title="Choose an action" onBack={onBack} actions={<StepLabel stepNumber={2} />}>
-      <Row justify="space-between">
+      <AdaptiveRow justify="space-between">
         <Text color="secondary">{summary}</Text>
         <Button variant="link" label="Change selection" onPress={onEditSelection} />
-      </Row>
+      </AdaptiveRow>
       {BULK_ACTION_CATEGORIES.map((category) => (
         <Section key={category} title={category}>
           <Card divided>

@@ -8,7 +8,7 @@ import { Badge } from '@/ui/badge';
 import { Button } from '@/ui/button';
 import { DomainName } from '@/ui/domain-name';
 import { IconButton } from '@/ui/icon-button';
-import { Column, Row } from '@/ui/layout';
+import { AdaptiveRow, Column, Row } from '@/ui/layout';
 import { Stepper } from '@/ui/stepper';
 import { Text } from '@/ui/text';
 import { useAddToCart, useRemoveFromCart, type CartItem } from './cart-queries';
@@ -27,7 +27,7 @@ function TermControls({ item, currency }: CartItemProps): ReactNode {
   const surcharge =
     item.surchargeMinor > 0 ? ` + ${formatMoney(item.surchargeMinor, currency)}` : '';
   return (
-    <Row fill gap={12}>
+    <AdaptiveRow fill gap={12}>
       {hasChoice && (
         <Stepper
           label={`years for ${toDisplayName(item.name)}`}
@@ -52,7 +52,7 @@ function TermControls({ item, currency }: CartItemProps): ReactNode {
           Renews at {formatMoney(item.renewPriceMinor, currency)}/yr
         </Text>
       </Column>
-    </Row>
+    </AdaptiveRow>
   );
 }
 
@@ -61,7 +61,7 @@ function UnavailableControls({
 }: CartItemProps): ReactNode {
   const addToCart = useAddToCart();
   return (
-    <Row fill>
+    <AdaptiveRow fill>
       <Column fill>
         <Text variant="base" color="danger">
           {unavailableReason}
@@ -73,7 +73,7 @@ function UnavailableControls({
         loading={addToCart.isPending}
         onPress={() => addToCart.mutate([{ name, kind, years }])}
       />
-    </Row>
+    </AdaptiveRow>
   );
 }
 
@@ -85,7 +85,7 @@ export function CartItemRow({ item, currency }: CartItemProps): ReactNode {
   const Controls = isAvailable ? TermControls : UnavailableControls;
   return (
     <Column padding={12} gap={8}>
-      <Row align="flex-start" gap={12}>
+      <AdaptiveRow align="flex-start" gap={12}>
         <Row fill wrap>
           <DomainName name={item.name} showPunycode style={styles.name} />
           {item.premium && <Badge label="Premium" tone="warning" />}
@@ -96,7 +96,7 @@ export function CartItemRow({ item, currency }: CartItemProps): ReactNode {
         ) : (
           <Badge label="Not included" tone="danger" />
         )}
-      </Row>
+      </AdaptiveRow>
       <Row gap={0} style={styles.controls}>
         <Controls item={item} currency={currency} />
         <IconButton

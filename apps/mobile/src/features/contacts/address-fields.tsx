@@ -3,7 +3,7 @@ import type { DeepKeys } from '@tanstack/react-form';
 import type { ReactNode } from 'react';
 import { FormSelect, FormTextField } from '@/ui/form/form-fields';
 import type { SchemaForm } from '@/ui/form/use-schema-form';
-import { Row } from '@/ui/layout';
+import { AdaptiveRow } from '@/ui/layout';
 import { COUNTRY_OPTIONS } from './country-options';
 
 export const EMPTY_ADDRESS: PostalAddress = {
@@ -51,7 +51,7 @@ export function AddressFields<Values>({ form, name }: AddressFieldsProps<Values>
         label="City"
         textContentType="addressCity"
       />
-      <Row align="flex-start" gap={12}>
+      <AdaptiveRow align="flex-start" gap={12}>
         <FormTextField
           fill
           form={form}
@@ -67,7 +67,7 @@ export function AddressFields<Values>({ form, name }: AddressFieldsProps<Values>
           autoComplete="postal-code"
           autoCapitalize="characters"
         />
-      </Row>
+      </AdaptiveRow>
     </>
   );
 }

@@ -8,7 +8,7 @@ import { useApiMutation } from '@/query/use-api-mutation';
 import { FormTextField } from '@/ui/form/form-fields';
 import { FormSheet } from '@/ui/form/form-sheet';
 import { useSchemaForm } from '@/ui/form/use-schema-form';
-import { Row } from '@/ui/layout';
+import { AdaptiveRow } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { AddressFields, EMPTY_ADDRESS } from './address-fields';
 import type { ContactProfile } from './contact-queries';
@@ -59,7 +59,7 @@ export function ContactSheet({ contact, initialValues, onClose }: ContactSheetPr
           message={`Saving changes the registered owner's details on ${formatCount(contact.domainCount, 'name')}.`}
         />
       )}
-      <Row align="flex-start" gap={12}>
+      <AdaptiveRow align="flex-start" gap={12}>
         <FormTextField
           fill
           form={form}
@@ -74,7 +74,7 @@ export function ContactSheet({ contact, initialValues, onClose }: ContactSheetPr
           label="Last name"
           autoComplete="family-name"
         />
-      </Row>
+      </AdaptiveRow>
       <FormTextField
         form={form}
         name="organization"

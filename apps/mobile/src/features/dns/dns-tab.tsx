@@ -1,6 +1,5 @@
 import { formatRecordCount } from '@domain-manager/core/dns/describe-records';
 import { APEX_HOST, isMailRecord } from '@domain-manager/core/dns/dns-record';
-import { FlashList } from '@shopify/flash-list';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import FileDown from 'lucide-react-native/icons/file-down';
 import FileUp from 'lucide-react-native/icons/file-up';
@@ -22,6 +21,7 @@ import { Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
 import { createStyles } from '@/ui/theme';
 import { gutter } from '@/ui/tokens';
+import { VirtualList } from '@/ui/virtual-list';
 import { ApplyTemplateSheet } from './apply-template-sheet';
 import { useZoneQuery, type DomainZone } from './dns-queries';
 import { RecordRow } from './record-row';
@@ -102,11 +102,9 @@ function ZoneEditor({ zone }: { zone: DomainZone }): ReactNode {
         />
       </Row>
       <Divider />
-      <FlashList
+      <VirtualList
         data={records}
         keyExtractor={(record) => record.id}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         renderItem={({ item }) => (
           <RecordRow
             bordered

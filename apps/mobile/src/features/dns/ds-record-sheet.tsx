@@ -8,7 +8,7 @@ import { ConfirmDialog } from '@/ui/confirm-dialog';
 import { FormTextField } from '@/ui/form/form-fields';
 import { FormSheet } from '@/ui/form/form-sheet';
 import { useSchemaForm } from '@/ui/form/use-schema-form';
-import { Row } from '@/ui/layout';
+import { AdaptiveRow } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { VERBATIM_INPUT_PROPS } from '@/ui/verbatim-input-props';
 import { DOMAIN_QUERY_KEYS } from './dns-queries';
@@ -74,11 +74,11 @@ export function DsRecordSheet({ name, records, record, onClose }: DsRecordSheetP
         tone="warning"
         message="Copy these values exactly from your DNS provider. A wrong value takes the website and mail offline."
       />
-      <Row gap={12} align="flex-start">
+      <AdaptiveRow gap={12} align="flex-start">
         <FormTextField form={form} name="keyTag" label="Key tag" inputMode="numeric" fill />
         <FormTextField form={form} name="algorithm" label="Algorithm" inputMode="numeric" fill />
         <FormTextField form={form} name="digestType" label="Digest type" inputMode="numeric" fill />
-      </Row>
+      </AdaptiveRow>
       <FormTextField
         form={form}
         name="digest"

@@ -64,7 +64,8 @@ export function RecordRow({ record, bordered, onPress }: RecordRowProps): ReactN
 
 const useStyles = createStyles(({ colors }) => ({
   type: {
-    width: 54,
+    minWidth: 54,
+    paddingHorizontal: 4,
     minHeight: 20,
     alignItems: 'center',
     justifyContent: 'center',

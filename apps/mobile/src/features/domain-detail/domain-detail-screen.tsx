@@ -33,7 +33,7 @@ export function DomainDetailScreen(): ReactNode {
         <DomainName
           role="heading"
           aria-level={1}
-          variant={name.length > 40 ? 'heading' : 'title'}
+          variant="title"
           name={row?.name ?? name}
           showPunycode
           selectable

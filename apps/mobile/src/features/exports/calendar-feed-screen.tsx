@@ -8,7 +8,7 @@ import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { ConfirmDialog } from '@/ui/confirm-dialog';
 import { formatDate } from '@/ui/format-date';
-import { Row } from '@/ui/layout';
+import { AdaptiveRow, Row } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
@@ -93,7 +93,7 @@ function LinkSection({ createdAt }: { createdAt: string | null }): ReactNode {
       }
     >
       {createLink.data && <SecretValue name="calendar link" value={createLink.data.url} />}
-      <Row>
+      <AdaptiveRow>
         <Button label="Replace link" requiresNetwork onPress={() => setPendingAction('replace')} />
         <Button
           variant="danger"
@@ -101,7 +101,7 @@ function LinkSection({ createdAt }: { createdAt: string | null }): ReactNode {
           requiresNetwork
           onPress={() => setPendingAction('revoke')}
         />
-      </Row>
+      </AdaptiveRow>
       {pendingAction && (
         <ConfirmDialog
           title={isRevoking ? 'Turn off the calendar feed?' : 'Replace the link?'}

@@ -6,7 +6,7 @@ import { useApiMutation } from '@/query/use-api-mutation';
 import { Button } from '@/ui/button';
 import { formatDateTime } from '@/ui/format-date';
 import { KeyValueRow } from '@/ui/key-value-row';
-import { Column, Row } from '@/ui/layout';
+import { AdaptiveRow, Column } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { Section } from '@/ui/section';
 import { useTrackingQuery, type Tracking } from './tracking-queries';
@@ -78,7 +78,7 @@ export function TrackingSection({ name }: { name: string }): ReactNode {
       <QueryBoundary query={query}>
         {(tracking) => <TrackingState tracking={tracking} />}
       </QueryBoundary>
-      <Row>
+      <AdaptiveRow>
         {query.data?.ownershipVerified === false && (
           <Button
             fill
@@ -93,7 +93,7 @@ export function TrackingSection({ name }: { name: string }): ReactNode {
           requiresNetwork
           onPress={() => setOpenDialog('untrack')}
         />
-      </Row>
+      </AdaptiveRow>
       {openDialog === 'verify' && <VerifyOwnershipSheet {...dialogProps} />}
       {openDialog === 'untrack' && (
         <UntrackDialog {...dialogProps} onUntracked={() => router.dismissTo('/domains')} />

@@ -6,7 +6,7 @@ import {
 import { formatCount } from '@domain-manager/core/text/format-count';
 import type { ReactNode } from 'react';
 import { Card } from '@/ui/card';
-import { Column, Row } from '@/ui/layout';
+import { AdaptiveRow, Column } from '@/ui/layout';
 import { Section } from '@/ui/section';
 import { Select } from '@/ui/select';
 import { Text } from '@/ui/text';
@@ -38,7 +38,7 @@ export function ColumnMappingSection({
         {columns.map(({ index, header, example, field }) => {
           const title = header || `Column ${index + 1}`;
           return (
-            <Row key={index} gap={12} padding={12}>
+            <AdaptiveRow key={index} gap={12} padding={12}>
               <Column fill gap={2}>
                 <Text weight="medium" numberOfLines={2}>
                   {title}
@@ -57,7 +57,7 @@ export function ColumnMappingSection({
                 requiresNetwork
                 onChange={(nextField) => assignField(index, nextField)}
               />
-            </Row>
+            </AdaptiveRow>
           );
         })}
       </Card>

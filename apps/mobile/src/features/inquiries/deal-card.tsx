@@ -9,7 +9,7 @@ import { useApiMutation } from '@/query/use-api-mutation';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { formatDate } from '@/ui/format-date';
-import { Row } from '@/ui/layout';
+import { AdaptiveRow } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
 import { createStyles } from '@/ui/theme';
@@ -63,7 +63,7 @@ export function DealCard({ thread }: { thread: InquiryThread }): ReactNode {
         priceMinor={checkoutLink?.amountMinor ?? offerMinor}
       />
       {checkoutLink ? (
-        <Row>
+        <AdaptiveRow>
           <Button
             fill
             label="Copy link"
@@ -77,9 +77,9 @@ export function DealCard({ thread }: { thread: InquiryThread }): ReactNode {
             requiresNetwork
             onPress={() => setDraft({ kind: 'checkout', amountMinor: checkoutLink.amountMinor })}
           />
-        </Row>
+        </AdaptiveRow>
       ) : (
-        <Row>
+        <AdaptiveRow>
           <Button
             label="Counter"
             requiresNetwork
@@ -92,7 +92,7 @@ export function DealCard({ thread }: { thread: InquiryThread }): ReactNode {
             requiresNetwork
             onPress={() => setDraft({ kind: 'checkout', amountMinor: offerMinor })}
           />
-        </Row>
+        </AdaptiveRow>
       )}
       <Text variant="caption" color="secondary" align="center">
         {checkoutLink

@@ -24,9 +24,8 @@ const LABEL_HEIGHT = 22;
 const AXIS_WIDTH = 44;
 /** The labels share the fixed geometry of the plot. Each bar's accessible name has its amount. */
 const LABEL_PROPS = {
-  variant: 'badge',
+  variant: 'compact',
   weight: 'regular',
-  maxFontSizeMultiplier: 1.2,
   numberOfLines: 1,
 } as const;
 

@@ -4,7 +4,7 @@ import { api } from '@/api/client';
 import { usePlatform } from '@/platform/platform-context';
 import { useApiMutation } from '@/query/use-api-mutation';
 import { Button } from '@/ui/button';
-import { Row } from '@/ui/layout';
+import { AdaptiveRow } from '@/ui/layout';
 import type { Lease } from './lease-queries';
 
 interface LeasePaymentButtonsProps {
@@ -33,7 +33,7 @@ export function LeasePaymentButtons({
   const pendingScope = startPayment.isPending && startPayment.variables;
 
   return (
-    <Row>
+    <AdaptiveRow>
       <Button
         fill
         variant={lease.defaultsAt ? 'primary' : 'secondary'}
@@ -51,6 +51,6 @@ export function LeasePaymentButtons({
           onPress={() => startPayment.mutate('payoff')}
         />
       )}
-    </Row>
+    </AdaptiveRow>
   );
 }

@@ -5,7 +5,7 @@ import { Button } from '@/ui/button';
 import { DomainName } from '@/ui/domain-name';
 import { FormError, FormMoneyField, FormSelect, SubmitButton } from '@/ui/form/form-fields';
 import { useSchemaForm } from '@/ui/form/use-schema-form';
-import { Row } from '@/ui/layout';
+import { AdaptiveRow, Row } from '@/ui/layout';
 import { createStyles, useTheme } from '@/ui/theme';
 import { gutter } from '@/ui/tokens';
 import { METHOD_OPTIONS } from './listing-options';
@@ -43,7 +43,7 @@ export function ListingRowEditor({
         <View style={styles.method}>
           <FormSelect form={form} name="method" label="Sale method" options={METHOD_OPTIONS} />
         </View>
-        <Row gap={12} align="flex-start" style={styles.amounts}>
+        <AdaptiveRow gap={12} align="flex-start" style={styles.amounts}>
           <FormMoneyField
             form={form}
             name="minOfferMinor"
@@ -60,7 +60,7 @@ export function ListingRowEditor({
             autoFocus
             selectTextOnFocus
           />
-        </Row>
+        </AdaptiveRow>
         <Row style={styles.buttons}>
           <Button label="Cancel" fill={!isDesktop} onPress={onClose} />
           <SubmitButton form={form} label="Save" fill={!isDesktop} />

@@ -9,6 +9,7 @@ import { Badge } from '@/ui/badge';
 import { Button } from '@/ui/button';
 import { DomainName } from '@/ui/domain-name';
 import { Icon } from '@/ui/icon';
+import { getLinkProps } from '@/ui/link-props';
 import { ListRow } from '@/ui/list-row';
 import { Text } from '@/ui/text';
 import { useTheme } from '@/ui/theme';
@@ -58,7 +59,8 @@ export function ListingRow({
   const price = priceMinor === null ? 'No price' : formatAskingPrice(priceMinor, currency);
   const editLabel = `${price}, edit ${toDisplayName(name)}`;
   const holdBadge = listing.purchasableAt && <Badge tone="warning" label="On hold" />;
-  const openSaleTab = (): void => router.push(`/domains/${name}?tab=sale`);
+  const saleTabHref = `/domains/${name}?tab=sale`;
+  const openSaleTab = (): void => router.push(saleTabHref);
 
   if (!isDesktop) {
     const details = [
@@ -83,7 +85,7 @@ export function ListingRow({
   }
   return (
     <View style={styles.row}>
-      <Touchable role="link" style={styles.name} onPress={openSaleTab}>
+      <Touchable {...getLinkProps(saleTabHref, openSaleTab)} style={styles.name}>
         <DomainName name={name} numberOfLines={1} />
         {holdBadge}
       </Touchable>

@@ -222,6 +222,7 @@ const useStyles = createStyles(({ colors, isDesktop }) => ({
   toolbar: {
     flexDirection: isDesktop ? 'row' : 'column',
     paddingHorizontal: gutter,
+    paddingTop: isDesktop ? 8 : 0,
     paddingBottom: 8,
     borderBottomWidth: 1,
     borderColor: colors.border,

@@ -21,7 +21,7 @@ import { ConfirmDialog } from '@/ui/confirm-dialog';
 import { EmptyState } from '@/ui/empty-state';
 import { formatTime } from '@/ui/format-date';
 import { KeyValueRow } from '@/ui/key-value-row';
-import { Column, Divider, Row } from '@/ui/layout';
+import { AdaptiveRow, Column, Divider } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { Section } from '@/ui/section';
 import { StatTiles } from '@/ui/stat-tiles';
@@ -126,7 +126,7 @@ function ListingDetails({ listing, onEdit }: { listing: Listing; onEdit: () => v
         <Text variant="mono" color="secondary" selectable>
           {pageUrl}
         </Text>
-        <Row>
+        <AdaptiveRow>
           <Button
             fill
             icon={ExternalLink}
@@ -135,7 +135,7 @@ function ListingDetails({ listing, onEdit }: { listing: Listing; onEdit: () => v
             onPress={() => void browser.openUrl(pageUrl)}
           />
           <Button fill icon={Copy} label="Copy link" onPress={() => copyLink(pageUrl)} />
-        </Row>
+        </AdaptiveRow>
       </Section>
       <Divider />
       {listing.viewCount > 0 && <MonthlyViewsSection name={listing.name} />}

@@ -9,7 +9,7 @@ import { StyleSheet, View } from 'react-native';
 import { CURRENCY_OPTIONS } from '@/ui/currency-options';
 import { FormMoneyField, FormRadioList, FormSelect } from '@/ui/form/form-fields';
 import type { SchemaForm } from '@/ui/form/use-schema-form';
-import { Row } from '@/ui/layout';
+import { AdaptiveRow } from '@/ui/layout';
 import { METHOD_OPTIONS } from './listing-options';
 import type { ListingParams } from './listing-queries';
 
@@ -31,10 +31,10 @@ interface PriceRowProps {
 
 export function PriceRow({ priceField, currencyField }: PriceRowProps): ReactNode {
   return (
-    <Row gap={12} align="flex-start">
+    <AdaptiveRow gap={12} align="flex-start">
       {priceField}
       <View style={styles.currency}>{currencyField}</View>
-    </Row>
+    </AdaptiveRow>
   );
 }
 

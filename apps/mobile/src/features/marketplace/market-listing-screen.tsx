@@ -24,7 +24,7 @@ function ListingDetails({ listing }: { listing: MarketListing }): ReactNode {
   return (
     <>
       <Column gap={4}>
-        <DomainName variant="display" name={name} numberOfLines={4} />
+        <DomainName variant="display" name={name} />
         {toUnicodeName(name) && (
           <Text variant="mono" color="secondary">
             {name}

@@ -7,7 +7,7 @@ import { useAddToCart } from '@/features/cart/cart-queries';
 import { usePlatform } from '@/platform/platform-context';
 import { Button, type ButtonProps } from '@/ui/button';
 import { Card } from '@/ui/card';
-import { Column, Row } from '@/ui/layout';
+import { AdaptiveRow, Column } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
 import type { MarketListing } from './market-queries';
@@ -20,7 +20,7 @@ interface OptionRowProps extends ButtonProps {
 
 function OptionRow({ title, detail, ...buttonProps }: OptionRowProps): ReactNode {
   return (
-    <Row padding={16} gap={12}>
+    <AdaptiveRow padding={16} gap={12}>
       <Column fill gap={2}>
         <Text variant="heading">{title}</Text>
         <Text variant="base" color="secondary">
@@ -28,7 +28,7 @@ function OptionRow({ title, detail, ...buttonProps }: OptionRowProps): ReactNode
         </Text>
       </Column>
       <Button requiresNetwork {...buttonProps} />
-    </Row>
+    </AdaptiveRow>
   );
 }
 

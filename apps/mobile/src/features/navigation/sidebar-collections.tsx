@@ -39,6 +39,7 @@ export function SidebarCollections({ kind }: { kind: CollectionKind }): ReactNod
       {collections?.map(({ id, name, domainCount }) => (
         <SidebarItem
           key={id}
+          href={`/domains?${field}=${id}`}
           label={name}
           icon={icon}
           count={domainCount}

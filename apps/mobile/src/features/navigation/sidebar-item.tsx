@@ -2,6 +2,7 @@ import { formatCount } from '@domain-manager/core/text/format-count';
 import type { ReactNode } from 'react';
 import { CountBadge } from '@/ui/badge';
 import { Icon, type IconComponent } from '@/ui/icon';
+import { getLinkProps } from '@/ui/link-props';
 import { Text } from '@/ui/text';
 import { createStyles } from '@/ui/theme';
 import { radii } from '@/ui/tokens';
@@ -11,7 +12,8 @@ interface SidebarItemProps {
   label: string;
   icon: IconComponent;
   onPress: () => void;
-  role?: 'link' | 'button';
+  /** Makes the item a link instead of a button. */
+  href?: string;
   selected?: boolean;
   count?: number;
   unreadCount?: number;
@@ -23,7 +25,7 @@ export function SidebarItem({
   label,
   icon,
   onPress,
-  role = 'link',
+  href,
   selected,
   count,
   unreadCount = 0,
@@ -33,11 +35,10 @@ export function SidebarItem({
   const styles = useStyles();
   return (
     <Touchable
-      role={role}
+      {...(href === undefined ? { onPress: () => onPress() } : getLinkProps(href, onPress))}
       aria-label={unreadCount > 0 ? `${label}, ${unreadCount} unread` : accessibilityLabel}
       aria-current={selected ? 'page' : undefined}
       feedback="opacity"
-      onPress={() => onPress()}
       style={[styles.item, selected && styles.selected]}
       hoverStyle={!selected && styles.hovered}
     >

@@ -65,6 +65,7 @@ function SidebarContent(): ReactNode {
           {SIDEBAR_DESTINATIONS.map(({ href, label, icon }) => (
             <SidebarItem
               key={href}
+              href={href}
               label={label}
               icon={icon}
               selected={`${pathname}/`.startsWith(`${href}/`)}
@@ -91,7 +92,6 @@ function SidebarContent(): ReactNode {
           ]}
           renderTrigger={(openMenu) => (
             <SidebarItem
-              role="button"
               label={email}
               accessibilityLabel={`Account, ${email}`}
               icon={CircleUser}

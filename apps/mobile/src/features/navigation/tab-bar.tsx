@@ -3,6 +3,7 @@ import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { getArrowKeyProps } from '@/ui/arrow-key-props';
 import { CountBadge } from '@/ui/badge';
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
@@ -22,7 +23,12 @@ export function TabBar({ state, navigation }: TabBarProps): ReactNode {
   const pathname = usePathname();
   const unreadCounts = useUnreadCounts();
   return (
-    <View role="tablist" aria-label="Main" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View
+      {...getArrowKeyProps({ itemRole: 'tab' })}
+      role="tablist"
+      aria-label="Main"
+      style={[styles.bar, { paddingBottom: insets.bottom }]}
+    >
       {TAB_DESTINATIONS.map(({ href, label, icon }) => {
         const route = state.routes.find(({ name }) => `/${name}` === href);
         if (!route) return null;
@@ -51,7 +57,7 @@ export function TabBar({ state, navigation }: TabBarProps): ReactNode {
                 <CountBadge count={unreadCount} />
               </View>
             </View>
-            <Text variant="badge" color={color} maxFontSizeMultiplier={1.3} numberOfLines={1}>
+            <Text variant="compact" color={color} numberOfLines={1}>
               {label}
             </Text>
           </Touchable>

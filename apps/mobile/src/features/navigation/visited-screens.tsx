@@ -3,9 +3,24 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { createStyles } from '@/ui/theme';
 
+/** Reads the theme below `NavigationContent`, which throws if it renders without its `Navigator`. */
+function ScreenFrame({
+  isFocused,
+  children,
+}: {
+  isFocused: boolean;
+  children: ReactNode;
+}): ReactNode {
+  const styles = useStyles();
+  return (
+    <View aria-hidden={!isFocused} style={isFocused ? styles.focused : styles.hidden}>
+      {children}
+    </View>
+  );
+}
+
 /** Shows the focused screen of a `Navigator`. Screens visited earlier stay mounted, and hidden. */
 export function VisitedScreens(): ReactNode {
-  const styles = useStyles();
   const { state, descriptors, NavigationContent } = Navigator.useContext();
   const focusedKey = state.routes[state.index]?.key;
   const [visitedKeys, setVisitedKeys] = useState([focusedKey]);
@@ -15,13 +30,9 @@ export function VisitedScreens(): ReactNode {
       {state.routes
         .filter(({ key }) => visitedKeys.includes(key))
         .map(({ key }) => (
-          <View
-            key={key}
-            aria-hidden={key !== focusedKey}
-            style={key === focusedKey ? styles.focused : styles.hidden}
-          >
+          <ScreenFrame key={key} isFocused={key === focusedKey}>
             {descriptors[key]?.render()}
-          </View>
+          </ScreenFrame>
         ))}
     </NavigationContent>
   );

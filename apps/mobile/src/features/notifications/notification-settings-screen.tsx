@@ -59,7 +59,7 @@ function PreferenceRow({
         <ChannelColumns
           mail={
             isMailRequired(category) ? (
-              <Text variant="caption" color="secondary">
+              <Text variant="compact" color="secondary">
                 Always
               </Text>
             ) : (
@@ -119,12 +119,12 @@ export function NotificationSettingsScreen(): ReactNode {
               actions={
                 <ChannelColumns
                   mail={
-                    <Text variant="base" color="secondary">
+                    <Text variant="compact" color="secondary">
                       E-mail
                     </Text>
                   }
                   push={
-                    <Text variant="base" color="secondary">
+                    <Text variant="compact" color="secondary">
                       Push
                     </Text>
                   }

@@ -6,7 +6,7 @@ import { api } from '@/api/client';
 import { usePlatform } from '@/platform/platform-context';
 import { useApiMutation } from '@/query/use-api-mutation';
 import { Button } from '@/ui/button';
-import { Row } from '@/ui/layout';
+import { AdaptiveRow, Row } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { ProgressBar } from '@/ui/progress-bar';
 import { DisputeNotice } from './dispute-notice';
@@ -120,7 +120,7 @@ export function OrderNotice({ order }: { order: Order }): ReactNode {
           title="The payment didn't go through"
           message={`${order.declineReason} Nothing was charged.`}
         >
-          <Row>
+          <AdaptiveRow>
             {order.source === 'cart' ? (
               <Button
                 variant="primary"
@@ -134,7 +134,7 @@ export function OrderNotice({ order }: { order: Order }): ReactNode {
                 onPress={() => router.push('/payment-profiles')}
               />
             )}
-          </Row>
+          </AdaptiveRow>
         </Notice>
       );
   }

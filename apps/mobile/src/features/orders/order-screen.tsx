@@ -4,15 +4,13 @@ import { router, useLocalSearchParams } from 'expo-router';
 import Printer from 'lucide-react-native/icons/printer';
 import Receipt from 'lucide-react-native/icons/receipt';
 import { useState, type ReactNode } from 'react';
-import { hasErrorCode } from '@/api/api-error';
 import { usePlatform } from '@/platform/platform-context';
 import { QueryBoundary } from '@/query/query-boundary';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
-import { EmptyState } from '@/ui/empty-state';
 import { formatDateTime, formatShortDate } from '@/ui/format-date';
 import { KeyValueRow } from '@/ui/key-value-row';
-import { Column, Divider, Row } from '@/ui/layout';
+import { AdaptiveRow, Column, Divider, Row } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { OrderItemRow } from './order-item-row';
 import { OrderNotice } from './order-notice';
@@ -66,7 +64,7 @@ function OrderActions({ order: { receiptUrl, deliveredCount } }: { order: Order 
   const { browser } = usePlatform();
   if (receiptUrl === null) return null;
   return (
-    <Row>
+    <AdaptiveRow>
       <Button
         fill
         icon={Printer}
@@ -82,7 +80,7 @@ function OrderActions({ order: { receiptUrl, deliveredCount } }: { order: Order 
           onPress={() => router.dismissTo('/domains')}
         />
       )}
-    </Row>
+    </AdaptiveRow>
   );
 }
 
@@ -102,37 +100,29 @@ export function OrderScreen(): ReactNode {
         )
       }
     >
-      {hasErrorCode(query.error, 'not_found') ? (
-        <EmptyState
-          icon={Receipt}
-          title="We couldn't find this order"
-          message="It may belong to another account."
-        />
-      ) : (
-        <QueryBoundary query={query}>
-          {(order) => (
-            <>
-              <OrderNotice order={order} />
-              <PriceRiseNotice order={order} />
-              <Card divided>
-                {order.items.map((item) => (
-                  <OrderItemRow key={item.id} item={item} currency={order.currency} />
-                ))}
-              </Card>
-              {order.itemCount > order.items.length && (
-                <Button
-                  label={`Show more (${formatCount(order.itemCount - order.items.length)} left)`}
-                  requiresNetwork
-                  loading={query.isPlaceholderData}
-                  onPress={() => setItemLimit(itemLimit + PAGE_SIZE)}
-                />
-              )}
-              <PaymentSummary order={order} />
-              <OrderActions order={order} />
-            </>
-          )}
-        </QueryBoundary>
-      )}
+      <QueryBoundary query={query}>
+        {(order) => (
+          <>
+            <OrderNotice order={order} />
+            <PriceRiseNotice order={order} />
+            <Card divided>
+              {order.items.map((item) => (
+                <OrderItemRow key={item.id} item={item} currency={order.currency} />
+              ))}
+            </Card>
+            {order.itemCount > order.items.length && (
+              <Button
+                label={`Show more (${formatCount(order.itemCount - order.items.length)} left)`}
+                requiresNetwork
+                loading={query.isPlaceholderData}
+                onPress={() => setItemLimit(itemLimit + PAGE_SIZE)}
+              />
+            )}
+            <PaymentSummary order={order} />
+            <OrderActions order={order} />
+          </>
+        )}
+      </QueryBoundary>
     </Screen>
   );
 }

@@ -20,11 +20,7 @@ export function AmountRow({ name, subtitle, amount, detail, href }: AmountRowPro
     <ListRow
       bordered
       title={<DomainName name={name} />}
-      subtitle={
-        <Text variant="base" color="secondary" numberOfLines={1}>
-          {subtitle}
-        </Text>
-      }
+      subtitle={subtitle}
       trailing={
         <Column align="flex-end" gap={2}>
           <Text weight="semibold">{amount}</Text>

@@ -2,7 +2,6 @@ import { formatMoney } from '@domain-manager/core/money/format-money';
 import { toDisplayName } from '@domain-manager/core/names/display-name';
 import { formatCount } from '@domain-manager/core/text/format-count';
 import { POPULAR_TLD_CODES } from '@domain-manager/core/tlds/tld-codes';
-import { FlashList } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { QueryBoundary } from '@/query/query-boundary';
@@ -14,6 +13,7 @@ import { Column, Row } from '@/ui/layout';
 import { SearchField } from '@/ui/search-field';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
+import { VirtualList } from '@/ui/virtual-list';
 import { updateSearchFilters, useSearchStore } from './search-store';
 import { useTldsQuery, type Tld } from './tld-queries';
 
@@ -90,12 +90,11 @@ export function ExtensionSheet({ onClose }: { onClose: () => void }): ReactNode 
       </Column>
       <QueryBoundary query={query} inset>
         {(tlds) => (
-          <FlashList
+          <VirtualList
             key={text}
             data={findMatches(tlds, text)}
             keyExtractor={(tld) => tld.code}
             renderItem={renderOption}
-            keyboardShouldPersistTaps="handled"
             contentContainerStyle={gutter}
             ListEmptyComponent={<EmptyState icon={SearchX} title="We don't offer that extension" />}
           />

@@ -65,12 +65,11 @@ export function ResultRow({
   const styles = useStyles();
   return (
     <Row gap={6} style={[styles.line, styles.row]} testID={`search-result-${name}`}>
-      <Column fill style={styles.name}>
+      <Column style={[styles.firstCell, styles.name]}>
         <DomainName
           name={name}
           showPunycode
           color={result?.available || result?.source === 'market' ? 'text' : 'secondary'}
-          style={styles.nameText}
         />
         <Row gap={6} wrap>
           <StatusBadge result={result} isSearching={isSearching} />
@@ -91,7 +90,7 @@ export function ResultHeader({ title }: { title: string }): ReactNode {
   const styles = useStyles();
   return (
     <Row gap={6} style={[styles.line, styles.header]}>
-      <Column fill>
+      <Column style={styles.firstCell}>
         <Text variant="caption" color="secondary">
           {title}
         </Text>
@@ -107,8 +106,9 @@ export function ResultHeader({ title }: { title: string }): ReactNode {
   );
 }
 
-const useStyles = createStyles(({ colors, sizes, isDesktop }) => ({
+const useStyles = createStyles(({ colors, sizes, isDesktop, hasLargeText }) => ({
   line: {
+    ...(hasLargeText && { flexWrap: 'wrap', justifyContent: 'flex-end' }),
     paddingLeft: 16,
     paddingRight: isDesktop ? 16 : 10,
     borderBottomWidth: 1,
@@ -116,8 +116,8 @@ const useStyles = createStyles(({ colors, sizes, isDesktop }) => ({
   },
   header: { minHeight: 32 },
   row: { minHeight: isDesktop ? 41 : 60, paddingVertical: isDesktop ? 4 : 6 },
+  firstCell: hasLargeText ? { width: '100%' } : { flex: 1 },
   name: isDesktop ? { flexDirection: 'row', alignItems: 'center', gap: 8 } : { gap: 2 },
-  nameText: { flexShrink: 1 },
   renewal: { minWidth: isDesktop ? 112 : 72, textAlign: 'right' },
   action: { width: sizes.control, marginLeft: isDesktop ? 16 : 0 },
 }));

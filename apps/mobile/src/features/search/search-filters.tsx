@@ -1,8 +1,7 @@
 import { TLD_CODES } from '@domain-manager/core/tlds/tld-codes';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactNode } from 'react';
-import { Chip } from '@/ui/chip';
-import { Row } from '@/ui/layout';
+import { Chip, ChipBar } from '@/ui/chip';
 import { describeTlds, ExtensionSheet } from './extension-sheet';
 import { describeMaxPrice, PriceSheet } from './price-sheet';
 import { updateSearchFilters, useSearchStore } from './search-store';
@@ -13,7 +12,7 @@ export function SearchFilters(): ReactNode {
   const tldCount = useTldsQuery().data?.length ?? TLD_CODES.length;
   const [openSheet, setOpenSheet] = useState<'extensions' | 'price' | null>(null);
   return (
-    <Row gap={6} wrap>
+    <ChipBar>
       <Chip
         label={tlds.length === 0 ? `All ${tldCount} extensions` : describeTlds(tlds)}
         selected
@@ -33,6 +32,6 @@ export function SearchFilters(): ReactNode {
       />
       {openSheet === 'extensions' && <ExtensionSheet onClose={() => setOpenSheet(null)} />}
       {openSheet === 'price' && <PriceSheet onClose={() => setOpenSheet(null)} />}
-    </Row>
+    </ChipBar>
   );
 }

@@ -1,5 +1,4 @@
 import { formatCount } from '@domain-manager/core/text/format-count';
-import { FlashList } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 import { useAddToCart, useCartQuery } from '@/features/cart/cart-queries';
@@ -8,6 +7,7 @@ import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { Column } from '@/ui/layout';
 import { Skeleton } from '@/ui/skeleton';
+import { VirtualList } from '@/ui/virtual-list';
 import { ResultHeader, ResultRow } from './result-row';
 import { useSearchQuery } from './search-queries';
 import { resetSearchFilters, useSearchStore } from './search-store';
@@ -73,13 +73,11 @@ export function SearchResults({ names }: { names: string[] }): ReactNode {
             : formatCount(rows.length, 'name')
         }
       />
-      <FlashList
+      <VirtualList
         key={JSON.stringify([names[0], filter])}
         data={rows}
         keyExtractor={(row) => row.name}
-        keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        maintainVisibleContentPosition={{ disabled: true }}
         renderItem={({ item }) => (
           <ResultRow
             {...item}

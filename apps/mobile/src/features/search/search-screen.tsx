@@ -16,6 +16,7 @@ import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
 import { SearchField } from '@/ui/search-field';
 import { createStyles, useTheme } from '@/ui/theme';
+import { gutter } from '@/ui/tokens';
 import { useDebouncedValue } from '@/ui/use-debounced-value';
 import { CartBar } from './cart-bar';
 import { SearchFilters } from './search-filters';
@@ -71,16 +72,22 @@ function SearchView({ initialText }: { initialText: string }): ReactNode {
       actions={<CartButton />}
       toolbar={
         <Column style={styles.toolbar}>
-          <SearchField
-            label="Name or keyword"
-            autoFocus={isDesktop}
-            value={input.text}
-            error={search?.ok === false && searchedText === input.text ? search.message : undefined}
-            onChangeText={(text) => setInput({ text, delayMs: text === '' ? 0 : DEBOUNCE_MS })}
-            onSubmitEditing={() => setInput(({ text }) => ({ text, delayMs: 0 }))}
-          />
+          <Column style={styles.inset}>
+            <SearchField
+              label="Name or keyword"
+              autoFocus={isDesktop}
+              value={input.text}
+              error={
+                search?.ok === false && searchedText === input.text ? search.message : undefined
+              }
+              onChangeText={(text) => setInput({ text, delayMs: text === '' ? 0 : DEBOUNCE_MS })}
+              onSubmitEditing={() => setInput(({ text }) => ({ text, delayMs: 0 }))}
+            />
+          </Column>
           <SearchFilters />
-          {search?.ok && <RejectedTermsNotice terms={search.rejectedTerms} />}
+          <Column style={styles.inset}>
+            {search?.ok && <RejectedTermsNotice terms={search.rejectedTerms} />}
+          </Column>
         </Column>
       }
       footer={cart && cart.items.length > 0 ? <CartBar cart={cart} /> : undefined}
@@ -97,5 +104,6 @@ export function SearchScreen(): ReactNode {
 }
 
 const useStyles = createStyles(({ isDesktop }) => ({
-  toolbar: { paddingHorizontal: 16, paddingVertical: isDesktop ? 12 : 0, gap: isDesktop ? 8 : 2 },
+  inset: { paddingHorizontal: gutter },
+  toolbar: { paddingVertical: isDesktop ? 12 : 0, gap: isDesktop ? 8 : 2 },
 }));

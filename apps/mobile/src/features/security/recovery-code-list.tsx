@@ -4,7 +4,7 @@ import { SecretValue } from '@/features/proof/secret-value';
 import { usePlatform } from '@/platform/platform-context';
 import { useApiMutation } from '@/query/use-api-mutation';
 import { Button } from '@/ui/button';
-import { Row } from '@/ui/layout';
+import { AdaptiveRow } from '@/ui/layout';
 import { Text } from '@/ui/text';
 
 export function RecoveryCodeList({
@@ -31,10 +31,10 @@ export function RecoveryCodeList({
         once, and we can&apos;t show them again.
       </Text>
       <SecretValue name="recovery codes" value={text} />
-      <Row>
+      <AdaptiveRow>
         <Button fill icon={Download} label="Download" onPress={() => saveCodes.mutate()} />
         <Button fill variant="primary" label="I've saved them" onPress={onDone} />
-      </Row>
+      </AdaptiveRow>
     </>
   );
 }

@@ -7,7 +7,7 @@ import { api } from '@/api/client';
 import { ZoneImportSheet } from '@/features/dns/zone-import-sheet';
 import { useApiMutation } from '@/query/use-api-mutation';
 import { Button } from '@/ui/button';
-import { Column, Row } from '@/ui/layout';
+import { AdaptiveRow, Column } from '@/ui/layout';
 import { Switch } from '@/ui/switch';
 import { Text } from '@/ui/text';
 import type { Transfer } from './transfer-queries';
@@ -44,7 +44,7 @@ export function DnsPlan({ transfer, onOpenDnsTab }: DnsPlanProps): ReactNode {
           It keeps its current nameservers.
         </Text>
       )}
-      <Row>
+      <AdaptiveRow>
         {onOpenDnsTab ? (
           <Button label="Edit DNS records" onPress={onOpenDnsTab} />
         ) : (
@@ -56,7 +56,7 @@ export function DnsPlan({ transfer, onOpenDnsTab }: DnsPlanProps): ReactNode {
             onPress={() => setIsImporting(true)}
           />
         )}
-      </Row>
+      </AdaptiveRow>
       {isImporting && (
         <ZoneImportSheet
           origin={domainName}

@@ -2,7 +2,7 @@ import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
 import ArrowUpFromLine from 'lucide-react-native/icons/arrow-up-from-line';
 import type { ReactNode } from 'react';
 import { Badge } from '@/ui/badge';
-import { Row } from '@/ui/layout';
+import { AdaptiveRow } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import type { Tone } from '@/ui/tokens';
 
@@ -26,10 +26,10 @@ export function TransferRow({
       bordered
       icon={direction === 'in' ? ArrowDownToLine : ArrowUpFromLine}
       title={
-        <Row justify="space-between">
+        <AdaptiveRow justify="space-between">
           {title}
           <Badge {...badge} />
-        </Row>
+        </AdaptiveRow>
       }
       subtitle={description}
       onPress={onPress}

@@ -1,5 +1,6 @@
 import { useField, type DeepKeys, type DeepValue } from '@tanstack/react-form';
-import type { ReactNode } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactNode, type Ref } from 'react';
+import type { TextInput } from 'react-native';
 import { Button, type ButtonProps } from '../button';
 import { Checkbox, type CheckboxProps } from '../checkbox';
 import { Field } from '../field';
@@ -40,6 +41,23 @@ export function useFieldBinding<Values, Value>(
   };
 }
 
+/** Returns the ref of an input, which takes focus if a submission leaves it the first invalid field. */
+function useInvalidFieldFocus<Values>(form: SchemaForm<Values>, name: string): Ref<TextInput> {
+  const inputRef = useRef<TextInput>(null);
+  const { submissionCount } = form;
+  const [initialSubmissionCount] = useState(submissionCount);
+  const focusIfFirstInvalid = useEffectEvent(() => {
+    const firstInvalidName = Object.keys(form.api.state.fieldMeta).find((fieldName) =>
+      Object.keys(form.messages).some((path) => isPathInField(path, fieldName)),
+    );
+    if (firstInvalidName === name) inputRef.current?.focus();
+  });
+  useEffect(() => {
+    if (submissionCount > initialSubmissionCount) focusIfFirstInvalid();
+  }, [submissionCount, initialSubmissionCount]);
+  return inputRef;
+}
+
 /** Enter submits the form, unless the field is `multiline`. */
 export function FormTextField<Values>({
   form,
@@ -49,6 +67,7 @@ export function FormTextField<Values>({
   const { value, onChange, error } = useFieldBinding<Values, string | null | undefined>(form, name);
   return (
     <TextField
+      ref={useInvalidFieldFocus(form, name)}
       onSubmitEditing={props.multiline ? undefined : form.submit}
       {...props}
       value={value ?? ''}
@@ -65,6 +84,7 @@ export function FormMoneyField<Values>({
 }: BoundProps<Values, MoneyFieldProps>): ReactNode {
   return (
     <MoneyField
+      ref={useInvalidFieldFocus(form, name)}
       onSubmitEditing={form.submit}
       {...props}
       {...useFieldBinding<Values, number | null>(form, name)}

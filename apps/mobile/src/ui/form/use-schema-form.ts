@@ -35,6 +35,8 @@ export interface SchemaForm<Values> {
   isDirty: boolean;
   isSubmitting: boolean;
   submit: () => void;
+  /** Counts the submissions that have ended, with or without errors. */
+  submissionCount: number;
   /** Schema errors, or else the server's errors for the current values. */
   messages: FieldMessages;
 }
@@ -71,6 +73,7 @@ export function useSchemaForm<Values, Output>({
   onSubmit,
 }: SchemaFormOptions<Values, Output>): SchemaForm<Values> {
   const [failure, setFailure] = useState<{ values: Values; messages: FieldMessages }>();
+  const [submissionCount, setSubmissionCount] = useState(0);
   const getInput = (values: Values): unknown => (toInput ? toInput(values) : values);
 
   const validateValues: FormValidateFn<Values> = ({ value }) => {
@@ -111,8 +114,10 @@ export function useSchemaForm<Values, Output>({
     isDirty,
     isSubmitting,
     messages: schemaMessages ?? (failure?.values === values ? failure.messages : {}),
+    submissionCount,
     submit: () => {
-      if (!api.state.isSubmitting) void api.handleSubmit();
+      if (api.state.isSubmitting) return;
+      void api.handleSubmit().then(() => setSubmissionCount((count) => count + 1));
     },
   };
 }

@@ -48,6 +48,10 @@ const LAYOUT_STYLES = css`
     min-width: 120px;
   }
   .price {
+    display: flex;
+    flex-wrap: wrap;
+    align-items: baseline;
+    column-gap: 4px;
     font-size: 28px;
     font-weight: 700;
     line-height: 1.2;
@@ -195,6 +199,7 @@ const THEME_STYLES: Record<LandingTheme, string> = {
         flex-basis: 380px;
       }
       .price {
+        justify-content: center;
         margin-top: 12px;
         font-size: 52px;
       }

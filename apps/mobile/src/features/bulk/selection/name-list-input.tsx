@@ -8,7 +8,6 @@ import {
   MAX_UPLOAD_BYTE_COUNT,
   UPLOAD_LIMIT_MESSAGE,
 } from '@domain-manager/core/text/upload-limits';
-import { FlashList } from '@shopify/flash-list';
 import { useMutation } from '@tanstack/react-query';
 import FileText from 'lucide-react-native/icons/file-text';
 import Upload from 'lucide-react-native/icons/upload';
@@ -25,6 +24,7 @@ import { Notice } from '@/ui/notice';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import { TextField } from '@/ui/text-field';
+import { VirtualList } from '@/ui/virtual-list';
 import type { SelectionDraft } from './selection-draft';
 
 const PREVIEW_ENTRY_COUNT = 3;
@@ -128,7 +128,7 @@ function InvalidEntries({ entries }: { entries: NameList['invalidEntries'] }): R
       )}
       {isExpanded && (
         <Sheet title={title} scroll={false} onClose={() => setIsExpanded(false)}>
-          <FlashList
+          <VirtualList
             data={entries}
             renderItem={({ item }) => (
               <ListRow

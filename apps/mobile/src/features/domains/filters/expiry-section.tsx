@@ -1,6 +1,6 @@
 import { filterDomainRows } from '@domain-manager/core/domains/filter-domain-rows';
 import { useState, type ReactNode } from 'react';
-import { Row } from '@/ui/layout';
+import { AdaptiveRow } from '@/ui/layout';
 import { Section } from '@/ui/section';
 import { TextField } from '@/ui/text-field';
 import { areFiltersEqual } from '../list/list-params';
@@ -24,7 +24,7 @@ export function ExpirySection({ rows, filter, onChange }: FilterControlProps): R
   return (
     <Section title="Expiry">
       <OptionChips title="Expiry" options={options} onChange={onChange} />
-      <Row align="flex-start">
+      <AdaptiveRow align="flex-start">
         <DateField
           label="Expires from"
           value={filter.expiresAfter}
@@ -35,7 +35,7 @@ export function ExpirySection({ rows, filter, onChange }: FilterControlProps): R
           value={filter.expiresBefore}
           onChange={(expiresBefore) => onChange({ ...filter, expiresBefore })}
         />
-      </Row>
+      </AdaptiveRow>
     </Section>
   );
 }

@@ -1,10 +1,11 @@
 import type { DomainRow } from '@domain-manager/core/domains/domain-row';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { router, useScrollToTop } from 'expo-router';
 import { useDeferredValue, useEffect, useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useCollectionNames } from '@/features/collections/collection-queries';
 import { createStyles, useTheme } from '@/ui/theme';
+import { VirtualList } from '@/ui/virtual-list';
 import { useListActions, useListStore } from './list-store';
 import { PhoneRow, type RowHandlers } from './phone-row';
 import type { TableColumn } from './table-columns';
@@ -86,15 +87,13 @@ export function DomainRows({
       style={styles.container}
     >
       {isDesktop && <TableHeader columns={columns} />}
-      <FlashList
+      <VirtualList
         key={isDesktop ? 'table' : 'list'}
         ref={listRef}
         testID="domain-list"
         data={rows}
         overrideProps={OVERRIDE_PROPS}
         drawDistance={drawDistance}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         onEndReached={onEndReached}
         onEndReachedThreshold={1}
         renderItem={({ item, index }) =>

@@ -79,7 +79,7 @@ export const PhoneRow = memo(function PhoneRow({
   );
 });
 
-const useStyles = createStyles(({ colors, sizes }) => ({
+const useStyles = createStyles(({ colors, sizes, hasLargeText }) => ({
   row: {
     minHeight: sizes.row,
     paddingHorizontal: gutter,
@@ -92,6 +92,11 @@ const useStyles = createStyles(({ colors, sizes }) => ({
   },
   selectedRow: { backgroundColor: colors.accentTint },
   lines: { flex: 1, gap: 2 },
-  line: { flexDirection: 'row', alignItems: 'center', gap: 8 },
-  fill: { flex: 1 },
+  line: {
+    flexDirection: 'row',
+    flexWrap: hasLargeText ? 'wrap' : 'nowrap',
+    alignItems: 'center',
+    columnGap: 8,
+  },
+  fill: hasLargeText ? { width: '100%' } : { flex: 1 },
 }));

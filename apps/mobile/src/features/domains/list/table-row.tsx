@@ -1,7 +1,9 @@
 import type { DomainRow } from '@domain-manager/core/domains/domain-row';
 import { memo, type ReactNode } from 'react';
 import { Pressable, View, type GestureResponderEvent } from 'react-native';
+import { getTabStopProps } from '@/ui/arrow-key-props';
 import { CheckboxIndicator } from '@/ui/checkbox';
+import { moveFocusWithinTable } from '@/ui/focus-management';
 import { getSpaceKeyProps } from '@/ui/space-key-props';
 import { createStyles } from '@/ui/theme';
 import { gutter } from '@/ui/tokens';
@@ -53,6 +55,9 @@ export const TableRow = memo(function TableRow({
       <View role="cell" style={cellStyles.selection}>
         <Pressable
           {...getSpaceKeyProps(() => handlers.toggleRow(name))}
+          // Tab leaves the table instead of visiting every row; the arrow keys move within it.
+          {...getTabStopProps(isActive || index === 0)}
+          ref={isActive ? moveFocusWithinTable : undefined}
           role="checkbox"
           aria-label={`Select ${row.unicodeName ?? name}`}
           aria-checked={isSelected}

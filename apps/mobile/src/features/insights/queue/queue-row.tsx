@@ -35,7 +35,7 @@ const METRICS: { label: string; width: number; formatValue: (item: QueueItem) =>
   },
   {
     label: 'Lifetime cost',
-    width: 82,
+    width: 94,
     formatValue: (item) => formatAmounts(item.lifetimeCost) || '–',
   },
   {

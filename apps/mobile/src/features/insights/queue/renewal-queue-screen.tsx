@@ -1,6 +1,5 @@
 import type { RenewalSuggestion } from '@domain-manager/core/reports/suggest-renewal';
 import { formatCount } from '@domain-manager/core/text/format-count';
-import { FlashList } from '@shopify/flash-list';
 import { router, useLocalSearchParams } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
@@ -11,6 +10,7 @@ import { Row } from '@/ui/layout';
 import { Menu } from '@/ui/menu';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
+import { VirtualList } from '@/ui/virtual-list';
 import { describeQueueFilter, QueueFilters, QueueSummary } from './queue-controls';
 import { QueueHeader, QueueRow } from './queue-row';
 import {
@@ -81,11 +81,10 @@ export function RenewalQueueScreen(): ReactNode {
           ) : (
             <>
               <QueueHeader />
-              <FlashList
+              <VirtualList
                 data={items}
                 extraData={queue.choices}
                 keyExtractor={({ name }) => name}
-                maintainVisibleContentPosition={{ disabled: true }}
                 renderItem={({ item }) => (
                   <QueueRow
                     item={item}

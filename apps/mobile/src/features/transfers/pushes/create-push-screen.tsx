@@ -2,12 +2,12 @@ import { toDisplayName } from '@domain-manager/core/names/display-name';
 import { describeNames } from '@domain-manager/core/orders/describe-names';
 import { formatCount } from '@domain-manager/core/text/format-count';
 import { pushRecipientSchema } from '@domain-manager/core/transfers/transfer-schemas';
-import { FlashList } from '@shopify/flash-list';
 import { Redirect, router } from 'expo-router';
 import type { ReactNode } from 'react';
 import type { ApiResponse } from '@/api/api-response';
 import { api } from '@/api/client';
 import type { BulkSelection } from '@/features/bulk/open-bulk-update';
+import { VerifyEmailNotice } from '@/features/security/verify-email-notice';
 import { useApiMutation } from '@/query/use-api-mutation';
 import { Button } from '@/ui/button';
 import { FormError, FormTextField, SubmitButton } from '@/ui/form/form-fields';
@@ -17,6 +17,7 @@ import { ListRow } from '@/ui/list-row';
 import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
+import { VirtualList } from '@/ui/virtual-list';
 import { usePushRequest } from './open-push';
 
 const TITLE = 'Move to another account';
@@ -37,7 +38,7 @@ function PartialResult({ push }: { push: ApiResponse<'post', '/v1/domain-pushes'
           message={`${formatCount(push.rejectedItems.length, 'name was', 'names were')} left out.`}
         />
       </Column>
-      <FlashList
+      <VirtualList
         data={push.rejectedItems}
         renderItem={({ item }) => (
           <ListRow bordered title={toDisplayName(item.name)} subtitle={item.message} />
@@ -85,6 +86,7 @@ function PushForm({
         </>
       }
     >
+      <VerifyEmailNotice />
       <Text variant="title">
         {firstDomainName
           ? describeNames(firstDomainName, domainCount)

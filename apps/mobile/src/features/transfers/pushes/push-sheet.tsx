@@ -1,5 +1,4 @@
 import { formatCount } from '@domain-manager/core/text/format-count';
-import { FlashList } from '@shopify/flash-list';
 import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { api } from '@/api/client';
@@ -14,6 +13,7 @@ import { ListRow } from '@/ui/list-row';
 import { Notice } from '@/ui/notice';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
+import { VirtualList } from '@/ui/virtual-list';
 import { describePush, getPushBadge, type DomainPush } from './describe-push';
 
 const SUCCESS_MESSAGES = {
@@ -85,7 +85,7 @@ export function PushSheet({ push, onClose }: { push: DomainPush; onClose: () => 
       </Column>
       <QueryBoundary inset query={namesQuery}>
         {({ names }) => (
-          <FlashList
+          <VirtualList
             data={names}
             renderItem={({ item }) => (
               <ListRow bordered title={<DomainName showPunycode name={item} />} />

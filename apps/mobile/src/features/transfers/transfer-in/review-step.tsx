@@ -3,7 +3,6 @@ import { toDisplayName } from '@domain-manager/core/names/display-name';
 import { formatCount } from '@domain-manager/core/text/format-count';
 import type { TransferList } from '@domain-manager/core/transfers/parse-transfer-list';
 import type { TransferPair } from '@domain-manager/core/transfers/transfer-schemas';
-import { FlashList } from '@shopify/flash-list';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import type { ReactNode } from 'react';
 import type { ApiResponse } from '@/api/api-response';
@@ -18,6 +17,7 @@ import { ListRow } from '@/ui/list-row';
 import { Screen } from '@/ui/screen';
 import { StatTiles } from '@/ui/stat-tiles';
 import { Text } from '@/ui/text';
+import { VirtualList } from '@/ui/virtual-list';
 import { useCreateTransfers } from '../transfer-queries';
 
 export interface TransferPreview extends Pick<TransferList, 'rejectedRows'> {
@@ -136,7 +136,7 @@ export function ReviewStep({ preview, onBack, onCreated }: ReviewStepProps): Rea
         </>
       }
     >
-      <FlashList
+      <VirtualList
         data={[...excludedEntries, ...readyEntries]}
         renderItem={({ item }) => <EntryRow entry={item} currency={currency} />}
       />

@@ -13,7 +13,7 @@ export const BUYER_PAGE_STYLES = css`
     gap: 2px;
   }
   h1 {
-    font-size: 32px;
+    font-size: clamp(22px, 900px / var(--length), 32px);
     letter-spacing: -0.02em;
     line-height: 1.2;
   }

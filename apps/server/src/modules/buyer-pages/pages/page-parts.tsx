@@ -21,7 +21,7 @@ export function renderBuyerPage(
   const { label, tld } = splitName(displayName ?? '');
   return renderPage({
     title: displayName ? `${title} · ${displayName}` : title,
-    css: BUYER_PAGE_STYLES,
+    css: `h1{--length:${(displayName ?? title).length}}${BUYER_PAGE_STYLES}`,
     head: refreshes && <meta httpEquiv="refresh" content="2" />,
     children: (
       <main>

@@ -1,0 +1,5 @@
+export interface ArrowKeyOptions {
+  itemRole: 'menuitem' | 'radio' | 'tab';
+  /** Presses an item when it gains focus. */
+  selectsOnFocus?: boolean;
+}

@@ -1,0 +1,87 @@
+import { useIsFocused } from 'expo-router';
+import { useEffect, useLayoutEffect, useRef, useState, type Ref } from 'react';
+import { useTheme } from './theme';
+
+const OVERLAY_SELECTOR = '[aria-modal]';
+const FIELD_SELECTOR = 'input, textarea, [aria-haspopup], [role="radio"][tabindex="0"]';
+const MENU_ITEM_SELECTOR = '[role="menuitem"]:not([aria-disabled="true"])';
+
+const openersByOverlay = new WeakMap<Element, HTMLElement[]>();
+
+/** Returns the focused element, followed by the elements that opened the overlays around it. */
+function listOpeners(): HTMLElement[] {
+  const opener = document.activeElement;
+  if (!(opener instanceof HTMLElement)) return [];
+  const overlay = opener.closest(OVERLAY_SELECTOR);
+  return [opener, ...((overlay && openersByOverlay.get(overlay)) ?? [])];
+}
+
+function findInitialFocus(panel: HTMLElement, focusesField: boolean): HTMLElement | null {
+  const findElement = (selector: string): HTMLElement | null => panel.querySelector(selector);
+  if (panel.contains(document.activeElement)) return document.activeElement as HTMLElement;
+  return (
+    findElement(`${MENU_ITEM_SELECTOR}[aria-current="true"]`) ??
+    findElement(MENU_ITEM_SELECTOR) ??
+    (focusesField ? findElement(FIELD_SELECTOR) : null)
+  );
+}
+
+/**
+ * Returns the ref of an overlay's panel. Focus enters it on mount and returns to the opener
+ * afterwards. `Modal` alone loses the opener after `autoFocus`, or when it was a menu item.
+ */
+export function useOverlayFocus(): Ref<HTMLElement> {
+  const panelRef = useRef<HTMLElement>(null);
+  const initialFocusRef = useRef<HTMLElement>(null);
+  const [openers] = useState(listOpeners);
+  // On a phone, focus in a field would cover the sheet with the keyboard.
+  const [focusesField] = useState(useTheme().isDesktop);
+  useLayoutEffect(() => {
+    const overlay = panelRef.current?.closest<HTMLElement>(OVERLAY_SELECTOR);
+    if (!overlay) return;
+    openersByOverlay.set(overlay, openers);
+    initialFocusRef.current = findInitialFocus(overlay, focusesField);
+  }, [openers, focusesField]);
+  // A passive effect runs after a menu that closes in the same commit has returned its focus.
+  useEffect(() => {
+    initialFocusRef.current?.focus();
+    return () => openers.find((opener) => opener.isConnected)?.focus({ preventScroll: true });
+  }, [openers]);
+  return panelRef;
+}
+
+/**
+ * Returns the ref of a screen's header, which takes focus when the user navigates to the screen.
+ * On a return to the screen, the control that had focus gets it back.
+ */
+export function useScreenFocus(): Ref<HTMLElement> {
+  const headerRef = useRef<HTMLElement>(null);
+  const lastControlRef = useRef<HTMLElement>(null);
+  const isScreenFocused = useIsFocused();
+  useEffect(() => {
+    const header = headerRef.current;
+    const screen = header?.parentElement;
+    if (!isScreenFocused || !screen) return;
+    const hasFocus =
+      screen.contains(document.activeElement) || document.activeElement?.closest(OVERLAY_SELECTOR);
+    if (navigator.userActivation.hasBeenActive && !hasFocus) {
+      header.setAttribute('tabindex', '-1');
+      const lastControl = lastControlRef.current;
+      (lastControl?.isConnected ? lastControl : header).focus({ preventScroll: true });
+    }
+    function rememberControl({ target }: FocusEvent): void {
+      // Returning focus to a field would open a phone's keyboard.
+      const isControl = target instanceof HTMLElement && !target.matches('input, textarea');
+      lastControlRef.current = isControl ? target : null;
+    }
+    screen.addEventListener('focusin', rememberControl);
+    return () => screen.removeEventListener('focusin', rememberControl);
+  }, [isScreenFocused]);
+  return headerRef;
+}
+
+/** A ref callback that focuses `control` if focus is elsewhere in the same table. */
+export function moveFocusWithinTable(control: HTMLElement | null): void {
+  if (control?.closest('[role="table"]')?.contains(document.activeElement))
+    control.focus({ preventScroll: true });
+}
