@@ -6,6 +6,7 @@ import { seedDemoTransfers } from '../../../dev/demo/transfers';
 import { seedDomains } from '../../../dev/seed/seed-domains';
 import { createMarketDriver } from '../market';
 import { addToCart, orderNames } from '../orders';
+import { readBody } from '../read-body';
 
 const LONG_EMAIL = 'acquisitions.and.partnerships@international-holdings.example';
 const LEASE_TERMS = {
@@ -20,12 +21,6 @@ const LEASE_TERMS = {
 /** Returns a name whose label has 63 characters, the maximum, and no line-break opportunity. */
 export function createLongName(prefix, tld = 'com') {
   return `${prefix.padEnd(63, 'andthelongestdomainnameintheworld')}.${tld}`;
-}
-
-async function readBody(request) {
-  const { status, body } = await request;
-  if (status >= 400) throw new Error(`Seeding returned ${status}: ${JSON.stringify(body)}`);
-  return body;
 }
 
 async function seedPortfolio(server, owner, domainCount) {

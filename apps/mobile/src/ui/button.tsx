@@ -6,7 +6,7 @@ import { createStyles, useTheme } from './theme';
 import { radii, type ColorName } from './tokens';
 import { Touchable, type ControlProps } from './touchable';
 
-const labelColors = {
+const LABEL_COLORS = {
   primary: 'onAccent',
   secondary: 'text',
   danger: 'danger',
@@ -17,7 +17,7 @@ export interface ButtonProps extends ControlProps {
   label: string;
   onPress: () => void;
   /** Defaults to `secondary`. A screen has one `primary` button. */
-  variant?: keyof typeof labelColors;
+  variant?: keyof typeof LABEL_COLORS;
   icon?: IconComponent;
   /** Shows a spinner and ignores presses. */
   loading?: boolean;
@@ -39,7 +39,7 @@ export function Button({
 }: ButtonProps): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
-  const color = labelColors[variant];
+  const color = LABEL_COLORS[variant];
   return (
     <Touchable
       {...props}

@@ -35,7 +35,7 @@ interface MenuProps {
   renderTrigger?: (openMenu: () => void) => ReactNode;
 }
 
-const searchableItemCount = 14;
+const SEARCHABLE_ITEM_COUNT = 14;
 
 /** A list of actions: a popover on a desktop and a bottom sheet on a phone. */
 export function Menu({ label, items, renderTrigger }: MenuProps): ReactNode {
@@ -59,7 +59,7 @@ export function Menu({ label, items, renderTrigger }: MenuProps): ReactNode {
     closeMenu();
     item.onPress();
   }
-  const isSearchable = items.length >= searchableItemCount;
+  const isSearchable = items.length >= SEARCHABLE_ITEM_COUNT;
   const matchingItems = items.filter((item) =>
     item.label.toLowerCase().includes(searchText.trim().toLowerCase()),
   );

@@ -10,7 +10,7 @@ import { useTheme } from './theme';
 import { radii, toneColors, type Tone } from './tokens';
 import { useAnnouncement } from './use-announcement';
 
-const toneIcons = {
+const TONE_ICONS = {
   neutral: Info,
   accent: Info,
   success: CircleCheck,
@@ -50,7 +50,7 @@ export function Notice({
       <AdaptiveRow gap={12}>
         <Row fill align="flex-start">
           <Column style={{ paddingTop: 1 }}>
-            <Icon icon={icon ?? toneIcons[tone]} color={foreground} />
+            <Icon icon={icon ?? TONE_ICONS[tone]} color={foreground} />
           </Column>
           <Column fill gap={2}>
             {title !== undefined && (

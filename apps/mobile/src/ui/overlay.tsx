@@ -25,28 +25,28 @@ interface OverlayProps extends Omit<OverlayHostProps, 'animated'> {
   anchor?: LayoutRectangle;
 }
 
-const popoverMargin = 8;
-const popoverMaxHeight = 440;
+const POPOVER_MARGIN = 8;
+const POPOVER_MAX_HEIGHT = 440;
 
 function getPopoverPosition(
   anchor: LayoutRectangle,
   width: number,
   window: { width: number; height: number },
 ): ViewStyle {
-  const fitsLeftAligned = anchor.x + width + popoverMargin <= window.width;
+  const fitsLeftAligned = anchor.x + width + POPOVER_MARGIN <= window.width;
   const left = Math.max(
-    popoverMargin,
+    POPOVER_MARGIN,
     fitsLeftAligned ? anchor.x : anchor.x + anchor.width - width,
   );
   const top = anchor.y + anchor.height + 4;
-  const spaceBelow = window.height - top - popoverMargin;
-  const spaceAbove = anchor.y - 4 - popoverMargin;
+  const spaceBelow = window.height - top - POPOVER_MARGIN;
+  const spaceAbove = anchor.y - 4 - POPOVER_MARGIN;
   return spaceBelow >= Math.min(spaceAbove, 280)
-    ? { left, top, maxHeight: Math.min(spaceBelow, popoverMaxHeight) }
+    ? { left, top, maxHeight: Math.min(spaceBelow, POPOVER_MAX_HEIGHT) }
     : {
         left,
         bottom: window.height - anchor.y + 4,
-        maxHeight: Math.min(spaceAbove, popoverMaxHeight),
+        maxHeight: Math.min(spaceAbove, POPOVER_MAX_HEIGHT),
       };
 }
 

@@ -14,7 +14,7 @@ interface SectionProps {
   children?: ReactNode;
 }
 
-const titleLineHeight = 18;
+const TITLE_LINE_HEIGHT = 18;
 
 export function Section({
   title,
@@ -31,7 +31,7 @@ export function Section({
           <Text role="heading" aria-level={2} variant="base" weight="semibold">
             {title}
           </Text>
-          <View style={{ marginVertical: (titleLineHeight - sizes.control) / 2 }}>{action}</View>
+          <View style={{ marginVertical: (TITLE_LINE_HEIGHT - sizes.control) / 2 }}>{action}</View>
         </Row>
         {description !== undefined && (
           <Text variant="base" color="secondary">

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { createStyles } from './theme';
 import { gutter, radii } from './tokens';
 
-const lineWidths = ['46%', '62%', '38%', '54%'] as const;
+const LINE_WIDTHS = ['46%', '62%', '38%', '54%'] as const;
 
 /** Placeholder rows while data loads. */
 export function Skeleton({ rowCount = 5 }: { rowCount?: number }): ReactNode {
@@ -12,7 +12,7 @@ export function Skeleton({ rowCount = 5 }: { rowCount?: number }): ReactNode {
     <View accessible role="progressbar" aria-label="Loading" style={styles.container}>
       {Array.from({ length: rowCount }, (_, index) => (
         <View key={index} style={styles.row}>
-          <View style={[styles.line, { width: lineWidths[index % lineWidths.length] }]} />
+          <View style={[styles.line, { width: LINE_WIDTHS[index % LINE_WIDTHS.length] }]} />
           <View style={styles.line} />
         </View>
       ))}

@@ -62,12 +62,12 @@ export function Tabs<Value extends string>({ tabs, value, onChange }: TabsProps<
   );
 }
 
-const tabPadding = 8;
+const TAB_PADDING = 8;
 
 const useStyles = createStyles(({ colors, isDesktop }) => ({
   bar: { flexGrow: 0, flexShrink: 0, borderBottomWidth: 1, borderColor: colors.border },
-  list: { flexDirection: 'row', paddingHorizontal: gutter - tabPadding },
-  target: { paddingHorizontal: tabPadding },
+  list: { flexDirection: 'row', paddingHorizontal: gutter - TAB_PADDING },
+  target: { paddingHorizontal: TAB_PADDING },
   tab: {
     minHeight: isDesktop ? 47 : 44,
     paddingTop: 2,

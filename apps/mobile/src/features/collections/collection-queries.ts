@@ -21,7 +21,7 @@ export const COLLECTION_TYPES = {
   groups: { field: 'groupId', noun: 'group', label: 'Group', title: 'Groups', icon: Folder },
 } as const;
 
-export function useCollections(kind: CollectionKind): UseQueryResult<Collection[]> {
+export function useCollectionsQuery(kind: CollectionKind): UseQueryResult<Collection[]> {
   return useQuery({
     queryKey: ['domains', kind],
     queryFn: async ({ signal }) =>
@@ -33,7 +33,7 @@ export function useCollections(kind: CollectionKind): UseQueryResult<Collection[
 
 /** The names of all groups and portfolios, by id. */
 export function useCollectionNames(): ReadonlyMap<string | null, string> {
-  const groups = useCollections('groups').data;
-  const portfolios = useCollections('portfolios').data;
+  const groups = useCollectionsQuery('groups').data;
+  const portfolios = useCollectionsQuery('portfolios').data;
   return new Map([...(groups ?? []), ...(portfolios ?? [])].map(({ id, name }) => [id, name]));
 }

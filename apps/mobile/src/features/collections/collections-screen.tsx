@@ -17,7 +17,7 @@ import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
 import {
   COLLECTION_TYPES,
-  useCollections,
+  useCollectionsQuery,
   type Collection,
   type CollectionKind,
 } from './collection-queries';
@@ -43,7 +43,7 @@ export function CollectionsScreen(): ReactNode {
 
 function CollectionSection({ kind }: { kind: CollectionKind }): ReactNode {
   const { title, noun, icon } = COLLECTION_TYPES[kind];
-  const query = useCollections(kind);
+  const query = useCollectionsQuery(kind);
   const [isCreating, setIsCreating] = useState(false);
   return (
     <Section

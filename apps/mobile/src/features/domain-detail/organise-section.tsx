@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import {
   COLLECTION_KINDS,
   COLLECTION_TYPES,
-  useCollections,
+  useCollectionsQuery,
   type CollectionKind,
 } from '@/features/collections/collection-queries';
 import { CollectionSheet } from '@/features/collections/collection-sheet';
@@ -55,7 +55,7 @@ function CollectionRow({
   row,
 }: Pick<DomainViewProps, 'row'> & { kind: CollectionKind }): ReactNode {
   const { field, label, noun } = COLLECTION_TYPES[kind];
-  const collections = useCollections(kind).data ?? [];
+  const collections = useCollectionsQuery(kind).data ?? [];
   const updateDomain = useUpdateDomain(row.name);
   const [isCreating, setIsCreating] = useState(false);
   const assignCollection = (id: string | null): void => updateDomain.mutate({ [field]: id });

@@ -1,5 +1,8 @@
 import type { ReactNode } from 'react';
-import { useCollections, type CollectionKind } from '@/features/collections/collection-queries';
+import {
+  useCollectionsQuery,
+  type CollectionKind,
+} from '@/features/collections/collection-queries';
 import { Select } from '@/ui/select';
 
 interface CollectionSelectProps {
@@ -10,7 +13,7 @@ interface CollectionSelectProps {
 
 /** A filter by group or portfolio. It renders nothing for an account that has none. */
 export function CollectionSelect({ kind, value, onChange }: CollectionSelectProps): ReactNode {
-  const collections = useCollections(kind).data ?? [];
+  const collections = useCollectionsQuery(kind).data ?? [];
   if (collections.length === 0) return null;
   const label = `All ${kind}`;
   return (

@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import {
   COLLECTION_TYPES,
-  useCollections,
+  useCollectionsQuery,
   type CollectionKind,
 } from '@/features/collections/collection-queries';
 import { IconButton } from '@/ui/icon-button';
@@ -18,7 +18,7 @@ const CollectionSheet = deferComponent('CollectionSheet');
 
 export function SidebarCollections({ kind }: { kind: CollectionKind }): ReactNode {
   const { field, noun, title, icon } = COLLECTION_TYPES[kind];
-  const collections = useCollections(kind).data;
+  const collections = useCollectionsQuery(kind).data;
   const selectedId = useGlobalSearchParams()[field];
   const openDestination = useOpenDestination();
   const [isCreating, setIsCreating] = useState(false);

@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { z } from 'zod';
 import {
   COLLECTION_TYPES,
-  useCollections,
+  useCollectionsQuery,
   type CollectionKind,
 } from '@/features/collections/collection-queries';
 import { CollectionSheet } from '@/features/collections/collection-sheet';
@@ -31,7 +31,7 @@ function CollectionForm({
   onSubmit,
 }: BulkActionFormProps<Params> & { kind: CollectionKind }): ReactNode {
   const { field, noun, label } = COLLECTION_TYPES[kind];
-  const collectionsQuery = useCollections(kind);
+  const collectionsQuery = useCollectionsQuery(kind);
   const [isCreating, setIsCreating] = useState(false);
   const form = useSchemaForm({
     schema,

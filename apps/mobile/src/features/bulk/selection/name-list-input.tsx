@@ -4,17 +4,11 @@ import {
   type NameListResult,
 } from '@domain-manager/core/names/parse-name-list';
 import { formatCount } from '@domain-manager/core/text/format-count';
-import {
-  MAX_UPLOAD_BYTE_COUNT,
-  UPLOAD_LIMIT_MESSAGE,
-} from '@domain-manager/core/text/upload-limits';
-import { useMutation } from '@tanstack/react-query';
 import FileText from 'lucide-react-native/icons/file-text';
 import Upload from 'lucide-react-native/icons/upload';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
-import { usePlatform } from '@/platform/platform-context';
-import type { PickedFile } from '@/platform/platform-services';
+import { useFilePicker } from '@/platform/use-file-picker';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { IconButton } from '@/ui/icon-button';
@@ -30,11 +24,6 @@ import type { SelectionDraft } from './selection-draft';
 const PREVIEW_ENTRY_COUNT = 3;
 const MAX_ENTRY_LENGTH = 80;
 
-async function readNameList(file: PickedFile): Promise<NameListResult> {
-  if (file.byteCount > MAX_UPLOAD_BYTE_COUNT) return { ok: false, message: UPLOAD_LIMIT_MESSAGE };
-  return parseNameList(new TextDecoder().decode(await file.readBytes()));
-}
-
 interface NameListInputProps {
   draft: SelectionDraft;
   list: NameListResult;
@@ -42,13 +31,13 @@ interface NameListInputProps {
 }
 
 export function NameListInput({ draft, list, onChange }: NameListInputProps): ReactNode {
-  const { files } = usePlatform();
-  const importFile = useMutation({
-    networkMode: 'always',
-    async mutationFn() {
-      const file = await files.pickFile();
-      if (file) onChange({ file: { name: file.name, list: await readNameList(file) } });
+  const [fileError, setFileError] = useState<string>();
+  const pickFile = useFilePicker({
+    onPick({ name, bytes }) {
+      setFileError(undefined);
+      onChange({ file: { name, list: parseNameList(new TextDecoder().decode(bytes)) } });
     },
+    onError: setFileError,
   });
 
   return (
@@ -76,8 +65,6 @@ export function NameListInput({ draft, list, onChange }: NameListInputProps): Re
           label="Domain names"
           hint="One per line or separated by commas. Rows from a spreadsheet work too."
           placeholder={'example.com\nexample.net'}
-          autoCapitalize="none"
-          autoCorrect={false}
           value={draft.text}
           onChangeText={(text) => onChange({ text })}
         />
@@ -86,12 +73,10 @@ export function NameListInput({ draft, list, onChange }: NameListInputProps): Re
         <Button
           icon={Upload}
           label={draft.file ? 'Import another file' : 'Import a CSV or text file'}
-          onPress={() => importFile.mutate()}
+          onPress={pickFile}
         />
       </Row>
-      {importFile.isError && (
-        <Notice tone="danger" message="We couldn't read this file. Choose it again." />
-      )}
+      {fileError && <Notice tone="danger" message={fileError} />}
       {!list.ok && <Notice tone="danger" message={list.message} />}
       {list.ok && list.invalidEntries.length > 0 && (
         <InvalidEntries entries={list.invalidEntries} />

@@ -8,7 +8,7 @@ import {
 import { filterDomainRows } from '@domain-manager/core/domains/filter-domain-rows';
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useMemo } from 'react';
-import { useCollections } from '@/features/collections/collection-queries';
+import { useCollectionsQuery } from '@/features/collections/collection-queries';
 import { useDebouncedValue } from '@/ui/use-debounced-value';
 import { useReplica } from '../replica/use-replica';
 import { createDomainPagesQuery } from './domain-pages-query';
@@ -37,8 +37,8 @@ function useSortedRows(
   sort: DomainSort,
 ): DomainRow[] | undefined {
   const { field } = parseDomainSort(sort);
-  const groups = useCollections('groups').data;
-  const portfolios = useCollections('portfolios').data;
+  const groups = useCollectionsQuery('groups').data;
+  const portfolios = useCollectionsQuery('portfolios').data;
   const collections =
     field === 'groupId' ? groups : field === 'portfolioId' ? portfolios : undefined;
   return useMemo(

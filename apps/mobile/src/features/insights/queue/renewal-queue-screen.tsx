@@ -26,7 +26,7 @@ export function RenewalQueueScreen(): ReactNode {
   const { items = [], totalCount = 0 } = queue.query.data ?? {};
   const countPrefix = items.length < totalCount ? `First ${formatCount(items.length)} of ` : '';
 
-  function markAll(getDecision: (item: QueueItem) => RenewalSuggestion): void {
+  function markAllItems(getDecision: (item: QueueItem) => RenewalSuggestion): void {
     const entries = items.flatMap((item) => {
       const decision = getDecision(item);
       return decision === 'review' ? [] : [[item.name, decision] as const];
@@ -53,9 +53,9 @@ export function RenewalQueueScreen(): ReactNode {
             />
           )}
           items={[
-            { label: 'As suggested', onPress: () => markAll((item) => item.suggestion) },
-            { label: 'Renew all', onPress: () => markAll(() => 'renew') },
-            { label: 'Drop all', onPress: () => markAll(() => 'drop') },
+            { label: 'As suggested', onPress: () => markAllItems((item) => item.suggestion) },
+            { label: 'Renew all', onPress: () => markAllItems(() => 'renew') },
+            { label: 'Drop all', onPress: () => markAllItems(() => 'drop') },
             { label: 'Clear marks', onPress: () => setQueueChoices(new Map()) },
           ]}
         />

@@ -98,8 +98,6 @@ function PushForm({
         label="Recipient's e-mail"
         hint="The address with which they sign in here."
         inputMode="email"
-        autoCapitalize="none"
-        autoCorrect={false}
       />
       <Notice
         tone="warning"
