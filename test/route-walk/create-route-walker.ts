@@ -63,7 +63,10 @@ export async function createRouteWalker(seedServer, url) {
     seedAccount: (domainCount) => seedPortfolio(server, domainCount),
     deleteAccount: (account) => runWalk(account, walkAccountDeletion),
     /** Each duration includes the tasks that the schedule enqueues. */
-    runSchedules: async () => {
+    runSchedules: async (account) => {
+      // Makes the account's periodic work due again.
+      for (const table of ['rdap_lookups', 'listing_view_snapshots'])
+        await server.queryRows(`DELETE FROM ${table} WHERE user_id = $1`, [account?.userId]);
       const { durationByRoute, recordDuration } = createRecorder(server, []);
       for (const { name, run } of schedules)
         await recordDuration(`Schedule ${name}`, () =>

@@ -71,11 +71,15 @@ async function runTimeSlice(context: Context, job: Job, batches: Batch[]): Promi
   let nextEventTime = performance.now() + PROGRESS_EVENT_INTERVAL_MS;
   const sharedIterator = batches.values();
 
-  async function consumeBatches(): Promise<void> {
+  async function consumeBatches(mayFork: boolean): Promise<void> {
     for (const batch of sharedIterator) {
       if (performance.now() > endTime) return;
+      let hasRemoteCalls = false;
       await runChanges(context, request, batch.targets, {
         attemptCount: batch.attemptCount,
+        async recordIntent() {
+          hasRemoteCalls = true;
+        },
         async recordResults(transaction, results) {
           if (performance.now() > nextEventTime) {
             nextEventTime = performance.now() + PROGRESS_EVENT_INTERVAL_MS;
@@ -85,13 +89,19 @@ async function runTimeSlice(context: Context, job: Job, batches: Batch[]): Promi
           if (isCancelRequested) endTime = 0;
         },
       });
+      // Batches that stay in the database spend much of their time on round trips and commits.
+      if (mayFork && !hasRemoteCalls) return runConsumers(2, false);
     }
   }
 
-  // A retry of the task must not overlap with batches that are still running.
-  const consumers = Array.from({ length: CONCURRENT_BATCH_COUNT }, consumeBatches);
-  await Promise.allSettled(consumers);
-  await Promise.all(consumers);
+  async function runConsumers(count: number, mayFork: boolean): Promise<void> {
+    const consumers = Array.from({ length: count }, () => consumeBatches(mayFork));
+    // A retry of the task must not overlap with batches that are still running.
+    await Promise.allSettled(consumers);
+    await Promise.all(consumers);
+  }
+
+  await runConsumers(CONCURRENT_BATCH_COUNT, true);
 }
 
 /** Works on a job for one time slice, then finishes it or schedules the next slice. */
