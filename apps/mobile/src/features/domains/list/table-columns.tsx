@@ -1,7 +1,7 @@
 import type { DomainRow } from '@domain-manager/core/domains/domain-row';
 import type { DomainSortField } from '@domain-manager/core/domains/domain-sort';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View, type TextStyle, type ViewStyle } from 'react-native';
 import { DomainName } from '@/ui/domain-name';
 import { formatDate, formatRelativeDays } from '@/ui/format-date';
 import { Text } from '@/ui/text';
@@ -24,25 +24,35 @@ const COLUMN_WIDTHS = {
   groupId: 130,
 } satisfies Partial<Record<DomainSortField | 'selection', number>>;
 
+interface CellProps {
+  role: 'cell';
+  style: TextStyle & ViewStyle;
+}
+
 export interface TableColumn {
   field: keyof typeof COLUMN_WIDTHS & DomainSortField;
   label: string;
-  renderCell: (row: DomainRow, collectionNames: ReadonlyMap<string | null, string>) => ReactNode;
+  /** Spreads `cellProps` on its root. Text is its own cell, since each element slows a keystroke. */
+  renderCell: (
+    row: DomainRow,
+    cellProps: CellProps,
+    collectionNames: ReadonlyMap<string | null, string>,
+  ) => ReactNode;
 }
 
-function renderSecondaryText(text: string | undefined): ReactNode {
+function renderSecondaryText(text: string | undefined, cellProps: CellProps): ReactNode {
   return (
-    <Text color="secondary" numberOfLines={1}>
+    <Text {...cellProps} color="secondary" numberOfLines={1}>
       {text ?? '–'}
     </Text>
   );
 }
 
-function renderExpiry(row: DomainRow): ReactNode {
-  if (row.expiresAt === null) return renderSecondaryText('Unknown');
+function renderExpiry(row: DomainRow, cellProps: CellProps): ReactNode {
+  if (row.expiresAt === null) return renderSecondaryText('Unknown', cellProps);
   const color = getExpiryColor(row);
   return (
-    <>
+    <View {...cellProps}>
       <Text color={color} align="right" style={styles.date}>
         {formatDate(row.expiresAt)}
       </Text>
@@ -51,7 +61,7 @@ function renderExpiry(row: DomainRow): ReactNode {
           {formatRelativeDays(row.expiresAt)}
         </Text>
       )}
-    </>
+    </View>
   );
 }
 
@@ -59,42 +69,57 @@ const COLUMNS: TableColumn[] = [
   {
     field: 'name',
     label: 'Name',
-    renderCell: (row) => <DomainName name={row.name} numberOfLines={1} />,
+    renderCell: (row, cellProps) => <DomainName {...cellProps} name={row.name} numberOfLines={1} />,
   },
   {
     field: 'status',
     label: 'Status',
-    renderCell: (row) => <DomainStatusBadge status={row.status} />,
+    renderCell: (row, cellProps) => (
+      <View {...cellProps}>
+        <DomainStatusBadge status={row.status} />
+      </View>
+    ),
   },
   { field: 'expiresAt', label: 'Expires', renderCell: renderExpiry },
   {
     field: 'autoRenew',
     label: 'Auto-renew',
-    renderCell: (row) => (
-      <Text color={row.autoRenew ? 'text' : 'secondary'}>{row.autoRenew ? 'On' : 'Off'}</Text>
+    renderCell: (row, cellProps) => (
+      <Text {...cellProps} color={row.autoRenew ? 'text' : 'secondary'}>
+        {row.autoRenew ? 'On' : 'Off'}
+      </Text>
     ),
   },
-  { field: 'locked', label: 'Lock', renderCell: (row) => <LockIndicator locked={row.locked} /> },
+  {
+    field: 'locked',
+    label: 'Lock',
+    renderCell: (row, cellProps) => (
+      <View {...cellProps}>
+        <LockIndicator locked={row.locked} />
+      </View>
+    ),
+  },
   {
     field: 'registrar',
     label: 'Registrar',
-    renderCell: (row) => renderSecondaryText(row.registrar ?? 'Here'),
+    renderCell: (row, cellProps) => renderSecondaryText(row.registrar ?? 'Here', cellProps),
   },
   {
     field: 'portfolioId',
     label: 'Portfolio',
-    renderCell: (row, names) => renderSecondaryText(names.get(row.portfolioId)),
+    renderCell: (row, cellProps, names) =>
+      renderSecondaryText(names.get(row.portfolioId), cellProps),
   },
   {
     field: 'groupId',
     label: 'Group',
-    renderCell: (row, names) => renderSecondaryText(names.get(row.groupId)),
+    renderCell: (row, cellProps, names) => renderSecondaryText(names.get(row.groupId), cellProps),
   },
   {
     field: 'priceMinor',
     label: 'Price',
-    renderCell: (row) => (
-      <Text weight="medium" color={row.forSale ? 'text' : 'secondary'} style={styles.price}>
+    renderCell: (row, cellProps) => (
+      <Text {...cellProps} align="right" weight="medium" color={row.forSale ? 'text' : 'secondary'}>
         {describePrice(row) ?? '–'}
       </Text>
     ),
@@ -110,7 +135,13 @@ export function selectColumns(tableWidth: number, hasOtherRegistrars: boolean): 
   return COLUMNS.filter((column) => fields.includes(column.field));
 }
 
-const cell = { flexDirection: 'row', alignItems: 'center', gap: 8, paddingRight: 8 } as const;
+const cell = {
+  flexShrink: 0,
+  flexDirection: 'row',
+  alignItems: 'center',
+  gap: 8,
+  paddingRight: 8,
+} as const;
 
 export const cellStyles = StyleSheet.create({
   selection: { width: COLUMN_WIDTHS.selection, alignItems: 'center' },
@@ -132,5 +163,4 @@ export const cellStyles = StyleSheet.create({
 
 const styles = StyleSheet.create({
   date: { minWidth: 84, flexShrink: 0 },
-  price: { flexShrink: 0 },
 });

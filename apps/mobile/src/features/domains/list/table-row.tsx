@@ -1,5 +1,5 @@
 import type { DomainRow } from '@domain-manager/core/domains/domain-row';
-import { memo, type ReactNode } from 'react';
+import { Fragment, memo, type ReactNode } from 'react';
 import { Pressable, View, type GestureResponderEvent } from 'react-native';
 import { getTabStopProps } from '@/ui/arrow-key-props';
 import { CheckboxIndicator } from '@/ui/checkbox';
@@ -68,10 +68,10 @@ export const TableRow = memo(function TableRow({
           <CheckboxIndicator value={isSelected} />
         </Pressable>
       </View>
-      {columns.map((column) => (
-        <View key={column.field} role="cell" style={cellStyles[column.field]}>
-          {column.renderCell(row, collectionNames)}
-        </View>
+      {columns.map(({ field, renderCell }) => (
+        <Fragment key={field}>
+          {renderCell(row, { role: 'cell', style: cellStyles[field] }, collectionNames)}
+        </Fragment>
       ))}
     </Touchable>
   );
