@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import { writeFile } from 'node:fs/promises';
 import { Kysely, PostgresDialect } from 'kysely';
 import codegen from 'kysely-codegen';
@@ -42,9 +43,11 @@ try {
   const apiTypes = await generateOpenApiTypes(JSON.stringify(server.api.swagger()), {
     defaultNonNullable: false,
   });
+  const apiSource = astToString(apiTypes);
+  await writeFile('apps/mobile/src/api/schema.generated.ts', COMMENT_HEADER + apiSource);
   await writeFile(
-    'apps/mobile/src/api/schema.generated.ts',
-    COMMENT_HEADER + astToString(apiTypes),
+    'apps/mobile/src/api/schema-hash.generated.ts',
+    `export const API_SCHEMA_HASH = '${hash('sha256', apiSource).slice(0, 16)}';\n`,
   );
 } finally {
   await server.stop();

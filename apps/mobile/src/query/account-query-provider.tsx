@@ -4,8 +4,8 @@ import {
   type PersistedClient,
   type PersistQueryClientProviderProps,
 } from '@tanstack/react-query-persist-client';
-import Constants from 'expo-constants';
 import { createContext, use, useEffect, useState, type ReactNode } from 'react';
+import { API_SCHEMA_HASH } from '@/api/schema-hash.generated';
 import { useSession } from '@/api/session';
 import { usePlatform } from '@/platform/platform-context';
 import { createAccountStorage, type AccountStorage } from './account-storage';
@@ -36,7 +36,8 @@ function createPersistOptions(
       serialize: serializeClient,
     }),
     maxAge: Infinity,
-    buster: Constants.expoConfig?.version,
+    // A response stored under another API schema may lack fields that the screens read.
+    buster: API_SCHEMA_HASH,
     dehydrateOptions: {
       shouldDehydrateQuery: (query) =>
         query.meta?.persist === true && query.state.data !== undefined,

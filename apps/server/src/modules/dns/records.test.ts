@@ -11,6 +11,7 @@ import {
   OTHER_NAMESERVERS,
   THIRD_NAMESERVERS,
 } from '../../../../../test/support/dns';
+import { createHttpClient, startTestServer } from '../../../../../test/support/test-server';
 import { revertBulkJob, runBulkJob } from '../../../../../test/support/run-bulk-job';
 import { startTestServer } from '../../../../../test/support/test-server';
 
@@ -219,6 +220,29 @@ describe('zone files and templates', () => {
       (await otherAccount.post(`${otherAccount.path}/zone/template`, { templateId: body.id }))
         .status,
     ).toBe(404);
+  });
+
+  test('a token needs the dns scope to delete a template', async () => {
+    const owner = await createZoneOwner(server);
+    await owner.addRecord(MX);
+    const template = await owner.post('/v1/dns-templates', {
+      name: 'Mail',
+      domainName: owner.name,
+    });
+    for (const [scope, expectedStatus] of [
+      ['domains', 403],
+      ['dns', 204],
+    ]) {
+      const { body } = await owner.post('/v1/api-tokens', {
+        name: scope,
+        scopes: [scope],
+        expiresInDays: 7,
+      });
+      const client = createHttpClient(server.url, () => body.token);
+      expect((await client.delete(`/v1/dns-templates/${template.body.id}`)).status).toBe(
+        expectedStatus,
+      );
+    }
   });
 });
 

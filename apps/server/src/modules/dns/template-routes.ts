@@ -100,5 +100,5 @@ export function registerTemplateRoutes(api: Api, context: Context): void {
     },
   );
 
-  registerDeleteRoute(api, context, kind);
+  registerDeleteRoute(api, context, kind, 'dns');
 }

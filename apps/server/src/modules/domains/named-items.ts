@@ -59,11 +59,16 @@ export async function writeNamedItem<Item>(
   }
 }
 
-export function registerDeleteRoute(api: Api, context: Context, kind: NamedItemKind): void {
+export function registerDeleteRoute(
+  api: Api,
+  context: Context,
+  kind: NamedItemKind,
+  apiScope: 'domains' | 'dns' = 'domains',
+): void {
   api.delete(
     `${kind.path}/:id`,
     {
-      config: { apiScopes: ['domains'] },
+      config: { apiScopes: [apiScope] },
       schema: {
         summary: `Delete a ${kind.noun}`,
         tags: kind.tags,

@@ -83,7 +83,7 @@ export async function findTermsRestriction(
   if (!isPriceOnHold(listing, context.clock.now())) return undefined;
   return {
     code: 'price_on_hold',
-    message: 'This price was just changed. It can be paid within an hour.',
+    message: 'This price was just changed and cannot be paid yet. Try again later.',
   };
 }
 
