@@ -1,5 +1,4 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Platform } from 'react-native';
 import { Skeleton } from '@/ui/skeleton';
 import { VirtualList } from '@/ui/virtual-list';
 import { QueryBoundary } from './query-boundary';
@@ -24,8 +23,6 @@ export function PagedList<Item extends { id: string | number }>({
           emptyState
         ) : (
           <VirtualList
-            // Safari scrolls by keyboard only when the list, or a row in it, can take focus.
-            tabIndex={Platform.OS === 'web' ? 0 : undefined}
             data={items}
             keyExtractor={(item) => String(item.id)}
             renderItem={({ item }) => renderItem(item)}

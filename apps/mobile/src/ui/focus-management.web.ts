@@ -2,6 +2,9 @@ import { useIsFocused } from 'expo-router';
 import { useEffect, useLayoutEffect, useRef, useState, type Ref } from 'react';
 import { useTheme } from './theme';
 
+/** Safari scrolls by keyboard only when the scroller, or an element in it, can take focus. */
+export const SCROLLER_TAB_INDEX = 0;
+
 const OVERLAY_SELECTOR = '[aria-modal]';
 const FIELD_SELECTOR = 'input, textarea, [aria-haspopup], [role="radio"][tabindex="0"]';
 const MENU_ITEM_SELECTOR = '[role="menuitem"]:not([aria-disabled="true"])';
@@ -42,10 +45,13 @@ export function useOverlayFocus(): Ref<HTMLElement> {
     openersByOverlay.set(overlay, openers);
     initialFocusRef.current = findInitialFocus(overlay, focusesField);
   }, [openers, focusesField]);
-  // A passive effect runs after a menu that closes in the same commit has returned its focus.
+  // Microtasks run after `Modal`'s own effects, and a closing overlay's before an opening one's.
   useEffect(() => {
-    initialFocusRef.current?.focus();
-    return () => openers.find((opener) => opener.isConnected)?.focus({ preventScroll: true });
+    queueMicrotask(() => initialFocusRef.current?.focus());
+    return () =>
+      queueMicrotask(() =>
+        openers.find((opener) => opener.isConnected)?.focus({ preventScroll: true }),
+      );
   }, [openers]);
   return panelRef;
 }

@@ -21,12 +21,15 @@ export interface RadioListProps<Value> extends FieldProps, ControlProps {
   options: readonly RadioOption<Value>[];
   value: Value | null | undefined;
   onChange: (value: Value) => void;
+  /** Set to false when a choice acts at once: arrow keys then only move focus, and Space selects. */
+  selectsOnFocus?: boolean;
 }
 
 export function RadioList<Value>({
   options,
   value,
   onChange,
+  selectsOnFocus = true,
   disabled,
   requiresNetwork,
   testID,
@@ -39,8 +42,7 @@ export function RadioList<Value>({
   return (
     <Field {...fieldProps}>
       <Card
-        // A choice that writes at once is confirmed with Space or Enter.
-        {...getArrowKeyProps({ itemRole: 'radio', selectsOnFocus: !requiresNetwork })}
+        {...getArrowKeyProps({ itemRole: 'radio', selectsOnFocus })}
         divided
         role="radiogroup"
         aria-label={fieldProps.label}

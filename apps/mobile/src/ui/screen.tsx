@@ -4,7 +4,7 @@ import { createContext, use, type ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { OfflineBanner } from '@/query/offline-banner';
-import { useScreenFocus } from './focus-management';
+import { SCROLLER_TAB_INDEX, useScreenFocus } from './focus-management';
 import { FormScrollView } from './form-scroll-view';
 import { IconButton } from './icon-button';
 import { Row } from './layout';
@@ -113,7 +113,10 @@ export function Screen({
         </View>
         {toolbar ? <View style={columnStyle}>{toolbar}</View> : null}
         {scroll ? (
-          <FormScrollView contentContainerStyle={[columnStyle, styles.content]}>
+          <FormScrollView
+            tabIndex={SCROLLER_TAB_INDEX}
+            contentContainerStyle={[columnStyle, styles.content]}
+          >
             {children}
           </FormScrollView>
         ) : (
@@ -142,6 +145,7 @@ const useStyles = createStyles(({ colors, sizes, isDesktop, hasLargeText }) => (
     flexDirection: 'row',
     flexWrap: hasLargeText ? 'wrap' : 'nowrap',
     alignItems: 'center',
+    justifyContent: 'flex-end',
     columnGap: 8,
   },
   // With large text the actions wrap below the title, which stays beside the back button.

@@ -1,5 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useRef, type ReactNode, type RefObject } from 'react';
+import { SCROLLER_TAB_INDEX } from './focus-management';
 import { useRowOrdering } from './use-row-ordering';
 
 interface VirtualListProps<Item> extends Omit<FlashListProps<Item>, 'onCommitLayoutEffect'> {
@@ -13,6 +14,7 @@ export function VirtualList<Item>({ ref, ...props }: VirtualListProps<Item>): Re
   const scheduleRowOrdering = useRowOrdering(listRef);
   return (
     <FlashList
+      tabIndex={SCROLLER_TAB_INDEX}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
       {...props}

@@ -52,7 +52,7 @@ function AuthCodeControls({ domain: { name, locked } }: AuthCodeRowProps): React
       ? 'You need it only to move this name to another registrar.'
       : `Give it only to your new registrar.${locked ? ' Turn the lock off before you transfer.' : ''}`;
   return (
-    <Column gap={6}>
+    <Column gap={6} style={{ paddingTop: 8 }}>
       <KeyValueRow label="Auth code">
         <Button
           label="Regenerate"

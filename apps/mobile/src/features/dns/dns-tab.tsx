@@ -69,7 +69,7 @@ function ZoneEditor({ zone }: { zone: DomainZone }): ReactNode {
 
   return (
     <Column fill gap={0}>
-      <Row gap={8} style={styles.inset}>
+      <Row wrap gap={8} style={styles.inset}>
         <Text weight="semibold" style={styles.count}>
           {formatRecordCount(records.length)}
         </Text>
@@ -187,5 +187,5 @@ export function DnsTab({ domain }: { domain: { name: string } }): ReactNode {
 
 const useStyles = createStyles(() => ({
   inset: { paddingHorizontal: gutter, paddingVertical: 12 },
-  count: { flex: 1 },
+  count: { flexGrow: 1 },
 }));

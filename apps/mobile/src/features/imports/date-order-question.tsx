@@ -15,6 +15,7 @@ export function DateOrderQuestion({ preview, disabled, onChange }: ImportControl
   });
   return (
     <RadioList
+      selectsOnFocus={false}
       label={`Which date is ${ambiguousDate}?`}
       hint="Your answer applies to every date in the file."
       options={options}

@@ -92,7 +92,7 @@ function LeaseDetails({ lease }: { lease: Lease }): ReactNode {
               trailing={
                 <Row gap={12}>
                   {paidAt && <Badge label="Paid" tone="success" />}
-                  {!paidAt && !nextInstallment && <Badge label="Not due" />}
+                  {!paidAt && !nextInstallment && <Badge label="Not owed" />}
                   <Text>{formatMoney(amountMinor, currency)}</Text>
                 </Row>
               }

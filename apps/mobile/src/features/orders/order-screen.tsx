@@ -2,7 +2,6 @@ import { formatMoney } from '@domain-manager/core/money/format-money';
 import { formatCount } from '@domain-manager/core/text/format-count';
 import { router, useLocalSearchParams } from 'expo-router';
 import Printer from 'lucide-react-native/icons/printer';
-import Receipt from 'lucide-react-native/icons/receipt';
 import { useState, type ReactNode } from 'react';
 import { usePlatform } from '@/platform/platform-context';
 import { QueryBoundary } from '@/query/query-boundary';

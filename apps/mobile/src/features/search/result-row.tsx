@@ -108,7 +108,7 @@ export function ResultHeader({ title }: { title: string }): ReactNode {
 
 const useStyles = createStyles(({ colors, sizes, isDesktop, hasLargeText }) => ({
   line: {
-    ...(hasLargeText && { flexWrap: 'wrap', justifyContent: 'flex-end' }),
+    ...(hasLargeText && { flexWrap: 'wrap', justifyContent: 'flex-end', columnGap: 16 }),
     paddingLeft: 16,
     paddingRight: isDesktop ? 16 : 10,
     borderBottomWidth: 1,

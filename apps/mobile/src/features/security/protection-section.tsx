@@ -36,6 +36,7 @@ export function ProtectionSection({ security }: { security: SecurityOverview }):
   return (
     <Section title="Sign-in protection">
       <RadioList
+        selectsOnFocus={false}
         label="Sign-in protection"
         hideLabel
         requiresNetwork

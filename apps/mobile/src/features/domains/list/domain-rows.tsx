@@ -91,6 +91,8 @@ export function DomainRows({
         key={isDesktop ? 'table' : 'list'}
         ref={listRef}
         testID="domain-list"
+        // The rows take focus, and a table may have no other focusable child.
+        tabIndex={undefined}
         data={rows}
         overrideProps={OVERRIDE_PROPS}
         drawDistance={drawDistance}

@@ -10,7 +10,7 @@ import { getExpiryColor } from '@/features/domains/describe-domain';
 import { Badge } from '@/ui/badge';
 import { DomainName } from '@/ui/domain-name';
 import { formatRelativeDays } from '@/ui/format-date';
-import { Column, Divider, Row } from '@/ui/layout';
+import { AdaptiveRow, Column, Divider, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { createStyles } from '@/ui/theme';
 import { gutter, radii } from '@/ui/tokens';
@@ -151,7 +151,7 @@ export function QueueRow({ item, choice, onToggle }: QueueRowProps): ReactNode {
     </View>
   ) : (
     <View style={[tableStyles.bordered, styles.stackedRow]}>
-      <Row>
+      <AdaptiveRow>
         <Column fill gap={2}>
           {name}
           <Row wrap>
@@ -162,7 +162,7 @@ export function QueueRow({ item, choice, onToggle }: QueueRowProps): ReactNode {
           </Row>
         </Column>
         {buttons}
-      </Row>
+      </AdaptiveRow>
       <Row wrap justify="space-between">
         {metrics}
       </Row>

@@ -1,0 +1,118 @@
+import { randomUUID } from 'node:crypto';
+import { readdir } from 'node:fs/promises';
+import { DESKTOP_VIEWPORT, expect, openAs, test } from '../support/browser-test';
+import { findAccessibilityViolations } from '../support/expect-no-accessibility-violations';
+import { createScreenOpener, resolvePath } from '../support/screens/create-screen-opener';
+import { findClippedText } from '../support/screens/find-clipped-text';
+import {
+  SERVER_RENDERED_PAGES,
+  SIGNED_IN_SCREENS,
+  SIGNED_OUT_SCREENS,
+} from '../support/screens/screen-catalog';
+import { seedScreenData } from '../support/screens/seed-screen-data';
+
+const ROUTE_DIRECTORY = new URL('../../apps/mobile/src/app', import.meta.url);
+
+/** Reduces a route file or a catalog path to its segments, with `*` for each parameter. */
+function toRoutePattern(path) {
+  return path
+    .replace(/[?#].*|(index)?\.tsx$|\(\w+\)/g, '')
+    .replace(/\[\w+\]|\{\w+\}/g, '*')
+    .split('/')
+    .filter(Boolean)
+    .join('/');
+}
+
+test('the screen catalog has every route of the app', async () => {
+  const routeFiles = (await readdir(ROUTE_DIRECTORY, { recursive: true })).filter((file) =>
+    /(?<!_layout)\.tsx$/.test(file),
+  );
+  const catalogPaths = [...SIGNED_IN_SCREENS, ...SIGNED_OUT_SCREENS].flatMap(
+    ({ path, route = path }) => [path, route],
+  );
+  expect(new Set(catalogPaths.map(toRoutePattern))).toEqual(
+    new Set(routeFiles.map(toRoutePattern)),
+  );
+});
+
+const PHONE_VIEWPORT = { width: 360, height: 740 };
+
+test('a screen keeps its input when the theme and the layout change', async ({ page, server }) => {
+  await openAs(page, await server.createAccount(), '/import');
+  const field = page.getByLabel('Or paste a list');
+  await field.fill('example.com');
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await expect(field).toHaveCSS('color', 'rgb(237, 239, 243)');
+  await page.setViewportSize(DESKTOP_VIEWPORT);
+  await expect(page.getByRole('navigation')).toBeVisible();
+  await expect(field).toHaveValue('example.com');
+});
+
+test('a link to a missing record explains itself instead of offering Retry', async ({
+  page,
+  server,
+}) => {
+  await openAs(page, await server.createAccount(), `/sales/${randomUUID()}`);
+  await expect(page.getByText("We couldn't find this")).toBeVisible();
+  await expect(page.getByLabel('Retry')).toBeHidden();
+});
+
+const CONFIGURATIONS = [
+  { title: 'a small phone', viewport: PHONE_VIEWPORT, colorScheme: 'light', fontScale: 2 },
+  { title: 'a desktop', viewport: DESKTOP_VIEWPORT, colorScheme: 'dark', fontScale: 1 },
+];
+
+/** Chromium logs each 401 and 404, which are the expected responses for some entries. */
+const EXPECTED_ERROR_PATTERN = /status of 40[14] /;
+
+test.describe('no screen has an accessibility violation, clipped text or a console error', () => {
+  test.describe.configure({ mode: 'parallel' });
+  let screenData;
+  test.beforeAll(async ({ server }) => {
+    screenData ??= await seedScreenData(server);
+  });
+
+  for (const { title, viewport, colorScheme, fontScale } of CONFIGURATIONS) {
+    test(`on ${title}, ${colorScheme}, with text at ${fontScale * 100}%`, async ({ page }) => {
+      test.slow();
+      const { owner, params } = screenData;
+      const consoleErrors = [];
+      page.on('console', (message) => {
+        if (message.type() === 'error') consoleErrors.push(message.text());
+      });
+      const problems = [];
+      async function checkScreens(screens, openScreen, ignoredErrorPattern = undefined) {
+        for (const screen of screens) {
+          await test.step(screen.name, () => openScreen(screen));
+          const messages = [
+            ...(await findAccessibilityViolations(page)),
+            ...(await findClippedText(page)).map((text) => `clipped "${text}"`),
+            ...consoleErrors.splice(0).filter((text) => !ignoredErrorPattern?.test(text)),
+          ];
+          problems.push(...messages.map((message) => `${screen.name}: ${message}`));
+        }
+      }
+
+      await page.setViewportSize(viewport);
+      await page.emulateMedia({ colorScheme });
+      const devTools = await page.context().newCDPSession(page);
+      await devTools.send('Page.enable');
+      await devTools.send('Page.setFontSizes', { fontSizes: { standard: 16 * fontScale } });
+      const loadPage = (screen) => page.goto(resolvePath(screen, params));
+      await checkScreens(SERVER_RENDERED_PAGES, loadPage, EXPECTED_ERROR_PATTERN);
+
+      await page.goto('/sign-in');
+      await expect(page.getByText('E-mail')).toHaveCSS('font-size', `${13 * fontScale}px`);
+      await checkScreens(
+        SIGNED_OUT_SCREENS,
+        createScreenOpener(page, params),
+        EXPECTED_ERROR_PATTERN,
+      );
+
+      await openAs(page, owner, '/groups');
+      await expect(page.getByLabel('New group')).toBeVisible();
+      await checkScreens(SIGNED_IN_SCREENS, createScreenOpener(page, params));
+      expect(problems).toEqual([]);
+    });
+  }
+});
