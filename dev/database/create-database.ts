@@ -4,7 +4,7 @@ import { ConfigurationError } from '@domain-manager/server/infrastructure/config
 import { migrateDatabase } from '@domain-manager/server/infrastructure/database/migrate-database';
 import { getDatabaseUrl } from './database-url';
 
-const MIGRATIONS_DIRECTORY = new URL('../../apps/server/migrations', import.meta.url);
+export const MIGRATIONS_DIRECTORY = new URL('../../apps/server/migrations', import.meta.url);
 const UNKNOWN_DATABASE = '3D000';
 const CREATE_ROLE = `"CREATE ROLE domain_manager LOGIN CREATEDB PASSWORD 'domain_manager'"`;
 
@@ -62,14 +62,16 @@ export interface TemporaryDatabase {
 }
 
 /** Creates a migrated database for tests, benchmarks and type generation. */
-export async function createTemporaryDatabase(): Promise<TemporaryDatabase> {
+export async function createTemporaryDatabase(
+  migrationsDirectory: URL = MIGRATIONS_DIRECTORY,
+): Promise<TemporaryDatabase> {
   const name = `domain_manager_temporary_${randomBytes(6).toString('hex')}`;
   const database = {
     url: getDatabaseUrl(name),
     drop: () => executeStatement(getDatabaseUrl('postgres'), `DROP DATABASE ${name}`),
   };
   await createDatabase(name);
-  await migrateDatabase(database.url, MIGRATIONS_DIRECTORY).catch(async (error: unknown) => {
+  await migrateDatabase(database.url, migrationsDirectory).catch(async (error: unknown) => {
     await database.drop();
     throw error;
   });

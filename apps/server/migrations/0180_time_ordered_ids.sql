@@ -8,6 +8,3 @@ ALTER TABLE order_items ALTER COLUMN id SET DEFAULT generate_time_ordered_uuid()
 
 -- Checkout updates every row of a cart, which the free space keeps heap-only.
 ALTER TABLE cart_items SET (fillfactor = 45);
-
--- Last, because the DNS views wait for this lock.
-ALTER TABLE domains ALTER COLUMN id SET DEFAULT generate_time_ordered_uuid();

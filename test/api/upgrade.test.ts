@@ -1,0 +1,117 @@
+import { copyFile, mkdtemp, readdir, readFile, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { pathToFileURL } from 'node:url';
+import { migrateDatabase } from '@domain-manager/server/infrastructure/database/migrate-database';
+import pg from 'pg';
+import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
+import { createTemporaryDatabase, MIGRATIONS_DIRECTORY } from '../../dev/database/create-database';
+import { startTestServer } from '../support/test-server';
+
+const LAST_RELEASED_MIGRATION_NUMBER = 170;
+
+let database, client, previousRowsByTable, migratedRowsByTable, lockedTables;
+
+async function createReleasedDatabase() {
+  const directory = await mkdtemp(join(tmpdir(), 'migrations-'));
+  try {
+    for (const fileName of await readdir(MIGRATIONS_DIRECTORY)) {
+      if (parseInt(fileName, 10) <= LAST_RELEASED_MIGRATION_NUMBER)
+        await copyFile(new URL(`${MIGRATIONS_DIRECTORY}/${fileName}`), join(directory, fileName));
+    }
+    return await createTemporaryDatabase(pathToFileURL(directory));
+  } finally {
+    await rm(directory, { recursive: true });
+  }
+}
+
+async function queryValues(text) {
+  return (await client.query({ text, rowMode: 'array' })).rows;
+}
+
+async function readRowsByTable() {
+  const tables = await queryValues(
+    `SELECT tablename FROM pg_tables WHERE schemaname = 'public' AND tablename <> 'migrations'`,
+  );
+  const rowsByTable = new Map();
+  for (const [table] of tables) {
+    const rows = await queryValues(`SELECT to_jsonb(${table}.*) FROM ${table}`);
+    rowsByTable.set(table, rows.flat());
+  }
+  return rowsByTable;
+}
+
+/** Blocks the upgrade where it alters `sale_payments`, and returns the tables it has locked by then. */
+async function migrateAndListLockedTables() {
+  await client.query('BEGIN; LOCK sale_payments');
+  const migration = migrateDatabase(database.url, MIGRATIONS_DIRECTORY);
+  const tables = await vi.waitUntil(
+    async () => {
+      const rows = await queryValues(`
+        SELECT relation::regclass::text FROM pg_locks
+        WHERE mode = 'AccessExclusiveLock' AND pg_backend_pid() = ANY(pg_blocking_pids(pid))`);
+      return rows.flat().includes('sale_payments') && rows.flat();
+    },
+    { timeout: 60_000 },
+  );
+  await client.query('COMMIT');
+  await migration;
+  return tables;
+}
+
+beforeAll(async () => {
+  database = await createReleasedDatabase();
+  client = new pg.Client(database.url);
+  await client.connect();
+  await client.query(`SET app.scope = 'system'`);
+  await client.query(await readFile(new URL('rows-at-0170.sql', import.meta.url), 'utf8'));
+  previousRowsByTable = await readRowsByTable();
+  lockedTables = await migrateAndListLockedTables();
+  migratedRowsByTable = await readRowsByTable();
+});
+afterAll(async () => {
+  await client.end();
+  await database.drop();
+});
+
+test('an upgrade keeps every row and value', () => {
+  expect(previousRowsByTable.get('domains')).toHaveLength(7);
+  for (const [table, rows] of previousRowsByTable) {
+    expect(migratedRowsByTable.get(table), table).toHaveLength(rows.length);
+    expect(migratedRowsByTable.get(table), table).toEqual(
+      expect.arrayContaining(rows.map((row) => expect.objectContaining(row))),
+    );
+  }
+});
+
+test('an upgrade builds its indexes before it locks the table behind the DNS views', () => {
+  expect(lockedTables).toContain('listings');
+  expect(lockedTables).not.toContain('domains');
+});
+
+test('an appeal of a dispute that was lost before the upgrade benefits the side without the name', async () => {
+  const rows = await queryValues(
+    'SELECT name, appeal_beneficiary FROM sale_payments JOIN sales ON sales.id = sale_id',
+  );
+  expect(Object.fromEntries(rows)).toEqual({
+    'returned.com': 'buyer',
+    'departed.com': 'seller',
+    'refunded.com': null,
+  });
+});
+
+test('after an upgrade, queued tasks run, open disputes freeze names and listings are served', async () => {
+  const server = await startTestServer({ environment: { DATABASE_URL: database.url } });
+  onTestFinished(() => server.stop());
+  await server.waitForTasks();
+
+  expect(
+    await queryValues(`
+      SELECT name, orders.status, dispute_status, frozen
+      FROM orders JOIN domains ON name = first_item_name ORDER BY name`),
+  ).toEqual([
+    ['disputed.com', 'paid', 'open', true],
+    ['queued.com', 'failed', null, false],
+  ]);
+  expect((await server.anonymous.get('/market/queued.com')).body).toContain('$500');
+});
