@@ -11,8 +11,8 @@ export function NameIssues({ issues }: { issues: { name: string; message: string
   const omittedCount = issues.length - MAX_ROW_COUNT;
   return (
     <Card divided>
-      {issues.slice(0, MAX_ROW_COUNT).map(({ name, message }) => (
-        <ListRow key={name} title={toDisplayName(name)} subtitle={message} />
+      {issues.slice(0, MAX_ROW_COUNT).map(({ name, message }, index) => (
+        <ListRow key={index} title={toDisplayName(name)} subtitle={message} />
       ))}
       {omittedCount > 0 && <ListRow title={`And ${formatCount(omittedCount)} more`} />}
     </Card>

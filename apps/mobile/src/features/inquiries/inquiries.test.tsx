@@ -56,6 +56,33 @@ test('lists inquiries with their unread state, and filters by status', async () 
   expect(await screen.findByText('No inquiries match')).toBeVisible();
 });
 
+test.each([
+  ['Decline', 'decline'],
+  ['Counter with asking price', 'counters'],
+])('%s skips inquiries that the buyer changed after they were selected', async (label, segment) => {
+  const items = ['1', '2', '3'].map((id) => ({ ...thread, id }));
+  const { api } = await renderScreen(<InquiriesScreen />, {
+    api: {
+      'GET /v1/inquiries': { items, totalCount: items.length, nextCursor: null },
+      'GET /v1/inquiries/1': items[0],
+      'GET /v1/inquiries/2': { ...items[1], status: 'checkout_sent' },
+      'GET /v1/inquiries/3': { ...items[2], offerMinor: 500000 },
+      'GET /v1/domains/copperfern.com/listing': thread.listing,
+      [`POST /v1/inquiries/1/${segment}`]: {},
+    },
+  });
+  for (const text of ['Select', 'Select all 3']) fireEvent.press(await screen.findByText(text));
+  await screen.findByText('3 selected');
+  for (const text of ['Actions', label, 'Confirm for 3 inquiries'])
+    fireEvent.press(await screen.findByText(text));
+
+  expect(await screen.findAllByText(/^It changed after you selected it/)).toHaveLength(2);
+  const writeRoutes = api.requests
+    .map(({ route }) => route)
+    .filter((route) => route.startsWith('POST /v1/inquiries'));
+  expect(writeRoutes).toEqual([`POST /v1/inquiries/1/${segment}`]);
+});
+
 test('shows the net proceeds before an offer is accepted', async () => {
   const route = 'POST /v1/inquiries/1/checkout-links';
   const { api } = await renderThread({ [route]: {} });

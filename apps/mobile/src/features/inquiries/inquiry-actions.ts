@@ -6,10 +6,33 @@ import type { InquirySummary } from './inquiry-queries';
 
 const OPTIONAL_MESSAGE = { label: 'Message (optional)', schema: declineSchema };
 
-async function counterWithAskingPrice(
-  { id, name, offerMinor, currency }: InquirySummary,
-  message: string,
+type StatusPredicate = (inquiry: Pick<InquirySummary, 'status'>) => boolean;
+
+// In status `checkout_sent`, a counter or a decline would revoke the link of an agreed sale.
+const isCounterable: StatusPredicate = ({ status }) => status === 'new' || status === 'replied';
+const isDeclinable: StatusPredicate = ({ status }) =>
+  isCounterable({ status }) || status === 'countered';
+
+/** A buyer can accept a counter or raise the offer between the confirmation and this request. */
+async function assertUnchanged(
+  { id, offerMinor }: InquirySummary,
+  appliesTo: StatusPredicate,
 ): Promise<void> {
+  const thread = await api.get('/v1/inquiries/{id}', { params: { path: { id } } });
+  if (!appliesTo(thread) || thread.offerMinor !== offerMinor)
+    throw new Error("It changed after you selected it. Open it to see what's new.");
+}
+
+async function declineInquiry(inquiry: InquirySummary, message: string): Promise<void> {
+  await assertUnchanged(inquiry, isDeclinable);
+  await api.post('/v1/inquiries/{id}/decline', {
+    params: { path: { id: inquiry.id } },
+    body: { message },
+  });
+}
+
+async function counterWithAskingPrice(inquiry: InquirySummary, message: string): Promise<void> {
+  const { id, name, offerMinor, currency } = inquiry;
   const listing = await api.get('/v1/domains/{name}/listing', { params: { path: { name } } });
   if (listing.priceMinor === null || listing.currency !== currency) {
     throw new Error(`It has no asking price in ${currency}.`);
@@ -17,6 +40,7 @@ async function counterWithAskingPrice(
   if (listing.purchasableAt) throw new Error('Its price is unusually low and on hold.');
   if (offerMinor >= listing.priceMinor)
     throw new Error('The offer already meets your asking price.');
+  await assertUnchanged(inquiry, isCounterable);
   await api.post('/v1/inquiries/{id}/counters', {
     params: { path: { id } },
     body: { amountMinor: listing.priceMinor, message },
@@ -51,7 +75,7 @@ export const INQUIRY_ITEM_TYPE: ItemType<InquirySummary> = {
       description:
         "Each buyer gets a counter at that name's asking price, and can accept and pay it.",
       message: OPTIONAL_MESSAGE,
-      appliesTo: ({ status }) => status === 'new' || status === 'replied',
+      appliesTo: isCounterable,
       run: counterWithAskingPrice,
     },
     {
@@ -59,10 +83,8 @@ export const INQUIRY_ITEM_TYPE: ItemType<InquirySummary> = {
       description: 'We tell each buyer, who can still make a better offer.',
       destructive: true,
       message: OPTIONAL_MESSAGE,
-      // Declining status `checkout_sent` would revoke the link of an agreed sale.
-      appliesTo: ({ status }) => ['new', 'replied', 'countered'].includes(status),
-      run: ({ id }, message) =>
-        api.post('/v1/inquiries/{id}/decline', { params: { path: { id } }, body: { message } }),
+      appliesTo: isDeclinable,
+      run: declineInquiry,
     },
   ],
 };
