@@ -45,6 +45,7 @@ export function createFakePlatform(overrides = {}) {
       pickFile: jest.fn(async () => null),
       pickFiles: jest.fn(async () => []),
       saveFile: jest.fn(async () => {}),
+      deleteExports: jest.fn(async () => {}),
     },
     browser: {
       openUrl: jest.fn(async () => {}),

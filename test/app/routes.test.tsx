@@ -1,7 +1,10 @@
 import { readdirSync } from 'node:fs';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { Platform } from 'react-native';
 import { signOut } from '@/api/session';
+import { openPush } from '@/features/transfers/pushes/open-push';
+import { openTransferIn } from '@/features/transfers/transfer-in/open-transfer-in';
 import { API_RESPONSES, PATH_VALUES } from './api-responses.generated';
 import { openLink, pressAndroidBack } from './device-events';
 import { APP_DIRECTORY, renderApp, TEST_USER } from './render-screen';
@@ -24,6 +27,21 @@ const api = {
 };
 
 const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+
+function createTokens(user) {
+  return {
+    user,
+    accessToken: 'access-token',
+    refreshToken: 'refresh-token',
+    expiresInSeconds: 900,
+  };
+}
+
+async function submitSignIn({ email }) {
+  fireEvent.changeText(await screen.findByLabelText('E-mail'), email);
+  fireEvent.changeText(screen.getByLabelText('Password'), 'violet-kettle-orbit-93');
+  await pressButton('Sign in');
+}
 
 function listRoutes() {
   return readdirSync(APP_DIRECTORY, { recursive: true })
@@ -67,23 +85,43 @@ test.each(routeCases)('$route shows $text', async ({ url, signedIn, openRoute, t
 
 test.each(['cold', 'warm'])('a %s link opens its target after sign-in', async (startKind) => {
   const url = `/domains/${PATH_VALUES.domains}?tab=nameservers`;
-  const tokens = {
-    user: TEST_USER,
-    accessToken: 'access-token',
-    refreshToken: 'refresh-token',
-    expiresInSeconds: 900,
-  };
   const { getSearchParams } = await renderApp(startKind === 'cold' ? url : '/sign-in', {
-    api: { ...api, 'POST /v1/auth/sign-in': tokens },
+    api: { ...api, 'POST /v1/auth/sign-in': createTokens(TEST_USER) },
     signedIn: false,
   });
   if (startKind === 'warm') await openLink(`https://api.test${url}`);
   await waitFor(() => expect(getSearchParams()).toEqual({ next: url }));
 
-  fireEvent.changeText(await screen.findByLabelText('E-mail'), TEST_USER.email);
-  fireEvent.changeText(screen.getByLabelText('Password'), 'violet-kettle-orbit-93');
-  await pressButton('Sign in');
+  await submitSignIn(TEST_USER);
   expect(await screen.findByText('ns1.domain-manager.example')).toBeVisible();
+});
+
+test("names that one user selected do not reach the next user's screens", async () => {
+  const nextUser = { id: '00000000-0000-4000-8000-000000000002', email: 'next@example.com' };
+  const { getPathname } = await renderApp('/account', {
+    api: { ...api, 'POST /v1/auth/sign-in': createTokens(nextUser) },
+  });
+  await act(async () => openTransferIn(['private-plan.com']));
+  expect(await screen.findByLabelText('Domain name')).toHaveDisplayValue('private-plan.com');
+  await act(async () => openPush({ names: ['private-gift.com'] }, 1));
+  await screen.findAllByText(/private-gift\.com/);
+
+  await act(signOut);
+  await submitSignIn(nextUser);
+  await waitFor(() => expect(getPathname()).toBe('/domains'));
+
+  await act(async () => router.push('/transfer-in?source=selection'));
+  expect(await screen.findByLabelText('Domain name')).toHaveDisplayValue('');
+  await act(async () => router.push('/move-to-account'));
+  await waitFor(() => expect(getPathname()).toBe('/domains'));
+});
+
+test('sign-out deletes the exported files', async () => {
+  const { files } = (await renderApp('/groups', { api })).platform;
+  await screen.findByText('Brandables');
+  expect(files.deleteExports).not.toHaveBeenCalled();
+  await act(signOut);
+  expect(files.deleteExports).toHaveBeenCalledTimes(1);
 });
 
 test('a link opens above the current screen of a signed-in user', async () => {

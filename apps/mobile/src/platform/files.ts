@@ -17,17 +17,28 @@ async function pickDocuments(options: { multiple: boolean }): Promise<PickedFile
   });
 }
 
+function getExportDirectory(): Directory {
+  return new Directory(Paths.cache, 'exports');
+}
+
+async function deleteExports(): Promise<void> {
+  const exportDirectory = getExportDirectory();
+  if (exportDirectory.exists) exportDirectory.delete();
+}
+
 export const files: FileService = {
   pickFile: async () => (await pickDocuments({ multiple: false }))[0] ?? null,
   pickFiles: () => pickDocuments({ multiple: true }),
 
   async saveFile({ name, mimeType, content }) {
     // On Android the receiving app reads the file after shareAsync resolves, so it is deleted by the next export.
-    const exportDirectory = new Directory(Paths.cache, 'exports');
-    if (exportDirectory.exists) exportDirectory.delete();
+    await deleteExports();
+    const exportDirectory = getExportDirectory();
     exportDirectory.create();
     const file = new File(exportDirectory, name);
     file.write(content);
     await shareAsync(file.uri, { mimeType });
   },
+
+  deleteExports,
 };

@@ -25,4 +25,7 @@ export const files: FileService = {
     link.click();
     setTimeout(() => URL.revokeObjectURL(link.href), OBJECT_URL_LIFETIME_MS);
   },
+
+  // A download leaves no copy in the app.
+  deleteExports: () => Promise.resolve(),
 };

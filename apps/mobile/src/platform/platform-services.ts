@@ -25,6 +25,8 @@ export interface FileService {
     mimeType: string;
     content: string | Uint8Array<ArrayBuffer>;
   }): Promise<void>;
+  /** Deletes the app's own copies of the files that `saveFile` shared. */
+  deleteExports(): Promise<void>;
 }
 
 export interface BrowserService {

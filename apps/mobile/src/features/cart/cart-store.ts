@@ -1,5 +1,4 @@
-import { create } from 'zustand';
-import { useSession } from '@/api/session';
+import { createAccountStore } from '@/query/create-account-store';
 
 /** The cart's items live on the server. This is the state of a checkout on this device. */
 interface CartState {
@@ -13,12 +12,12 @@ interface CartState {
   idempotencyKey: string | null;
 }
 
-export const useCartStore = create<CartState>(() => ({
+export const useCartStore = createAccountStore<CartState>({
   selectedProfileId: null,
   draftYears: {},
   rejectedItems: [],
   idempotencyKey: null,
-}));
+});
 
 export function resetCartStore(): void {
   useCartStore.setState(useCartStore.getInitialState());
@@ -36,7 +35,3 @@ export function getIdempotencyKey(): string {
   useCartStore.setState({ idempotencyKey });
   return idempotencyKey;
 }
-
-useSession.subscribe((session, previousSession) => {
-  if (session.user?.id !== previousSession.user?.id) resetCartStore();
-});

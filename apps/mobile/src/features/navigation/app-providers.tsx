@@ -11,7 +11,7 @@ import { ThemeProvider } from '@/ui/theme';
 
 /** What every screen needs, signed in or not. Signed-in screens get their account's own query client. */
 export function AppProviders({ children }: { children: ReactNode }): ReactNode {
-  const { network, storage, monitoring } = usePlatform();
+  const { network, storage, files, monitoring } = usePlatform();
   const [queryClient] = useState(createQueryClient);
   const isRestoring = useSession((session) => session.status === 'restoring');
   const userId = useSession((session) => session.user?.id);
@@ -22,7 +22,8 @@ export function AppProviders({ children }: { children: ReactNode }): ReactNode {
     if (isRestoring) return;
     eraseOtherAccounts(storage, userId).catch(monitoring.captureError);
     if (userId) return () => queryClient.clear();
-  }, [isRestoring, userId, storage, monitoring, queryClient]);
+    files.deleteExports().catch(monitoring.captureError);
+  }, [isRestoring, userId, storage, files, monitoring, queryClient]);
 
   return (
     <ThemeProvider>

@@ -1,4 +1,4 @@
-import { create } from 'zustand';
+import { createAccountStore } from '@/query/create-account-store';
 
 export interface ResultFilter {
   availableOnly: boolean;
@@ -12,13 +12,13 @@ interface SearchState extends ResultFilter {
   tlds: string[];
 }
 
-export const useSearchStore = create<SearchState>(() => ({
+export const useSearchStore = createAccountStore<SearchState>({
   tlds: [],
   availableOnly: false,
   hidePremium: false,
   maxPriceMinor: null,
   sort: 'relevance',
-}));
+});
 
 export function updateSearchFilters(changes: Partial<SearchState>): void {
   useSearchStore.setState(changes);

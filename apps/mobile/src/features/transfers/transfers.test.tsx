@@ -1,5 +1,6 @@
 import { renderScreen } from '@test/app/render-screen';
 import { screen, waitFor } from '@testing-library/react-native';
+import { useSession } from '@/api/session';
 import { enterText, pressButton } from '../../../../../test/app/user-actions';
 import { CreatePushScreen } from './pushes/create-push-screen';
 import { usePushRequest } from './pushes/open-push';
@@ -54,6 +55,8 @@ test('Transfers asks before approving a transfer out', async () => {
 });
 
 test('a move to another account lists the names that were left out', async () => {
+  // Ends the previous test's session first, which resets the store.
+  useSession.setState({ user: null });
   usePushRequest.setState({ selection: { filter: {} }, domainCount: 2 });
   const rejectedItems = [{ name: 'tea.com', message: 'This name is leased.' }];
   await renderScreen(<CreatePushScreen />, {

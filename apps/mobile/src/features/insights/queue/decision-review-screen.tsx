@@ -1,14 +1,14 @@
 import { Redirect, router } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
-import { create } from 'zustand';
 import { createPlan, type Plan } from '@/features/bulk/review/plan-queries';
 import { ReviewStep } from '@/features/bulk/review/review-step';
+import { createAccountStore } from '@/query/create-account-store';
 import { navigateBack } from '@/ui/screen';
 import { decisionBulkAction, type DecisionParams } from './decision-bulk-action';
 import { setQueueChoices } from './use-renewal-queue';
 
 /** Carries the plan to the screen, since its names do not fit in a URL. */
-const useDecisionReview = create<{ plan?: Plan; params?: DecisionParams }>(() => ({}));
+const useDecisionReview = createAccountStore<{ plan?: Plan; params?: DecisionParams }>({});
 
 export async function openDecisionReview(renewNames: string[], dropNames: string[]): Promise<void> {
   const params = { renewNames, dropNames };

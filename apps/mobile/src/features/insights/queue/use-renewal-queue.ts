@@ -1,8 +1,8 @@
 import type { RenewalDecision } from '@domain-manager/core/reports/suggest-renewal';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { create } from 'zustand';
 import type { ApiResponse } from '@/api/api-response';
 import { api } from '@/api/client';
+import { createAccountStore } from '@/query/create-account-store';
 
 type QueueResponse = ApiResponse<'get', '/v1/renewal-queue'>;
 export type QueueItem = QueueResponse['items'][number];
@@ -29,7 +29,7 @@ export interface RenewalQueue {
 }
 
 /** Shared by the card in Insights and the full queue. */
-const useChoices = create<RenewalQueue['choices']>(() => new Map());
+const useChoices = createAccountStore<RenewalQueue['choices']>(new Map());
 
 export function setQueueChoices(choices: RenewalQueue['choices']): void {
   useChoices.setState(choices, true);

@@ -1,8 +1,8 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { create } from 'zustand';
+import { createAccountStore } from '@/query/create-account-store';
 
 /** Carries a selection to the screen, since 10,000 names do not fit in a URL. */
-const useTransferSelection = create(() => ({ names: [''] }));
+const useTransferSelection = createAccountStore({ names: [''] });
 
 export function openTransferIn(names: string[]): void {
   useTransferSelection.setState({ names });
