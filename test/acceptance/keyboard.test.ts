@@ -69,7 +69,7 @@ test.describe('on a desktop', () => {
     await getByRole(page, 'menuitem', 'Delete').press('r');
     await pressKeys(page, 'Space');
     await expect(nameField).toBeFocused();
-    await pressKeys(page, 'Tab', 'Tab', 'Tab');
+    await pressKeys(page, 'Tab', 'Tab', 'Tab', 'Tab');
     await expect(nameField).toBeFocused();
 
     await pressKeys(page, 'x', 'Escape');

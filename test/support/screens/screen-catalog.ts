@@ -21,6 +21,7 @@ const BULK_SELECTION_STEPS = [
   clickButton(/^Confirm/),
 ];
 const BULK_ACTION_STEPS = [...BULK_SELECTION_STEPS, clickButton(/^Set nameservers/)];
+const SELECT_ALL_STEPS = [clickButton('Select'), clickButton(/^Select all/)];
 
 /*
  * `path` may contain `{key}` for an entry of seedScreenData's `params`. `steps` then run in order,
@@ -41,6 +42,22 @@ export const SIGNED_IN_SCREENS = [
   },
   { name: 'domain-auth-code', path: WEBSITE_PATH, steps: [clickButton('Reveal auth code')] },
   { name: 'domain-costs', path: WEBSITE_PATH, steps: [clickButton('Edit costs')] },
+  { name: 'domain-website', path: WEBSITE_PATH, steps: [clickButton('Change the website')] },
+  {
+    name: 'domain-mail',
+    path: WEBSITE_PATH,
+    steps: [clickButton('Change the e-mail'), click('radio', /^Google/)],
+  },
+  {
+    name: 'domain-verification-code',
+    path: WEBSITE_PATH,
+    steps: [clickButton(/verification code$/)],
+  },
+  {
+    name: 'domain-transfer-out',
+    path: '/domains/xn--bcherwinkel-thb.com',
+    steps: [clickButton('Move to another registrar')],
+  },
   { name: 'domain-nameservers', path: `${WEBSITE_PATH}?tab=nameservers` },
   {
     name: 'domain-nameservers-form',
@@ -67,6 +84,11 @@ export const SIGNED_IN_SCREENS = [
   { name: 'bulk-selection', path: '/bulk-update' },
   { name: 'bulk-actions', path: '/bulk-update', steps: BULK_SELECTION_STEPS },
   { name: 'bulk-form', path: '/bulk-update', steps: BULK_ACTION_STEPS },
+  {
+    name: 'bulk-costs',
+    path: '/bulk-update',
+    steps: [...BULK_SELECTION_STEPS, clickButton(/^Set costs/)],
+  },
   {
     name: 'bulk-review',
     path: '/bulk-update',
@@ -100,10 +122,17 @@ export const SIGNED_IN_SCREENS = [
     steps: [clickButton('Make offer')],
   },
   { name: 'watch-list', path: '/watch-list' },
+  { name: 'watch-names', path: '/watch-list', steps: [clickButton('Watch names')] },
   { name: 'listings', path: '/sell' },
   { name: 'listing-editor', path: '/sell', steps: [clickButton(/^\$125,000, edit listed/)] },
   { name: 'sale-defaults', path: '/sale-defaults' },
   { name: 'inquiries', path: '/inquiries' },
+  { name: 'inquiries-selection', path: '/inquiries', steps: SELECT_ALL_STEPS },
+  {
+    name: 'inquiries-reply',
+    path: '/inquiries',
+    steps: [...SELECT_ALL_STEPS, clickButton('Actions'), clickMenuItem(/^Reply/)],
+  },
   { name: 'inquiry', path: '/inquiries/{inquiryId}' },
   {
     name: 'inquiry-checkout',
@@ -126,6 +155,12 @@ export const SIGNED_IN_SCREENS = [
     route: '/insights/decisions',
   },
   { name: 'transfers', path: '/transfers' },
+  { name: 'transfers-selection', path: '/transfers', steps: SELECT_ALL_STEPS },
+  {
+    name: 'transfers-cancellation',
+    path: '/transfers',
+    steps: [...SELECT_ALL_STEPS, clickButton('Actions'), clickMenuItem(/^Cancel transfers/)],
+  },
   { name: 'transfer-out', path: '/transfers', steps: [clickButton(/^leaving/)] },
   { name: 'account-moves', path: '/transfers?tab=accounts' },
   { name: 'transfer-in', path: '/transfer-in' },

@@ -22,10 +22,11 @@ function listOpeners(): HTMLElement[] {
 function findInitialFocus(panel: HTMLElement, focusesField: boolean): HTMLElement | null {
   const findElement = (selector: string): HTMLElement | null => panel.querySelector(selector);
   if (panel.contains(document.activeElement)) return document.activeElement as HTMLElement;
+  // The field comes first, because the focus trap of an overlay below reverts its `autoFocus`.
   return (
+    (focusesField ? findElement(FIELD_SELECTOR) : null) ??
     findElement(`${MENU_ITEM_SELECTOR}[aria-current="true"]`) ??
-    findElement(MENU_ITEM_SELECTOR) ??
-    (focusesField ? findElement(FIELD_SELECTOR) : null)
+    findElement(MENU_ITEM_SELECTOR)
   );
 }
 

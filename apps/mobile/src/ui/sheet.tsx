@@ -2,6 +2,7 @@ import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { DiscardDialog } from './confirm-dialog';
+import { SCROLLER_TAB_INDEX } from './focus-management';
 import { FormScrollView } from './form-scroll-view';
 import { IconButton } from './icon-button';
 import { Overlay } from './overlay';
@@ -43,7 +44,9 @@ export function Sheet({
     <Overlay label={title} onClose={requestClose} width={wide ? 680 : 460}>
       <SheetHeader title={title} onClose={requestClose} />
       {scroll ? (
-        <FormScrollView contentContainerStyle={styles.content}>{children}</FormScrollView>
+        <FormScrollView tabIndex={SCROLLER_TAB_INDEX} contentContainerStyle={styles.content}>
+          {children}
+        </FormScrollView>
       ) : (
         <View style={styles.fixedBody}>{children}</View>
       )}
