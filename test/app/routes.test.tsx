@@ -5,6 +5,8 @@ import { Platform } from 'react-native';
 import { signOut } from '@/api/session';
 import { openPush } from '@/features/transfers/pushes/open-push';
 import { openTransferIn } from '@/features/transfers/transfer-in/open-transfer-in';
+// Transforms every screen now. With an empty cache that takes longer than one test's timeout.
+import '@/features/navigation/deferred-components';
 import { API_RESPONSES, PATH_VALUES } from './api-responses.generated';
 import { openLink, pressAndroidBack } from './device-events';
 import { APP_DIRECTORY, renderApp, TEST_USER } from './render-screen';

@@ -66,6 +66,8 @@ export function Overlay({
   const isScreenFocused = useIsFocused();
   const panelRef = useOverlayFocus();
   const isPopover = isDesktop && anchor !== undefined;
+  // In a browser, the overlay below would keep its focus trap until `Modal`'s animation ends.
+  const isAnimated = !isDesktop && Platform.OS !== 'web';
   useLayoutEffect(() => {
     // KeyboardAvoidingView ignores a keyboard that is already open when it mounts.
     if (Platform.OS !== 'web') Keyboard.dismiss();
@@ -74,7 +76,7 @@ export function Overlay({
   // A link or notification can open another screen, which the overlay must not cover.
   if (!isScreenFocused) return null;
   return (
-    <OverlayHost label={label} animated={!isDesktop} transient={transient} onClose={onClose}>
+    <OverlayHost label={label} animated={isAnimated} transient={transient} onClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
         // The keyboard covers the panel's padding for the bottom inset.
