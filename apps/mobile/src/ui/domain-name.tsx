@@ -1,5 +1,6 @@
 import { splitName, toDisplayName } from '@domain-manager/core/names/display-name';
 import type { ReactNode } from 'react';
+import { Platform, StyleSheet, Text as NativeText } from 'react-native';
 import { Text, type TextProps } from './text';
 
 interface DomainNameProps extends Omit<TextProps, 'children'> {
@@ -11,6 +12,8 @@ interface DomainNameProps extends Omit<TextProps, 'children'> {
 
 /** A longer name is set no larger than `heading`. */
 const MAX_LARGE_NAME_LENGTH = 40;
+/** A name up to this length fits most list rows, so it gets no separate label element. */
+const MAX_UNTRUNCATED_NAME_LENGTH = 28;
 
 /** The Unicode form of a name, with a dimmed extension. It wraps unless `numberOfLines` is set. */
 export function DomainName({
@@ -24,16 +27,28 @@ export function DomainName({
   const variant =
     isLarge && displayName.length > MAX_LARGE_NAME_LENGTH ? 'heading' : requestedVariant;
   const { label, tld } = splitName(displayName);
+  // Browsers ignore `ellipsizeMode`, so there the label is truncated separately from the extension.
+  const truncatesLabel =
+    Platform.OS === 'web' &&
+    props.numberOfLines === 1 &&
+    displayName.length > MAX_UNTRUNCATED_NAME_LENGTH;
   return (
     <Text
       variant={variant}
       weight={variant === 'body' || variant === 'base' ? 'medium' : undefined}
       ellipsizeMode="middle"
       {...props}
-      style={[leftToRight, props.style]}
+      style={[styles.leftToRight, truncatesLabel && styles.row, props.style]}
     >
-      {label}
-      {tld !== '' && <Text variant={variant} weight="regular" color="secondary">{`.${tld}`}</Text>}
+      {truncatesLabel ? <NativeText numberOfLines={1}>{label}</NativeText> : label}
+      {tld !== '' && (
+        <Text
+          variant={variant}
+          weight="regular"
+          color="secondary"
+          style={truncatesLabel && styles.extension}
+        >{`.${tld}`}</Text>
+      )}
       {showPunycode && displayName !== name && (
         <Text variant="caption" color="secondary">{` (${name})`}</Text>
       )}
@@ -41,4 +56,8 @@ export function DomainName({
   );
 }
 
-const leftToRight = { writingDirection: 'ltr' } as const;
+const styles = StyleSheet.create({
+  leftToRight: { writingDirection: 'ltr' },
+  row: { display: 'flex' },
+  extension: { flexShrink: 0 },
+});

@@ -1,4 +1,5 @@
 import { createContext, use, type ReactNode } from 'react';
+import { FooterActions } from '@/ui/footer-actions';
 import { FormError, SubmitButton } from '@/ui/form/form-fields';
 import type { SchemaForm } from '@/ui/form/use-schema-form';
 import { Screen } from '@/ui/screen';
@@ -24,7 +25,9 @@ export function ActionForm<Values>({
       footer={
         <>
           <FormError form={form} />
-          <SubmitButton form={form} label="Review changes" />
+          <FooterActions>
+            <SubmitButton form={form} label="Review changes" />
+          </FooterActions>
         </>
       }
     >

@@ -14,6 +14,7 @@ import { useAddCardFlow } from '@/features/payment-profiles/use-add-card-flow';
 import { QueryBoundary } from '@/query/query-boundary';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
+import { FooterActions } from '@/ui/footer-actions';
 import { Screen } from '@/ui/screen';
 import { CartItemList } from './cart-item-list';
 import { useCartQuery } from './cart-queries';
@@ -43,21 +44,25 @@ export function CartScreen(): ReactNode {
     if (!cartQuery.data || itemCount === 0 || !profiles) return null;
     if (!profile)
       return (
-        <Button
-          variant="primary"
-          label="Continue to add a card"
-          requiresNetwork
-          onPress={addCardFlow.openSheet}
-        />
+        <FooterActions>
+          <Button
+            variant="primary"
+            label="Continue to add a card"
+            requiresNetwork
+            onPress={addCardFlow.openSheet}
+          />
+        </FooterActions>
       );
     if (cartQuery.data.requiresContact && contacts?.length === 0) {
       return (
-        <Button
-          variant="primary"
-          label="Continue to owner details"
-          requiresNetwork
-          onPress={() => setIsAddingContact(true)}
-        />
+        <FooterActions>
+          <Button
+            variant="primary"
+            label="Continue to owner details"
+            requiresNetwork
+            onPress={() => setIsAddingContact(true)}
+          />
+        </FooterActions>
       );
     }
     return <PayControls cart={cartQuery.data} profile={profile} />;

@@ -9,6 +9,7 @@ import { usePlatform } from '@/platform/platform-context';
 import { getErrorMessage } from '@/query/get-error-message';
 import { useApiMutation } from '@/query/use-api-mutation';
 import { Button } from '@/ui/button';
+import { FooterActions } from '@/ui/footer-actions';
 import { Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
 import { getQuoteTimeoutMs, type Cart } from './cart-queries';
@@ -44,24 +45,27 @@ export function PayControls({ cart, profile }: { cart: Cart; profile: PaymentPro
 
   return (
     <>
-      {placeOrder.error ? (
+      {placeOrder.error && (
         <Notice
           tone={hasErrorCode(placeOrder.error, 'price_changed') ? 'warning' : 'danger'}
           message={getErrorMessage(placeOrder.error)}
         />
-      ) : (
-        <Text variant="caption" color="secondary" align="center">
-          Any name that cannot be {registersOnly ? 'registered' : 'delivered'} is refunded.
-        </Text>
       )}
-      <Button
-        variant="primary"
-        label={`Pay ${formatMoney(cart.totalMinor, cart.currency)} with ${profile.label}`}
-        requiresNetwork
-        disabled={isRepricing || cart.totalMinor === 0}
-        loading={placeOrder.isPending}
-        onPress={submitOrder}
-      />
+      <FooterActions>
+        {!placeOrder.error && (
+          <Text variant="caption" color="secondary" align="center">
+            Any name that cannot be {registersOnly ? 'registered' : 'delivered'} is refunded.
+          </Text>
+        )}
+        <Button
+          variant="primary"
+          label={`Pay ${formatMoney(cart.totalMinor, cart.currency)} with ${profile.label}`}
+          requiresNetwork
+          disabled={isRepricing || cart.totalMinor === 0}
+          loading={placeOrder.isPending}
+          onPress={submitOrder}
+        />
+      </FooterActions>
     </>
   );
 }

@@ -6,6 +6,7 @@ import FileUp from 'lucide-react-native/icons/file-up';
 import type { ReactNode } from 'react';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
+import { FooterActions } from '@/ui/footer-actions';
 import { ListRow } from '@/ui/list-row';
 import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
@@ -25,11 +26,13 @@ export function ResultStep({ result, onRestart }: ResultStepProps): ReactNode {
       title="Import finished"
       backHref="/domains"
       footer={
-        <Button
-          variant="primary"
-          label="See your names"
-          onPress={() => router.dismissTo('/domains')}
-        />
+        <FooterActions>
+          <Button
+            variant="primary"
+            label="See your names"
+            onPress={() => router.dismissTo('/domains')}
+          />
+        </FooterActions>
       }
     >
       <StatTiles

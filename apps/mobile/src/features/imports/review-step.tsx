@@ -2,6 +2,7 @@ import { formatCount } from '@domain-manager/core/text/format-count';
 import { useState, type ReactNode } from 'react';
 import { useApiMutation } from '@/query/use-api-mutation';
 import { Button } from '@/ui/button';
+import { FooterActions } from '@/ui/footer-actions';
 import { Screen } from '@/ui/screen';
 import { ColumnMappingSection } from './column-mapping-section';
 import { DateOrderQuestion } from './date-order-question';
@@ -55,14 +56,16 @@ export function ReviewStep({ initialDraft, onBack, onImported }: ReviewStepProps
       title="Check the import"
       onBack={onBack}
       footer={
-        <Button
-          variant="primary"
-          label={needsDateOrder ? 'Import' : `Import ${formatCount(nameCount, 'name')}`}
-          requiresNetwork
-          disabled={needsDateOrder || nameCount === 0 || changeQuery.isPending}
-          loading={importNames.isPending}
-          onPress={() => importNames.mutate()}
-        />
+        <FooterActions>
+          <Button
+            variant="primary"
+            label={needsDateOrder ? 'Import' : `Import ${formatCount(nameCount, 'name')}`}
+            requiresNetwork
+            disabled={needsDateOrder || nameCount === 0 || changeQuery.isPending}
+            loading={importNames.isPending}
+            onPress={() => importNames.mutate()}
+          />
+        </FooterActions>
       }
     >
       <DateOrderQuestion {...controlProps} />

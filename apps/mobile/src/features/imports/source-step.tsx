@@ -5,6 +5,7 @@ import { useFilePicker, type FileContent } from '@/platform/use-file-picker';
 import { getErrorMessage } from '@/query/get-error-message';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
+import { FooterActions } from '@/ui/footer-actions';
 import { Column, Row } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
@@ -47,13 +48,15 @@ export function SourceStep({ pastedText, onChangeText, onPreview }: SourceStepPr
       backHref="/domains"
       footer={
         hasText && (
-          <Button
-            variant="primary"
-            label="Preview"
-            requiresNetwork
-            loading={previewText.isPending}
-            onPress={() => previewText.mutate()}
-          />
+          <FooterActions>
+            <Button
+              variant="primary"
+              label="Preview"
+              requiresNetwork
+              loading={previewText.isPending}
+              onPress={() => previewText.mutate()}
+            />
+          </FooterActions>
         )
       }
     >

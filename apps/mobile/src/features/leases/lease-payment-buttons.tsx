@@ -4,7 +4,9 @@ import { api } from '@/api/client';
 import { usePlatform } from '@/platform/platform-context';
 import { useApiMutation } from '@/query/use-api-mutation';
 import { Button } from '@/ui/button';
+import { FooterActions } from '@/ui/footer-actions';
 import { AdaptiveRow } from '@/ui/layout';
+import { useTheme } from '@/ui/theme';
 import type { Lease } from './lease-queries';
 
 interface LeasePaymentButtonsProps {
@@ -17,6 +19,7 @@ export function LeasePaymentButtons({
   nextAmountMinor,
 }: LeasePaymentButtonsProps): ReactNode {
   const { browser } = usePlatform();
+  const { isDesktop } = useTheme();
   const { id, currency } = lease;
   const remainingMinor = lease.priceMinor - lease.paidMinor;
   const startPayment = useApiMutation({
@@ -33,24 +36,26 @@ export function LeasePaymentButtons({
   const pendingScope = startPayment.isPending && startPayment.variables;
 
   return (
-    <AdaptiveRow>
-      <Button
-        fill
-        variant={lease.defaultsAt ? 'primary' : 'secondary'}
-        label={`Pay ${formatMoney(nextAmountMinor, currency)} now`}
-        requiresNetwork
-        loading={pendingScope === 'next'}
-        onPress={() => startPayment.mutate('next')}
-      />
-      {remainingMinor > nextAmountMinor && (
+    <FooterActions>
+      <AdaptiveRow>
         <Button
-          fill
-          label={`Pay off ${formatMoney(remainingMinor, currency)}`}
+          fill={!isDesktop}
+          variant={lease.defaultsAt ? 'primary' : 'secondary'}
+          label={`Pay ${formatMoney(nextAmountMinor, currency)} now`}
           requiresNetwork
-          loading={pendingScope === 'payoff'}
-          onPress={() => startPayment.mutate('payoff')}
+          loading={pendingScope === 'next'}
+          onPress={() => startPayment.mutate('next')}
         />
-      )}
-    </AdaptiveRow>
+        {remainingMinor > nextAmountMinor && (
+          <Button
+            fill={!isDesktop}
+            label={`Pay off ${formatMoney(remainingMinor, currency)}`}
+            requiresNetwork
+            loading={pendingScope === 'payoff'}
+            onPress={() => startPayment.mutate('payoff')}
+          />
+        )}
+      </AdaptiveRow>
+    </FooterActions>
   );
 }

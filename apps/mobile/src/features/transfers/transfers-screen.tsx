@@ -5,6 +5,7 @@ import { SelectButton } from '@/features/item-actions/item-action-bar';
 import { useItemSelection } from '@/features/item-actions/use-item-selection';
 import { Button } from '@/ui/button';
 import { Chip, ChipBar } from '@/ui/chip';
+import { FooterActions } from '@/ui/footer-actions';
 import { Row } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { Tabs } from '@/ui/tabs';
@@ -94,11 +95,13 @@ export function TransfersScreen(): ReactNode {
         ) : (
           tab === 'registrars' &&
           unpaidNames.length > 0 && (
-            <PayTransfersButton
-              label={`Pay for ${formatCount(unpaidNames.length, 'transfer')}`}
-              names={unpaidNames}
-              onAdded={() => router.push('/cart')}
-            />
+            <FooterActions>
+              <PayTransfersButton
+                label={`Pay for ${formatCount(unpaidNames.length, 'transfer')}`}
+                names={unpaidNames}
+                onAdded={() => router.push('/cart')}
+              />
+            </FooterActions>
           )
         )
       }

@@ -13,6 +13,7 @@ import { useItemSelection } from '@/features/item-actions/use-item-selection';
 import { QueryBoundary } from '@/query/query-boundary';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
+import { FooterActions } from '@/ui/footer-actions';
 import { formatDateTime } from '@/ui/format-date';
 import { IconButton } from '@/ui/icon-button';
 import { Column } from '@/ui/layout';
@@ -124,12 +125,14 @@ export function WatchListScreen(): ReactNode {
             fetchPage={async () => ({ items: rows, nextCursor: null })}
           />
         ) : (
-          <Button
-            variant="primary"
-            label="Watch names"
-            requiresNetwork
-            onPress={() => setIsAdding(true)}
-          />
+          <FooterActions>
+            <Button
+              variant="primary"
+              label="Watch names"
+              requiresNetwork
+              onPress={() => setIsAdding(true)}
+            />
+          </FooterActions>
         )
       }
     >

@@ -6,7 +6,7 @@ const LAYOUT_STYLES = css`
   body {
     display: flex;
     flex-direction: column;
-    max-width: 1080px;
+    max-width: 67.5rem;
     min-height: 100svh;
     margin: auto;
     padding: 40px 20px 20px;
@@ -23,11 +23,11 @@ const LAYOUT_STYLES = css`
   }
   h1 {
     margin: 4px 0 0.2em;
-    font-size: clamp(22px, var(--name-width) / var(--length), var(--name-size));
+    font-size: clamp(1.375rem, var(--name-width) / var(--length), var(--name-size));
     line-height: 1.15;
   }
   h2 {
-    font-size: 15px;
+    font-size: 0.9375rem;
   }
   section {
     display: grid;
@@ -41,7 +41,7 @@ const LAYOUT_STYLES = css`
   }
   section > .secondary,
   summary {
-    font-size: 14px;
+    font-size: 0.875rem;
   }
   section > .button {
     grid-area: 1/2/4;
@@ -52,13 +52,13 @@ const LAYOUT_STYLES = css`
     flex-wrap: wrap;
     align-items: baseline;
     column-gap: 4px;
-    font-size: 28px;
+    font-size: 1.75rem;
     font-weight: 700;
     line-height: 1.2;
   }
   .price small {
     color: var(--secondary);
-    font-size: 14px;
+    font-size: 0.875rem;
     font-weight: 400;
     white-space: nowrap;
   }
@@ -78,7 +78,7 @@ const LAYOUT_STYLES = css`
   summary {
     padding: 12px 0;
     color: var(--secondary);
-    line-height: 20px;
+    line-height: 1.25rem;
     text-align: left;
     cursor: pointer;
   }
@@ -92,17 +92,27 @@ const LAYOUT_STYLES = css`
   }
   footer {
     margin-top: 32px;
-    font-size: 13px;
+    font-size: 0.8125rem;
   }
-  @media (min-width: 900px) {
+  @media (max-width: 19em) {
+    section,
+    form {
+      grid-template-columns: minmax(0, 1fr);
+      row-gap: 8px;
+    }
+    section > .button {
+      grid-area: auto;
+    }
+  }
+  @media (min-width: 56.25em) {
     main {
       align-content: center;
     }
     header .secondary {
-      font-size: 20px;
+      font-size: 1.25rem;
     }
     .price {
-      font-size: 32px;
+      font-size: 2rem;
     }
   }
 `;
@@ -126,9 +136,9 @@ const THEME_STYLES: Record<LandingTheme, string> = {
     section {
       padding: 16px;
     }
-    @media (min-width: 900px) {
+    @media (min-width: 56.25em) {
       main {
-        grid-template-columns: minmax(0, 1fr) 440px;
+        grid-template-columns: minmax(0, 1fr) 27.5rem;
         gap: 40px;
         align-items: center;
       }
@@ -157,7 +167,7 @@ const THEME_STYLES: Record<LandingTheme, string> = {
     }
     h2 {
       color: var(--accent);
-      font-size: 13px;
+      font-size: 0.8125rem;
       letter-spacing: 0.14em;
       text-transform: uppercase;
     }
@@ -168,7 +178,7 @@ const THEME_STYLES: Record<LandingTheme, string> = {
       border-top: 2px solid;
       border-bottom: 1px solid;
     }
-    @media (min-width: 900px) {
+    @media (min-width: 56.25em) {
       main {
         gap: 56px;
       }
@@ -179,7 +189,7 @@ const THEME_STYLES: Record<LandingTheme, string> = {
       }
       section {
         display: flex;
-        flex: 0 1 330px;
+        flex: 0 1 20.625rem;
         flex-direction: column;
         align-items: stretch;
         padding: 0 32px;
@@ -196,12 +206,12 @@ const THEME_STYLES: Record<LandingTheme, string> = {
         margin-top: auto;
       }
       .offer {
-        flex-basis: 380px;
+        flex-basis: 23.75rem;
       }
       .price {
         justify-content: center;
         margin-top: 12px;
-        font-size: 52px;
+        font-size: 3.25rem;
       }
     }
   `,
@@ -215,19 +225,19 @@ const THEME_STYLES: Record<LandingTheme, string> = {
       color: var(--accent);
     }
     h2 {
-      font-size: 14px;
+      font-size: 0.875rem;
       font-weight: 400;
       text-transform: uppercase;
     }
     section > .secondary {
-      font-size: 13px;
+      font-size: 0.8125rem;
     }
     .options {
       border-block: 1px solid var(--border);
     }
-    @media (min-width: 900px) {
+    @media (min-width: 56.25em) {
       section {
-        grid-template-columns: 188px 228px 1fr 180px;
+        grid-template-columns: 11.75rem 14.25rem 1fr 11.25rem;
         padding: 30px 0;
       }
       section > .button {
@@ -235,7 +245,7 @@ const THEME_STYLES: Record<LandingTheme, string> = {
       }
       form {
         grid-area: 1/3/3/5;
-        grid-template-columns: 140px 1fr 180px;
+        grid-template-columns: 8.75rem 1fr 11.25rem;
         margin: -8px 0 -22px;
       }
       form .button {

@@ -20,7 +20,7 @@ const BASE_STYLES = css`
   body {
     background: var(--page);
     color: var(--text);
-    font: 16px/1.4 var(--font);
+    font: 1rem/1.4 var(--font);
     overflow-wrap: anywhere;
   }
   a {
@@ -35,7 +35,7 @@ const BASE_STYLES = css`
   }
   .eyebrow {
     color: var(--accent);
-    font-size: 15px;
+    font-size: 0.9375rem;
     font-weight: 600;
   }
   .button {
@@ -43,12 +43,12 @@ const BASE_STYLES = css`
     align-items: center;
     justify-content: center;
     min-height: 44px;
-    padding: 0 16px;
+    padding: 8px 16px;
     border: 1px solid var(--control);
     border-radius: var(--radius);
     background: none;
     color: inherit;
-    font: 600 15px var(--font);
+    font: 600 0.9375rem var(--font);
     text-decoration: none;
     cursor: pointer;
   }
@@ -65,7 +65,7 @@ const BASE_STYLES = css`
     display: grid;
     gap: 4px;
     color: var(--secondary);
-    font-size: 13px;
+    font-size: 0.8125rem;
     text-align: left;
   }
   .field input,
@@ -77,7 +77,7 @@ const BASE_STYLES = css`
     border-radius: var(--radius);
     background: var(--surface);
     color: var(--text);
-    font: 16px var(--font);
+    font: 1rem var(--font);
   }
   ::placeholder {
     color: var(--secondary);
@@ -97,7 +97,7 @@ const THEME_STYLES: Record<LandingTheme, string> = {
       --radius: 0;
     }
     .eyebrow {
-      font-size: 13px;
+      font-size: 0.8125rem;
       font-weight: 400;
       letter-spacing: 0.12em;
       text-transform: uppercase;
@@ -110,7 +110,7 @@ const THEME_STYLES: Record<LandingTheme, string> = {
       color-scheme: dark;
     }
     .eyebrow {
-      font-size: 14px;
+      font-size: 0.875rem;
       font-weight: 400;
       letter-spacing: 0.08em;
       text-transform: uppercase;

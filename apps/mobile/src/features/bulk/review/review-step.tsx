@@ -2,6 +2,7 @@ import { formatCount } from '@domain-manager/core/text/format-count';
 import Clock from 'lucide-react-native/icons/clock';
 import { useEffect, useState, type ReactNode } from 'react';
 import { Button } from '@/ui/button';
+import { FooterActions } from '@/ui/footer-actions';
 import { Column } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
@@ -50,7 +51,7 @@ function PlanItems({
 function describeConfirmation(candidateCount: number, omittedCount: number): string {
   if (candidateCount === 0) return 'There is nothing to change.';
   if (omittedCount === candidateCount) return 'Tick the names in use that you want to change.';
-  const omission = `${formatCount(candidateCount)} less ${formatCount(omittedCount)} in use. `;
+  const omission = `${formatCount(omittedCount, 'name in use is', 'names in use are')} left out. `;
   return `${omittedCount > 0 ? omission : ''}You can undo this afterwards.`;
 }
 
@@ -108,17 +109,19 @@ export function ReviewStep({
       actions={<StepLabel stepNumber={3} />}
       footer={
         <>
-          <Text variant="caption" color="secondary" align="center">
-            {describeConfirmation(candidateCount, omittedCount)}
-          </Text>
-          <Button
-            variant="primary"
-            label={`Confirm ${formatCount(changeCount, 'change')}`}
-            requiresNetwork
-            disabled={changeCount === 0 || !isConfirmEnabled}
-            loading={confirmPlan.isPending}
-            onPress={() => confirmPlan.mutate(inclusion)}
-          />
+          <FooterActions>
+            <Text variant="caption" color="secondary" align="center">
+              {describeConfirmation(candidateCount, omittedCount)}
+            </Text>
+            <Button
+              variant="primary"
+              label={`Confirm ${formatCount(changeCount, 'change')}`}
+              requiresNetwork
+              disabled={changeCount === 0 || !isConfirmEnabled}
+              loading={confirmPlan.isPending}
+              onPress={() => confirmPlan.mutate(inclusion)}
+            />
+          </FooterActions>
         </>
       }
     >

@@ -3,6 +3,7 @@ import { formatCount } from '@domain-manager/core/text/format-count';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/ui/button';
+import { FooterActions } from '@/ui/footer-actions';
 import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
 import { Tabs } from '@/ui/tabs';
@@ -56,16 +57,18 @@ export function SelectionStep({
               message={`${BULK_LIMIT_MESSAGE} Remove ${formatCount(excessCount, 'name')} to continue.`}
             />
           )}
-          <Button
-            variant="primary"
-            label={
-              domainCount > 0
-                ? `Confirm selection of ${formatCount(domainCount)}`
-                : 'Confirm selection'
-            }
-            disabled={domainCount === 0 || excessCount > 0}
-            onPress={onConfirm}
-          />
+          <FooterActions>
+            <Button
+              variant="primary"
+              label={
+                domainCount > 0
+                  ? `Confirm selection of ${formatCount(domainCount)}`
+                  : 'Confirm selection'
+              }
+              disabled={domainCount === 0 || excessCount > 0}
+              onPress={onConfirm}
+            />
+          </FooterActions>
         </>
       }
     >

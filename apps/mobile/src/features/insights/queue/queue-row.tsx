@@ -35,7 +35,7 @@ const METRICS: { label: string; width: number; formatValue: (item: QueueItem) =>
   },
   {
     label: 'Lifetime cost',
-    width: 94,
+    width: 100,
     formatValue: (item) => formatAmounts(item.lifetimeCost) || '–',
   },
   {

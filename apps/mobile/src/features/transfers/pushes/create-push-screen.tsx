@@ -10,6 +10,7 @@ import type { BulkSelection } from '@/features/bulk/open-bulk-update';
 import { VerifyEmailNotice } from '@/features/security/verify-email-notice';
 import { useApiMutation } from '@/query/use-api-mutation';
 import { Button } from '@/ui/button';
+import { FooterActions } from '@/ui/footer-actions';
 import { FormError, FormTextField, SubmitButton } from '@/ui/form/form-fields';
 import { useSchemaForm } from '@/ui/form/use-schema-form';
 import { Column } from '@/ui/layout';
@@ -29,7 +30,11 @@ function PartialResult({ push }: { push: ApiResponse<'post', '/v1/domain-pushes'
       title={TITLE}
       backHref="/domains"
       scroll={false}
-      footer={<Button variant="primary" label="Done" onPress={() => router.replace(PUSHES_HREF)} />}
+      footer={
+        <FooterActions>
+          <Button variant="primary" label="Done" onPress={() => router.replace(PUSHES_HREF)} />
+        </FooterActions>
+      }
     >
       <Column padding={16}>
         <Notice
@@ -82,7 +87,9 @@ function PushForm({
       footer={
         <>
           <FormError form={form} />
-          <SubmitButton form={form} label={`Offer ${formatCount(domainCount, 'name')}`} />
+          <FooterActions>
+            <SubmitButton form={form} label={`Offer ${formatCount(domainCount, 'name')}`} />
+          </FooterActions>
         </>
       }
     >

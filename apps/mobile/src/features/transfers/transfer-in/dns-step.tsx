@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StepLabel } from '@/features/bulk/step-label';
 import { PagedList } from '@/query/paged-list';
 import { DomainName } from '@/ui/domain-name';
+import { FooterActions } from '@/ui/footer-actions';
 import { Column } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Notice } from '@/ui/notice';
@@ -32,11 +33,13 @@ export function DnsStep(): ReactNode {
         </Column>
       }
       footer={
-        <PayTransfersButton
-          label="Go to cart"
-          names={names}
-          onAdded={() => router.replace('/cart')}
-        />
+        <FooterActions>
+          <PayTransfersButton
+            label="Go to cart"
+            names={names}
+            onAdded={() => router.replace('/cart')}
+          />
+        </FooterActions>
       }
     >
       <PagedList

@@ -10,6 +10,7 @@ import { StepLabel } from '@/features/bulk/step-label';
 import { Badge } from '@/ui/badge';
 import { Button } from '@/ui/button';
 import { DomainName } from '@/ui/domain-name';
+import { FooterActions } from '@/ui/footer-actions';
 import { Icon } from '@/ui/icon';
 import { KeyValueRow } from '@/ui/key-value-row';
 import { Column } from '@/ui/layout';
@@ -117,22 +118,24 @@ export function ReviewStep({ preview, onBack, onCreated }: ReviewStepProps): Rea
       footer={
         <>
           <KeyValueRow emphasized label="Total" value={formatMoney(totalMinor, currency)} />
-          <Text variant="caption" color="secondary" align="center">
-            Includes another year. A rejected transfer is refunded.
-          </Text>
-          <Button
-            variant="primary"
-            label={`Continue with ${formatCount(readyEntries.length, 'name')}`}
-            requiresNetwork
-            disabled={readyEntries.length === 0}
-            loading={createTransfers.isPending}
-            onPress={() =>
-              createTransfers.mutate(
-                readyEntries.map(({ name, authCode }) => ({ name, authCode })),
-                { onSuccess: onCreated },
-              )
-            }
-          />
+          <FooterActions>
+            <Text variant="caption" color="secondary" align="center">
+              Includes another year. A rejected transfer is refunded.
+            </Text>
+            <Button
+              variant="primary"
+              label={`Continue with ${formatCount(readyEntries.length, 'name')}`}
+              requiresNetwork
+              disabled={readyEntries.length === 0}
+              loading={createTransfers.isPending}
+              onPress={() =>
+                createTransfers.mutate(
+                  readyEntries.map(({ name, authCode }) => ({ name, authCode })),
+                  { onSuccess: onCreated },
+                )
+              }
+            />
+          </FooterActions>
         </>
       }
     >

@@ -7,6 +7,7 @@ import { useState, type ReactNode } from 'react';
 import { api } from '@/api/client';
 import { StepLabel } from '@/features/bulk/step-label';
 import { getQuoteTimeoutMs } from '@/features/cart/cart-queries';
+import { FooterActions } from '@/ui/footer-actions';
 import { SubmitButton } from '@/ui/form/form-fields';
 import { useSchemaForm, type SchemaForm } from '@/ui/form/use-schema-form';
 import { Notice } from '@/ui/notice';
@@ -90,11 +91,13 @@ export function TransferInScreen(): ReactNode {
           actions={<StepLabel stepNumber={1} />}
           toolbar={<Tabs tabs={INPUT_TABS} value={inputTab} onChange={setInputTab} />}
           footer={
-            inputTab === 'pairs' ? (
-              <ReviewButton form={pairsForm} />
-            ) : (
-              <ReviewButton form={listForm} />
-            )
+            <FooterActions>
+              {inputTab === 'pairs' ? (
+                <ReviewButton form={pairsForm} />
+              ) : (
+                <ReviewButton form={listForm} />
+              )}
+            </FooterActions>
           }
         >
           <Text color="secondary">

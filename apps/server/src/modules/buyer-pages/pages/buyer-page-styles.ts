@@ -4,7 +4,7 @@ export const BUYER_PAGE_STYLES = css`
   main {
     display: grid;
     gap: 16px;
-    max-width: 560px;
+    max-width: 35rem;
     margin: 0 auto;
     padding: clamp(24px, 8vw, 64px) 16px;
   }
@@ -13,7 +13,7 @@ export const BUYER_PAGE_STYLES = css`
     gap: 2px;
   }
   h1 {
-    font-size: clamp(22px, 900px / var(--length), 32px);
+    font-size: clamp(1.375rem, 900px / var(--length), 2rem);
     letter-spacing: -0.02em;
     line-height: 1.2;
   }
@@ -21,7 +21,7 @@ export const BUYER_PAGE_STYLES = css`
     font-weight: 400;
   }
   h2 {
-    font-size: 17px;
+    font-size: 1.0625rem;
   }
   form,
   ol {
@@ -33,7 +33,7 @@ export const BUYER_PAGE_STYLES = css`
   small {
     display: block;
     color: var(--secondary);
-    font-size: 14px;
+    font-size: 0.875rem;
   }
   summary {
     padding: 11px 0;
@@ -69,7 +69,7 @@ export const BUYER_PAGE_STYLES = css`
     gap: 8px;
   }
   .amount {
-    font-size: 24px;
+    font-size: 1.5rem;
     font-weight: 700;
   }
   .notice {
@@ -106,10 +106,10 @@ export const BUYER_PAGE_STYLES = css`
     background: #e3eafd;
   }
   .message strong {
-    font-size: 20px;
+    font-size: 1.25rem;
   }
   .message small {
-    font-size: 13px;
+    font-size: 0.8125rem;
   }
   .message .row {
     flex-wrap: wrap;
@@ -121,7 +121,7 @@ export const BUYER_PAGE_STYLES = css`
   table {
     width: 100%;
     border-collapse: collapse;
-    font-size: 15px;
+    font-size: 0.9375rem;
   }
   th,
   td {
@@ -132,11 +132,20 @@ export const BUYER_PAGE_STYLES = css`
   th {
     border: 0;
     color: var(--secondary);
-    font-size: 13px;
+    font-size: 0.8125rem;
     font-weight: 400;
   }
   tr > :last-child {
     text-align: right;
+  }
+  @media (max-width: 19em) {
+    .row {
+      flex-direction: column;
+      gap: 0;
+    }
+    .row dd {
+      text-align: left;
+    }
   }
   @media print {
     form,
