@@ -17,7 +17,7 @@ interface LandingPage {
   sellerId: string;
   /** Alternating names and values, the form that `writeHead` sends fastest. */
   headers: string[];
-  body: Uint8Array;
+  body: Buffer;
 }
 
 interface PageCaches {
@@ -47,7 +47,8 @@ function createLandingPageCache(
       if (!listing) return undefined;
       const html = renderLandingPage(listing, getListingPageUrl(context, name));
       // The copy lets go of the larger pooled buffer that these functions return a view of.
-      const body = new Uint8Array(isCompressed ? gzipSync(html) : Buffer.from(html));
+      const copy = new Uint8Array(isCompressed ? gzipSync(html) : Buffer.from(html));
+      const body = Buffer.from(copy.buffer);
       return {
         listingId: listing.id,
         sellerId: listing.userId,
