@@ -178,5 +178,11 @@ describe('lease to own', () => {
     const amounts = await market.recordGatewayAmounts(() => market.payHostedPage(page.url));
     expect(amounts).toEqual({ charges: [], refunds: [] });
     expect((await buyer.get(path)).body).toMatchObject({ status: 'terminated', paidMinor: 25001 });
+    expect(
+      await server.queryRows(
+        'SELECT acquisition_price_minor AS cost FROM domains WHERE user_id = $1 AND NOT hidden',
+        [buyer.userId],
+      ),
+    ).toEqual([{ cost: 25001 }]);
   });
 });
