@@ -13,7 +13,6 @@ import {
 } from '../../../../../test/support/dns';
 import { createHttpClient, startTestServer } from '../../../../../test/support/test-server';
 import { revertBulkJob, runBulkJob } from '../../../../../test/support/run-bulk-job';
-import { startTestServer } from '../../../../../test/support/test-server';
 
 let server;
 beforeAll(async () => {
