@@ -55,7 +55,7 @@ export const SIGNED_IN_SCREENS = [
   },
   {
     name: 'domain-transfer-out',
-    path: '/domains/xn--bcherwinkel-thb.com',
+    path: '/domains/{internationalName}',
     steps: [clickButton('Move to another registrar')],
   },
   { name: 'domain-nameservers', path: `${WEBSITE_PATH}?tab=nameservers` },

@@ -8,6 +8,7 @@ import { createMarketDriver } from '../market';
 import { addToCart, orderNames } from '../orders';
 import { readBody } from '../read-body';
 
+const INTERNATIONAL_NAME = 'xn--bcherwinkel-thb.com';
 const LONG_EMAIL = 'acquisitions.and.partnerships@international-holdings.example';
 const LEASE_TERMS = {
   method: 'lease_to_own',
@@ -152,7 +153,7 @@ export async function seedScreenData(server, { domainCount = 40 } = {}) {
   });
   await seedPortfolio(server, owner, domainCount);
   await seedZone(owner, ownedNames.websiteName);
-  for (const name of [ownedNames.listedName, ownedNames.soldName, 'xn--bcherwinkel-thb.com'])
+  for (const name of [ownedNames.listedName, ownedNames.soldName, INTERNATIONAL_NAME])
     await readBody(owner.put(`/v1/domains/${name}/listing`, LEASE_TERMS));
   const marketNames = { editorialName: createLongName('editorial'), consoleName: 'kilnstack.io' };
   await market.listName({ ...LEASE_TERMS, name: marketNames.editorialName, theme: 'editorial' });
@@ -168,6 +169,7 @@ export async function seedScreenData(server, { domainCount = 40 } = {}) {
     ...(await seedSales(market, owner, ownedNames)),
     expiredName: createLongName('expired'),
     trackedName: 'tarnlight.net',
+    internationalName: INTERNATIONAL_NAME,
     orderId: order.id,
     receiptToken: new URL(order.receiptUrl).searchParams.get('token'),
     leaseId: await seedLease(server, market, owner, createLongName('leased')),
