@@ -25,10 +25,10 @@ export async function findPaymentViolations(cluster, disputeStatusByRef) {
   const { charges, refunds, payouts, payoutReversals } = await fakes.paymentGateway.getRecord();
   const isChargedBack = (ref) => disputeStatusByRef.get(ref) === 'lost';
   const reversedRefs = new Set(payoutReversals.map(({ payoutRef }) => payoutRef));
-  const keptPayouts = payouts.filter(({ ref }) => !reversedRefs.has(ref));
+  const unreversedPayouts = payouts.filter(({ ref }) => !reversedRefs.has(ref));
   const chargesByRef = groupBy(charges, ({ ref }) => ref);
   const refundsByRef = groupByPayment(refunds);
-  const payoutsByRef = groupBy(keptPayouts, ({ sourcePaymentRef }) => sourcePaymentRef);
+  const payoutsByRef = groupBy(unreversedPayouts, ({ sourcePaymentRef }) => sourcePaymentRef);
   const deliveries = groupByPayment(
     await queryRows(`
       SELECT payment_ref, item.total_minor AS amount_minor
@@ -74,7 +74,7 @@ export async function findPaymentViolations(cluster, disputeStatusByRef) {
       cashMinor,
       sumAmounts(charges.filter(({ ref }) => !isChargedBack(ref))) -
         sumAmounts(refunds) -
-        sumAmounts(keptPayouts),
+        sumAmounts(unreversedPayouts),
     ),
     ...compareValues('ledger discrepancies', await context.database.runAsSystem(verifyLedger), []),
   ];

@@ -58,7 +58,7 @@ export async function settleRepayments(
     (payment) => isConfirmed(payment) && !isDisputed(payment),
   );
   const capturedPayments = payments.filter(({ status }) => status === 'succeeded');
-  const keptPayment = isOwed
+  const acceptedPayment = isOwed
     ? (capturedPayments.at(-1) ??
       payments.find((payment) => payment.captureRequested) ??
       payments[0])
@@ -68,14 +68,15 @@ export async function settleRepayments(
     transaction,
     capturedPayments.flatMap((payment) => {
       const entry = createRecoveryEntry(order, payment);
-      return payment === keptPayment ? [entry] : [entry, reverseLedgerEntry(entry)];
+      return payment === acceptedPayment ? [entry] : [entry, reverseLedgerEntry(entry)];
     }),
   );
   await cancelPayments(
     context,
     transaction,
-    payments.filter((payment) => payment !== keptPayment).map(({ id }) => id),
+    payments.filter((payment) => payment !== acceptedPayment).map(({ id }) => id),
   );
-  if (keptPayment?.status === 'authorized') await requestCapture(transaction, keptPayment.id);
-  return keptPayment?.status === 'succeeded';
+  if (acceptedPayment?.status === 'authorized')
+    await requestCapture(transaction, acceptedPayment.id);
+  return acceptedPayment?.status === 'succeeded';
 }

@@ -6,6 +6,7 @@ import { matchAny } from '../../../infrastructure/match-any';
 import type { DomainTransition } from '../../domains/domain-transitions';
 import { writeDomainFields } from '../../domains/write-domain-fields';
 import { addThreadNotice, notifyBuyer, notifySeller } from '../sale-messages';
+import { listSalePayments } from '../sale-payments';
 import { lockDeliveredDomain, lockSale, updateSale, type Sale } from '../sale-rows';
 import { collectLeaseTask } from '../tasks';
 
@@ -16,13 +17,9 @@ async function recordPaidCost(
   sale: Sale,
 ): Promise<void> {
   if (!sale.deliveredDomainId) return;
-  const payments = await transaction
-    .selectFrom('salePayments')
-    .select('amountMinor')
-    .where('userId', '=', sale.userId)
-    .where('saleId', '=', sale.id)
-    .where('status', '<>', 'reversed')
-    .execute();
+  const payments = (await listSalePayments(transaction, sale)).filter(
+    ({ status }) => status !== 'reversed',
+  );
   await writeDomainFields({ context, transaction }, [
     {
       id: sale.deliveredDomainId,
