@@ -12,17 +12,27 @@ const LAST_RELEASED_MIGRATION_NUMBER = 170;
 
 let database, client, previousRowsByTable, migratedRowsByTable, lockedTables;
 
-async function createReleasedDatabase() {
+/** Calls `action` with the URL of a directory that has the migrations up to `lastNumber`. */
+async function runWithMigrations(lastNumber, action) {
   const directory = await mkdtemp(join(tmpdir(), 'migrations-'));
   try {
     for (const fileName of await readdir(MIGRATIONS_DIRECTORY)) {
-      if (parseInt(fileName, 10) <= LAST_RELEASED_MIGRATION_NUMBER)
+      if (parseInt(fileName, 10) <= lastNumber)
         await copyFile(new URL(`${MIGRATIONS_DIRECTORY}/${fileName}`), join(directory, fileName));
     }
-    return await createTemporaryDatabase(pathToFileURL(directory));
+    return await action(pathToFileURL(directory));
   } finally {
     await rm(directory, { recursive: true });
   }
+}
+
+async function createReleasedDatabase(fixtureName) {
+  const database = await runWithMigrations(LAST_RELEASED_MIGRATION_NUMBER, createTemporaryDatabase);
+  const client = new pg.Client(database.url);
+  await client.connect();
+  await client.query(`SET app.scope = 'system'`);
+  await client.query(await readFile(new URL(fixtureName, import.meta.url), 'utf8'));
+  return { database, client };
 }
 
 async function queryValues(text) {
@@ -60,11 +70,7 @@ async function migrateAndListLockedTables() {
 }
 
 beforeAll(async () => {
-  database = await createReleasedDatabase();
-  client = new pg.Client(database.url);
-  await client.connect();
-  await client.query(`SET app.scope = 'system'`);
-  await client.query(await readFile(new URL('rows-at-0170.sql', import.meta.url), 'utf8'));
+  ({ database, client } = await createReleasedDatabase('rows-at-0170.sql'));
   previousRowsByTable = await readRowsByTable();
   lockedTables = await migrateAndListLockedTables();
   migratedRowsByTable = await readRowsByTable();
@@ -114,4 +120,36 @@ test('after an upgrade, queued tasks run, open disputes freeze names and listing
     ['queued.com', 'failed', null, false],
   ]);
   expect((await server.anonymous.get('/market/queued.com')).body).toContain('$500');
+});
+
+test("an upgrade lowers a lease's cost to its payments, unless the buyer edited it", async () => {
+  const leases = await createReleasedDatabase('leases-at-0170.sql');
+  onTestFinished(async () => {
+    await leases.client.end();
+    await leases.database.drop();
+  });
+  async function readAmountsByName(text) {
+    return Object.fromEntries((await leases.client.query({ text, rowMode: 'array' })).rows);
+  }
+  const readCosts = () =>
+    readAmountsByName(
+      'SELECT name, acquisition_price_minor::int FROM domains WHERE acquired_at IS NOT NULL',
+    );
+  const terminatedCosts = { 'terminated.com': 50000, 'reversed.com': 25000, 'edited.com': 77700 };
+
+  await runWithMigrations(232, (directory) => migrateDatabase(leases.database.url, directory));
+  expect(await readCosts()).toEqual({
+    ...terminatedCosts,
+    'running.com': 100000,
+    'defaulted.com': 100000,
+  });
+
+  await migrateDatabase(leases.database.url, MIGRATIONS_DIRECTORY);
+  const expectedCosts = { ...terminatedCosts, 'running.com': 50000, 'defaulted.com': 50000 };
+  expect(await readCosts()).toEqual(expectedCosts);
+  expect(
+    await readAmountsByName(
+      `SELECT name, sum(amount_minor)::int FROM sale_cash_flows WHERE direction = 'expense' GROUP BY name`,
+    ),
+  ).toEqual({ ...expectedCosts, 'edited.com': 50000 });
 });

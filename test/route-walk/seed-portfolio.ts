@@ -62,7 +62,10 @@ const RELATED_ROW_STATEMENTS = [
      SELECT *, id, id, id, id, 'completed', 50000, 2500, 'USD', 'buyer@example.com', created_at, created_at FROM sold),
    new_payouts AS (
      INSERT INTO payouts (user_id, key, description, created_at, payment_id, amount_minor, currency, status, paid_at)
-     SELECT *, id, 47500, 'USD', 'paid', created_at FROM sold)
+     SELECT *, id, 47500, 'USD', 'paid', created_at FROM sold),
+   new_cash_flows AS (
+     INSERT INTO sale_cash_flows (user_id, sale_id, name, paid_at, domain_id, direction, kind, amount_minor, fee_minor, currency)
+     SELECT *, id, 'income', 'purchase', 50000, 2500, 'USD' FROM sold)
    INSERT INTO sale_payments (user_id, id, sale_id, payment_id, amount_minor, fee_minor, status, paid_at, payout_due_at)
    SELECT user_id, id, id, id, 50000, 2500, 'released', created_at, created_at FROM sold`,
 

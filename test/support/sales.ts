@@ -39,6 +39,14 @@ export function createSalesDriver(server) {
     return { ...listing, id, email, buyer, path: `/v1/leases/${id}` };
   }
 
+  async function declineLeaseCard({ name }) {
+    const [{ card }] = await server.queryRows(
+      'SELECT card FROM payments WHERE strpos(description, $1) = 1',
+      [name],
+    );
+    await server.fakes.paymentGateway.setCardBehavior(card.paymentMethodRef, 'decline');
+  }
+
   async function getDomainStatus(account, name) {
     const { status, body } = await account.get(`/v1/domains/${name}`);
     return status === 404 ? 'absent' : body.status;
@@ -78,6 +86,7 @@ export function createSalesDriver(server) {
     ...market,
     sellName,
     startLease,
+    declineLeaseCard,
     getDomainStatus,
     getHolderRow,
     releaseName,

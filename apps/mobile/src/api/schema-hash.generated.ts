@@ -1,1 +1,1 @@
-export const API_SCHEMA_HASH = '1b42f1beddd670c7';
+export const API_SCHEMA_HASH = 'a2caa8ad43f56fbb';

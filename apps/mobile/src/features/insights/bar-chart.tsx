@@ -68,7 +68,7 @@ export function BarChart({
       onPress={bar.onPress}
       style={styles.bar}
     >
-      {sumSegments(bar) > 0 && (
+      {sumSegments(bar) !== 0 && (
         <View style={styles.valueBox}>
           <Text
             {...LABEL_PROPS}

@@ -33,6 +33,7 @@ export function getProfitColor(amountMinor: number): ColorName {
 
 /** "42", "17.9k" or "1.2M". Not every JavaScript engine has the compact notation of Intl. */
 export function formatCompactNumber(amountMinor: number): string {
+  if (amountMinor < 0) return `−${formatCompactNumber(-amountMinor)}`;
   const amount = Math.round(amountMinor / MINOR_UNITS_PER_MAJOR_UNIT);
   if (amount < 1000) return String(amount);
   const [divisor, suffix] = amount < 999_500 ? [1e3, 'k'] : [1e6, 'M'];

@@ -1,5 +1,6 @@
 import { CURRENCIES, type Currency } from '@domain-manager/core/money/currency';
 import { formatMoney } from '@domain-manager/core/money/format-money';
+import { CASH_FLOW_LABELS } from '@domain-manager/core/reports/cash-flow-kind';
 import { formatCount } from '@domain-manager/core/text/format-count';
 import { router, useLocalSearchParams } from 'expo-router';
 import Banknote from 'lucide-react-native/icons/banknote';
@@ -16,13 +17,6 @@ import { ListRow } from '@/ui/list-row';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { formatAmounts, formatProfit, getProfitColor } from './format-figures';
-
-const EXPENSE_LABELS = {
-  purchase: 'Purchase',
-  renew: 'Renewal',
-  restore: 'Restore',
-  transfer: 'Transfer',
-};
 
 interface Period {
   year: number;
@@ -51,7 +45,7 @@ export function ExpensesScreen(): ReactNode {
     queryKey: ['insights', 'expenses', period],
     fetchPage: (cursor, signal) =>
       api.get('/v1/insights/expenses', { params: { query: { ...period, cursor } }, signal }),
-    meta: { refetchOn: ['domains', 'orders'] },
+    meta: { refetchOn: ['domains', 'orders', 'sales'] },
   });
   return (
     <Screen
@@ -67,7 +61,7 @@ export function ExpensesScreen(): ReactNode {
           <ListRow
             bordered
             title={<DomainName name={expense.name} />}
-            subtitle={`${EXPENSE_LABELS[expense.kind]} · ${formatUtcDay(expense.paidAt)}`}
+            subtitle={`${CASH_FLOW_LABELS[expense.kind]} · ${formatUtcDay(expense.paidAt)}`}
             trailing={<Text>{formatMoney(expense.amountMinor, expense.currency)}</Text>}
           />
         )}
@@ -102,6 +96,11 @@ export function SaleProfitsScreen(): ReactNode {
             trailing={
               <Column align="flex-end">
                 <Text>{formatMoney(sale.receivedMinor, currency)}</Text>
+                {sale.isReversed && (
+                  <Text variant="caption" color="secondary">
+                    {sale.receivedMinor < 0 ? 'Paid back' : 'Later paid back'}
+                  </Text>
+                )}
                 {profitMinor !== null && (
                   <Text variant="caption" color={getProfitColor(profitMinor)}>
                     {formatProfit(profitMinor, currency)} {sale.isLease ? 'to date' : 'profit'}

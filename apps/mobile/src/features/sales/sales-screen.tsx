@@ -41,6 +41,9 @@ export function SalesScreen(): ReactNode {
   const exportSales = useCsvExport('sales.csv', (options) =>
     api.get('/v1/exports/sales.csv', options),
   );
+  const exportPayments = useCsvExport('sale-payments.csv', (options) =>
+    api.get('/v1/exports/sale-payments.csv', options),
+  );
   const balance = balanceQuery.data;
   const hasListError = (tab === 'sales' ? salesQuery : payoutsQuery).isError;
 
@@ -59,6 +62,13 @@ export function SalesScreen(): ReactNode {
               requiresNetwork: true,
               disabled: !salesQuery.data?.totalCount,
               onPress: () => exportSales.mutate(),
+            },
+            {
+              label: 'Export payments as CSV',
+              icon: Download,
+              requiresNetwork: true,
+              disabled: !salesQuery.data?.totalCount,
+              onPress: () => exportPayments.mutate(),
             },
             {
               label: 'Update payout details',

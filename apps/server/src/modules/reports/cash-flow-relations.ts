@@ -1,17 +1,38 @@
 import { DEFAULT_CURRENCY } from '@domain-manager/core/money/currency';
 import { sql, type RawBuilder } from 'kysely';
+import { hideFromPlanner } from '../../infrastructure/database/hide-from-planner';
 import { IS_PAID_RENEWAL } from '../domains/domain-costs';
 import { matchScope } from './report-conditions';
 import type { ReportScope } from './report-schemas';
 
 /**
+ * Selects the ids of the rows of `domains` whose purchase was paid here: the row that a sale
+ * delivered, and any successor that continues its period of ownership.
+ */
+function selectMarketPurchaseIds(userId: string): RawBuilder<unknown> {
+  return sql`(
+    SELECT owned.id
+    FROM (
+      SELECT DISTINCT domain_id, name FROM sale_cash_flows
+      WHERE user_id = ${userId} AND direction = 'expense' AND kind <> 'renew') AS purchase,
+    LATERAL (SELECT left_at FROM domains WHERE id = purchase.domain_id OFFSET 0) AS delivered,
+    LATERAL (
+      SELECT id, acquired_at, left_at FROM domains
+      WHERE name = purchase.name AND user_id = ${hideFromPlanner(userId)} OFFSET 0) AS owned
+    WHERE owned.id = purchase.domain_id
+      OR (owned.acquired_at < delivered.left_at AND coalesce(owned.left_at, 'infinity') > delivered.left_at))`;
+}
+
+/**
  * Selects one row per period in which the user owned a name. A hidden row counts only if the name
  * left and was acquired again; after a transfer in or a reversed sale, its successor represents it.
+ * A marketplace purchase has no amount here, because `selectMarketExpenses` has its payments.
  */
 export function selectAcquisitions(scope: ReportScope): RawBuilder<unknown> {
   const columns = sql`
     domains.id, domains.name, domains.acquired_at AS paid_at, domains.left_at,
-    domains.acquisition_price_minor AS amount_minor,
+    CASE WHEN domains.id NOT IN ${selectMarketPurchaseIds(scope.userId)}
+      THEN domains.acquisition_price_minor END AS amount_minor,
     coalesce(domains.acquisition_currency, ${sql.lit(DEFAULT_CURRENCY)}) AS currency`;
   return sql`(
     SELECT ${columns} FROM domains WHERE ${matchScope(scope)} AND NOT hidden
@@ -42,14 +63,23 @@ export function selectOrderedRenewals(scope: ReportScope): RawBuilder<unknown> {
     WHERE orders.user_id = ${scope.userId})`;
 }
 
-/** Selects the payments that the user's sales have received and kept, after fees. */
+/** Selects the user's payments to sellers, their reversals, and renewals billed during a sale. */
+export function selectMarketExpenses(scope: ReportScope): RawBuilder<unknown> {
+  return sql`(
+    SELECT id, name, kind, paid_at, amount_minor, currency FROM sale_cash_flows AS flow
+    WHERE user_id = ${scope.userId} AND direction = 'expense'
+      AND ${matchPortfolio(scope, sql`id = flow.domain_id`)})`;
+}
+
+/** Selects the payments that the user's sales have received, and their reversals, after fees. */
 export function selectSaleIncome(scope: ReportScope): RawBuilder<unknown> {
   return sql`(
-    SELECT sale_id, domain_id, currency, paid_at, amount_minor - payment.fee_minor AS amount_minor,
-      sales.created_at AS sold_at, lease_month_count IS NOT NULL AS is_lease,
-      sales.status IN ('paid', 'leasing', 'completed') AS is_sold
-    FROM sales, LATERAL (
-      SELECT * FROM sale_payments
-      WHERE user_id = sales.user_id AND sale_id = sales.id AND status <> 'reversed' OFFSET 0) AS payment
-    WHERE sales.user_id = ${scope.userId} AND ${matchPortfolio(scope, sql`id = sales.domain_id`)})`;
+    SELECT sale_id, domain_id, currency, paid_at, amount_minor AS gross_minor,
+      amount_minor - fee_minor AS amount_minor, sale.*
+    FROM sale_cash_flows AS flow, LATERAL (
+      SELECT created_at AS sold_at, lease_month_count IS NOT NULL AS is_lease,
+        status IN ('paid', 'leasing', 'completed') AS is_sold
+      FROM sales WHERE id = flow.sale_id OFFSET 0) AS sale
+    WHERE user_id = ${scope.userId} AND direction = 'income'
+      AND ${matchPortfolio(scope, sql`id = flow.domain_id`)})`;
 }

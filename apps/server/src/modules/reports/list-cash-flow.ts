@@ -7,7 +7,12 @@ import { sql } from 'kysely';
 import type { Transaction } from '../../infrastructure/database/database';
 import { fetchPage, type Page, type PageQuery } from '../../infrastructure/http/pagination';
 import { COST_COMPONENT_COLUMNS } from '../domains/domain-costs';
-import { selectAcquisitions, selectOrderedRenewals, selectSaleIncome } from './cash-flow-relations';
+import {
+  selectAcquisitions,
+  selectMarketExpenses,
+  selectOrderedRenewals,
+  selectSaleIncome,
+} from './cash-flow-relations';
 import { matchCurrency, matchPeriod } from './report-conditions';
 import type { Expense, PeriodQuery, SaleProfit } from './report-schemas';
 
@@ -21,6 +26,7 @@ export function listExpenses(
     SELECT * FROM (
       SELECT id, name, 'purchase' AS kind, paid_at, amount_minor, currency
       FROM ${selectAcquisitions(scope)} AS acquisitions WHERE amount_minor > 0
+      UNION ALL ${selectMarketExpenses(scope)}
       UNION ALL ${selectOrderedRenewals(scope)}) AS expenses
     WHERE ${matchPeriod('paid_at', query)} AND ${matchCurrency(query)})`;
   return fetchPage(
@@ -37,7 +43,10 @@ export function listExpenses(
 type SaleRow = Omit<SaleProfit, 'lifetimeCost' | 'profitMinor'> &
   CostComponents & { incomeMinor: number };
 
-/** Lists the sales with a payment in the period. `soldOnly` omits earlier and defaulted leases. */
+/**
+ * Lists the sales whose payments and reversals in the period do not cancel out. `soldOnly` omits
+ * earlier and defaulted leases.
+ */
 export async function listSaleProfits(
   transaction: Transaction,
   userId: string,
@@ -48,10 +57,11 @@ export async function listSaleProfits(
     SELECT totals.*, domains.name, ${COST_COMPONENT_COLUMNS}
     FROM (
       SELECT sale_id AS id, domain_id, currency, sold_at, is_lease, sum(amount_minor)::bigint AS income_minor,
+        sum(gross_minor) = 0 AS is_reversed,
         (sum(amount_minor) FILTER (WHERE ${isPaidInPeriod}))::bigint AS received_minor
       FROM ${selectSaleIncome({ userId, portfolioId: query.portfolioId })} AS income
       WHERE ${matchCurrency(query)} AND ${query.soldOnly ? sql`is_sold AND ${matchPeriod('sold_at', query)}` : sql`true`}
-      GROUP BY 1, 2, 3, 4, 5 HAVING bool_or(${isPaidInPeriod})) AS totals
+      GROUP BY 1, 2, 3, 4, 5 HAVING sum(gross_minor) FILTER (WHERE ${isPaidInPeriod}) <> 0) AS totals
     JOIN domains ON domains.id = domain_id)`;
   const page = await fetchPage(
     transaction,
@@ -64,7 +74,7 @@ export async function listSaleProfits(
     return {
       ...sale,
       lifetimeCost,
-      profitMinor: costMinor === null ? null : sale.incomeMinor - costMinor,
+      profitMinor: costMinor === null || sale.isReversed ? null : sale.incomeMinor - costMinor,
     };
   });
   return { ...page, items };

@@ -1,8 +1,13 @@
 import { CURRENCIES } from '@domain-manager/core/money/currency';
-import { sumBy, uniq } from 'es-toolkit';
+import { partition, sumBy, uniq } from 'es-toolkit';
 import { sql } from 'kysely';
 import type { Transaction } from '../../infrastructure/database/database';
-import { selectAcquisitions, selectOrderedRenewals, selectSaleIncome } from './cash-flow-relations';
+import {
+  selectAcquisitions,
+  selectMarketExpenses,
+  selectOrderedRenewals,
+  selectSaleIncome,
+} from './cash-flow-relations';
 import type { CashFlow, ReportScope, YearReport } from './report-schemas';
 
 interface Subtotal {
@@ -16,6 +21,7 @@ interface Subtotal {
 
 interface Subtotals {
   purchases: (Subtotal & { leftYear: number | null; domainCount: number })[];
+  marketPurchases: Subtotal[];
   renewals: Subtotal[];
   sales: (Subtotal & { soldCount: number })[];
 }
@@ -44,14 +50,28 @@ async function readSubtotals(transaction: Transaction, scope: ReportScope): Prom
       FROM ${selectOrderedRenewals(scope)} AS renewals GROUP BY 1, 2) AS orders
     GROUP BY currency, year, ROLLUP (quarter)
   `.execute(transaction);
-  const sales = await sql<Subtotals['sales'][number]>`
-    SELECT ${SUBTOTAL_COLUMNS}, count(DISTINCT sale_id) AS entry_count,
-      count(DISTINCT sale_id) FILTER (
-        WHERE is_sold AND date_trunc('year', sold_at, 'UTC') = date_trunc('year', paid_at, 'UTC')) AS sold_count
-    FROM ${selectSaleIncome(scope)} AS income
-    GROUP BY currency, year, ROLLUP (quarter)
+  const marketExpenses = await sql<Subtotal & { isRenewal: boolean }>`
+    SELECT ${SUBTOTAL_COLUMNS}, kind = 'renew' AS is_renewal, count(*) AS entry_count
+    FROM ${selectMarketExpenses(scope)} AS expenses
+    GROUP BY currency, year, is_renewal, ROLLUP (quarter)
   `.execute(transaction);
-  return { purchases: purchases.rows, renewals: renewals.rows, sales: sales.rows };
+  const sales = await sql<Subtotals['sales'][number]>`
+    SELECT currency, year, quarter, sum(amount_minor)::bigint AS amount_minor,
+      count(*) AS entry_count, count(*) FILTER (WHERE sold_year = year) AS sold_count
+    FROM (
+      SELECT ${SUBTOTAL_COLUMNS},
+        date_part('year', min(sold_at) FILTER (WHERE is_sold) AT TIME ZONE 'UTC') AS sold_year
+      FROM ${selectSaleIncome(scope)} AS income
+      GROUP BY sale_id, currency, year, ROLLUP (quarter) HAVING sum(gross_minor) <> 0) AS sales
+    GROUP BY currency, year, quarter
+  `.execute(transaction);
+  const [billedRenewals, marketPurchases] = partition(marketExpenses.rows, (row) => row.isRenewal);
+  return {
+    purchases: purchases.rows,
+    marketPurchases,
+    renewals: [...renewals.rows, ...billedRenewals],
+    sales: sales.rows,
+  };
 }
 
 function sumCashFlow(
@@ -64,7 +84,8 @@ function sumCashFlow(
     sumBy(rows, (row) =>
       row.currency === currency && row.year === year && row.quarter === quarter ? row[field] : 0,
     );
-  const { purchases, renewals, sales } = subtotals;
+  const { renewals, sales } = subtotals;
+  const purchases = [...subtotals.purchases, ...subtotals.marketPurchases];
   return {
     purchaseMinor: sumField(purchases, 'amountMinor'),
     renewalMinor: sumField(renewals, 'amountMinor'),
@@ -80,8 +101,10 @@ export async function readYearReports(
   scope: ReportScope,
 ): Promise<YearReport[]> {
   const subtotals = await readSubtotals(transaction, scope);
-  const { purchases, renewals, sales } = subtotals;
-  const years = uniq([...purchases, ...renewals, ...sales].flatMap(({ year }) => year ?? []));
+  const { purchases, marketPurchases, renewals, sales } = subtotals;
+  const years = uniq(
+    [...purchases, ...marketPurchases, ...renewals, ...sales].flatMap(({ year }) => year ?? []),
+  );
   return years
     .sort((left, right) => right - left)
     .flatMap((year) => {
@@ -102,5 +125,7 @@ export async function readYearReports(
         quarters: [1, 2, 3, 4].map((quarter) => sumCashFlow(subtotals, currency, year, quarter)),
       }));
     })
-    .filter(({ expenseCount, saleCount }) => expenseCount + saleCount > 0);
+    .filter(({ quarters }) =>
+      quarters.some(({ expenseCount, saleCount }) => expenseCount + saleCount > 0),
+    );
 }

@@ -1,5 +1,6 @@
 import { domainFilterSchema } from '@domain-manager/core/domains/domain-filter-schema';
 import { currencySchema } from '@domain-manager/core/money/money-schemas';
+import { CASH_FLOW_KINDS } from '@domain-manager/core/reports/cash-flow-kind';
 import { RENEWAL_SUGGESTIONS } from '@domain-manager/core/reports/suggest-renewal';
 import { z } from 'zod';
 
@@ -54,7 +55,7 @@ const cashFlowSchema = z.object({
   purchaseMinor: z.number(),
   renewalMinor: z.number(),
   expenseCount: z.number(),
-  salesMinor: z.number().describe('Payments received, after fees'),
+  salesMinor: z.number().describe('Payments received less those reversed, after fees'),
   saleCount: z.number(),
 });
 export type CashFlow = z.output<typeof cashFlowSchema>;
@@ -73,7 +74,7 @@ export const insightsSchema = holdingsSchema.extend({ asOf: z.date(), years: z.a
 export const expenseSchema = z.object({
   id: z.string(),
   name: z.string(),
-  kind: z.enum(['purchase', 'renew', 'restore', 'transfer']),
+  kind: z.enum(CASH_FLOW_KINDS).describe('The amount of a refund or a chargeback is negative'),
   paidAt: z.date(),
   ...moneySchema.shape,
 });
@@ -84,6 +85,7 @@ export const saleProfitSchema = z.object({
   name: z.string(),
   soldAt: z.date(),
   isLease: z.boolean(),
+  isReversed: z.boolean().describe('Every payment has since gone back to the buyer'),
   currency: currencySchema,
   receivedMinor: z.number().describe('Received in the period, after fees'),
   lifetimeCost: lifetimeCostSchema,

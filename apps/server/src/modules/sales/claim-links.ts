@@ -2,6 +2,7 @@ import { addUtcDays } from '@domain-manager/core/lifecycle/lifecycle-dates';
 import { toDisplayName } from '@domain-manager/core/names/display-name';
 import { isDelivered } from '@domain-manager/core/sales/sale-status';
 import { secondsInDay } from 'date-fns/constants';
+import { pick } from 'es-toolkit';
 import type { Context } from '../../infrastructure/context';
 import type { Transaction } from '../../infrastructure/database/database';
 import { formatUtcDate } from '../../infrastructure/format-utc';
@@ -11,6 +12,7 @@ import { consumeRateLimit } from '../../infrastructure/rate-limit';
 import { generateToken, hashToken } from '../../infrastructure/secret-tokens';
 import { marketSettings } from '../inquiries/settings';
 import { moveToBuyer } from './move-sold-name';
+import { assignCashFlows } from './record-cash-flow';
 import {
   requireUnreservedDomain,
   lockDeliveredDomain,
@@ -97,9 +99,11 @@ export function claimName(context: Context, userId: string, token: string): Prom
       throw new ProblemError(409, 'name_removed', detail);
     }
     await requireUnreservedDomain(transaction, domain);
-    return moveToBuyer(context, transaction, sale, {
+    const claimedSale = await moveToBuyer(context, transaction, sale, {
+      ...pick(domain, ['transferHoldUntil', 'acquisitionPriceMinor', 'acquiredAt']),
       buyerUserId: userId,
-      transferHoldUntil: domain.transferHoldUntil,
     });
+    await assignCashFlows(transaction, claimedSale, userId);
+    return claimedSale;
   });
 }

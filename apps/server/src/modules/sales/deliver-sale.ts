@@ -63,6 +63,8 @@ export async function deliverSale(
   const sale = await moveToBuyer(context, transaction, deliveredSale, {
     buyerUserId: paidSale.buyerUserId,
     transferHoldUntil: calculateCardHoldEnd(context, payment.method),
+    // Each recorded payment raises it.
+    acquisitionPriceMinor: 0,
   });
 
   const amountMinor = calculateFirstInstallment(sale.priceMinor, sale.leaseMonthCount ?? 1);

@@ -23,7 +23,7 @@ async function applyLostDispute(
   sale: Sale,
   salePayment: SalePayment,
 ): Promise<Sale> {
-  await reverseSalePayment(context, transaction, sale, salePayment, 'dispute_losses');
+  await reverseSalePayment(context, transaction, sale, salePayment, 'chargeback');
   const isReturned = isDelivered(sale.status) && (await moveToSeller(context, transaction, sale));
   await transaction
     .updateTable('salePayments')

@@ -2,20 +2,25 @@ import { pick } from 'es-toolkit';
 import type { Context } from '../../infrastructure/context';
 import type { Transaction } from '../../infrastructure/database/database';
 import { ESCROW_USER_ID } from '../../infrastructure/escrow-user';
+import type { Domain } from '../domains/domain';
 import { moveDomains } from '../domains/move-domains';
 import { findDomains } from '../domains/read-domains';
 import { syncFreezes } from '../domains/sync-freezes';
 import { requireUnreservedDomain, lockDeliveredDomain, updateSale, type Sale } from './sale-rows';
+
+interface BuyerMove
+  extends
+    Pick<Domain, 'transferHoldUntil' | 'acquisitionPriceMinor'>,
+    Partial<Pick<Domain, 'acquiredAt'>> {
+  buyerUserId: string | null;
+}
 
 /** Moves the name from the seller or from escrow. Without `buyerUserId`, it goes into escrow. */
 export async function moveToBuyer(
   context: Context,
   transaction: Transaction,
   sale: Sale,
-  {
-    buyerUserId,
-    transferHoldUntil,
-  }: { buyerUserId: string | null; transferHoldUntil: Date | null },
+  { buyerUserId, ...fields }: BuyerMove,
 ): Promise<Sale> {
   const [domain] = await moveDomains(context, transaction, {
     domainIds: [sale.deliveredDomainId ?? sale.domainId],
@@ -25,9 +30,8 @@ export async function moveToBuyer(
       status: sale.status === 'leasing' ? 'leased' : 'active',
       autoRenew: buyerUserId !== null,
       frozen: sale.disputed,
-      transferHoldUntil,
-      acquisitionPriceMinor: sale.priceMinor,
       acquisitionCurrency: sale.currency,
+      ...fields,
     },
   });
   return updateSale(transaction, sale, {

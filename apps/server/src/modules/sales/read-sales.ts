@@ -1,10 +1,4 @@
-import { formatIsoDate } from '@domain-manager/core/lifecycle/format-iso-date';
-import { formatMajorUnits } from '@domain-manager/core/money/format-money';
-import {
-  SALE_STATUS_LABELS,
-  UNCONFIRMED_SALE_STATUSES,
-} from '@domain-manager/core/sales/sale-status';
-import { formatCsv } from '@domain-manager/core/text/format-csv';
+import { UNCONFIRMED_SALE_STATUSES } from '@domain-manager/core/sales/sale-status';
 import { type SelectQueryBuilder } from 'kysely';
 import type { Transaction } from '../../infrastructure/database/database';
 import type { DB } from '../../infrastructure/database/schema.generated';
@@ -22,21 +16,4 @@ export function selectSales(
     .where('status', 'not in', UNCONFIRMED_SALE_STATUSES)
     .orderBy('createdAt', 'desc')
     .orderBy('id');
-}
-
-export function formatSalesCsv(sales: Sale[]): string {
-  return formatCsv(
-    ['Date', 'Domain', 'Status', 'Buyer', 'Currency', 'Price', 'Fee', 'Net', 'Lease months'],
-    sales.map((sale) => [
-      formatIsoDate(sale.createdAt),
-      sale.name,
-      SALE_STATUS_LABELS[sale.status],
-      sale.buyerEmail,
-      sale.currency,
-      formatMajorUnits(sale.priceMinor),
-      formatMajorUnits(sale.feeMinor),
-      formatMajorUnits(sale.priceMinor - sale.feeMinor),
-      sale.leaseMonthCount,
-    ]),
-  );
 }

@@ -63,7 +63,7 @@ async function refundSale(context: Context, transaction: Transaction, sale: Sale
     throw createRefusal('The buyer no longer has the name.');
 
   for (const salePayment of salePayments) {
-    await reverseSalePayment(context, transaction, sale, salePayment, 'customer_prepayments');
+    await reverseSalePayment(context, transaction, sale, salePayment, 'refund');
   }
   const nameOutcome = isNameRemoved
     ? 'The registry had removed the name.'

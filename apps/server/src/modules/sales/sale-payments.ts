@@ -7,8 +7,9 @@ import type { Transaction } from '../../infrastructure/database/database';
 import type { SalePayments } from '../../infrastructure/database/schema.generated';
 import { marketSettings } from '../inquiries/settings';
 import { postLedgerEntries, reverseLedgerEntry, type LedgerEntry } from '../payments/ledger';
-import { isDisputed, lockPayment, type Payment } from '../payments/payment-rows';
+import { getPayment, isDisputed, lockPayment, type Payment } from '../payments/payment-rows';
 import { requestPayoutReversal } from '../payments/request-payout';
+import { recordCashFlow } from './record-cash-flow';
 import { publishSaleEvent, type Sale } from './sale-rows';
 import { handleSaleDisputeTask } from './tasks';
 
@@ -72,6 +73,11 @@ export async function recordSalePayment(
     .returningAll()
     .executeTakeFirstOrThrow();
   await postLedgerEntries(context, transaction, createEarningEntries(sale, salePayment));
+  await recordCashFlow(context, transaction, sale, {
+    ...salePayment,
+    kind: sale.leaseMonthCount ? 'installment' : 'purchase',
+    buyerPaidAt: (await getPayment(transaction, paymentId)).succeededAt,
+  });
   await publishSaleEvent(transaction, sale);
   // The task of an earlier dispute found no sale payment. The lock delays a concurrent dispute.
   if (isDisputed(await lockPayment(transaction, paymentId)))
@@ -92,17 +98,19 @@ export async function reinstateSalePayment(
     .returningAll()
     .executeTakeFirstOrThrow();
   await postLedgerEntries(context, transaction, createEarningEntries(sale, salePayment));
+  await recordCashFlow(context, transaction, sale, { ...salePayment, kind: 'appeal' });
   await publishSaleEvent(transaction, sale);
 }
 
-/** Moves the proceeds and the fee to `creditAccount`, and cancels or reverses the payout. */
+/** Takes the proceeds and the fee back, and cancels or reverses the payout. */
 export async function reverseSalePayment(
   context: Context,
   transaction: Transaction,
   sale: Sale,
   salePayment: SalePayment,
-  creditAccount: 'customer_prepayments' | 'dispute_losses',
+  kind: 'refund' | 'chargeback',
 ): Promise<void> {
+  const creditAccount = kind === 'refund' ? 'customer_prepayments' : 'dispute_losses';
   await transaction
     .updateTable('salePayments')
     .set({ status: 'reversed' })
@@ -116,6 +124,7 @@ export async function reverseSalePayment(
       creditAccount,
     })),
   );
+  await recordCashFlow(context, transaction, sale, { ...salePayment, kind });
   await requestPayoutReversal(transaction, salePayment.id);
   await publishSaleEvent(transaction, sale);
 }

@@ -8,9 +8,10 @@ import { emptyResponses, idParamsSchema } from '../../infrastructure/http/route-
 import { requireRecentAuthentication } from '../accounts/guards';
 import { feePolicySchema } from '../inquiries/response-schemas';
 import { marketSettings } from '../inquiries/settings';
+import { exportSalePayments, exportSales } from './export-sales';
 import { findTransferPrice } from './external/find-transfer-price';
 import { selectPayouts } from './read-payouts';
-import { formatSalesCsv, selectSales } from './read-sales';
+import { selectSales } from './read-sales';
 import { approveRefund } from './refund-sale';
 import { payoutSchema, saleSchema } from './response-schemas';
 
@@ -109,10 +110,26 @@ export function registerSaleRoutes(api: Api, context: Context): void {
       },
     },
     async ({ userId }, reply) => {
-      const sales = await runAsUser(userId, (transaction) =>
-        selectSales(transaction, userId).execute(),
+      const content = await runAsUser(userId, (transaction) => exportSales(transaction, userId));
+      return sendCsv(reply, 'sales.csv', content);
+    },
+  );
+
+  api.get(
+    '/v1/exports/sale-payments.csv',
+    {
+      config: readConfig,
+      schema: {
+        summary: 'Export the payments and reversals of sales',
+        tags,
+        response: csvResponses,
+      },
+    },
+    async ({ userId }, reply) => {
+      const content = await runAsUser(userId, (transaction) =>
+        exportSalePayments(transaction, userId),
       );
-      return sendCsv(reply, 'sales.csv', formatSalesCsv(sales));
+      return sendCsv(reply, 'sale-payments.csv', content);
     },
   );
 }

@@ -114,7 +114,13 @@ export function settleCustodyCharge(
       .whereRef('sales.id', '=', 'saleId')
       .where('custodyRenewals.id', '=', referenceId)
       .where('custodyRenewals.status', '=', 'charging')
-      .returning('sales.name')
+      .returning([
+        'saleId',
+        'sales.name',
+        'sales.userId as sellerId',
+        'sales.domainId',
+        'deliveredDomainId',
+      ])
       .executeTakeFirst();
     const { userId, amountMinor, currency } = payment;
     if (isPaid) {
@@ -130,7 +136,22 @@ export function settleCustodyCharge(
         },
       ]);
     }
-    if (renewal && userId)
-      await notifyHolder(context, transaction, { userId, name: renewal.name, amountMinor }, isPaid);
+    if (!renewal || !userId) return;
+    const { saleId, name, sellerId, domainId, deliveredDomainId } = renewal;
+    const bill = { userId, name, amountMinor };
+    await notifyHolder(context, transaction, bill, isPaid);
+    if (!isPaid) return;
+    await transaction
+      .insertInto('saleCashFlows')
+      .values({
+        ...bill,
+        saleId,
+        domainId: userId === sellerId ? domainId : (deliveredDomainId ?? domainId),
+        direction: 'expense',
+        kind: 'renew',
+        currency,
+        paidAt: payment.succeededAt ?? context.clock.now(),
+      })
+      .execute();
   });
 }

@@ -16,14 +16,6 @@ beforeAll(async () => {
 afterAll(() => server.stop());
 
 describe('lease to own', () => {
-  async function declineCard({ name }) {
-    const [{ card }] = await server.queryRows(
-      'SELECT card FROM payments WHERE strpos(description, $1) = 1',
-      [name],
-    );
-    await server.fakes.paymentGateway.setCardBehavior(card.paymentMethodRef, 'decline');
-  }
-
   const PAID_IN_FULL = { gateway_cash: 100001, seller_payable: -95001, marketplace_fees: -5000 };
 
   test('charges each month, catches up after downtime, and passes ownership', async () => {
@@ -77,7 +69,7 @@ describe('lease to own', () => {
 
   test("paying through the notice's link replaces the card", async () => {
     const lease = await market.startLease();
-    await declineCard(lease);
+    await market.declineLeaseCard(lease);
     await server.advanceClock({ days: 32 });
     const pageUrl = await market.getMailedUrl(lease.email, /is due/);
     await market.payHostedPage(
@@ -93,7 +85,7 @@ describe('lease to own', () => {
   test('after 14 days unpaid the name returns, and the seller keeps what was paid', async () => {
     const lease = await market.startLease();
     const { seller, buyer, name, path, email } = lease;
-    await declineCard(lease);
+    await market.declineLeaseCard(lease);
     const { dueAt } = (await buyer.get(path)).body.nextInstallment;
     await market.advanceClockPast(dueAt);
     await server.advanceClock({ days: 13, hours: 23 });
@@ -118,7 +110,7 @@ describe('lease to own', () => {
   test('a default needs seven days of notice and a last check with the gateway', async () => {
     const lease = await market.startLease();
     const { buyer, path } = lease;
-    await declineCard(lease);
+    await market.declineLeaseCard(lease);
     await server.advanceClock({ days: 50 });
     await server.advanceClock({ days: 6, hours: 23 });
     const { body: page } = await buyer.post(`${path}/payments`, {

@@ -1,33 +1,11 @@
 import { toDisplayName } from '@domain-manager/core/names/display-name';
-import { sumBy } from 'es-toolkit';
 import type { Context } from '../../../infrastructure/context';
 import type { Transaction } from '../../../infrastructure/database/database';
 import { matchAny } from '../../../infrastructure/match-any';
 import type { DomainTransition } from '../../domains/domain-transitions';
-import { writeDomainFields } from '../../domains/write-domain-fields';
 import { addThreadNotice, notifyBuyer, notifySeller } from '../sale-messages';
-import { listSalePayments } from '../sale-payments';
 import { lockDeliveredDomain, lockSale, updateSale, type Sale } from '../sale-rows';
 import { collectLeaseTask } from '../tasks';
-
-/** Lowers the buyer's cost of the name from the lease's price to the installments paid. */
-async function recordPaidCost(
-  context: Context,
-  transaction: Transaction,
-  sale: Sale,
-): Promise<void> {
-  if (!sale.deliveredDomainId) return;
-  const payments = (await listSalePayments(transaction, sale)).filter(
-    ({ status }) => status !== 'reversed',
-  );
-  await writeDomainFields({ context, transaction }, [
-    {
-      id: sale.deliveredDomainId,
-      acquisitionPriceMinor: sumBy(payments, ({ amountMinor }) => amountMinor),
-      acquisitionCurrency: sale.currency,
-    },
-  ]);
-}
 
 async function terminateLease(
   context: Context,
@@ -42,7 +20,6 @@ async function terminateLease(
     title,
     body: `${notice} Contact support about the payments you have made.`,
   });
-  await recordPaidCost(context, transaction, sale);
   return updateSale(transaction, sale, { status: 'terminated' });
 }
 
