@@ -319,3 +319,26 @@ test("the API reference shows a route's token scope", async ({ page }) => {
   await page.getByRole('link', { name: '/v1/tlds', exact: true }).click();
   await expect(page.getByText('API token scope: read')).toBeVisible();
 });
+
+test('a session survives a lost refresh response', async ({ page, server }) => {
+  await openAs(page, await server.createAccount({ names: ['tunnel-vision.com'] }));
+  await expect(page.getByText('tunnel-vision')).toBeVisible();
+  const refreshUrl = `${server.url}/v1/auth/refresh`;
+  const cookie = (await page.context().cookies())
+    .map(({ name, value }) => `${name}=${value}`)
+    .join('; ');
+  await page.route(refreshUrl, async (route) => {
+    await server.anonymous.post(refreshUrl, route.request().postDataJSON(), { cookie });
+    await route.abort();
+  });
+  await Promise.all([
+    page.waitForEvent('requestfailed', (request) => request.url() === refreshUrl),
+    page.reload(),
+  ]);
+  await page.goto('/health');
+  await page.unrouteAll({ behavior: 'wait' });
+  await server.advanceClock({ minutes: 10 });
+
+  const [response] = await Promise.all([page.waitForResponse(refreshUrl), page.goto('/domains')]);
+  expect(response.status()).toBe(200);
+});

@@ -92,6 +92,24 @@ test('an unreachable API keeps the session, and a refusal ends it', async () => 
   expect(await keychain.loadSession()).toBeNull();
 });
 
+test('a retryToken is repeated, also after a restart, until a response arrives', async () => {
+  const { stub, keychain } = await startSession({
+    [REFRESH_ROUTE]: failConnection,
+    'GET /v1/groups': { items: [] },
+  });
+  await expect(api.get('/v1/groups')).rejects.toMatchObject({ code: 'unreachable' });
+  for (const suffix of [1, 2]) {
+    stub.handlers[REFRESH_ROUTE] = createTokens(suffix);
+    await restoreSession({ keychain });
+    await api.get('/v1/groups');
+  }
+  expect(stub.getRequests(REFRESH_ROUTE).map(({ body }) => body)).toEqual([
+    { refreshToken: 'refresh-0', retryToken: 'secret-1' },
+    { refreshToken: 'refresh-0', retryToken: 'secret-1' },
+    { refreshToken: 'refresh-1', retryToken: 'secret-2' },
+  ]);
+});
+
 test('an offline sign-out stays signed out and reaches the API at the next start', async () => {
   const route = 'POST /v1/auth/sign-out';
   const { stub, keychain } = await startSession({ [route]: failConnection });

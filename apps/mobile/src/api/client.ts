@@ -1,7 +1,12 @@
 import { ApiError, hasErrorCode } from './api-error';
 import { createApi, type Api, type HttpMethod, type RequestOptions } from './create-api';
 import { requestProof } from './proof-request';
-import { getAccessToken, replaceAccessToken, saveSessionTokens } from './session';
+import {
+  getAccessToken,
+  prepareTokenRotation,
+  replaceAccessToken,
+  saveSessionTokens,
+} from './session';
 import { sendRequest } from './transport';
 
 let pendingReauthentication: Promise<unknown> | undefined;
@@ -38,7 +43,10 @@ function reauthenticateSession(): Promise<unknown> {
   pendingReauthentication ??= requestProof({
     description: 'We check before sensitive changes, then carry on where you left off.',
     async submitProof(proof) {
-      await saveSessionTokens(await proofApi.post('/v1/auth/reauthenticate', { body: proof }));
+      // A refresh that is due comes first, because it discards the stored `retryToken`.
+      await getAccessToken();
+      const body = { ...proof, retryToken: (await prepareTokenRotation()).retryToken };
+      await saveSessionTokens(await proofApi.post('/v1/auth/reauthenticate', { body }));
     },
   }).finally(() => {
     pendingReauthentication = undefined;

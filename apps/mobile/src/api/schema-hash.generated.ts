@@ -1,1 +1,1 @@
-export const API_SCHEMA_HASH = 'a2caa8ad43f56fbb';
+export const API_SCHEMA_HASH = '1f4467a524fb1410';

@@ -58,13 +58,29 @@ export async function saveSessionTokens(tokens: SessionTokens): Promise<void> {
   useSession.setState({ status: 'signed-in', user, accessToken });
 }
 
+/**
+ * Stores a `retryToken` before a request that rotates the refresh token. If the response is lost,
+ * the next refresh repeats it, which tells the API that the old token was not copied.
+ */
+export async function prepareTokenRotation(): Promise<
+  Pick<StoredSession, 'refreshToken' | 'retryToken'>
+> {
+  const version = sessionVersion;
+  const storedSession = await keychain.loadSession();
+  if (version !== sessionVersion) throw createSignedOutError();
+  if (!storedSession) return {};
+  const { refreshToken, retryToken = keychain.generateSecret() } = storedSession;
+  await keychain.saveSession({ ...storedSession, retryToken });
+  return { refreshToken, retryToken };
+}
+
 async function exchangeRefreshToken(): Promise<string> {
   const version = sessionVersion;
   try {
-    const { refreshToken } = (await keychain.loadSession()) ?? {};
-    const tokens = await publicApi.post('/v1/auth/refresh', { body: { refreshToken } });
+    const body = await prepareTokenRotation();
+    const tokens = await publicApi.post('/v1/auth/refresh', { body });
     if (version !== sessionVersion) throw createSignedOutError();
-    await saveSessionTokens({ refreshToken, ...tokens });
+    await saveSessionTokens({ refreshToken: body.refreshToken, ...tokens });
     return tokens.accessToken;
   } catch (error) {
     if (version === sessionVersion && error instanceof ApiError && error.status === 401) {

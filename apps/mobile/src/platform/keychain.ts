@@ -1,3 +1,4 @@
+import { randomUUID } from 'expo-crypto';
 import { modelName } from 'expo-device';
 import {
   ACCESSIBLE,
@@ -16,6 +17,7 @@ const INSTALLATION_KEY = 'has-saved-session';
 export const keychain: Keychain = {
   refreshTokenTransport: 'body',
   deviceName: modelName ?? undefined,
+  generateSecret: randomUUID,
 
   async loadSession() {
     if ((await storage.getItem(INSTALLATION_KEY)) === null) return null;

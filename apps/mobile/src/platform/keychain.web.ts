@@ -2,17 +2,20 @@ import type { Keychain, StoredSession } from './keychain-types';
 
 const STORAGE_KEY = 'domain-manager.session';
 
-/** Stores only the user's identity. Scripts cannot read the refresh token's cookie. */
+/** Stores no credential: the refresh token is in a cookie that scripts cannot read. */
 export const keychain: Keychain = {
   refreshTokenTransport: 'cookie',
+
+  // `crypto.randomUUID` is missing on plain HTTP.
+  generateSecret: () => crypto.getRandomValues(new Uint8Array(32)).join('-'),
 
   async loadSession() {
     const item = localStorage.getItem(STORAGE_KEY);
     return item ? (JSON.parse(item) as StoredSession) : null;
   },
 
-  async saveSession({ user, isSignOutPending }) {
-    localStorage.setItem(STORAGE_KEY, JSON.stringify({ user, isSignOutPending }));
+  async saveSession({ user, retryToken, isSignOutPending }) {
+    localStorage.setItem(STORAGE_KEY, JSON.stringify({ user, retryToken, isSignOutPending }));
   },
 
   async clearSession() {

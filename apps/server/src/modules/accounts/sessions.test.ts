@@ -185,6 +185,54 @@ describe('refresh tokens', () => {
     expect(await getSessionStatus(account)).toBe(200);
   });
 
+  describe('after a lost response', () => {
+    const retryToken = 'a'.repeat(32);
+    const otherRetryToken = 'b'.repeat(32);
+
+    test('a refresh can be repeated for days, until its result has been exchanged', async () => {
+      const { refreshToken } = (await signIn(server, await server.createAccount())).body;
+      let response;
+      for (const days of [1, 20, 1]) {
+        response = await postAuth('refresh', { refreshToken, retryToken });
+        expect(await getSessionStatus(createTokenClient(server, response.body.accessToken))).toBe(
+          200,
+        );
+        await server.advanceClock({ days });
+      }
+      const latest = await postAuth('refresh', { ...response.body, retryToken: otherRetryToken });
+      expect(latest.status).toBe(200);
+      expect((await postAuth('refresh', { refreshToken, retryToken })).status).toBe(401);
+      expect((await postAuth('refresh', latest.body)).status).toBe(401);
+    });
+
+    test.each([
+      [retryToken, otherRetryToken],
+      [retryToken, undefined],
+      [undefined, retryToken],
+      [undefined, undefined],
+    ])("another client's use of the token ends the session (%#)", async (first, second) => {
+      const { refreshToken } = (await signIn(server, await server.createAccount())).body;
+      const response = await postAuth('refresh', { refreshToken, retryToken: first });
+      await server.advanceClock({ seconds: 31 });
+      expect((await postAuth('refresh', { refreshToken, retryToken: second })).status).toBe(401);
+      expect((await postAuth('refresh', response.body)).status).toBe(401);
+    });
+
+    test('re-authentications keep the session without elevating it', async () => {
+      const account = await server.createAccount();
+      const session = await signIn(server, account);
+      await server.advanceClock({ minutes: 16 });
+      const body = { password: account.password, retryToken };
+      for (let index = 0; index < 2; index++)
+        expect((await session.post('/v1/auth/reauthenticate', body)).status).toBe(200);
+      await server.advanceClock({ minutes: 1 });
+      const response = await postAuth('refresh', { ...session.body, retryToken });
+      const client = createTokenClient(server, response.body.accessToken);
+      expect((await client.post('/v1/security/totp', {})).status).toBe(403);
+      expect((await postAuth('refresh', response.body)).body.refreshToken).toBeDefined();
+    });
+  });
+
   test('access tokens and idle sessions expire', async () => {
     const session = await signIn(server, await server.createAccount());
     expect(await getSessionStatus(session)).toBe(200);

@@ -9,13 +9,14 @@ import { lockSession, rotateSessionTokens, type SessionTokens } from './session-
 export async function reauthenticateSession(
   context: Context,
   actor: SessionActor,
-  proof: Proof,
+  { retryToken, ...proof }: Proof & { retryToken?: string },
 ): Promise<SessionTokens> {
   await verifyFreshProof(context, actor, proof);
   return context.database.runAsUser(actor.userId, async (transaction) =>
     rotateSessionTokens(context, transaction, await lockSession(context, transaction, actor), {
       refreshToken: generateToken(),
       authenticatedAt: context.clock.now(),
+      retryToken,
     }),
   );
 }

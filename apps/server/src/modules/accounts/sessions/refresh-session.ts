@@ -14,16 +14,22 @@ import {
   type SessionTokens,
 } from './session-tokens';
 
-/** Covers tabs that refresh together, and a retry after a lost response. */
+/** Covers tabs that refresh together. */
 const REUSE_GRACE_SECONDS = 30;
+
+interface RefreshRequest {
+  refreshToken: string;
+  retryToken?: string;
+  address: string;
+}
 
 export function findRefreshToken(
   transaction: Transaction,
   refreshToken: string,
-): Promise<(SessionGrant & { rotatedAt: Date | null }) | undefined> {
+): Promise<(SessionGrant & { rotatedAt: Date | null; retryTokenHash: string | null }) | undefined> {
   return transaction
     .selectFrom('refreshTokens')
-    .select(['userId', 'sessionId', 'authenticatedAt', 'rotatedAt'])
+    .select(['userId', 'sessionId', 'authenticatedAt', 'rotatedAt', 'retryTokenHash'])
     .where('tokenHash', '=', hashToken(refreshToken))
     .executeTakeFirst();
 }
@@ -32,8 +38,7 @@ export function findRefreshToken(
 async function exchangeRefreshToken(
   context: Context,
   transaction: Transaction,
-  refreshToken: string,
-  address: string,
+  { refreshToken, retryToken, address }: RefreshRequest,
 ): Promise<SessionTokens | undefined> {
   const grant = await findRefreshToken(transaction, refreshToken);
   if (!grant) return undefined;
@@ -51,11 +56,15 @@ async function exchangeRefreshToken(
   // The successor is deterministic, so concurrent requests receive the same one.
   const successor = computeMac(context, 'refresh-token', refreshToken);
   // A concurrent request may have rotated the token while this one waited for the lock.
-  const { rotatedAt } = (await findRefreshToken(transaction, refreshToken)) ?? grant;
-  if (!rotatedAt) {
+  const { rotatedAt, retryTokenHash } =
+    (await findRefreshToken(transaction, refreshToken)) ?? grant;
+  // Only the client that rotated the token has `retryToken`, so this is not the use of a copy.
+  const isRetry = retryToken !== undefined && hashToken(retryToken) === retryTokenHash;
+  if (!rotatedAt || isRetry) {
     return rotateSessionTokens(context, transaction, session, {
       refreshToken: successor,
       authenticatedAt,
+      retryToken,
     });
   }
   if (rotatedAt > subSeconds(now, REUSE_GRACE_SECONDS)) {
@@ -76,11 +85,10 @@ async function exchangeRefreshToken(
 
 export async function refreshSession(
   context: Context,
-  refreshToken: string,
-  address: string,
+  request: RefreshRequest,
 ): Promise<SessionTokens> {
   const tokens = await context.database.runAsSystem((transaction) =>
-    exchangeRefreshToken(context, transaction, refreshToken, address),
+    exchangeRefreshToken(context, transaction, request),
   );
   if (!tokens) throw createInvalidTokenError();
   return tokens;

@@ -25,6 +25,16 @@ import { signUp } from './sign-up';
 const tags = ['Authentication'];
 const challengeSchema = z.object({ challengeToken: z.string().max(256) });
 const refreshTokenSchema = z.object({ refreshToken: z.string().max(256).optional() });
+const retrySchema = z.object({
+  retryToken: z
+    .string()
+    .min(32)
+    .max(256)
+    .optional()
+    .describe(
+      'A new random secret. If the response is lost, refresh with the previous refresh token and the same secret.',
+    ),
+});
 
 export function registerSignInRoutes(api: Api, context: Context): void {
   api.addHook('onRequest', async (request) => {
@@ -112,12 +122,16 @@ export function registerSessionRoutes(api: Api, context: Context): void {
       schema: {
         summary: 'Exchange a refresh token for new tokens',
         tags,
-        body: refreshTokenSchema,
+        body: refreshTokenSchema.extend(retrySchema.shape),
         response: { 200: sessionResponseSchema },
       },
     },
     async (request, reply) => {
-      const tokens = await refreshSession(context, readRefreshToken(context, request), request.ip);
+      const tokens = await refreshSession(context, {
+        refreshToken: readRefreshToken(context, request),
+        retryToken: request.body.retryToken,
+        address: request.ip,
+      });
       return deliverSessionTokens(context, reply, tokens);
     },
   );
@@ -158,7 +172,7 @@ export function registerSessionRoutes(api: Api, context: Context): void {
       schema: {
         summary: 'Exchange a proof for recently authenticated tokens',
         tags,
-        body: proofSchema,
+        body: proofSchema.extend(retrySchema.shape),
         response: { 200: sessionResponseSchema },
       },
     },

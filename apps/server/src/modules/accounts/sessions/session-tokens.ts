@@ -1,4 +1,5 @@
 import { addDays, min } from 'date-fns';
+import { sql } from 'kysely';
 import type { Context } from '../../../infrastructure/context';
 import type { Transaction } from '../../../infrastructure/database/database';
 import { hashToken } from '../../../infrastructure/secret-tokens';
@@ -58,25 +59,41 @@ export async function issueAccessToken(
   };
 }
 
+interface Rotation {
+  refreshToken: string;
+  authenticatedAt: Date;
+  /** With this secret, the replaced token stays exchangeable until another request rotates again. */
+  retryToken?: string;
+}
+
 /** Makes `refreshToken` the session's only current token and extends the session. */
 export async function rotateSessionTokens(
   context: Context,
   transaction: Transaction,
   session: LockedSession,
-  { refreshToken, authenticatedAt }: { refreshToken: string; authenticatedAt: Date },
+  { refreshToken, authenticatedAt, retryToken }: Rotation,
 ): Promise<SessionTokens> {
   const { userId, sessionId } = session;
   const now = context.clock.now();
+  const retryTokenHash = retryToken ? hashToken(retryToken) : null;
   await transaction
     .updateTable('refreshTokens')
-    .set({ rotatedAt: now })
+    .set({
+      rotatedAt: sql`coalesce(rotated_at, ${now})`,
+      retryTokenHash: sql`CASE WHEN rotated_at IS NULL OR retry_token_hash = ${retryTokenHash}
+        THEN ${retryTokenHash} END`,
+    })
     .where('userId', '=', userId)
     .where('sessionId', '=', sessionId)
-    .where('rotatedAt', 'is', null)
+    .where(({ eb, or }) => or([eb('rotatedAt', 'is', null), eb('retryTokenHash', 'is not', null)]))
     .execute();
   await transaction
     .insertInto('refreshTokens')
     .values({ tokenHash: hashToken(refreshToken), userId, sessionId, authenticatedAt })
+    // A retry issues the same token again.
+    .onConflict((conflict) =>
+      conflict.column('tokenHash').doUpdateSet({ rotatedAt: null, retryTokenHash: null }),
+    )
     .execute();
   await transaction
     .updateTable('sessions')
