@@ -29,7 +29,19 @@ export default defineConfig(
     extends: [typescriptEslint.configs.recommended],
     rules: {
       eqeqeq: ['error', 'smart'],
+      'no-duplicate-imports': ['error', { allowSeparateTypeImports: true }],
       '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
+    },
+  },
+  {
+    // tsc reports these errors in every other file.
+    files: untypedFiles,
+    rules: {
+      'no-const-assign': 'error',
+      'no-dupe-keys': 'error',
+      'no-import-assign': 'error',
+      'no-redeclare': ['error', { builtinGlobals: false }],
+      'no-unreachable': 'error',
     },
   },
   {
