@@ -193,6 +193,34 @@ test('a covered list stays virtualised and keeps its scroll position', async ({ 
   await expect(list).toHaveJSProperty('scrollTop', 30_000);
 });
 
+test('the first page is requested once, and a change before the socket connects still appears', async ({
+  page,
+  server,
+}) => {
+  const account = await server.createAccount({ names: ['first-page.com', 'first-page.net'] });
+  let pageRequestCount = 0;
+  page.on('request', (request) => {
+    if (new URL(request.url()).pathname === '/v1/domains') pageRequestCount += 1;
+  });
+  let sendReadyEvent;
+  await page.routeWebSocket('**/v1/events', (socket) =>
+    socket.connectToServer().onMessage((message) => {
+      sendReadyEvent ??= () => socket.send(message);
+    }),
+  );
+  const replicaResponse = page.waitForResponse('**/v1/domain-replica');
+  await openAs(page, account, '/domains?autoRenew=true');
+  const rows = page.getByTestId('domain-row');
+  await expect(rows).toHaveCount(2);
+  await replicaResponse;
+
+  await account.patch('/v1/domains/first-page.net', { autoRenew: false });
+  await expect.poll(() => sendReadyEvent).toBeDefined();
+  sendReadyEvent();
+  await expect(rows).toHaveCount(1);
+  expect(pageRequestCount).toBe(1);
+});
+
 test('the first load omits zod', async ({ request }) => {
   const html = await (await request.get('/')).text();
   const scriptPaths = [...html.matchAll(/<script src="([^"]+)"/g)].map((match) => match[1]);

@@ -7,8 +7,8 @@ declare module '@tanstack/react-query' {
       persist?: boolean;
       /** Server event types that refetch the query, besides the first element of its key. */
       refetchOn?: readonly string[];
-      /** Each fetch uses a provider's quota, so it is not repeated when the socket first connects. */
-      usesQuota?: boolean;
+      /** Set to false to omit the refetch that follows the socket's first connection. */
+      refetchOnConnect?: boolean;
     };
   }
 }

@@ -5,7 +5,8 @@ const MIN_REFETCH_INTERVAL_MS = 200;
 
 function isAffectedByEvent(query: Query, eventType: string): boolean {
   // The first requests race the socket. Repeating a failed one would only hide its error banner.
-  if (eventType === 'connected') return query.state.status !== 'error' && !query.meta?.usesQuota;
+  if (eventType === 'connected')
+    return query.state.status !== 'error' && query.meta?.refetchOnConnect !== false;
   return (
     eventType === 'reconnected' ||
     query.queryKey[0] === eventType ||

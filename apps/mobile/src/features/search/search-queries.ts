@@ -35,6 +35,7 @@ export function useSearchQuery(names: string[]): UseQueryResult<SearchProgress> 
     subscribed: useIsFocused(),
     refetchOnWindowFocus: false,
     staleTime: (query) => (query.state.data?.isComplete ? STALE_TIME_MS : 0),
-    meta: { refetchOn: ['orders'], usesQuota: true },
+    // Each fetch uses a provider's quota.
+    meta: { refetchOn: ['orders'], refetchOnConnect: false },
   });
 }

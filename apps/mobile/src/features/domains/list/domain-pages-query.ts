@@ -26,5 +26,9 @@ export function createDomainPagesQuery(
       api.get('/v1/domains', { params: { query: { ...query, cursor: pageParam } }, signal }),
     initialPageParam: undefined,
     getNextPageParam: (page) => page.nextCursor,
+    // A prefetched page is current until an event invalidates it.
+    refetchOnMount: ({ state }) => state.isInvalidated,
+    // The replica's sync delivers the changes that preceded the socket's connection.
+    meta: { refetchOnConnect: false },
   };
 }

@@ -59,9 +59,10 @@ function useSortedRows(
  */
 export function useDomainList(filter: DomainFilter, sort: DomainSort): DomainList {
   const { rows: replicaRows, isRestoring } = useReplica({ isSyncEnabled: false });
+  const hasReplica = replicaRows !== undefined;
   const requestedFilter = useDebouncedValue(
     filter,
-    replicaRows ? CONFIRMATION_DEBOUNCE_MS : FETCH_DEBOUNCE_MS,
+    hasReplica ? CONFIRMATION_DEBOUNCE_MS : FETCH_DEBOUNCE_MS,
   );
   const pagesQuery = useInfiniteQuery({
     ...createDomainPagesQuery(requestedFilter, sort),
@@ -73,7 +74,7 @@ export function useDomainList(filter: DomainFilter, sort: DomainSort): DomainLis
   // The first download waits until the first page, which is all that the user needs, is painted.
   const isFirstPagePainted = useDebouncedValue(!pagesQuery.isPending, FETCH_DEBOUNCE_MS);
   const { syncQuery } = useReplica({
-    isSyncEnabled: replicaRows !== undefined || isFirstPagePainted,
+    isSyncEnabled: hasReplica || isFirstPagePainted,
   });
 
   const sortedRows = useSortedRows(replicaRows, sort);
@@ -97,7 +98,8 @@ export function useDomainList(filter: DomainFilter, sort: DomainSort): DomainLis
       );
     if (!isConfirmed) void syncQuery.refetch({ cancelRefetch: false });
   });
-  useEffect(() => confirmReplica(), [pagesQuery.dataUpdatedAt]);
+  // A prefetched page arrives before the replica.
+  useEffect(() => confirmReplica(), [pagesQuery.dataUpdatedAt, hasReplica]);
 
   const error = pagesQuery.error ?? syncQuery.error;
   return {
@@ -108,7 +110,7 @@ export function useDomainList(filter: DomainFilter, sort: DomainSort): DomainLis
     isFetching: error !== null && (pagesQuery.isFetching || syncQuery.isFetching),
     refetch: () => Promise.all([pagesQuery.refetch(), syncQuery.refetch()]),
     loadNextPage() {
-      if (!replicaRows && pagesQuery.hasNextPage)
+      if (!hasReplica && pagesQuery.hasNextPage)
         void pagesQuery.fetchNextPage({ cancelRefetch: false });
     },
   };
