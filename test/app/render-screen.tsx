@@ -1,4 +1,3 @@
-import path from 'node:path';
 import { act } from '@testing-library/react-native';
 import { Slot } from 'expo-router';
 import { renderRouter } from 'expo-router/testing-library';
@@ -9,13 +8,13 @@ import { restoreSession, useSession } from '@/api/session';
 import { AppProviders } from '@/features/navigation/app-providers';
 import { PlatformContext } from '@/platform/platform-context';
 import { AccountQueryProvider } from '@/query/account-query-provider';
+import { ROUTES_DIRECTORY } from '../../apps/mobile/scripts/list-routes.cjs';
 import { createFakeKeychain } from './create-fake-keychain';
 import { createFakePlatform } from './create-fake-platform';
 import { stubApi } from './stub-api';
 
 export const TEST_USER = { id: '00000000-0000-4000-8000-000000000001', email: 'owner@example.com' };
 
-export const APP_DIRECTORY = path.resolve(__dirname, '../../apps/mobile/src/app');
 const STORED_SESSION = { user: TEST_USER, refreshToken: 'refresh-token' };
 
 function createEnvironment({ api = {}, platform: overrides, signedIn = true, offline = false }) {
@@ -77,5 +76,5 @@ export async function renderScreen(element, options = {}) {
 export async function renderApp(url, options = {}) {
   const environment = createEnvironment(options);
   await restoreSession(environment.platform);
-  return renderRoutes(APP_DIRECTORY, environment, url);
+  return renderRoutes(ROUTES_DIRECTORY, environment, url);
 }

@@ -1,4 +1,3 @@
-import { readdirSync } from 'node:fs';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { Platform } from 'react-native';
@@ -7,9 +6,10 @@ import { openPush } from '@/features/transfers/pushes/open-push';
 import { openTransferIn } from '@/features/transfers/transfer-in/open-transfer-in';
 // Transforms every screen now. With an empty cache that takes longer than one test's timeout.
 import '@/features/navigation/deferred-components';
+import { listRoutes } from '../../apps/mobile/scripts/list-routes.cjs';
 import { API_RESPONSES, PATH_VALUES } from './api-responses.generated';
 import { openLink, pressAndroidBack } from './device-events';
-import { APP_DIRECTORY, renderApp, TEST_USER } from './render-screen';
+import { renderApp, TEST_USER } from './render-screen';
 import { ROUTE_CASES } from './route-cases';
 
 const SEARCH_RESULT = {
@@ -43,12 +43,6 @@ async function submitSignIn({ email }) {
   fireEvent.changeText(await screen.findByLabelText('E-mail'), email);
   fireEvent.changeText(screen.getByLabelText('Password'), 'violet-kettle-orbit-93');
   await pressButton('Sign in');
-}
-
-function listRoutes() {
-  return readdirSync(APP_DIRECTORY, { recursive: true })
-    .filter((path) => path.endsWith('.tsx') && !path.endsWith('_layout.tsx'))
-    .map((path) => `/${path}`.replace(/\/\(\w+\)|(\/index)?\.tsx$/g, '') || '/');
 }
 
 /** Returns the strings that React Native refuses to draw. A browser shows them. */

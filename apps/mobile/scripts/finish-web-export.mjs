@@ -4,9 +4,9 @@ import { readdir, readFile, writeFile } from 'node:fs/promises';
 import { promisify } from 'node:util';
 import { brotliCompress, constants } from 'node:zlib';
 import { arrangeStartupScripts } from './arrange-startup-scripts.mjs';
+import { listRoutes } from './list-routes.cjs';
 
 const outputDirectory = new URL('../dist/web/', import.meta.url);
-const routesDirectory = new URL('../src/app/', import.meta.url);
 
 async function listPaths(directory) {
   return (await readdir(directory, { recursive: true }))
@@ -14,14 +14,10 @@ async function listPaths(directory) {
     .sort();
 }
 
-/** Returns the first URL segment of each route: `(app)/orders/[id].tsx` gives `orders`. */
-async function listRouteSegments() {
-  const segments = (await listPaths(routesDirectory))
-    .filter((path) => path.endsWith('.tsx'))
-    .map((path) => path.replace(/\([^)]+\)\//g, '').split(/[/.]/)[0])
-    .filter((segment) => /^[a-z]/.test(segment))
-    .map((segment) => (segment === 'index' ? '' : segment));
-  return [...new Set(segments)];
+/** Returns the first URL segment of each route, without expo-router's own, such as `+not-found`. */
+function listRouteSegments() {
+  const segments = listRoutes().map((route) => route.split('/')[1]);
+  return [...new Set(segments)].filter((segment) => !segment.startsWith('+'));
 }
 
 async function writeServiceWorker(outputPaths) {
@@ -33,7 +29,7 @@ async function writeServiceWorker(outputPaths) {
   const manifest = {
     version: hash.digest('hex').slice(0, 16),
     assetPaths: assetPaths.map((path) => `/${path}`),
-    routeSegments: await listRouteSegments(),
+    routeSegments: listRouteSegments(),
   };
   const source = await readFile(new URL('service-worker.js', import.meta.url), 'utf8');
   await writeFile(
