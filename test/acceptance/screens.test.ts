@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { readdir } from 'node:fs/promises';
+import { listRoutes } from '../../apps/mobile/scripts/list-routes.cjs';
 import { DESKTOP_VIEWPORT, expect, openAs, test } from '../support/browser-test';
 import { findAccessibilityViolations } from '../support/expect-no-accessibility-violations';
 import { createScreenOpener, resolvePath } from '../support/screens/create-screen-opener';
@@ -11,38 +11,35 @@ import {
 } from '../support/screens/screen-catalog';
 import { seedScreenData } from '../support/screens/seed-screen-data';
 
-const ROUTE_DIRECTORY = new URL('../../apps/mobile/src/app', import.meta.url);
-
-/** Reduces a route file or a catalog path to its segments, with `*` for each parameter. */
+/** Removes the query and fragment of a route or a catalog path, and writes `*` for each parameter. */
 function toRoutePattern(path) {
-  return path
-    .replace(/[?#].*|(index)?\.tsx$|\(\w+\)/g, '')
-    .replace(/\[\w+\]|\{\w+\}/g, '*')
-    .split('/')
-    .filter(Boolean)
-    .join('/');
+  return path.replace(/[?#].*/, '').replace(/\[\w+\]|\{\w+\}/g, '*');
 }
 
 test('the screen catalog has every route of the app', async () => {
-  const routeFiles = (await readdir(ROUTE_DIRECTORY, { recursive: true })).filter((file) =>
-    /(?<!_layout)\.tsx$/.test(file),
-  );
   const catalogPaths = [...SIGNED_IN_SCREENS, ...SIGNED_OUT_SCREENS].flatMap(
     ({ path, route = path }) => [path, route],
   );
   expect(new Set(catalogPaths.map(toRoutePattern))).toEqual(
-    new Set(routeFiles.map(toRoutePattern)),
+    new Set(listRoutes().map(toRoutePattern)),
   );
 });
 
 const PHONE_VIEWPORT = { width: 360, height: 740 };
+const DARK_TEXT_COLOR = 'rgb(237, 239, 243)';
+
+async function setFontScale(page, fontScale) {
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send('Page.enable');
+  await devTools.send('Page.setFontSizes', { fontSizes: { standard: 16 * fontScale } });
+}
 
 test('a screen keeps its input when the theme and the layout change', async ({ page, server }) => {
   await openAs(page, await server.createAccount(), '/import');
   const field = page.getByLabel('Or paste a list');
   await field.fill('example.com');
   await page.emulateMedia({ colorScheme: 'dark' });
-  await expect(field).toHaveCSS('color', 'rgb(237, 239, 243)');
+  await expect(field).toHaveCSS('color', DARK_TEXT_COLOR);
   await page.setViewportSize(DESKTOP_VIEWPORT);
   await expect(page.getByRole('navigation')).toBeVisible();
   await expect(field).toHaveValue('example.com');
@@ -72,6 +69,28 @@ test.describe('no screen has an accessibility violation, clipped text or a conso
     screenData ??= await seedScreenData(server);
   });
 
+  test("receipts and buyers' pages follow the browser's settings, and landing pages keep their theme", async ({
+    page,
+  }) => {
+    await setFontScale(page, 2);
+    const body = page.locator('body');
+    const getBodyStyle = (property) =>
+      body.evaluate((element, name) => getComputedStyle(element)[name], property);
+    for (const screen of SERVER_RENDERED_PAGES) {
+      await page.goto(resolvePath(screen, screenData.params));
+      expect(parseFloat(await getBodyStyle('fontSize')), screen.name).toBeGreaterThanOrEqual(30);
+      await page.emulateMedia({ media: 'screen', colorScheme: 'light' });
+      const lightColor = await getBodyStyle('color');
+      await page.emulateMedia({ colorScheme: 'dark' });
+      await expect(body, screen.name).toHaveCSS(
+        'color',
+        screen.name.startsWith('landing-') ? lightColor : DARK_TEXT_COLOR,
+      );
+      await page.emulateMedia({ media: 'print' });
+      await expect(body, screen.name).toHaveCSS('color', lightColor);
+    }
+  });
+
   for (const { title, viewport, colorScheme, fontScale } of CONFIGURATIONS) {
     test(`on ${title}, ${colorScheme}, with text at ${fontScale * 100}%`, async ({ page }) => {
       test.slow();
@@ -95,9 +114,7 @@ test.describe('no screen has an accessibility violation, clipped text or a conso
 
       await page.setViewportSize(viewport);
       await page.emulateMedia({ colorScheme });
-      const devTools = await page.context().newCDPSession(page);
-      await devTools.send('Page.enable');
-      await devTools.send('Page.setFontSizes', { fontSizes: { standard: 16 * fontScale } });
+      await setFontScale(page, fontScale);
       const loadPage = (screen) => page.goto(resolvePath(screen, params));
       await checkScreens(SERVER_RENDERED_PAGES, loadPage, EXPECTED_ERROR_PATTERN);
 

@@ -222,7 +222,7 @@ export const SERVER_RENDERED_PAGES = [
   { name: 'landing-plain', path: '/market/{listedName}' },
   { name: 'landing-editorial', path: '/market/{editorialName}' },
   { name: 'landing-console', path: '/market/{consoleName}' },
-  { name: 'landing-not-for-sale', path: '/market/{websiteName}' },
+  { name: 'not-for-sale', path: '/market/{websiteName}' },
   { name: 'buyer-offer', path: '/market/{listedName}/offer' },
   { name: 'buyer-buy', path: '/market/{listedName}/buy' },
   { name: 'buyer-lease', path: '/market/{listedName}/lease' },

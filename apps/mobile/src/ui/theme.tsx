@@ -1,3 +1,4 @@
+import { darkColors, lightColors, type Colors } from '@domain-manager/core/theme/colors';
 import { createContext, use, type ReactNode } from 'react';
 import {
   Platform,
@@ -8,14 +9,11 @@ import {
 } from 'react-native';
 import {
   breakpoints,
-  darkColors,
   desktopSizes,
   desktopTypography,
-  lightColors,
   maxFontScales,
   phoneSizes,
   phoneTypography,
-  type Colors,
   type TextVariant,
 } from './tokens';
 import { useFontScale } from './use-font-scale';

@@ -6,6 +6,7 @@ import { describeItem } from '@domain-manager/core/orders/order-types';
 import { compact, sumBy } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { renderToStaticMarkup } from 'react-dom/server';
+import { COLOR_SCHEME_STYLES } from '../../infrastructure/http/color-styles';
 import type { OrderBilling } from './order-rows';
 import type { OrderDetail } from './read-orders';
 
@@ -14,25 +15,26 @@ const PRINT_SCRIPT_HASH = createHash('sha256').update(PRINT_SCRIPT).digest('base
 
 export const RECEIPT_CONTENT_SECURITY_POLICY = `default-src 'none'; style-src 'unsafe-inline'; script-src 'sha256-${PRINT_SCRIPT_HASH}'; frame-ancestors 'none'`;
 
-const STYLESHEET = `
-  body { margin: 0; color: #14171F; background: #FFF; font: 15px/22px Inter, system-ui, sans-serif;
+const STYLESHEET = `${COLOR_SCHEME_STYLES}
+  body { margin: 0; color: var(--text); background: var(--surface); font: 0.9375rem/1.45 Inter, system-ui, sans-serif;
     font-variant-numeric: tabular-nums; overflow-wrap: anywhere }
-  main { max-width: 680px; margin: 40px auto; padding: 0 16px }
-  header { display: flex; align-items: start; justify-content: space-between; gap: 16px }
-  h1 { margin: 0; font-size: 24px; line-height: 30px; font-weight: 600 }
+  main { max-width: 42.5rem; margin: 40px auto; padding: 0 16px }
+  header { display: flex; flex-wrap: wrap; align-items: start; justify-content: space-between; gap: 16px }
+  h1 { margin: 0; font-size: 1.5rem; line-height: 1.25; font-weight: 600 }
   p, dd { margin: 0 }
-  dl { display: grid; grid-template-columns: repeat(auto-fit, minmax(160px, 1fr)); gap: 16px; margin: 32px 0 }
+  dl { display: grid; grid-template-columns: repeat(auto-fit, minmax(min(10rem, 100%), 1fr)); gap: 16px; margin: 32px 0 }
   dd { white-space: pre-line }
-  p, dt, small, thead { color: #5B6372; font-size: 13px }
+  p, dt, small, thead { color: var(--secondary); font-size: 0.8125rem }
   small { display: block }
   table { width: 100%; border-collapse: collapse }
-  tr { break-inside: avoid }
-  th, td { padding: 8px 0; border-bottom: 1px solid #E1E4E9; text-align: left; vertical-align: top; font-weight: 400 }
+  tr { border-bottom: 1px solid var(--border); break-inside: avoid }
+  th, td { padding: 8px 0; text-align: left; vertical-align: top; font-weight: inherit }
   tr > :last-child { padding-left: 16px; text-align: right; white-space: nowrap }
   tfoot { display: table-row-group }
-  tfoot tr:last-child > * { border: 0; font-size: 17px; font-weight: 600 }
-  button { flex: none; height: 44px; padding: 0 16px; border: 0; border-radius: 8px; background: #2650D4;
-    color: #FFF; font: inherit; font-weight: 600; cursor: pointer }
+  tfoot tr:last-child { border: 0; font-size: 1.0625rem; font-weight: 600 }
+  button { min-height: 44px; padding: 8px 16px; border: 0; border-radius: 8px; background: var(--accent);
+    color: var(--on-accent); font: inherit; font-weight: 600; cursor: pointer; outline-offset: 2px }
+  @media (max-width: 19em) { thead { display: none } th, td { display: block } tr > :last-child { padding-top: 0 } }
   @media print { button { display: none } main { margin-top: 0 } }`;
 
 const dateFormat = new Intl.DateTimeFormat('en-GB', { dateStyle: 'long', timeZone: 'UTC' });

@@ -15,7 +15,7 @@ interface PageOptions {
 
 /** Renders a complete document that needs no script and no further request. */
 export function renderPage(options: PageOptions): string {
-  const { title, theme = 'plain', css = '', head, indexable = false, children } = options;
+  const { title, theme, css = '', head, indexable = false, children } = options;
   const markup = renderToStaticMarkup(
     <html lang="en">
       <head>

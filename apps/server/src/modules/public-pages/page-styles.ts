@@ -2,7 +2,7 @@ import {
   LANDING_THEME_COLORS,
   type LandingTheme,
 } from '@domain-manager/core/listings/landing-themes';
-import { kebabCase } from 'es-toolkit';
+import { COLOR_SCHEME_STYLES, declareColors } from '../../infrastructure/http/color-styles';
 
 /** A template tag that removes insignificant whitespace, since every page inlines its styles. */
 export function css(strings: TemplateStringsArray): string {
@@ -18,7 +18,7 @@ const BASE_STYLES = css`
     margin: 0;
   }
   body {
-    background: var(--page);
+    background: var(--page, var(--canvas));
     color: var(--text);
     font: 1rem/1.4 var(--font);
     overflow-wrap: anywhere;
@@ -118,9 +118,8 @@ const THEME_STYLES: Record<LandingTheme, string> = {
   `,
 };
 
-export function getPageStyles(theme: LandingTheme): string {
-  const colorVariables = Object.entries(LANDING_THEME_COLORS[theme])
-    .map(([name, color]) => `--${kebabCase(name)}:${color}`)
-    .join(';');
-  return `:root{${colorVariables}}${BASE_STYLES}${THEME_STYLES[theme]}`;
+/** Without a seller's `theme`, the page follows the visitor's colour scheme. */
+export function getPageStyles(theme: LandingTheme | undefined): string {
+  const colorStyles = theme ? declareColors(LANDING_THEME_COLORS[theme]) : COLOR_SCHEME_STYLES;
+  return colorStyles + BASE_STYLES + THEME_STYLES[theme ?? 'plain'];
 }

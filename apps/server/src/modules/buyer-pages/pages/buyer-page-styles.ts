@@ -75,20 +75,20 @@ export const BUYER_PAGE_STYLES = css`
   .notice {
     padding: 12px 16px;
     border-radius: 12px;
-    background: #ecf1fe;
+    background: var(--accent-tint);
   }
   .notice.success {
-    background: #e7f5ec;
-    color: #14713f;
+    background: var(--success-tint);
+    color: var(--success);
   }
   .notice.error {
-    background: #fdecec;
+    background: var(--danger-tint);
   }
   .error {
-    color: #bc2530;
+    color: var(--danger);
   }
   .field [aria-invalid='true'] {
-    border-color: #bc2530;
+    border-color: var(--danger);
   }
   .message {
     display: grid;
@@ -102,8 +102,7 @@ export const BUYER_PAGE_STYLES = css`
   }
   .message.own {
     justify-self: end;
-    border-color: transparent;
-    background: #e3eafd;
+    background: var(--accent-tint);
   }
   .message strong {
     font-size: 1.25rem;
