@@ -68,6 +68,8 @@ async function walkTransfers({ server, owner, addDomains, generateNames, nameCou
   const path = await findTransferPath('awaiting_payment');
   await owner.patch(path, { switchNameservers: true });
   await owner.post(`${path}/cancel`);
+  const { items } = (await owner.get('/v1/transfers?limit=1')).body;
+  await owner.post('/v1/transfers/batch', { action: 'cancel', items });
 
   for (const answer of ['reject', 'approve']) {
     const [name] = await addDomains(1, { locked: false });

@@ -28,7 +28,7 @@ async function walkSellerSettings({ server, owner, recordDuration, account: { us
 
 async function walkNegotiation(walk, market) {
   const { owner } = walk;
-  const { path } = await market.makeOffer(await listName(walk, walk.name));
+  const { id, path } = await market.makeOffer(await listName(walk, walk.name));
   await owner.get(path);
   await owner.post(`${path}/read`);
   await owner.post(`${path}/messages`, { message: 'Yes, it is.' });
@@ -37,6 +37,7 @@ async function walkNegotiation(walk, market) {
   await owner.get(`${path}/checkout-links/open`);
   await owner.delete(`${path}/checkout-links/open`);
   await owner.post(`${path}/decline`, {});
+  await owner.post('/v1/inquiries/batch', { action: 'reply', message: 'Sorry.', items: [{ id }] });
 }
 
 async function refundSale({ server, owner }, saleId) {

@@ -1,1 +1,1 @@
-export const API_SCHEMA_HASH = '1f4467a524fb1410';
+export const API_SCHEMA_HASH = 'd29c5c16580f893f';

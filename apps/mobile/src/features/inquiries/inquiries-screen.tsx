@@ -18,7 +18,12 @@ import { EmptyState } from '@/ui/empty-state';
 import { Screen } from '@/ui/screen';
 import { Toolbar } from '@/ui/toolbar';
 import { INQUIRY_ITEM_TYPE } from './inquiry-actions';
-import { fetchInquiries, useInquiriesQuery, usePrefetchedThreads } from './inquiry-queries';
+import {
+  fetchInquiries,
+  useInquiriesQuery,
+  usePrefetchedThreads,
+  type InquirySummary,
+} from './inquiry-queries';
 import { InquiryRow } from './inquiry-row';
 import { useUnreadInquiryCount } from './use-unread-inquiry-count';
 
@@ -28,7 +33,8 @@ export function InquiriesScreen(): ReactNode {
   const name = params.name || undefined;
   const query = useInquiriesQuery({ status, name });
   const unreadCount = useUnreadInquiryCount();
-  const selection = useItemSelection(query.data?.items, `${status} ${name}`);
+  // Without `loadedItems`, an answer refers to the offer that was selected, not to a later one.
+  const selection = useItemSelection<InquirySummary>({ filterKey: `${status} ${name}` });
   const totalCount = query.data?.totalCount ?? 0;
   const hasNoInquiries = query.data?.totalCount === 0 && !status && !name;
   usePrefetchedThreads(query.data?.items);

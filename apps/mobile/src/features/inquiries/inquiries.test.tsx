@@ -58,17 +58,15 @@ test('lists inquiries with their unread state, and filters by status', async () 
 
 test.each([
   ['Decline', 'decline'],
-  ['Counter with asking price', 'counters'],
-])('%s skips inquiries that the buyer changed after they were selected', async (label, segment) => {
+  ['Counter with asking price', 'counter_with_asking_price'],
+])('%s sends the selected offers in one request, and lists refusals', async (label, action) => {
+  const route = 'POST /v1/inquiries/batch';
   const items = ['1', '2', '3'].map((id) => ({ ...thread, id }));
+  const message = 'The buyer now offers $5,000.';
   const { api } = await renderScreen(<InquiriesScreen />, {
     api: {
       'GET /v1/inquiries': { items, totalCount: items.length, nextCursor: null },
-      'GET /v1/inquiries/1': items[0],
-      'GET /v1/inquiries/2': { ...items[1], status: 'checkout_sent' },
-      'GET /v1/inquiries/3': { ...items[2], offerMinor: 500000 },
-      'GET /v1/domains/copperfern.com/listing': thread.listing,
-      [`POST /v1/inquiries/1/${segment}`]: {},
+      [route]: { succeededIds: ['1', '2'], failures: [{ id: '3', message }] },
     },
   });
   for (const text of ['Select', 'Select all 3']) fireEvent.press(await screen.findByText(text));
@@ -76,11 +74,31 @@ test.each([
   for (const text of ['Actions', label, 'Confirm for 3 inquiries'])
     fireEvent.press(await screen.findByText(text));
 
-  expect(await screen.findAllByText(/^It changed after you selected it/)).toHaveLength(2);
-  const writeRoutes = api.requests
-    .map(({ route }) => route)
-    .filter((route) => route.startsWith('POST /v1/inquiries'));
-  expect(writeRoutes).toEqual([`POST /v1/inquiries/1/${segment}`]);
+  expect(await screen.findByText(message)).toBeOnTheScreen();
+  const expected = { offerMinor: 380000, status: 'new' };
+  expect(api.getRequests(route)).toMatchObject([
+    { body: { action, items: items.map(({ id }) => ({ id, expected })) } },
+  ]);
+});
+
+test('an answer refers to a newer offer only after its refusal has been shown', async () => {
+  const route = 'POST /v1/inquiries/1/decline';
+  const current = { offerMinor: 500000, status: 'new' };
+  const detail = 'The buyer now offers $5,000.';
+  const { api } = await renderThread({
+    [route]: ({ body }) =>
+      body.expected.offerMinor === current.offerMinor
+        ? {}
+        : createProblemResponse(409, 'offer_changed', detail, { current }),
+  });
+  fireEvent.press(await screen.findByLabelText('More actions'));
+  for (const text of ['Decline offer', 'Decline']) fireEvent.press(await screen.findByText(text));
+  await screen.findByText(detail);
+  fireEvent.press(screen.getByText('Decline'));
+  await waitFor(() => expect(screen.queryByText('Decline')).toBeNull());
+  expect(api.getRequests(route).map(({ body }) => body.expected.offerMinor)).toEqual([
+    380000, 500000,
+  ]);
 });
 
 test('shows the net proceeds before an offer is accepted', async () => {

@@ -14,6 +14,7 @@ import { Notice } from '@/ui/notice';
 import type { InquiryThread } from './inquiry-queries';
 import { ProceedsSummary } from './proceeds-summary';
 import { MessageField } from './message-field';
+import { useOfferPrecondition } from './use-offer-precondition';
 
 export interface ProposalDraft {
   kind: 'counter' | 'checkout';
@@ -29,12 +30,15 @@ interface ProposalSheetProps {
 
 export function ProposalSheet({ thread, draft, onClose }: ProposalSheetProps): ReactNode {
   const isCounter = draft.kind === 'counter';
+  const answerOffer = useOfferPrecondition(thread);
   const sendProposal = useApiMutation({
-    async mutationFn(body: PriceProposal) {
-      const request = { params: { path: { id: thread.id } }, body };
-      if (isCounter) await api.post('/v1/inquiries/{id}/counters', request);
-      else await api.post('/v1/inquiries/{id}/checkout-links', request);
-    },
+    mutationFn: (proposal: PriceProposal) =>
+      answerOffer((expected) =>
+        api.post(`/v1/inquiries/{id}/${isCounter ? 'counters' : 'checkout-links'}`, {
+          params: { path: { id: thread.id } },
+          body: { ...proposal, expected },
+        }),
+      ),
     invalidates: [['inquiries']],
     successMessage: isCounter
       ? 'We e-mailed your counter to the buyer'

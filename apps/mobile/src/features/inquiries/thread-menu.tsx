@@ -11,11 +11,24 @@ import { Menu, type MenuItem } from '@/ui/menu';
 import type { InquiryThread } from './inquiry-queries';
 import { ProposalSheet, type ProposalDraft } from './proposal-sheet';
 import { MessageField } from './message-field';
+import { useOfferPrecondition } from './use-offer-precondition';
 
-function DeclineSheet({ id, onClose }: { id: string; onClose: () => void }): ReactNode {
+function DeclineSheet({
+  thread,
+  onClose,
+}: {
+  thread: InquiryThread;
+  onClose: () => void;
+}): ReactNode {
+  const answerOffer = useOfferPrecondition(thread);
   const declineOffer = useApiMutation({
-    mutationFn: (body: { message: string }) =>
-      api.post('/v1/inquiries/{id}/decline', { params: { path: { id } }, body }),
+    mutationFn: ({ message }: { message: string }) =>
+      answerOffer((expected) =>
+        api.post('/v1/inquiries/{id}/decline', {
+          params: { path: { id: thread.id } },
+          body: { message, expected },
+        }),
+      ),
     invalidates: [['inquiries']],
     onSuccess: onClose,
   });
@@ -79,7 +92,7 @@ export function ThreadMenu({ thread }: { thread: InquiryThread }): ReactNode {
     <>
       <Menu label="More actions" items={items} />
       {draft && <ProposalSheet thread={thread} draft={draft} onClose={() => setDraft(undefined)} />}
-      {isDeclining && <DeclineSheet id={id} onClose={() => setIsDeclining(false)} />}
+      {isDeclining && <DeclineSheet thread={thread} onClose={() => setIsDeclining(false)} />}
     </>
   );
 }

@@ -30,7 +30,7 @@ export function SelectButton<Item>({ selection }: { selection: ItemSelection<Ite
   );
 }
 
-export function ItemActionBar<Item>({
+export function ItemActionBar<Item extends { id: string }>({
   type,
   selection,
   totalCount,

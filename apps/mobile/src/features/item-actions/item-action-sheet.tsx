@@ -1,3 +1,4 @@
+import { MAX_BATCH_ITEM_COUNT } from '@domain-manager/core/bulk/batch-limit';
 import { formatCount } from '@domain-manager/core/text/format-count';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
@@ -12,7 +13,8 @@ import { ProgressBar } from '@/ui/progress-bar';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import type { ItemAction, ItemType } from './item-action';
-import { runForEach, type RunResult } from './run-for-each';
+import type { RunResult } from './run-for-each';
+import { runInBatches } from './run-in-batches';
 
 const NO_MESSAGE_SCHEMA = z.object({ message: z.string() });
 
@@ -26,7 +28,7 @@ interface ItemActionSheetProps<Item> {
 }
 
 /** Asks for confirmation, shows the progress, and stays open if any item remains. */
-export function ItemActionSheet<Item>({
+export function ItemActionSheet<Item extends { id: string }>({
   type,
   action,
   items,
@@ -46,7 +48,7 @@ export function ItemActionSheet<Item>({
     defaultValues: { message: '' },
     async onSubmit({ message }) {
       abortController.current = new AbortController();
-      const runResult = await runForEach(items, (item) => action.run(item, message), {
+      const runResult = await runInBatches(items, (batch) => action.runBatch(batch, message), {
         signal: abortController.current.signal,
         onProgress: setProcessedCount,
       });
@@ -59,15 +61,18 @@ export function ItemActionSheet<Item>({
     },
   });
 
+  const showsProgress = form.isSubmitting && items.length > MAX_BATCH_ITEM_COUNT;
+
   function renderFooter(): ReactNode {
     if (result) return <Button label="Back to the list" onPress={onClose} />;
-    if (form.isSubmitting)
+    if (showsProgress)
       return <Button label="Stop" onPress={() => abortController.current?.abort()} />;
     return (
       <Button
         variant={action.destructive ? 'danger' : 'primary'}
         label={`Confirm for ${itemCount}`}
         requiresNetwork
+        loading={form.isSubmitting}
         onPress={form.submit}
       />
     );
@@ -80,7 +85,7 @@ export function ItemActionSheet<Item>({
           <Notice
             tone="warning"
             title={`${formatCount(result.succeededItems.length)} of ${itemCount} updated`}
-            message="The others stay selected, so you can try them again."
+            message="The others stay selected."
           />
           <NameIssues
             issues={result.failures.map(({ item, message }) => ({
@@ -91,7 +96,7 @@ export function ItemActionSheet<Item>({
         </>
       );
     }
-    if (form.isSubmitting) {
+    if (showsProgress) {
       return (
         <>
           <Text>{`${formatCount(processedCount)} of ${itemCount}. Keep the app open.`}</Text>

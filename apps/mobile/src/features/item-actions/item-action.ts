@@ -1,16 +1,24 @@
 import type { ZodType } from 'zod';
 
-/** An action on the selected rows of a list, sent as one request per row. */
+/** A batch of transfers makes one registry call per item. */
+export const BATCH_TIMEOUT_MS = 120_000;
+
+export interface BatchResult {
+  succeededIds: string[];
+  failures: { id: string; message: string }[];
+}
+
+/** An action on the selected rows of a list. */
 export interface ItemAction<Item> {
   /** An imperative, such as "Decline". */
   label: string;
   /** Tells the user what will happen. */
   description: string;
   destructive?: boolean;
-  /** Adds a message field, whose text `run` receives. */
+  /** Adds a message field, whose text `runBatch` receives. */
   message?: { label: string; schema: ZodType<{ message: string }> };
   appliesTo: (item: Item) => boolean;
-  run: (item: Item, message: string) => Promise<unknown>;
+  runBatch: (items: Item[], message: string) => Promise<BatchResult>;
 }
 
 export interface ItemType<Item> {

@@ -8,21 +8,15 @@ export interface RunResult<Item> {
   failures: { item: Item; message: string }[];
 }
 
-interface RunOptions {
-  signal?: AbortSignal;
-  onProgress?: (processedCount: number) => void;
-}
-
 /** A lost connection, an ended session or a dismissed proof would fail every later item too. */
 function isFatalError(error: unknown): boolean {
   return error instanceof ApiError && (error.status === 0 || error.status === 401);
 }
 
-/** Calls `runItem` for each item, a few at a time. Items after an abort or a fatal error are not started. */
+/** Calls `runItem` for each item, a few at a time. Items after a fatal error are not started. */
 export async function runForEach<Item>(
   items: readonly Item[],
   runItem: (item: Item) => Promise<unknown>,
-  { signal, onProgress }: RunOptions = {},
 ): Promise<RunResult<Item>> {
   const result: RunResult<Item> = { succeededItems: [], failures: [] };
   const sharedIterator = items.values();
@@ -30,7 +24,7 @@ export async function runForEach<Item>(
 
   async function runWorker(): Promise<void> {
     for (const item of sharedIterator) {
-      if (hasFatalError || signal?.aborted) return;
+      if (hasFatalError) return;
       try {
         await runItem(item);
         result.succeededItems.push(item);
@@ -38,7 +32,6 @@ export async function runForEach<Item>(
         hasFatalError ||= isFatalError(error);
         result.failures.push({ item, message: getErrorMessage(error) });
       }
-      onProgress?.(result.succeededItems.length + result.failures.length);
     }
   }
 

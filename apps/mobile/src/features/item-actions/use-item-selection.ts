@@ -13,12 +13,16 @@ export interface ItemSelection<Item> {
 
 /**
  * Holds the items themselves, because a selection can include pages that the list has not loaded.
+ * Each stays as it was when selected, unless `loadedItems` has a newer version.
  * A change of `filterKey` ends the selection, so that no action reaches a hidden row.
  */
-export function useItemSelection<Item extends { id: string }>(
-  loadedItems: readonly Item[] | undefined,
-  filterKey = '',
-): ItemSelection<Item> {
+export function useItemSelection<Item extends { id: string }>({
+  loadedItems,
+  filterKey,
+}: {
+  loadedItems?: readonly Item[];
+  filterKey?: string;
+}): ItemSelection<Item> {
   const [itemsById, setItemsById] = useState<ReadonlyMap<string, Item>>();
   const [previousFilterKey, setPreviousFilterKey] = useState(filterKey);
   if (filterKey !== previousFilterKey) {

@@ -1,5 +1,9 @@
 import { api } from '@/api/client';
-import type { ItemType } from '@/features/item-actions/item-action';
+import {
+  BATCH_TIMEOUT_MS,
+  type ItemAction,
+  type ItemType,
+} from '@/features/item-actions/item-action';
 import { describeTransfer } from './describe-transfer';
 import type { Transfer } from './transfer-queries';
 
@@ -15,45 +19,44 @@ function isAnswerable({ direction, status, supportsApproval }: Transfer): boolea
   return direction === 'out' && status === 'pending_approval' && supportsApproval;
 }
 
-/** @param cartItemIds The cart's transfer items by name, which a cancellation removes. */
-export function createTransferItemType(
-  cartItemIds: ReadonlyMap<string, string>,
-): ItemType<Transfer> {
-  return {
-    singular: 'transfer',
-    plural: 'transfers',
-    invalidates: [['transfers'], ['cart']],
-    describeItem: (transfer) => ({
-      name: transfer.domainName,
-      message: describeTransfer(transfer),
-    }),
-    actions: [
-      {
-        label: 'Reject and keep the names',
-        description: 'These names stay in your account.',
-        appliesTo: isAnswerable,
-        run: ({ id }) => api.post('/v1/transfers/{id}/reject', { params: { path: { id } } }),
-      },
-      {
-        label: 'Approve transfers out',
-        description: "These names leave your account at once. You can't undo this.",
-        destructive: true,
-        appliesTo: isAnswerable,
-        run: ({ id }) => api.post('/v1/transfers/{id}/approve', { params: { path: { id } } }),
-      },
-      {
-        label: 'Cancel transfers in',
-        description:
-          'These names stay at their current registrar, and we refund anything you paid.',
-        destructive: true,
-        appliesTo: isCancellable,
-        async run({ id, domainName }) {
-          await api.post('/v1/transfers/{id}/cancel', { params: { path: { id } } });
-          const cartItemId = cartItemIds.get(domainName);
-          if (cartItemId)
-            await api.delete('/v1/cart/items/{id}', { params: { path: { id: cartItemId } } });
-        },
-      },
-    ],
-  };
+function createBatchRunner(
+  action: 'approve' | 'reject' | 'cancel',
+): ItemAction<Transfer>['runBatch'] {
+  return (transfers) =>
+    api.post('/v1/transfers/batch', {
+      body: { action, items: transfers.map(({ id }) => ({ id })) },
+      timeoutMs: BATCH_TIMEOUT_MS,
+    });
 }
+
+export const TRANSFER_ITEM_TYPE: ItemType<Transfer> = {
+  singular: 'transfer',
+  plural: 'transfers',
+  invalidates: [['transfers'], ['cart']],
+  describeItem: (transfer) => ({
+    name: transfer.domainName,
+    message: describeTransfer(transfer),
+  }),
+  actions: [
+    {
+      label: 'Reject and keep the names',
+      description: 'These names stay in your account.',
+      appliesTo: isAnswerable,
+      runBatch: createBatchRunner('reject'),
+    },
+    {
+      label: 'Approve transfers out',
+      description: "These names leave your account at once. You can't undo this.",
+      destructive: true,
+      appliesTo: isAnswerable,
+      runBatch: createBatchRunner('approve'),
+    },
+    {
+      label: 'Cancel transfers in',
+      description: 'These names stay at their current registrar, and we refund anything you paid.',
+      destructive: true,
+      appliesTo: isCancellable,
+      runBatch: createBatchRunner('cancel'),
+    },
+  ],
+};

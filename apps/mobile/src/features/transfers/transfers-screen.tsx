@@ -37,7 +37,10 @@ export function TransfersScreen(): ReactNode {
     useLocalSearchParams<{ tab?: string }>().tab === 'accounts' ? 'accounts' : 'registrars';
   const [filter, setFilter] = useState(NO_FILTER);
   const query = useTransfersQuery(filter);
-  const selection = useItemSelection(query.data?.items, JSON.stringify([tab, filter]));
+  const selection = useItemSelection({
+    loadedItems: query.data?.items,
+    filterKey: JSON.stringify([tab, filter]),
+  });
   const totalCount = tab === 'registrars' ? (query.data?.totalCount ?? 0) : 0;
   const isFiltered = tab === 'registrars' && filter !== NO_FILTER;
   const { unpaidNames = [], receivedPushCount = 0 } = useTransferSummary() ?? {};

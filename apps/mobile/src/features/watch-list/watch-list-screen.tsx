@@ -8,6 +8,7 @@ import { CartButton } from '@/features/cart/cart-button';
 import { useAddToCart } from '@/features/cart/cart-queries';
 import type { ItemType } from '@/features/item-actions/item-action';
 import { ItemActionBar, SelectButton } from '@/features/item-actions/item-action-bar';
+import { runForEach } from '@/features/item-actions/run-for-each';
 import { SelectableRow } from '@/features/item-actions/selectable-row';
 import { useItemSelection } from '@/features/item-actions/use-item-selection';
 import { QueryBoundary } from '@/query/query-boundary';
@@ -36,7 +37,16 @@ const WATCHED_ITEM_TYPE: ItemType<WatchedName & { id: string }> = {
       description: "We won't tell you when these names become available.",
       destructive: true,
       appliesTo: () => true,
-      run: ({ name }) => api.delete('/v1/watched-names/{name}', { params: { path: { name } } }),
+      async runBatch(items) {
+        const { succeededItems, failures } = await runForEach(
+          items.map(({ name }) => name),
+          (name) => api.delete('/v1/watched-names/{name}', { params: { path: { name } } }),
+        );
+        return {
+          succeededIds: succeededItems,
+          failures: failures.map(({ item, message }) => ({ id: item, message })),
+        };
+      },
     },
   ],
 };
@@ -105,7 +115,7 @@ export function WatchListScreen(): ReactNode {
   const query = useWatchListQuery();
   const [isAdding, setIsAdding] = useState(false);
   const rows = query.data?.items.map((item) => ({ ...item, id: item.name })) ?? [];
-  const selection = useItemSelection(rows);
+  const selection = useItemSelection({ loadedItems: rows });
   return (
     <Screen
       title="Watch list"

@@ -1,4 +1,5 @@
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { createTokenClient } from '../../../../../test/support/accounts';
 import { createMarketDriver } from '../../../../../test/support/market';
 import { startTestServer } from '../../../../../test/support/test-server';
 
@@ -20,6 +21,82 @@ async function getThread({ seller }, inquiry) {
 async function getPage(url) {
   return (await server.anonymous.get(url)).body;
 }
+
+describe('answers to a changed offer', () => {
+  const expected = { offerMinor: 40000, status: 'new' };
+
+  test.each(['decline', 'counters', 'checkout-links'])('%s is refused', async (segment) => {
+    const listing = await market.listName();
+    const inquiry = await market.makeOffer(listing);
+    const sendAnswer = (expected) =>
+      listing.seller.post(`${inquiry.path}/${segment}`, { amountMinor: 40000, expected });
+    await market.submitForm(inquiry.threadUrl, { amount: '2500' });
+
+    const refusal = await sendAnswer(expected);
+    expect(refusal).toMatchObject({
+      status: 409,
+      body: {
+        code: 'offer_changed',
+        detail: "The buyer now offers $2,500. Your answer wasn't sent.",
+      },
+    });
+    expect(await getThread(listing, inquiry)).toMatchObject({ status: 'new', unread: true });
+    expect((await sendAnswer(refusal.body.current)).status).toBeLessThan(300);
+  });
+
+  test('a decline does not revoke the checkout of a counter that was just accepted', async () => {
+    const listing = await market.listName();
+    const inquiry = await market.makeOffer(listing);
+    await listing.seller.post(`${inquiry.path}/counters`, { amountMinor: 420000 });
+    await market.submitForm(`${inquiry.threadUrl}/accept`, { amountMinor: 420000 });
+    const { body } = await listing.seller.post(`${inquiry.path}/decline`, {
+      expected: { ...expected, status: 'countered' },
+    });
+    expect(body.current).toEqual({ ...expected, status: 'checkout_sent' });
+    expect((await getThread(listing, inquiry)).checkoutLink.amountMinor).toBe(420000);
+  });
+
+  test.each([
+    ['decline', ['declined', 'new', 'declined'], []],
+    ['counter_with_asking_price', ['countered', 'new', 'new'], ['asking_price_met']],
+  ])('the batch action %s answers the other offers', async (action, statuses, otherCodes) => {
+    const listing = await market.listName();
+    const inquiries = [];
+    for (const offerMinor of [40000, 40000, 480000]) {
+      const inquiry = await market.makeOffer(listing, { offerMinor });
+      inquiries.push({ ...inquiry, expected: { ...expected, offerMinor } });
+    }
+    await market.submitForm(inquiries[1].threadUrl, { amount: '2500' });
+    const foreignInquiry = { ...(await market.makeOffer(await market.listName())), expected };
+
+    const items = [...inquiries, inquiries[0], foreignInquiry];
+    const { body } = await listing.seller.post('/v1/inquiries/batch', { action, items });
+    expect(body.failures.map(({ code }) => code).sort()).toEqual([
+      ...otherCodes,
+      'not_found',
+      'offer_changed',
+    ]);
+    const threads = await Promise.all(inquiries.map((inquiry) => getThread(listing, inquiry)));
+    expect(threads.map(({ status }) => status)).toEqual(statuses);
+  });
+});
+
+test('a batch marks as read and replies, and counters only after recent authentication', async () => {
+  const listing = await market.listName();
+  const inquiry = await market.makeOffer(listing);
+  const seller = createTokenClient(server, listing.seller.accessToken);
+  await server.advanceClock({ minutes: 16 });
+  const items = [{ id: inquiry.id, expected: { offerMinor: 40000, status: 'new' } }];
+  const sendBatch = async (action, message) =>
+    (await seller.post('/v1/inquiries/batch', { action, items, message })).body;
+
+  expect((await sendBatch('counter_with_asking_price')).code).toBe('reauthentication_required');
+  expect(await sendBatch('mark_read')).toEqual({ succeededIds: [inquiry.id], failures: [] });
+  expect(await getThread(listing, inquiry)).toMatchObject({ status: 'new', unread: false });
+  expect((await sendBatch('reply', ' ')).code).toBe('validation_failed');
+  await sendBatch('reply', 'It is.');
+  expect((await getThread(listing, inquiry)).messages.at(-1).body).toBe('It is.');
+});
 
 describe('negotiation', () => {
   test('moves through the statuses and mails the buyer without the seller address', async () => {

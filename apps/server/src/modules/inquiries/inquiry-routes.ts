@@ -7,18 +7,15 @@ import { INQUIRY_STATUSES } from '@domain-manager/core/inquiries/inquiry-status'
 import { nameSchema } from '@domain-manager/core/names/name-schema';
 import { z } from 'zod';
 import type { Context } from '../../infrastructure/context';
-import type { Transaction } from '../../infrastructure/database/database';
 import type { Api } from '../../infrastructure/http/api';
 import { createPageSchema, pageQuerySchema } from '../../infrastructure/http/pagination';
 import { createNotFoundError } from '../../infrastructure/http/problem';
 import { emptyResponses, idParamsSchema } from '../../infrastructure/http/route-schemas';
-import { consumeRateLimit } from '../../infrastructure/rate-limit';
 import { requireRecentAuthentication } from '../accounts/guards';
+import { answerInquiry, expectedOfferSchema, markInquiryRead } from './answer-inquiry';
 import { findOpenLink } from './checkout-links';
-import { lockInquiry, type Inquiry } from './inquiry-rows';
-import { SELLER_MESSAGE_LIMIT } from './rate-limits';
 import { formatCheckoutLink, getInquiryThread, listInquiries } from './read-inquiries';
-import { countUnreadInquiries, setInquiryUnread } from './read-state';
+import { countUnreadInquiries } from './read-state';
 import { checkoutLinkSchema, inquirySummarySchema, inquiryThreadSchema } from './response-schemas';
 import {
   declineOffer,
@@ -30,30 +27,10 @@ import {
 
 const tags = ['Inquiries'];
 const params = idParamsSchema;
+const precondition = { expected: expectedOfferSchema.optional() };
 
 export function registerInquiryRoutes(api: Api, context: Context): void {
   const { runAsUser } = context.database;
-
-  async function runSellerResponse<Body, Result>(
-    request: { userId: string; params: { id: string }; body: Body },
-    respond: (
-      context: Context,
-      transaction: Transaction,
-      inquiry: Inquiry,
-      body: Body,
-    ) => Promise<Result>,
-  ): Promise<Result> {
-    await consumeRateLimit(
-      context,
-      SELLER_MESSAGE_LIMIT,
-      `${request.userId} ${request.params.id.toLowerCase()}`,
-    );
-    return runAsUser(request.userId, async (transaction) => {
-      const inquiry = await lockInquiry(transaction, request.params.id);
-      await setInquiryUnread(transaction, inquiry, false);
-      return respond(context, transaction, inquiry, request.body);
-    });
-  }
 
   api.get(
     '/v1/inquiries',
@@ -100,9 +77,7 @@ export function registerInquiryRoutes(api: Api, context: Context): void {
     '/v1/inquiries/:id/read',
     { schema: { summary: 'Mark an inquiry as read', tags, params, response: emptyResponses } },
     async ({ userId, params }, reply) => {
-      await runAsUser(userId, async (transaction) =>
-        setInquiryUnread(transaction, await lockInquiry(transaction, params.id), false),
-      );
+      await markInquiryRead(context, userId, params.id);
       return reply.status(204).send();
     },
   );
@@ -118,8 +93,8 @@ export function registerInquiryRoutes(api: Api, context: Context): void {
         response: emptyResponses,
       },
     },
-    async (request, reply) => {
-      await runSellerResponse(request, sendReply);
+    async ({ userId, params, body }, reply) => {
+      await answerInquiry(context, { ...params, ...body, userId }, sendReply);
       return reply.status(204).send();
     },
   );
@@ -131,14 +106,15 @@ export function registerInquiryRoutes(api: Api, context: Context): void {
         summary: 'Send a counter price',
         tags,
         params,
-        body: priceProposalSchema,
+        body: priceProposalSchema.extend(precondition),
         response: emptyResponses,
       },
     },
     async (request, reply) => {
       // The buyer can turn a counter into a checkout, so it has the same guard.
       requireRecentAuthentication(request);
-      await runSellerResponse(request, sendCounter);
+      const { userId, params, body } = request;
+      await answerInquiry(context, { ...params, ...body, userId }, sendCounter);
       return reply.status(204).send();
     },
   );
@@ -150,12 +126,12 @@ export function registerInquiryRoutes(api: Api, context: Context): void {
         summary: 'Decline the offer',
         tags,
         params,
-        body: declineSchema,
+        body: declineSchema.extend(precondition),
         response: emptyResponses,
       },
     },
-    async (request, reply) => {
-      await runSellerResponse(request, declineOffer);
+    async ({ userId, params, body }, reply) => {
+      await answerInquiry(context, { ...params, ...body, userId }, declineOffer);
       return reply.status(204).send();
     },
   );
@@ -167,13 +143,14 @@ export function registerInquiryRoutes(api: Api, context: Context): void {
         summary: 'Send a checkout link. At the amount of the latest offer, this accepts it.',
         tags,
         params,
-        body: priceProposalSchema,
+        body: priceProposalSchema.extend(precondition),
         response: { 201: checkoutLinkSchema },
       },
     },
     async (request, reply) => {
       requireRecentAuthentication(request);
-      const link = await runSellerResponse(request, sendCheckout);
+      const { userId, params, body } = request;
+      const link = await answerInquiry(context, { ...params, ...body, userId }, sendCheckout);
       return reply.status(201).send(formatCheckoutLink(context, link));
     },
   );
@@ -200,8 +177,8 @@ export function registerInquiryRoutes(api: Api, context: Context): void {
     {
       schema: { summary: 'Revoke the open checkout link', tags, params, response: emptyResponses },
     },
-    async (request, reply) => {
-      await runSellerResponse(request, revokeCheckout);
+    async ({ userId, params }, reply) => {
+      await answerInquiry(context, { ...params, userId }, revokeCheckout);
       return reply.status(204).send();
     },
   );

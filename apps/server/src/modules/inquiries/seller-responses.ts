@@ -1,9 +1,11 @@
+import { isPriceOnHold } from '@domain-manager/core/inquiries/automatic-response';
 import type { PriceProposal } from '@domain-manager/core/inquiries/inquiry-schemas';
 import { formatAskingPrice } from '@domain-manager/core/listings/listing';
 import { toDisplayName } from '@domain-manager/core/names/display-name';
 import type { Context } from '../../infrastructure/context';
 import type { Transaction } from '../../infrastructure/database/database';
 import { formatUtcTime } from '../../infrastructure/format-utc';
+import { ProblemError } from '../../infrastructure/http/problem';
 import { throwIfRefused } from '../domains/refusal-problems';
 import { applyInquiryEvent, type InquiryChange } from './apply-inquiry-event';
 import { getCheckoutUrl } from './buyer-links';
@@ -87,6 +89,27 @@ export async function sendCounter(
       ],
     },
   });
+}
+
+export async function counterWithAskingPrice(
+  context: Context,
+  transaction: Transaction,
+  inquiry: Inquiry,
+  { message }: { message: string },
+): Promise<void> {
+  const listing = await getListing(transaction, inquiry.listingId);
+  const amountMinor = listing.priceMinor;
+  if (amountMinor === null || listing.currency !== inquiry.currency)
+    throw new ProblemError(
+      409,
+      'no_asking_price',
+      `It has no asking price in ${inquiry.currency}.`,
+    );
+  if (isPriceOnHold(listing, context.clock.now()))
+    throw new ProblemError(409, 'price_on_hold', 'Its price is unusually low and on hold.');
+  if (inquiry.offerMinor >= amountMinor)
+    throw new ProblemError(409, 'asking_price_met', 'The offer already meets your asking price.');
+  await sendCounter(context, transaction, inquiry, { amountMinor, message });
 }
 
 export async function sendCheckout(

@@ -44,6 +44,19 @@ export async function deleteCartItems(
   return Number((await query.executeTakeFirstOrThrow()).numDeletedRows);
 }
 
+export async function deleteTransferCartItems(
+  transaction: Transaction,
+  userId: string,
+  transferIds: string[],
+): Promise<void> {
+  await beginCartChange(transaction, userId);
+  await transaction
+    .deleteFrom('cartItems')
+    .where('userId', '=', userId)
+    .where(sql<boolean>`(data ->> 'transferId')::uuid = ANY(${transferIds})`)
+    .execute();
+}
+
 /** Also deletes a renewal that auto-renewal has just paid for, so that it is not bought twice. */
 export async function deleteOrderedCartItems(
   transaction: Transaction,

@@ -1,8 +1,10 @@
 import type { ServerModule } from '../../infrastructure/server-module';
 import { paymentListeners, refundOrderItemsTask } from '../payments/tasks';
+import { handleSaleDisputeTask } from '../sales/tasks';
+import { transferCancellationHooks } from '../transfers/incoming/cancel-transfer';
 import { ordersDeletionHook } from './account-deletion';
 import { registerCartRoutes } from './cart-routes';
-import { handleSaleDisputeTask } from '../sales/tasks';
+import { deleteTransferCartItems } from './cart-rows';
 import { registerRepaymentRoutes } from './disputes/repayment-routes';
 import { REPAYMENT_PURPOSE } from './disputes/repayments';
 import { handleRepayment } from './disputes/sync-order-dispute';
@@ -34,6 +36,7 @@ export const ordersModule: ServerModule = {
     ordersDeletionHook,
     itemKinds.provide(registerItemKind),
     itemKinds.provide(transferItemKind),
+    transferCancellationHooks.provide(deleteTransferCartItems),
     paymentListeners.provide({ purpose: ORDER_PAYMENT_PURPOSE, task: handleOrderPaymentTask }),
     itemKinds.provide(marketBuyKind),
     paymentListeners.provide({ purpose: ORDER_PAYMENT_PURPOSE, task: handleSaleDisputeTask }),

@@ -135,6 +135,10 @@ describe('checkout', () => {
     expect(
       (await owner.post('/v1/cart/items', { items: order.repricedItems })).body.totalMinor,
     ).toBe(90_000);
+
+    expect((await readOrder(server, owner, order)).repricedItems).toHaveLength(1);
+    expect((await readOrder(server, owner, (await submitOrder(owner)).body)).status).toBe('paid');
+    expect((await readOrder(server, owner, order)).repricedItems).toEqual([]);
   });
 
   test('orders at the quoted price when the check at checkout times out', async () => {

@@ -48,7 +48,9 @@ export const orderDetailSchema = orderSummarySchema.extend({
         newTotalMinor: z.number(),
       }),
     )
-    .describe('Items that failed because their price rose. Valid for `POST /v1/cart/items`.'),
+    .describe(
+      'Items that failed because their price rose, until they are ordered again. Valid for `POST /v1/cart/items`.',
+    ),
   pendingCount: z.number(),
   deliveredCount: z.number(),
   items: z
@@ -122,6 +124,29 @@ export async function getOrderSummary(
   return order;
 }
 
+/** Omits a name that a later order has bought, is buying, or has a newer price for. */
+function listRepricedItems(
+  transaction: Transaction,
+  order: Order,
+): Promise<OrderDetail['repricedItems']> {
+  return transaction
+    .selectFrom('orderItems as item')
+    .select(['name', 'kind', 'years', 'newTotalMinor'])
+    .where('orderId', '=', order.id)
+    .where('newTotalMinor', 'is not', null)
+    .where(
+      sql<boolean>`NOT EXISTS (
+        SELECT FROM order_items AS later
+        WHERE later.user_id = item.user_id AND later.name = item.name
+          AND (later.status IN ('pending', 'delivered') OR later.new_total_minor IS NOT NULL)
+          AND (SELECT number FROM orders WHERE id = later.order_id) > ${order.number}
+        OFFSET 0)`,
+    )
+    .$narrowType<{ newTotalMinor: number }>()
+    .orderBy('itemIndex')
+    .execute();
+}
+
 export async function getOrderDetail(
   transaction: Transaction,
   userId: string,
@@ -137,14 +162,7 @@ export async function getOrderDetail(
     actionUrl: payment.actionUrl,
     declineReason: order.status === 'failed' ? getDeclineMessage(payment.declineCode) : null,
     owedMinor: await getAmountOwed(transaction, order),
-    repricedItems: await transaction
-      .selectFrom('orderItems')
-      .select(['name', 'kind', 'years', 'newTotalMinor'])
-      .where('orderId', '=', orderId)
-      .where('newTotalMinor', 'is not', null)
-      .$narrowType<{ newTotalMinor: number }>()
-      .orderBy('itemIndex')
-      .execute(),
+    repricedItems: await listRepricedItems(transaction, order),
     items: await transaction
       .selectFrom('orderItems')
       .where('orderId', '=', orderId)

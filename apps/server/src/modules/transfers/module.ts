@@ -4,6 +4,7 @@ import { recheckTransfersOutTask } from '../accounts/transfer-hold';
 import { publishRegistrantsTask } from '../contacts/tasks';
 import { domainActions } from '../domains/changes/domain-action';
 import { domainTransitionHooks } from '../domains/domain-transitions';
+import { registerTransferBatchRoutes } from './batch-routes';
 import { cancelUnpaidTransfers } from './incoming/cancel-transfer';
 import { configureDomains } from './incoming/configure-domains';
 import { registerTransferInRoutes } from './incoming/routes';
@@ -28,6 +29,7 @@ export const transfersModule: ServerModule = {
     registerTransferRoutes,
     registerTransferInRoutes,
     registerTransferOutRoutes,
+    registerTransferBatchRoutes,
     registerPushRoutes,
     registerRegistrantRoutes,
   ],

@@ -36,6 +36,28 @@ describe('transfer out', () => {
     expect((await account.get('/v1/domains')).body.totalCount).toBe(0);
   });
 
+  test.each([
+    ['approve', 403, 'completed'],
+    ['reject', 200, 'rejected'],
+  ])(
+    "the batch action %s answers only the user's transfers",
+    async (action, staleSessionStatus, status) => {
+      const own = await requestTransferOut(`own-${action}.com`);
+      const foreign = await requestTransferOut(`foreign-${action}.com`);
+      const sendBatch = (client, items) => client.post('/v1/transfers/batch', { action, items });
+      await server.advanceClock({ minutes: 16 });
+      const staleClient = createHttpClient(server.url, async () => own.account.accessToken);
+      expect((await sendBatch(staleClient, [foreign.transfer])).status).toBe(staleSessionStatus);
+
+      expect((await sendBatch(own.account, [foreign.transfer, own.transfer])).body).toMatchObject({
+        succeededIds: [own.transfer.id],
+        failures: [{ id: foreign.transfer.id, code: 'not_found' }],
+      });
+      expect((await readTransfer(own.account)).status).toBe(status);
+      expect((await readTransfer(foreign.account)).status).toBe('pending_approval');
+    },
+  );
+
   test('a rejection keeps the name and frees it for changes', async () => {
     const { account, transfer } = await requestTransferOut('staying.com');
     await account.post(`/v1/transfers/${transfer.id}/reject`);

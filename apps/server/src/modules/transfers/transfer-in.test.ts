@@ -210,6 +210,21 @@ describe('transfer in', () => {
     ]);
   });
 
+  test('a batch cancellation refunds a paid transfer and takes an unpaid one out of the cart', async () => {
+    const { account, id } = await startTransfer('taken-paid.com');
+    await server.waitForTasks();
+    const unpaid = await createTransfer(account, 'taken-unpaid.com');
+    await createTransfer(account, 'taken-kept.com');
+    await addToCart(account, ['taken-unpaid.com', 'taken-kept.com'], { kind: 'transfer' });
+
+    const items = [{ id }, unpaid];
+    const { body } = await account.post('/v1/transfers/batch', { action: 'cancel', items });
+    expect(body.failures).toEqual([]);
+    await server.waitForTasks();
+    expect((await takePayments()).refunds).toEqual([PRICE_MINOR]);
+    expect((await account.get('/v1/cart')).body.items).toMatchObject([{ name: 'taken-kept.com' }]);
+  });
+
   test('refuses more than 10,000 names', async () => {
     const account = await server.createAccount();
     const items = Array.from({ length: 10_001 }, () => ({ name: 'a.com', authCode: 'x' }));

@@ -1,5 +1,7 @@
 import { addUtcDays } from '@domain-manager/core/lifecycle/lifecycle-dates';
 import type { Context } from '../../../infrastructure/context';
+import type { Transaction } from '../../../infrastructure/database/database';
+import { defineExtensionPoint } from '../../../infrastructure/extensions';
 import { createRegistryProblem } from '../create-registry-problem';
 import {
   lockTransfer,
@@ -12,6 +14,11 @@ import { syncTransfersIn } from './sync-transfers-in';
 
 const MAX_UNPAID_DAYS = 30;
 const CANCELLATION = { status: 'cancelled', reason: 'You cancelled the transfer.' } as const;
+
+export const transferCancellationHooks =
+  defineExtensionPoint<
+    (transaction: Transaction, userId: string, transferIds: string[]) => Promise<void>
+  >();
 
 export async function cancelTransfer(context: Context, userId: string, id: string): Promise<void> {
   const { status, domainName } = await context.database.runAsUser(userId, async (transaction) => {
