@@ -10,8 +10,11 @@ const STATUS_BY_CODE: Record<string, number> = {
   registry_unavailable: 503,
 };
 
-export function convertRefusalToProblem({ code, message }: Refusal): ProblemError {
-  return new ProblemError(STATUS_BY_CODE[code] ?? 409, code, message);
+export function convertRefusalToProblem(
+  { code, message }: Refusal,
+  members?: ProblemError['members'],
+): ProblemError {
+  return new ProblemError(STATUS_BY_CODE[code] ?? 409, code, message, members);
 }
 
 export function throwIfRefused(refusal: Refusal | undefined): void {

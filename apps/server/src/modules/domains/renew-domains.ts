@@ -1,4 +1,3 @@
-import { RENEWABLE_DOMAIN_STATUSES } from '@domain-manager/core/domains/domain-status';
 import { secondsInYear } from 'date-fns/constants';
 import type { Context } from '../../infrastructure/context';
 import type { CallOptions, Registry, RegistryCall } from '../../interfaces/registry';
@@ -7,7 +6,7 @@ import {
   type RegistrationItem,
   type RegistrationResult,
 } from './extend-registrations';
-import { getRegistrarRestriction } from './restrictions';
+import { getRenewalRestriction } from './restrictions';
 
 interface RenewalItem extends RegistrationItem {
   years: number;
@@ -50,8 +49,7 @@ export function renewDomains(
       if (domain.expiresAt && countYearsBetween(expectedExpiresAt, domain.expiresAt) > 0) {
         return { code: 'already_renewed', message: 'This name was renewed in the meantime.' };
       }
-      // A suspension must not make a name lapse.
-      return getRegistrarRestriction({ ...domain, suspended: false }, RENEWABLE_DOMAIN_STATUSES);
+      return getRenewalRestriction('renew', domain);
     },
     async callRegistry({ name, status }, item, isRetry) {
       const result =

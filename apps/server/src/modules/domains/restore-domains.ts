@@ -6,7 +6,7 @@ import {
   type RegistrationResult,
 } from './extend-registrations';
 import { isTransientFailure } from './registry-results';
-import { getRegistrarRestriction } from './restrictions';
+import { getRenewalRestriction } from './restrictions';
 
 /** Returns null only if the registry confirms that no earlier attempt restored the name. */
 async function resumeRestore(
@@ -30,7 +30,7 @@ export function restoreDomains(
   options: CallOptions = {},
 ): Promise<RegistrationResult[]> {
   return extendRegistrations(context, items, {
-    getRestriction: (domain) => getRegistrarRestriction(domain, ['redemption']),
+    getRestriction: (domain) => getRenewalRestriction('restore', domain),
     async callRegistry({ name }, { maxTotalMinor }, isRetry) {
       const purchaseOptions = { ...options, maxTotalMinor };
       const earlierResult = isRetry ? await resumeRestore(context, name, purchaseOptions) : null;

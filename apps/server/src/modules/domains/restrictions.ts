@@ -1,4 +1,7 @@
-import type { DomainStatus } from '@domain-manager/core/domains/domain-status';
+import {
+  RENEWABLE_DOMAIN_STATUSES,
+  type DomainStatus,
+} from '@domain-manager/core/domains/domain-status';
 import type { Domain } from './domain';
 
 export interface Refusal {
@@ -41,6 +44,16 @@ export function getRegistrarRestriction(
     return { code: 'domain_suspended', message: 'This name is suspended. Contact support.' };
   }
   return getStatusRestriction(domain, allowedStatuses);
+}
+
+/** Returns why `domain` cannot be renewed or restored, if it cannot. */
+export function getRenewalRestriction(
+  kind: 'renew' | 'restore',
+  domain: Pick<Domain, 'status' | 'registrar' | 'suspended'>,
+): Refusal | undefined {
+  if (kind === 'restore') return getRegistrarRestriction(domain, ['redemption']);
+  // A suspension must not make a name lapse.
+  return getRegistrarRestriction({ ...domain, suspended: false }, RENEWABLE_DOMAIN_STATUSES);
 }
 
 /** Returns why the holder may not unlock, sell or pass on `domain`, if they may not. */

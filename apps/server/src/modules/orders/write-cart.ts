@@ -5,15 +5,10 @@ import { subMinutes } from 'date-fns';
 import { sql } from 'kysely';
 import type { Context } from '../../infrastructure/context';
 import type { Transaction } from '../../infrastructure/database/database';
-import { ProblemError } from '../../infrastructure/http/problem';
+import { convertRefusalToProblem } from '../domains/refusal-problems';
 import { beginCartChange, listCartItems, selectCartItems, type CartItem } from './cart-rows';
 import { quoteItems, type CartItemInput, type QuotedItem, type RejectedItem } from './quote-items';
 import { enforceCartLimits, enforceCartItemLimit, formatCart, type Cart } from './read-cart';
-
-const REJECTION_STATUSES: Partial<Record<string, number>> = {
-  validation_failed: 400,
-  not_found: 404,
-};
 
 // Checking a name costs as many registry commands as registering it, so a large cart keeps its
 // recent registration quotes. The registry still refuses any price above the amount paid.
@@ -80,10 +75,8 @@ export async function addCartItems(
   const rejectedItems = [...invalidItems, ...quotes.rejectedItems];
   if (rejectedItems[0] && quotes.quotedItems.length === 0) {
     const { name, code, message } = rejectedItems[0];
-    throw new ProblemError(
-      REJECTION_STATUSES[code] ?? 409,
-      code,
-      `${toDisplayName(name)}: ${message}`,
+    throw convertRefusalToProblem(
+      { code, message: `${toDisplayName(name)}: ${message}` },
       { rejectedItems },
     );
   }

@@ -1,4 +1,3 @@
-import { RENEWABLE_DOMAIN_STATUSES } from '@domain-manager/core/domains/domain-status';
 import { getYearRange } from '@domain-manager/core/pricing/get-year-range';
 import { keyBy, zip } from 'es-toolkit';
 import type { Context } from '../../infrastructure/context';
@@ -10,7 +9,7 @@ import { selectDomainsByName } from '../domains/read-domains';
 import { renewDomains } from '../domains/renew-domains';
 import { findReservations } from '../domains/reservations';
 import { restoreDomains } from '../domains/restore-domains';
-import { getRegistrarRestriction, type Refusal } from '../domains/restrictions';
+import { getRenewalRestriction, type Refusal } from '../domains/restrictions';
 import type {
   ItemBatch,
   ItemKind,
@@ -62,12 +61,6 @@ function findRenewalCandidates(
     .execute();
 }
 
-function getRestriction(kind: Kind, domain: RenewalCandidate): Refusal | undefined {
-  return kind === 'restore'
-    ? getRegistrarRestriction(domain, ['redemption'])
-    : getRegistrarRestriction({ ...domain, suspended: false }, RENEWABLE_DOMAIN_STATUSES);
-}
-
 async function quoteDomains(
   context: Context,
   userId: string,
@@ -106,7 +99,7 @@ async function quoteDomains(
     const refusal =
       reservations.get(domain.id)?.kind === 'transfer'
         ? TRANSFER_REFUSAL
-        : getRestriction(kind, domain);
+        : getRenewalRestriction(kind, domain);
     if (refusal) return { ok: false, ...refusal };
     if (!quote.ok) return quote;
     const { id: domainId, expiresAt } = domain;
@@ -132,7 +125,7 @@ async function findStaleItems(
   const domains = await findRenewalCandidates(transaction, userId, items);
   const expiryById = new Map(
     domains
-      .filter((domain) => !getRestriction(kind, domain))
+      .filter((domain) => !getRenewalRestriction(kind, domain))
       .map(({ id, expiresAt }) => [id, expiresAt?.toISOString()]),
   );
   return items.filter(({ data }) => expiryById.get(data.domainId) !== data.expectedExpiresAt);
