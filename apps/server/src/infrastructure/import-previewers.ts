@@ -2,6 +2,9 @@ import type { z } from 'zod';
 import type { Context } from './context';
 import { defineExtensionPoint, type Extension } from './extensions';
 
+/** Yields `rows` in batches, which are sent as they come, and returns the other members. */
+export type StreamedPreview<Preview = object> = AsyncGenerator<object[], Omit<Preview, 'rows'>>;
+
 /** One `kind` of POST /v1/imports/preview. The route adds `kind` to the response. */
 interface ImportPreviewer<
   Query extends z.ZodObject = z.ZodObject,
@@ -13,7 +16,7 @@ interface ImportPreviewer<
   previewFile(
     context: Context,
     request: { userId: string; file: Buffer; query: z.output<Query> },
-  ): Promise<z.output<Response>> | z.output<Response>;
+  ): Promise<z.output<Response>> | z.output<Response> | StreamedPreview<z.output<Response>>;
 }
 
 export const importPreviewers = defineExtensionPoint<ImportPreviewer>();

@@ -27,6 +27,28 @@ beforeAll(async () => {
 afterAll(() => server.stop());
 
 describe('preview', () => {
+  test.each([0, 3, 8000, undefined])(
+    'counts every batch of a long file with rowLimit %s',
+    async (rowLimit) => {
+      const names = Array.from(
+        { length: 9000 },
+        (_, index) => `a-long-name-in-a-long-file-${index}.com`,
+      );
+      const query = rowLimit === undefined ? '' : `rowLimit=${rowLimit}`;
+      const { body } = await previewFile(
+        await server.createAccount(),
+        [...names, names[0]].join('\n'),
+        query,
+      );
+      expect(body.rows.map(({ name }) => name)).toEqual(names.slice(0, rowLimit));
+      expect(body).toMatchObject({
+        kind: 'portfolio',
+        newCount: 9000,
+        rejectedRows: [{ line: 9001 }],
+      });
+    },
+  );
+
   test('gives the expected rows of every sample, and each imports once', async () => {
     for (const [fileName, { kind, rows }] of Object.entries(
       JSON.parse(readSample('expected.json')),

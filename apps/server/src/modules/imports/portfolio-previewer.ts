@@ -72,10 +72,10 @@ export const portfolioPreviewer = provideImportPreviewer({
     sheet: z.string().nullable(),
     sheets: z.array(z.string()),
   }),
-  async previewFile(context, { userId, file, query }) {
+  async *previewFile(context, { userId, file, query }) {
     const { readBatches, ...portfolio } = await readPortfolioFile(file, query);
     const currency = portfolio.currency ?? DEFAULT_CURRENCY;
-    const rows: PortfolioRow[] = [];
+    let remainingRowCount = query.rowLimit ?? Infinity;
     const rejections: Rejections = { rejectedCount: 0, rejectedRows: [] };
     const counts = {
       newCount: 0,
@@ -98,10 +98,12 @@ export const portfolioPreviewer = provideImportPreviewer({
       for (const row of batch.rows) {
         counts[`${classifyRow(row, domainByName.get(row.name))}Count`] += 1;
         if (hasForeignRenewalPrice(row, currency)) counts.foreignRenewalPriceCount += 1;
-        if (rows.length < (query.rowLimit ?? Infinity)) rows.push(row);
       }
       addRejections(rejections, batch);
+      const rows = batch.rows.slice(0, remainingRowCount);
+      remainingRowCount -= rows.length;
+      yield rows;
     }
-    return { ...portfolio, ...counts, ...rejections, rows };
+    return { ...portfolio, ...counts, ...rejections };
   },
 });
