@@ -45,7 +45,7 @@ export interface Context extends Providers {
   getSettings<Schema extends z.ZodType>(schema: Schema): z.output<Schema>;
   /** Returns the server's single instance of what `createService` builds, such as a cache. */
   getService<Service>(createService: (context: Context) => Service): Service;
-  getExtensions<Value>(point: ExtensionPoint<Value>): Value[];
+  getExtensions<Value>(point: ExtensionPoint<Value>): readonly Value[];
 }
 
 export function createContext(options: ContextOptions, extensions: Extension[]): Context {
@@ -68,8 +68,9 @@ export function createContext(options: ContextOptions, extensions: Extension[]):
     getService: memoize((createService: (context: Context) => unknown) =>
       createService(context),
     ) as Context['getService'],
-    getExtensions: <Value>(point: ExtensionPoint<Value>) =>
-      extensions.filter((entry) => entry.point === point).map((entry) => entry.value as Value),
+    getExtensions: memoize((point: unknown) =>
+      extensions.filter((entry) => entry.point === point).map(({ value }) => value),
+    ) as Context['getExtensions'],
   };
   return context;
 }

@@ -1,4 +1,4 @@
-import type { FastifyRequest } from 'fastify';
+import { LogController, type FastifyReply, type FastifyRequest } from 'fastify';
 import { pino, type DestinationStream, type Logger } from 'pino';
 
 /** Omits other properties: PostgreSQL and vendor errors carry row values and request bodies. */
@@ -16,6 +16,21 @@ function serializeError(error: unknown): object {
 /** Logs the route pattern, because paths and query strings can contain tokens. */
 function serializeRequest(request: FastifyRequest): object {
   return { method: request.method, route: request.routeOptions.url, address: request.ip };
+}
+
+/** Logs one line for each request, when it ends. */
+export class RequestLogController extends LogController {
+  override incomingRequest(): void {}
+
+  override requestCompleted(
+    error: Error | null | undefined,
+    request: FastifyRequest,
+    reply: FastifyReply,
+  ): void {
+    const fields = { req: request, res: reply, responseTime: reply.elapsedTime };
+    if (error) reply.log.error({ ...fields, err: error }, 'request errored');
+    else reply.log.info(fields, 'request completed');
+  }
 }
 
 export function createLogger(level: string, destination?: DestinationStream): Logger {

@@ -46,6 +46,7 @@ export function applyZoneChange(zone: Zone, { removed, added }: ZoneChange): Zon
  * an applied change again gives an empty one.
  */
 export function planZoneChange(zone: Zone, request: ZoneChange): ZonePlan {
+  if (isEmptyChange(request)) return { ok: true, removed: [], added: [] };
   const requestedRecords: ZoneRecord[] = [];
   for (const input of request.added) {
     const { record, issues } = normalizeRecord(input, zone.origin);

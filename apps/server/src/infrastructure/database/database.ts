@@ -1,8 +1,10 @@
-import { CompiledQuery, Kysely, PostgresDialect } from 'kysely';
+import type { Kysely, RawBuilder } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import type { Configuration } from '../configuration';
-import { ColumnCasePlugin } from './column-case-plugin';
+import { takeDiscardStatement } from './cached-plan';
+import { createQueryBuilder } from './create-query-builder';
+import { PipelinedConnection } from './pipelined-connection';
 import { createPool } from './pool';
 import { RESTRICTED_ROLE } from './restricted-role';
 import type { DB } from './schema.generated';
@@ -21,11 +23,8 @@ export interface Database {
   runAsUser<Result>(userId: string, callback: TransactionCallback<Result>): Promise<Result>;
   /** Runs a transaction that sees every row: for sign-in, tasks and public pages. */
   runAsSystem<Result>(callback: TransactionCallback<Result>): Promise<Result>;
-  /**
-   * Runs `statement` in the scope of `userId` with one round trip, where `runAsUser` takes three.
-   * It cannot have bound parameters, and column names are not converted.
-   */
-  queryAsUser<Row extends pg.QueryResultRow>(userId: string, statement: string): Promise<Row[]>;
+  /** Runs one query in the scope of `userId` with one round trip, where `runAsUser` takes two. */
+  queryAsUser<Row>(userId: string, query: RawBuilder<Row>): Promise<Row[]>;
   /** Unscoped connections, for libraries that manage their own tables. */
   pool: pg.Pool;
 }
@@ -36,69 +35,77 @@ const MAX_ATTEMPT_COUNT = 3;
 type Scope = 'user' | 'system';
 
 /**
- * The statements share a round trip with others, which rules out bound parameters.
+ * Several statements in one string cannot have bound parameters.
  * Policies never apply to a superuser, so such a connection switches role.
  */
-function createScopeStatements(scope: Scope, userId: string): string {
-  return `SET LOCAL app.scope = '${scope}'; SET LOCAL app.user_id = ${pg.escapeLiteral(userId)};
-    SELECT set_config('role', '${RESTRICTED_ROLE}', true) WHERE NOT row_security_active('outgoing_mail')`;
+function createBeginStatement(scope: Scope, userId: string): string {
+  return `BEGIN; SET LOCAL app.scope = '${scope}'; SET LOCAL app.user_id = ${pg.escapeLiteral(userId)};
+    SELECT FROM set_config('role', '${RESTRICTED_ROLE}', true) WHERE NOT row_security_active('outgoing_mail')`;
 }
 
-async function runTransaction<Result>(
-  connection: Kysely<DB>,
-  beginStatement: string,
-  callback: TransactionCallback<Result>,
-): Promise<Result> {
-  try {
-    await connection.executeQuery(CompiledQuery.raw(beginStatement));
-    const result = await callback(connection);
-    const { rows } = await connection.executeQuery<{ command: string }>(
-      CompiledQuery.raw('COMMIT'),
-    );
-    // After a failed statement, PostgreSQL answers COMMIT with ROLLBACK and no error.
-    if (rows[0]?.command === 'ROLLBACK')
-      throw new Error('The transaction was rolled back because callback caught a database error');
-    return result;
-  } catch (error) {
-    await connection.executeQuery(CompiledQuery.raw('ROLLBACK'));
-    throw error;
-  }
+async function commitTransaction(connection: PipelinedConnection): Promise<void> {
+  const result = connection.sendStatement('COMMIT');
+  connection.refuseStatements();
+  // After a failed statement, PostgreSQL answers COMMIT with ROLLBACK and no error.
+  if ((await result).command === 'ROLLBACK')
+    throw new Error('The transaction was rolled back because callback caught a database error');
 }
 
 export function createDatabase(configuration: Configuration, logger: Logger): Database {
   const pool = createPool(configuration.databaseUrl, configuration.databasePoolSize, logger);
-  const kysely = new Kysely<DB>({
-    dialect: new PostgresDialect({ pool }),
-    plugins: [new ColumnCasePlugin()],
-  });
 
+  /** The first statement of `runAndCommit` shares a round trip with BEGIN. */
   async function runInScope<Result>(
     scope: Scope,
     userId: string,
-    callback: TransactionCallback<Result>,
+    runAndCommit: (connection: PipelinedConnection) => Promise<Result>,
   ): Promise<Result> {
-    const beginStatement = `BEGIN; ${createScopeStatements(scope, userId)}`;
     for (let attemptCount = 1; ; attemptCount++) {
+      const client = await pool.connect();
+      const connection = new PipelinedConnection(client);
       try {
-        return await kysely
-          .connection()
-          .execute((connection) => runTransaction(connection, beginStatement, callback));
+        const [, result] = await Promise.all([
+          connection.sendStatement(
+            `${createBeginStatement(scope, userId)}; ${takeDiscardStatement(client)}`,
+          ),
+          runAndCommit(connection),
+        ]);
+        return result;
       } catch (error) {
+        connection.refuseStatements();
+        await client.query('ROLLBACK');
         const isDeadlock = error instanceof pg.DatabaseError && error.code === DEADLOCK_DETECTED;
         if (!isDeadlock || attemptCount === MAX_ATTEMPT_COUNT) throw error;
+      } finally {
+        client.release();
       }
     }
   }
 
+  function runTransaction<Result>(
+    scope: Scope,
+    userId: string,
+    callback: TransactionCallback<Result>,
+  ): Promise<Result> {
+    return runInScope(scope, userId, async (connection) => {
+      const result = await callback(createQueryBuilder(connection));
+      await commitTransaction(connection);
+      return result;
+    });
+  }
+
   return {
     pool,
-    runAsUser: (userId, callback) => runInScope('user', userId, callback),
-    runAsSystem: (callback) => runInScope('system', '', callback),
-    async queryAsUser(userId, statement) {
-      // The statements of one query string form one transaction, and each has a result.
-      const results = await pool.query(`${createScopeStatements('user', userId)}; ${statement}`);
-      return [results].flat().at(-1)?.rows ?? [];
-    },
+    runAsUser: (userId, callback) => runTransaction('user', userId, callback),
+    runAsSystem: (callback) => runTransaction('system', '', callback),
+    queryAsUser: <Row>(userId: string, query: RawBuilder<Row>) =>
+      runInScope('user', userId, async (connection) => {
+        const [{ rows }] = await Promise.all([
+          connection.executeQuery<Row>(query.compile(createQueryBuilder(connection))),
+          commitTransaction(connection),
+        ]);
+        return rows;
+      }),
   };
 }
 

@@ -23,11 +23,12 @@ export function defineJsonRow<
     expression: sql.raw(`json_build_array(${columns.join()})`),
     decodeRow(values) {
       const row = { ...template };
-      fields.forEach((field, index) => {
+      for (let index = 0; index < values.length; index++) {
         const value = values[index];
         if (value !== null)
-          row[field] = index < timestampFields.length ? new Date(value as string) : value;
-      });
+          row[fields[index] as Field] =
+            index < timestampFields.length ? new Date(value as string) : value;
+      }
       return row as Pick<Selectable<DB[Table]>, Field>;
     },
   };

@@ -12,6 +12,7 @@ export function createPool(databaseUrl: string, size: number, logger?: Logger): 
     connectionTimeoutMillis: 30_000,
     idleTimeoutMillis: 60_000,
     options: '-c timezone=UTC -c jit=off',
+    pipeline: true,
     types,
   });
   // A lost connection emits `error`, which ends the process unless it has a listener.

@@ -9,6 +9,7 @@ import {
   type ZodTypeProvider,
 } from 'fastify-type-provider-zod';
 import type { Context } from '../context';
+import { RequestLogController } from '../logger';
 import { createMetrics } from '../metrics';
 import { refuseWritesDuringHold } from '../restore-hold';
 import type { Api } from './api';
@@ -26,6 +27,7 @@ export async function createApi(context: Context): Promise<Api> {
 
   const api = fastify({
     loggerInstance: context.logger as FastifyBaseLogger,
+    logController: new RequestLogController(),
     trustProxy: context.configuration.trustedProxies,
     // The keep-alive timeout exceeds a proxy's, so that the proxy closes idle connections.
     serverFactory: (listener) =>
@@ -40,6 +42,9 @@ export async function createApi(context: Context): Promise<Api> {
   api.setErrorHandler(handleError);
   api.setNotFoundHandler((_request, reply) => sendProblem(reply, createNotFoundError('page')));
   api.decorateRequest('userId', '');
+  api.addHook('onRequestAbort', async (request) =>
+    request.log.info({ req: request }, 'request aborted'),
+  );
   await api.register(cors, {
     origin: [context.configuration.appUrl],
     credentials: true,

@@ -1,4 +1,4 @@
-import helmet from '@fastify/helmet';
+import helmet from 'helmet';
 import type { Context } from '../../infrastructure/context';
 import type { Api } from '../../infrastructure/http/api';
 import { accountSettings } from './settings';
@@ -7,7 +7,8 @@ import { accountSettings } from './settings';
 export async function registerSecurityHeaders(api: Api, context: Context): Promise<void> {
   const { publicUrl } = context.configuration;
   const { connectOrigins } = context.getSettings(accountSettings);
-  await api.register(helmet, {
+  // @fastify/helmet would parse these options again for every request.
+  const setSecurityHeaders = helmet({
     contentSecurityPolicy: {
       useDefaults: false,
       directives: {
@@ -28,7 +29,8 @@ export async function registerSecurityHeaders(api: Api, context: Context): Promi
     xFrameOptions: { action: 'deny' },
     strictTransportSecurity: publicUrl.startsWith('https:'),
   });
-  api.addHook('onRequest', async (request, reply) => {
+  api.addHook('onRequest', (request, reply, done) => {
     if (request.routeOptions.url?.startsWith('/v1/')) reply.header('cache-control', 'no-store');
+    setSecurityHeaders(request.raw, reply.raw, () => done());
   });
 }

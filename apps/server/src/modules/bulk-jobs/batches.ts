@@ -1,5 +1,6 @@
 import { chunk, shuffle } from 'es-toolkit';
 import { sql } from 'kysely';
+import { CACHED_PLAN } from '../../infrastructure/database/cached-plan';
 import type { Transaction } from '../../infrastructure/database/database';
 import type { ChangeResult, ChangeTarget } from '../domains/changes/change-request';
 import type { JobKey } from './job';
@@ -104,7 +105,9 @@ export async function completeBatch(
       SELECT 'ok', *, NULL, NULL, NULL FROM batch, unnest(${succeededIds}::uuid[])
     )
     SELECT is_cancel_requested FROM batch JOIN bulk_jobs USING (user_id) WHERE id = job_id
-  `.execute(transaction);
+  `
+    .withPlugin(CACHED_PLAN)
+    .execute(transaction);
   const [state] = rows;
   if (!state) throw new Error(`Batch ${batch.id} of job ${job.id} was already completed`);
   return state;

@@ -24,8 +24,8 @@ export async function readZones(
     JOIN dns_records USING (user_id, domain_id)
   `;
   const records = domains.length > 0 ? (await query.execute(transaction)).rows : [];
-  const recordsByDomainId = groupBy(records, (record) => record.domainId);
-  return ({ id, name }) => ({ origin: name, records: recordsByDomainId[id] ?? [] });
+  const recordsByDomainId = new Map(Object.entries(groupBy(records, (record) => record.domainId)));
+  return ({ id, name }) => ({ origin: name, records: recordsByDomainId.get(id) ?? [] });
 }
 
 /** Throws 404 unless the user has the name. The records are in display order. */

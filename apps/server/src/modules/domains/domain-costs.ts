@@ -10,17 +10,22 @@ import type { Transaction } from '../../infrastructure/database/database';
 export const IS_PAID_RENEWAL = sql<boolean>`
   order_items.status = 'delivered' AND order_items.kind IN ('renew', 'restore', 'transfer')`;
 
+const WITHIN_OWNERSHIP = sql`
+  BETWEEN coalesce(domains.acquired_at, '-infinity') AND coalesce(domains.left_at, 'infinity')`;
+
 /**
- * Sums the paid renewals of a row of `domains`. Orders are matched by name and period of
- * ownership, which can span several rows. The collation is that of the index on `order_items`.
+ * Sums the paid renewals of a row of `domains`: those ordered, and those billed during a sale. Both
+ * are matched by name and period of ownership, which can span several rows. The collation is that
+ * of the index on `order_items`.
  */
 export const ORDERED_RENEWALS_MINOR = sql<number>`
-  (SELECT coalesce(sum(order_items.total_minor), 0)::bigint FROM order_items
+  ((SELECT coalesce(sum(order_items.total_minor), 0)::bigint FROM order_items
     WHERE order_items.user_id = domains.user_id AND order_items.name = domains.name COLLATE "default"
       AND ${IS_PAID_RENEWAL}
-      AND (SELECT created_at BETWEEN coalesce(domains.acquired_at, '-infinity') AND coalesce(domains.left_at, 'infinity')
-        FROM orders WHERE orders.id = order_items.order_id)
-  )`;
+      AND (SELECT created_at ${WITHIN_OWNERSHIP} FROM orders WHERE orders.id = order_items.order_id)
+  ) + (SELECT coalesce(sum(flow.amount_minor), 0)::bigint FROM sale_cash_flows AS flow
+    WHERE flow.user_id = domains.user_id AND flow.name = domains.name AND flow.kind = 'renew'
+      AND flow.paid_at ${WITHIN_OWNERSHIP}))`;
 
 /** Selects the CostComponents of a row of `domains`. */
 export const COST_COMPONENT_COLUMNS = sql`

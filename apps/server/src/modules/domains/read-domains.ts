@@ -1,4 +1,5 @@
 import { sql, type RawBuilder } from 'kysely';
+import { CACHED_PLAN } from '../../infrastructure/database/cached-plan';
 import type { Transaction } from '../../infrastructure/database/database';
 import { createNotFoundError } from '../../infrastructure/http/problem';
 import { matchAny } from '../../infrastructure/match-any';
@@ -43,7 +44,11 @@ export async function getDomain(
   userId: string,
   name: string,
 ): Promise<Domain> {
-  const [domain] = await findDomainsByName(transaction, userId, [name]);
+  const [domain] = await fetchDomains(
+    selectListedDomains(transaction, hideFromPlanner(userId))
+      .where('name', '=', name)
+      .withPlugin(CACHED_PLAN),
+  );
   if (!domain) throw createNotFoundError('domain');
   return domain;
 }
@@ -61,5 +66,7 @@ export function findDomains(transaction: Transaction, ids: readonly string[]): P
 
 /** Reads rows and locks them until the transaction ends, in one order to avoid deadlocks. */
 export function lockDomains(transaction: Transaction, ids: readonly string[]): Promise<Domain[]> {
-  return fetchDomains(selectDomainsById(transaction, ids).orderBy('id').forNoKeyUpdate());
+  return fetchDomains(
+    selectDomainsById(transaction, ids).orderBy('id').forNoKeyUpdate().withPlugin(CACHED_PLAN),
+  );
 }

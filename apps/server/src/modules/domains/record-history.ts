@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Context } from '../../infrastructure/context';
+import { CACHED_PLAN } from '../../infrastructure/database/cached-plan';
 import type { Transaction } from '../../infrastructure/database/database';
 
 export const CHANGE_ACTORS = ['user', 'api_token', 'system'] as const;
@@ -36,5 +37,7 @@ export async function recordHistory(
     SELECT entry.*, ${scope.actor}, ${scope.jobId ?? null}, ${scope.context.clock.now()}
     FROM jsonb_to_recordset(${JSON.stringify(entries)})
       AS entry("userId" uuid, "domainId" uuid, action text, before jsonb, after jsonb)
-  `.execute(scope.transaction);
+  `
+    .withPlugin(CACHED_PLAN)
+    .execute(scope.transaction);
 }

@@ -1,4 +1,5 @@
 import { sql, type Selectable } from 'kysely';
+import { CACHED_PLAN } from '../../infrastructure/database/cached-plan';
 import type { Transaction } from '../../infrastructure/database/database';
 import type { DomainReservations } from '../../infrastructure/database/schema.generated';
 import { matchAny } from '../../infrastructure/match-any';
@@ -38,7 +39,9 @@ export async function reserveDomains(
     ON CONFLICT (domain_id) DO UPDATE SET kind = excluded.kind
       WHERE existing.owner_key = excluded.owner_key
     RETURNING domain_id
-  `.execute(transaction);
+  `
+    .withPlugin(CACHED_PLAN)
+    .execute(transaction);
   return new Set(rows.map(({ domainId }) => domainId));
 }
 

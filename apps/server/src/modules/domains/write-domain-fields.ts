@@ -1,6 +1,7 @@
 import { groupBy, memoize, partition, snakeCase } from 'es-toolkit';
 import { sql, type RawBuilder } from 'kysely';
 import type { Context } from '../../infrastructure/context';
+import { CACHED_PLAN } from '../../infrastructure/database/cached-plan';
 import type { Transaction } from '../../infrastructure/database/database';
 import type { Domain, DomainUpdate } from './domain';
 
@@ -59,6 +60,8 @@ export async function writeDomainFields(
         updated_at = ${context.clock.now()}, change_xid = pg_current_xact_id()
       FROM ${relation} AS source
       WHERE domains.id = source.id
-    `.execute(transaction);
+    `
+      .withPlugin(CACHED_PLAN)
+      .execute(transaction);
   }
 }

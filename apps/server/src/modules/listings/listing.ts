@@ -5,6 +5,7 @@ import {
 import { DEFAULT_CURRENCY } from '@domain-manager/core/money/currency';
 import { sql, type RawBuilder } from 'kysely';
 import type { Context } from '../../infrastructure/context';
+import { CACHED_PLAN } from '../../infrastructure/database/cached-plan';
 import type { Transaction } from '../../infrastructure/database/database';
 import { defineJsonRow } from '../../infrastructure/database/json-row';
 import type { Domain } from '../domains/domain';
@@ -75,7 +76,9 @@ export async function readStoredListings(
       SELECT ${LISTING_ROW.expression} FROM listings WHERE domain_id = keys.domain_id) AS listing
     FROM unnest(${domains.map(({ id }) => id)}::uuid[]) WITH ORDINALITY AS keys(domain_id)
     ORDER BY ordinality
-  `.execute(transaction);
+  `
+    .withPlugin(CACHED_PLAN)
+    .execute(transaction);
   const listingByDomainId = new Map(
     rows.map(({ listing }, index) => [
       domains[index]?.id,

@@ -1,6 +1,7 @@
 import { partition, snakeCase } from 'es-toolkit';
 import { sql, type RawBuilder } from 'kysely';
 import type { Context } from '../../infrastructure/context';
+import { CACHED_PLAN } from '../../infrastructure/database/cached-plan';
 import type { Transaction } from '../../infrastructure/database/database';
 import { defineExtensionPoint } from '../../infrastructure/extensions';
 import { writeZones, type ZoneWrite } from '../dns/write-zones';
@@ -18,6 +19,7 @@ export interface ListingWrite extends ZoneWrite {
   listing: StoredListing;
 }
 
+type WriteScope = Pick<ChangeScope, 'context' | 'transaction'>;
 type FieldName = keyof StoredListing;
 
 const WRITTEN_FIELD_NAMES: FieldName[] = [...LISTING_FIELD_NAMES, 'purchasableAt'];
@@ -34,44 +36,55 @@ function createRelation(writes: ListingWrite[], fieldNames: FieldName[]): RawBui
   return sql`jsonb_populate_recordset(NULL::listings, ${JSON.stringify(rows)}) AS source`;
 }
 
-/** Writes listings, their DNS records and their copy on the domain, in a constant number of statements. */
-export async function writeListings(
-  scope: Pick<ChangeScope, 'context' | 'transaction'>,
+async function insertListings(
+  { context, transaction }: WriteScope,
   writes: ListingWrite[],
 ): Promise<void> {
-  const { context, transaction } = scope;
+  if (writes.length === 0) return;
   const now = context.clock.now();
+  const columns = sql`user_id, domain_id, name, tld, ${sql.join(WRITTEN_FIELD_NAMES.map((name) => sql.ref(name)))}`;
+  await sql`
+    INSERT INTO listings (created_at, updated_at, ${columns})
+    SELECT ${now}, ${now}, ${columns} FROM ${createRelation(writes, WRITTEN_FIELD_NAMES)}
+  `.execute(transaction);
+}
+
+async function updateListings(
+  { context, transaction }: WriteScope,
+  writes: ListingWrite[],
+): Promise<void> {
+  if (writes.length === 0) return;
+  const changedNames = WRITTEN_FIELD_NAMES.filter((name) =>
+    writes.some(({ previous, listing }) => previous[name] !== listing[name]),
+  );
+  const assignments = changedNames.map(
+    (name) => sql`${sql.ref(name)} = ${sql.ref(`source.${name}`)}`,
+  );
+  await sql`
+    UPDATE listings SET ${sql.join([sql`updated_at = ${context.clock.now()}`, ...assignments])}
+    FROM ${createRelation(writes, changedNames)} WHERE listings.id = source.id
+  `
+    .withPlugin(CACHED_PLAN)
+    .execute(transaction);
+}
+
+/** Writes listings, their DNS records and their copy on the domain, in a constant number of statements. */
+export async function writeListings(scope: WriteScope, writes: ListingWrite[]): Promise<void> {
+  const { context, transaction } = scope;
   const [inserts, updates] = partition(writes, ({ listing }) => listing.id === null);
-
-  if (inserts.length > 0) {
-    const columns = sql`user_id, domain_id, name, tld, ${sql.join(WRITTEN_FIELD_NAMES.map((name) => sql.ref(name)))}`;
-    await sql`
-      INSERT INTO listings (created_at, updated_at, ${columns})
-      SELECT ${now}, ${now}, ${columns} FROM ${createRelation(inserts, WRITTEN_FIELD_NAMES)}
-    `.execute(transaction);
-  }
-  if (updates.length > 0) {
-    const changedNames = WRITTEN_FIELD_NAMES.filter((name) =>
-      updates.some(({ previous, listing }) => previous[name] !== listing[name]),
-    );
-    const assignments = changedNames.map(
-      (name) => sql`${sql.ref(name)} = ${sql.ref(`source.${name}`)}`,
-    );
-    await sql`
-      UPDATE listings SET ${sql.join([sql`updated_at = ${now}`, ...assignments])}
-      FROM ${createRelation(updates, changedNames)} WHERE listings.id = source.id
-    `.execute(transaction);
-  }
-
-  await writeZones(
-    scope,
-    writes.map(({ domain, zone, change, listing: { active, priceMinor, currency } }) => {
+  const zoneWrites = writes.map(
+    ({ domain, zone, change, listing: { active, priceMinor, currency } }) => {
       const domainFields = active
         ? { forSale: true, priceMinor, currency }
         : { forSale: false, priceMinor: null, currency: null };
       return { domain, zone, change, domainFields };
-    }),
+    },
   );
+  await Promise.all([
+    insertListings(scope, inserts),
+    updateListings(scope, updates),
+    writeZones(scope, zoneWrites),
+  ]);
 
   const listingIds = updates
     .filter(({ previous, listing }) => previous.active && !listing.active)

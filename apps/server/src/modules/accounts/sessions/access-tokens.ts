@@ -1,8 +1,9 @@
 import { addSeconds, fromUnixTime, getUnixTime, subMinutes } from 'date-fns';
 import { jwtVerify, SignJWT } from 'jose';
+import { sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
-import { escapeLiteral } from 'pg';
 import type { Context } from '../../../infrastructure/context';
+import { CACHED_PLAN } from '../../../infrastructure/database/cached-plan';
 import { deriveKey } from '../derived-keys';
 import { createInvalidTokenError } from '../errors';
 import type { SessionPrincipal } from '../principal';
@@ -80,15 +81,17 @@ async function findActiveSession(
   sessionId: string,
   now: Date,
 ): Promise<ActiveSession | undefined> {
-  const [session] = await database.queryAsUser<ActiveSession>(
+  const [session] = await database.queryAsUser(
     userId,
-    `SELECT email, email_verified_at IS NOT NULL AS "isEmailVerified",
-       device_id AS "deviceId", devices.name AS "deviceName"
-     FROM sessions
-     JOIN users ON users.id = sessions.user_id
-     JOIN devices ON devices.user_id = sessions.user_id AND devices.id = device_id
-     WHERE sessions.user_id = ${escapeLiteral(userId)} AND sessions.id = ${escapeLiteral(sessionId)}
-       AND expires_at > ${escapeLiteral(now.toISOString())} AND suspended_at IS NULL`,
+    sql<ActiveSession>`
+      SELECT email, email_verified_at IS NOT NULL AS is_email_verified,
+        device_id, devices.name AS device_name
+      FROM sessions
+      JOIN users ON users.id = sessions.user_id
+      JOIN devices ON devices.user_id = sessions.user_id AND devices.id = device_id
+      WHERE sessions.user_id = ${userId} AND sessions.id = ${sessionId}
+        AND expires_at > ${now} AND suspended_at IS NULL
+    `.withPlugin(CACHED_PLAN),
   );
   return session;
 }

@@ -42,11 +42,11 @@ export async function prepareChanges(
   targets: readonly ChangeTarget[],
 ): Promise<PreparedChanges> {
   const domainIds = targets.map(({ domainId }) => domainId);
-  const domains = await lockDomains(scope.transaction, domainIds);
+  const [domains, reservations] = await Promise.all([
+    lockDomains(scope.transaction, domainIds),
+    action.ignoresReservations ? undefined : findReservations(scope.transaction, domainIds),
+  ]);
   const domainById = new Map(domains.map((domain) => [domain.id, domain]));
-  const reservations = action.ignoresReservations
-    ? undefined
-    : await findReservations(scope.transaction, domainIds);
 
   const prepared: PreparedChanges = { changes: [], results: [], resumedIds: new Set() };
   const inputs: PlanInput[] = [];

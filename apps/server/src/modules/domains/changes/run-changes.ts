@@ -60,18 +60,13 @@ export async function runChanges(
       before,
       after,
     }));
-    if (changedResults.length > 0)
-      await action.applyChanges(scope, prepared.changes, prepared.state);
-    await recordHistory(
-      scope,
-      changedResults.map(({ domainId, before, after }) => ({
-        userId,
-        domainId,
-        action: action.name,
-        before,
-        after,
-      })),
-    );
+    const entries = changedResults.map(({ domainId, before, after }) => ({
+      userId,
+      domainId,
+      action: action.name,
+      before,
+      after,
+    }));
     const results: ChangeResult[] = [
       ...changedResults,
       ...prepared.results.map((result) =>
@@ -80,7 +75,11 @@ export async function runChanges(
           : result,
       ),
     ];
-    await options.recordResults(scope.transaction, results);
+    await Promise.all([
+      entries.length > 0 && action.applyChanges(scope, prepared.changes, prepared.state),
+      recordHistory(scope, entries),
+      options.recordResults(scope.transaction, results),
+    ]);
     return results;
   }
 

@@ -3,6 +3,7 @@ import { calculateLifetimeCost } from '@domain-manager/core/reports/domain-cost'
 import { maxBy, uniq } from 'es-toolkit';
 import { sql } from 'kysely';
 import type { Context } from '../../../infrastructure/context';
+import { CACHED_PLAN } from '../../../infrastructure/database/cached-plan';
 import type { Transaction } from '../../../infrastructure/database/database';
 import { readZones, type ZoneLookup } from '../../dns/read-zones';
 import type { ChangeScope } from '../../domains/changes/domain-action';
@@ -42,7 +43,9 @@ export async function readCosts(
         WHERE ordered_renewals_minor > 0) AS renewals_minor_by_id,
       (SELECT json_object_agg(code, json_build_object('amountMinor', register_price_minor, 'currency', currency))
         FROM tlds WHERE code = ANY(${uniq(domains.map(({ tld }) => tld))})) AS price_by_tld
-  `.execute(transaction);
+  `
+    .withPlugin(CACHED_PLAN)
+    .execute(transaction);
   const { renewalsMinorById, priceByTld } = rows[0] ?? {};
   return ({ id, tld, acquisitionCurrency, acquisitionPriceMinor, externalRenewalsMinor }) => {
     const costs = calculateLifetimeCost({
@@ -70,7 +73,11 @@ export async function loadListingState(
   domains: Domain[],
   changesOnlyPrices: boolean,
 ): Promise<ListingState> {
-  const getListing = await readStoredListings(transaction, domains);
+  const [getListing, getCost, mayList] = await Promise.all([
+    readStoredListings(transaction, domains),
+    readCosts(transaction, domains),
+    !changesOnlyPrices && isEmailVerified(transaction, userId),
+  ]);
   const zoneDomains = domains.filter((domain) => {
     const listing = getListing(domain);
     return !changesOnlyPrices || listing.showsLandingPage || listing.publishesForSaleRecord;
@@ -78,8 +85,8 @@ export async function loadListingState(
   return {
     context,
     getListing,
+    getCost,
+    mayList,
     getZone: await readZones(transaction, zoneDomains),
-    getCost: await readCosts(transaction, domains),
-    mayList: !changesOnlyPrices && (await isEmailVerified(transaction, userId)),
   };
 }
