@@ -1,1 +1,1 @@
-export const API_SCHEMA_HASH = 'd29c5c16580f893f';
+export const API_SCHEMA_HASH = '6ba9bc7a82eae1a4';

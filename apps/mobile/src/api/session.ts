@@ -10,6 +10,8 @@ const REFRESH_MARGIN_MS = 60_000;
 interface SessionState {
   status: 'restoring' | 'signed-in' | 'signed-out';
   user: StoredSession['user'] | null;
+  /** True if the API ended the session, as opposed to the user signing out. */
+  wasRefused: boolean;
   /** Held in memory only. Null in a restored session until the first refresh. */
   accessToken: { value: string; refreshAt: number } | null;
 }
@@ -22,6 +24,7 @@ interface SessionTokens extends Pick<StoredSession, 'user' | 'refreshToken'> {
 export const useSession = create<SessionState>(() => ({
   status: 'restoring',
   user: null,
+  wasRefused: false,
   accessToken: null,
 }));
 
@@ -31,11 +34,16 @@ let pendingRefresh: Promise<string> | undefined;
 /** Incremented when the session is replaced, so that a refresh in flight cannot restore it. */
 let sessionVersion = 0;
 
-function setUser(user: SessionState['user']): void {
+function setUser(user: SessionState['user'], { wasRefused = false } = {}): void {
   sessionVersion += 1;
   pendingRefresh = undefined;
   cancelProofRequest();
-  useSession.setState({ status: user ? 'signed-in' : 'signed-out', user, accessToken: null });
+  useSession.setState({
+    status: user ? 'signed-in' : 'signed-out',
+    user,
+    wasRefused,
+    accessToken: null,
+  });
 }
 
 function createSignedOutError(): ApiError {
@@ -84,7 +92,7 @@ async function exchangeRefreshToken(): Promise<string> {
     return tokens.accessToken;
   } catch (error) {
     if (version === sessionVersion && error instanceof ApiError && error.status === 401) {
-      setUser(null);
+      setUser(null, { wasRefused: useSession.getState().status === 'signed-in' });
       await keychain.clearSession();
     }
     throw error;

@@ -12,3 +12,6 @@ export const TRANSFER_STATUSES = [
 ] as const;
 
 export type TransferStatus = (typeof TRANSFER_STATUSES)[number];
+
+/** A transfer in is cancelled after this many days in status `awaiting_payment`. */
+export const MAX_UNPAID_DAYS = 30;

@@ -122,7 +122,7 @@ export function ServicesSection({
           ) : (
             <Text variant="base" color="secondary">
               {zone.readOnlyReason ??
-                `You change these at the company that runs this name's nameservers: ${summarizeNameservers(row.nameservers)}.`}
+                `You change these at the company that runs this name's nameservers${row.nameservers.length > 0 ? `: ${summarizeNameservers(row.nameservers)}` : ''}.`}
             </Text>
           )
         }

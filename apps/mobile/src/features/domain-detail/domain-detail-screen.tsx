@@ -1,3 +1,5 @@
+import type { DomainRow } from '@domain-manager/core/domains/domain-row';
+import { isPastStatus } from '@domain-manager/core/domains/domain-status';
 import { toDisplayName } from '@domain-manager/core/names/display-name';
 import { router, useLocalSearchParams } from 'expo-router';
 import Lock from 'lucide-react-native/icons/lock';
@@ -15,6 +17,16 @@ import { gutter } from '@/ui/tokens';
 import { DomainMenu } from './domain-menu';
 import { DOMAIN_TABS, DomainTabs } from './domain-tabs';
 import { useDomainDetail } from './use-domain-detail';
+
+/** The lock is not the user's to set before a name arrives or after it has left. */
+function LockBadge({ row }: { row: DomainRow }): ReactNode {
+  if (row.status === 'transfer_in' || isPastStatus(row.status)) return null;
+  return row.locked ? (
+    <Badge label="Locked" icon={Lock} />
+  ) : (
+    <Badge label="Unlocked" icon={LockOpen} tone="warning" />
+  );
+}
 
 export function DomainDetailScreen(): ReactNode {
   const styles = useStyles();
@@ -42,11 +54,7 @@ export function DomainDetailScreen(): ReactNode {
           {row && (
             <>
               <DomainStatusBadge status={row.status} />
-              {row.locked ? (
-                <Badge label="Locked" icon={Lock} />
-              ) : (
-                <Badge label="Unlocked" icon={LockOpen} tone="warning" />
-              )}
+              <LockBadge row={row} />
               <Text variant="base" color={getExpiryColor(row) ?? 'secondary'}>
                 {describeExpiry(row)}
               </Text>

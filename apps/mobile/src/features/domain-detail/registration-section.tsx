@@ -28,7 +28,7 @@ export function RegistrationSection({ row, domain }: DomainViewProps): ReactNode
       }
     >
       <KeyValueRow
-        label="Expires"
+        label={row.status === 'expired' || row.status === 'redemption' ? 'Expired' : 'Expires'}
         value={row.expiresAt === null ? 'Unknown' : formatDate(row.expiresAt)}
         color={expiryColor}
       >
@@ -46,7 +46,9 @@ export function RegistrationSection({ row, domain }: DomainViewProps): ReactNode
           value={`${formatMoney(domain.renewalPriceMinor, domain.renewalCurrency)} a year`}
         />
       )}
-      <SettingSwitchRow row={row} domain={domain} field="autoRenew" />
+      {row.status !== 'redemption' && (
+        <SettingSwitchRow row={row} domain={domain} field="autoRenew" />
+      )}
       {isRegisteredHere(row) && <RenewalStatus row={row} />}
     </Section>
   );

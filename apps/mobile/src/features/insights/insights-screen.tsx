@@ -96,7 +96,7 @@ interface ReportsProps {
 
 function Reports({ insights, report, portfolioId }: ReportsProps): ReactNode {
   const { total, upcomingRenewals, extensions, registrars, risks, years } = insights;
-  const hasSales = years.some(({ saleCount }) => saleCount > 0);
+  const hasSales = years.some(({ quarters }) => quarters.some(({ saleCount }) => saleCount > 0));
   const hasQueue =
     total.domainCount >= MIN_QUEUE_DOMAIN_COUNT || risks.some(({ kind }) => kind === 'expiring');
   if (total.domainCount === 0 && !report) {

@@ -20,3 +20,11 @@ export function useLeaseQuery(id: string): UseQueryResult<Lease> {
     meta: { persist: true },
   });
 }
+
+export function useRunningLease(name: string): Lease | undefined {
+  return useQuery({
+    queryKey: ['sales', 'leases-by-name', name],
+    queryFn: ({ signal }) => api.get('/v1/leases', { params: { query: { name } }, signal }),
+    meta: { persist: true },
+  }).data?.items.find(({ status }) => status === 'leasing');
+}

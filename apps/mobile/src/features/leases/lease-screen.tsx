@@ -8,15 +8,15 @@ import { QueryBoundary } from '@/query/query-boundary';
 import { Badge } from '@/ui/badge';
 import { Card } from '@/ui/card';
 import { DomainName } from '@/ui/domain-name';
-import { formatDate, formatDateTime } from '@/ui/format-date';
+import { formatDate } from '@/ui/format-date';
 import { KeyValueRow } from '@/ui/key-value-row';
 import { Column, Row } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
-import { Notice } from '@/ui/notice';
 import { ProgressBar } from '@/ui/progress-bar';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
+import { LeaseNotice } from './lease-notices';
 import { LeasePaymentButtons } from './lease-payment-buttons';
 import { useLeaseQuery, type Lease } from './lease-queries';
 import { describeLeaseProgress, LeaseStatusBadge } from './lease-status';
@@ -24,22 +24,9 @@ import { describeLeaseProgress, LeaseStatusBadge } from './lease-status';
 function LeaseDetails({ lease }: { lease: Lease }): ReactNode {
   const { priceMinor, paidMinor, currency, nextInstallment, defaultsAt } = lease;
   const isBuyer = lease.role === 'buyer';
-  const seller = isBuyer ? 'the seller' : 'you';
   return (
     <>
-      {defaultsAt && (
-        <Notice
-          tone="warning"
-          title="A payment is overdue"
-          message={`Unless it is paid by ${formatDateTime(defaultsAt)}, the name goes back to ${seller}.`}
-        />
-      )}
-      {lease.status === 'terminated' && (
-        <Notice message="The registry removed the name, so the lease ended and nothing more is owed." />
-      )}
-      {lease.status === 'defaulted' && (
-        <Notice message={`A payment was missed, so the name went back to ${seller}.`} />
-      )}
+      <LeaseNotice lease={lease} />
       <Card>
         <Text variant="heading">{describeLeaseProgress(lease)}</Text>
         <ProgressBar label="Paid so far" value={paidMinor} max={priceMinor} />
@@ -92,6 +79,9 @@ function LeaseDetails({ lease }: { lease: Lease }): ReactNode {
               trailing={
                 <Row gap={12}>
                   {paidAt && <Badge label="Paid" tone="success" />}
+                  {defaultsAt && number === nextInstallment?.number && (
+                    <Badge label="Overdue" tone="warning" />
+                  )}
                   {!paidAt && !nextInstallment && <Badge label="Not owed" />}
                   <Text>{formatMoney(amountMinor, currency)}</Text>
                 </Row>

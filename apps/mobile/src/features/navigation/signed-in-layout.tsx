@@ -16,11 +16,13 @@ import { Sidebar } from './sidebar';
 export function SignedInLayout(): ReactNode {
   const status = useSession((session) => session.status);
   const userId = useSession((session) => session.user?.id);
+  const wasRefused = useSession((session) => session.wasRefused);
   const [wasSignedIn, setWasSignedIn] = useState(false);
   if (userId && !wasSignedIn) setWasSignedIn(true);
 
   if (status === 'restoring') return null;
-  if (!userId) return wasSignedIn ? <Redirect href="/sign-in" /> : <DeepLinkRedirect />;
+  if (!userId)
+    return wasSignedIn && !wasRefused ? <Redirect href="/sign-in" /> : <DeepLinkRedirect />;
   return (
     <AccountQueryProvider key={userId} userId={userId}>
       <AccountFrame />

@@ -24,18 +24,26 @@ function describeRenewal({ status }: DomainRow, renewal: Renewal): string | null
     : `Add a card before ${date} so that we can renew it.`;
 }
 
+function describeNextStep({ status, expiresAt }: DomainRow, renewal: Renewal): string {
+  if (renewal.nextAttemptAt) return `We'll try again on ${formatDate(renewal.nextAttemptAt)}.`;
+  if (status === 'expired' || expiresAt === null)
+    return `Renew it by ${formatDate(renewal.graceEndsAt)} to avoid a restore fee.`;
+  return `That was the last attempt. Renew it before it expires on ${formatDate(expiresAt)}.`;
+}
+
 /** Says what happens next to a name that is registered here. */
 export function RenewalStatus({ row }: { row: DomainRow }): ReactNode {
   const renewal = useRenewal(row.name);
   if (!renewal) return null;
 
-  const { failureReason, nextAttemptAt, orderedAt, kind } = renewal;
+  const { failureReason, orderedAt, kind } = renewal;
   if (failureReason && row.autoRenew && kind === 'renew' && !orderedAt) {
-    const nextStep = nextAttemptAt
-      ? `We'll try again on ${formatDate(nextAttemptAt)}.`
-      : `Renew it by ${formatDate(renewal.graceEndsAt)} to avoid a restore fee.`;
     return (
-      <Notice tone="danger" title="Auto-renew failed" message={`${failureReason} ${nextStep}`}>
+      <Notice
+        tone="danger"
+        title="Auto-renew failed"
+        message={`${failureReason} ${describeNextStep(row, renewal)}`}
+      >
         <Row>
           <Button
             variant="link"

@@ -6,6 +6,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Inbox from 'lucide-react-native/icons/inbox';
 import type { ReactNode } from 'react';
+import { LeasedSaleNotice } from '@/features/leases/lease-notices';
 import { QueryBoundary } from '@/query/query-boundary';
 import { Card } from '@/ui/card';
 import { DomainName } from '@/ui/domain-name';
@@ -47,6 +48,7 @@ function SaleDetails({ sale }: { sale: SaleDetail }): ReactNode {
       ) : (
         statusMessage && <Notice message={statusMessage} />
       )}
+      {status === 'leasing' && <LeasedSaleNotice name={sale.name} />}
       {sale.refundRequestedAt && isDelivered(status) && !sale.disputed && (
         <RefundRequestNotice saleId={id} />
       )}

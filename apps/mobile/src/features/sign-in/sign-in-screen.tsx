@@ -2,7 +2,7 @@ import { signInSchema } from '@domain-manager/core/accounts/credential-schemas';
 import { useQuery } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { getClientOptions, saveSessionTokens } from '@/api/session';
+import { getClientOptions, saveSessionTokens, useSession } from '@/api/session';
 import { publicApi } from '@/api/transport';
 import { accountPolicyQuery } from '@/features/proof/account-policy';
 import { EmailField, PasswordField } from '@/features/proof/credential-fields';
@@ -11,6 +11,7 @@ import { Button } from '@/ui/button';
 import { FormError, SubmitButton } from '@/ui/form/form-fields';
 import { useSchemaForm } from '@/ui/form/use-schema-form';
 import { Row } from '@/ui/layout';
+import { Notice } from '@/ui/notice';
 import { AuthFrame } from './auth-frame';
 import { SecondFactorScreen, type SignInChallenge } from './second-factor-screen';
 
@@ -18,6 +19,7 @@ export function SignInScreen(): ReactNode {
   const params = useLocalSearchParams<{ next?: string }>();
   const [challenge, setChallenge] = useState<SignInChallenge>();
   const { remainingTime, catchLockout } = useLockout();
+  const wasRefused = useSession((session) => session.wasRefused);
   const isSignUpEnabled = useQuery(accountPolicyQuery).data?.isSignUpEnabled ?? true;
 
   async function signIn(credentials: { email: string; password: string }): Promise<void> {
@@ -40,6 +42,7 @@ export function SignInScreen(): ReactNode {
   }
   return (
     <AuthFrame title="Sign in" description="Find, manage and sell your domain names.">
+      {wasRefused && <Notice message="Your session has ended. Sign in again to carry on." />}
       <LockoutNotice remainingTime={remainingTime} />
       <EmailField form={form} name="email" />
       <PasswordField form={form} name="password" returnKeyType="go" />

@@ -1,3 +1,4 @@
+import { MAX_UNPAID_DAYS } from '@domain-manager/core/transfers/transfer-status';
 import { formatDate } from '@/ui/format-date';
 import type { Tone } from '@/ui/tokens';
 import type { Transfer } from './transfer-queries';
@@ -28,7 +29,7 @@ export function describeTransfer(transfer: Transfer): string {
   const date = formatDate(transfer.statusChangedAt);
   switch (transfer.status) {
     case 'awaiting_payment':
-      return 'The transfer starts when you pay for it.';
+      return `The transfer starts when you pay for it. It is cancelled after ${MAX_UNPAID_DAYS} days unpaid.`;
     case 'requested':
       return "We've asked the registry and are waiting for its answer.";
     case 'pending_approval':

@@ -1,6 +1,5 @@
 import { formatContactName } from '@domain-manager/core/contacts/format-contact-name';
 import { toDisplayName } from '@domain-manager/core/names/display-name';
-import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { api } from '@/api/client';
@@ -15,6 +14,7 @@ import { Select } from '@/ui/select';
 import { Text } from '@/ui/text';
 import { openPush } from './pushes/open-push';
 import { TransferOutSheet } from './transfer-out-sheet';
+import { useTransferRestrictionsQuery } from './transfer-queries';
 
 function RegistrantRow({ domain }: { domain: Domain }): ReactNode {
   const { data: contacts } = useContactsQuery();
@@ -71,12 +71,7 @@ function RegistrantRow({ domain }: { domain: Domain }): ReactNode {
 /** The Overview section for the registrant of a name that is registered here, and its ways to leave. */
 export function OwnershipSection({ domain }: { domain: Domain }): ReactNode {
   const { name } = domain;
-  const { data: restrictions } = useQuery({
-    queryKey: ['domains', 'transfer-restrictions', name],
-    queryFn: ({ signal }) =>
-      api.get('/v1/domains/{name}/transfer-restrictions', { params: { path: { name } }, signal }),
-    meta: { refetchOn: ['transfers'] },
-  });
+  const { data: restrictions } = useTransferRestrictionsQuery(name);
   const [isTransferring, setIsTransferring] = useState(false);
   const isTransferRequested = domain.pendingOperation === 'transfer';
   // Unlocking is the first step of the sheet.

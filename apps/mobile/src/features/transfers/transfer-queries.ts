@@ -1,5 +1,5 @@
 import type { TransferPair } from '@domain-manager/core/transfers/transfer-schemas';
-import type { UseMutationResult } from '@tanstack/react-query';
+import { useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 import type { ApiResponse } from '@/api/api-response';
 import { api } from '@/api/client';
 import { useApiMutation } from '@/query/use-api-mutation';
@@ -32,5 +32,16 @@ export function useCreateTransfers(): UseMutationResult<
   return useApiMutation({
     mutationFn: (items: TransferPair[]) => api.post('/v1/transfers', { body: { items } }),
     invalidates: [['transfers']],
+  });
+}
+
+export function useTransferRestrictionsQuery(
+  name: string,
+): UseQueryResult<ApiResponse<'get', '/v1/domains/{name}/transfer-restrictions'>> {
+  return useQuery({
+    queryKey: ['domains', 'transfer-restrictions', name],
+    queryFn: ({ signal }) =>
+      api.get('/v1/domains/{name}/transfer-restrictions', { params: { path: { name } }, signal }),
+    meta: { refetchOn: ['transfers'] },
   });
 }

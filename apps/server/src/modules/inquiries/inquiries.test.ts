@@ -167,6 +167,7 @@ describe('negotiation', () => {
       409,
     );
     await server.advanceClock({ days: 7 });
+    expect(await getPage(threadUrl)).toContain('price expired on');
     expect((await market.submitForm(`${threadUrl}/accept`, { amountMinor: 200000 })).status).toBe(
       409,
     );

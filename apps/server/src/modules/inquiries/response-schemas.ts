@@ -50,6 +50,7 @@ const messageSchema = z.object({
 
 export const inquiryThreadSchema = inquirySchema.extend({
   buyerUnsubscribed: z.boolean(),
+  counterExpiresAt: z.date().nullable().describe('Until when the latest counter can be accepted'),
   listing: z.object({
     priceMinor: z.number().nullable(),
     minOfferMinor: z.number().nullable(),

@@ -1,5 +1,6 @@
 import { toDisplayName } from '@domain-manager/core/names/display-name';
 import { formatCount } from '@domain-manager/core/text/format-count';
+import { uniq } from 'es-toolkit';
 import type { Selectable } from 'kysely';
 import type { Notifications } from '../../infrastructure/database/schema.generated';
 
@@ -19,8 +20,9 @@ const listFormat = new Intl.ListFormat('en-GB');
 /** Returns, for example, "a.com, b.com and 9,998 more". */
 function formatSample(sample: readonly string[], totalCount: number): string {
   const remainingCount = totalCount - sample.length;
+  const names = uniq(sample);
   return listFormat.format(
-    remainingCount > 0 ? [...sample, `${formatCount(remainingCount)} more`] : sample,
+    remainingCount > 0 ? [...names, `${formatCount(remainingCount)} more`] : names,
   );
 }
 

@@ -57,6 +57,18 @@ test('an event reaches the list, mail and push with its link, and can be marked 
   expect((await account.post('/v1/notifications/read', { ids: [id] })).body.unreadCount).toBe(0);
 });
 
+test('a digest names a domain once', async () => {
+  const account = await server.createAccount();
+  const digest = { title: '{count} offers', link: '/inquiries' };
+  await sendEvents(
+    account,
+    ['a.com', 'b.com', 'a.com'].map((domainName) => ({ domainName, digest })),
+  );
+  expect((await account.get('/v1/notifications')).body.items).toMatchObject([
+    { title: '3 offers', body: 'a.com and b.com' },
+  ]);
+});
+
 test('10,000 events from concurrent batches make one digest that names domains', async () => {
   const { account, listPushes } = await createDevice('digest');
   const events = range(10_000).map((index) => ({

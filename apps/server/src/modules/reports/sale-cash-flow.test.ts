@@ -185,5 +185,8 @@ test('a renewal that is billed for a name in custody counts as a renewal', async
     ['11-21', 'renew', renewalMinor],
   ]);
   expect(await readTotals(buyer, 'renewalMinor')).toEqual([renewalMinor, 0, 0, 0, renewalMinor]);
+  expect((await buyer.get(`/v1/domains/${name}/costs`)).body.lifetimeCost).toEqual([
+    { currency: 'USD', amountMinor: 50000 + renewalMinor },
+  ]);
   await expectBackfillToMatch();
 });

@@ -45,6 +45,25 @@ export async function notifyBuyer(
   });
 }
 
+/** Warns the account that claimed a leased name, whose address need not be the payer's. */
+export async function notifyLessee(
+  context: Context,
+  transaction: Transaction,
+  { id, name, buyerUserId }: Sale,
+  message: SaleMessage,
+): Promise<void> {
+  if (!buyerUserId) return;
+  await createNotifications(context, transaction, [
+    {
+      ...message,
+      userId: buyerUserId,
+      category: 'payments',
+      link: `/leases/${id}`,
+      domainName: name,
+    },
+  ]);
+}
+
 /** Adds a line that both sides see in the thread. */
 export async function addThreadNotice(
   context: Context,

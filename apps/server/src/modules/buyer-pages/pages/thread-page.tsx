@@ -81,7 +81,16 @@ function NextStep({
       </section>
     );
   }
-  if (messages.at(-1)?.sender !== 'buyer') return null;
+  if (messages.at(-1)?.sender !== 'buyer') {
+    return (
+      inquiry.counterExpiresAt && (
+        <Notice>
+          The seller's price expired on {formatUtcTime(inquiry.counterExpiresAt)}. Make a new offer,
+          or ask for it again.
+        </Notice>
+      )
+    );
+  }
   return (
     <Notice tone="success">
       Sent.{' '}

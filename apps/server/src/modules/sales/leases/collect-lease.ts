@@ -9,7 +9,7 @@ import { cancelPayments, requestCharge } from '../../payments/request-payment';
 import { syncPayment } from '../../payments/sync-payment';
 import { hasFailed, isInProgress, listPayments } from '../payment-attempts';
 import { moveToSeller } from '../move-sold-name';
-import { addThreadNotice, notifyBuyer, notifySeller } from '../sale-messages';
+import { addThreadNotice, notifyBuyer, notifyLessee, notifySeller } from '../sale-messages';
 import { listSalePayments } from '../sale-payments';
 import { publishSaleEvent, updateSale, type Sale } from '../sale-rows';
 import { collectLeaseTask, LEASE_INSTALLMENT_PURPOSE, type SalePayload } from '../tasks';
@@ -66,6 +66,10 @@ async function sendNotice(
     body: `We haven't received ${amount}. Pay by ${deadline}, or the name goes back to the seller, who keeps what you have paid.`,
     actionLabel: 'Pay now',
   });
+  await notifyLessee(context, transaction, sale, {
+    title: `Pay ${amount} to keep ${name}`,
+    body: `A lease payment is overdue. Unless it arrives by ${deadline}, the name leaves your account.`,
+  });
   await notifySeller(context, transaction, sale, {
     title: `A lease payment for ${name} is unpaid`,
     body: `We asked the buyer for ${amount}. Unless it arrives by ${deadline}, the name comes back to you.`,
@@ -95,6 +99,10 @@ async function endLease(
   await notifyBuyer(context, transaction, sale, {
     title,
     body: 'A payment was missed, so the name went back to the seller. You owe nothing more for it.',
+  });
+  await notifyLessee(context, transaction, sale, {
+    title: `${toDisplayName(sale.name)} has left your account`,
+    body: 'A lease payment was missed, so it went back to the seller.',
   });
   await notifySeller(context, transaction, sale, {
     title,

@@ -1,3 +1,4 @@
+import { nameSchema } from '@domain-manager/core/names/name-schema';
 import { z } from 'zod';
 import type { Context } from '../../../infrastructure/context';
 import type { Api } from '../../../infrastructure/http/api';
@@ -23,7 +24,7 @@ export function registerLeaseRoutes(api: Api, context: Context): void {
       schema: {
         summary: 'List leases, as seller and as buyer',
         tags,
-        querystring: pageQuerySchema,
+        querystring: pageQuerySchema.extend({ name: nameSchema.optional() }),
         response: { 200: createPageSchema(leaseSchema) },
       },
     },

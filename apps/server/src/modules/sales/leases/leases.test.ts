@@ -93,7 +93,14 @@ describe('lease to own', () => {
     await server.advanceClock({ hours: 1 });
 
     expect(await market.listMail(email, /is due/)).toHaveLength(1);
-    expect((await seller.get(path)).body.status).toBe('defaulted');
+    expect((await buyer.get('/v1/notifications')).body.items).toMatchObject([
+      { title: `${name} has left your account`, link: `/leases/${lease.id}` },
+      { title: `Pay $250.00 to keep ${name}`, link: `/leases/${lease.id}` },
+    ]);
+    expect((await seller.get(`/v1/leases?name=${name}`)).body.items).toMatchObject([
+      { status: 'defaulted' },
+    ]);
+    expect((await seller.get('/v1/leases?name=other.com')).body.items).toEqual([]);
     expect(await market.getDomainStatus(buyer, name)).toBe('absent');
     expect(await market.getHolderRow(name)).toMatchObject({
       userId: seller.userId,

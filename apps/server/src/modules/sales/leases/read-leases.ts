@@ -53,12 +53,13 @@ export async function listLeases(
   context: Context,
   transaction: Transaction,
   userId: string,
-  pageQuery: PageQuery,
+  { name, ...pageQuery }: PageQuery & { name?: string },
 ): Promise<Page<Lease>> {
   const query = transaction
     .selectFrom('sales')
     .selectAll()
     .where((builder) => builder.or({ userId, buyerUserId: userId }))
+    .where((builder) => builder.and({ name }))
     .where('leaseMonthCount', 'is not', null)
     .where('deliveredAt', 'is not', null)
     .orderBy(sql`status <> 'leasing'`)

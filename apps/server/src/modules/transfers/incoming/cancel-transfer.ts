@@ -1,4 +1,5 @@
 import { addUtcDays } from '@domain-manager/core/lifecycle/lifecycle-dates';
+import { MAX_UNPAID_DAYS } from '@domain-manager/core/transfers/transfer-status';
 import type { Context } from '../../../infrastructure/context';
 import type { Transaction } from '../../../infrastructure/database/database';
 import { defineExtensionPoint } from '../../../infrastructure/extensions';
@@ -12,7 +13,6 @@ import {
 import { failTransfers } from './fail-transfers';
 import { syncTransfersIn } from './sync-transfers-in';
 
-const MAX_UNPAID_DAYS = 30;
 const CANCELLATION = { status: 'cancelled', reason: 'You cancelled the transfer.' } as const;
 
 export const transferCancellationHooks =
