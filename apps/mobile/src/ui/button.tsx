@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { createContext, use, type ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { Icon, type IconComponent } from './icon';
 import { Text } from './text';
@@ -12,6 +12,9 @@ const LABEL_COLORS = {
   danger: 'danger',
   link: 'accent',
 } satisfies Record<string, ColorName>;
+
+/** The default of `fill`. */
+export const ButtonFillContext = createContext(false);
 
 export interface ButtonProps extends ControlProps {
   label: string;
@@ -39,6 +42,7 @@ export function Button({
 }: ButtonProps): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
+  const defaultFill = use(ButtonFillContext);
   const color = LABEL_COLORS[variant];
   return (
     <Touchable
@@ -48,7 +52,7 @@ export function Button({
       disabled={disabled || loading}
       feedback={variant === 'primary' || variant === 'link' ? 'opacity' : 'highlight'}
       onPress={() => onPress()}
-      style={[styles.button, styles[variant], fill && styles.fill]}
+      style={[styles.button, styles[variant], (fill ?? defaultFill) && styles.fill]}
     >
       {loading ? (
         <ActivityIndicator aria-hidden color={colors[color]} style={styles.spinner} />

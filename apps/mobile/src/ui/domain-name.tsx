@@ -46,7 +46,7 @@ export function DomainName({
           variant={variant}
           weight="regular"
           color="secondary"
-          style={truncatesLabel && styles.extension}
+          style={styles.extension}
         >{`.${tld}`}</Text>
       )}
       {showPunycode && displayName !== name && (
@@ -59,5 +59,6 @@ export function DomainName({
 const styles = StyleSheet.create({
   leftToRight: { writingDirection: 'ltr' },
   row: { display: 'flex' },
-  extension: { flexShrink: 0 },
+  // A browser would otherwise wrap a long name inside its extension.
+  extension: { flexShrink: 0, ...Platform.select({ web: { whiteSpace: 'nowrap' } }) },
 });

@@ -63,10 +63,19 @@ export function RadioList<Value>({
               feedback={isSelected ? 'opacity' : 'highlight'}
               onPress={selectOption}
               style={[styles.option, isSelected && styles.selectedOption]}
+              disabledStyle={option.disabled && styles.disabledOption}
             >
-              <View style={[styles.indicator, isSelected && styles.selectedIndicator]} />
+              <View
+                style={[
+                  styles.indicator,
+                  isSelected && styles.selectedIndicator,
+                  option.disabled && styles.disabledIndicator,
+                ]}
+              />
               <Column fill gap={2}>
-                <Text weight="medium">{option.label}</Text>
+                <Text weight="medium" color={option.disabled ? 'secondary' : 'text'}>
+                  {option.label}
+                </Text>
                 {option.description !== undefined && (
                   <Text variant="base" color="secondary">
                     {option.description}
@@ -92,6 +101,9 @@ const useStyles = createStyles(({ colors, sizes, isDesktop }) => ({
     gap: 12,
   },
   selectedOption: { backgroundColor: colors.accentTint },
+  // The description says why the option is disabled, so it keeps its contrast.
+  disabledOption: { opacity: 1 },
+  disabledIndicator: { opacity: 0.45, backgroundColor: colors.border },
   indicator: {
     width: isDesktop ? 16 : 20,
     height: isDesktop ? 16 : 20,

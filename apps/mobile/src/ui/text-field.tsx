@@ -37,7 +37,7 @@ export function TextField({
 }: TextFieldProps): ReactNode {
   const styles = useStyles();
   const boxStyles = useInputBoxStyles();
-  const { colors } = useTheme();
+  const { colors, sizes } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const isOffline = useIsOffline();
   const isDisabled = disabled || (requiresNetwork && isOffline);
@@ -78,7 +78,7 @@ export function TextField({
             monospace && styles.monospace,
             props.multiline && [
               styles.multiline,
-              { minHeight: 20 * (props.numberOfLines ?? 4) + 20 },
+              { minHeight: sizes.control - 2 + 20 * ((props.numberOfLines ?? 4) - 1) },
             ],
           ]}
         />
@@ -108,7 +108,7 @@ const useStyles = createStyles(({ colors, sizes, isDesktop, scaleFont }) => ({
   },
   monospace: { fontFamily: fontFamilies.mono },
   multiline: {
-    paddingVertical: 10,
+    paddingVertical: isDesktop ? 5 : 10,
     lineHeight: scaleFont(20),
     maxHeight: 260,
     textAlignVertical: 'top',

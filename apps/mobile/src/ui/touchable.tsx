@@ -13,6 +13,7 @@ export interface ControlProps {
 interface TouchableProps extends Omit<PressableProps, 'style' | 'disabled'>, ControlProps {
   style?: StyleProp<ViewStyle>;
   hoverStyle?: StyleProp<ViewStyle>;
+  disabledStyle?: StyleProp<ViewStyle>;
   /** `highlight` changes the background on hover and press; `opacity` suits filled controls. */
   feedback?: 'highlight' | 'opacity';
 }
@@ -24,6 +25,7 @@ export function Touchable({
   feedback = 'highlight',
   style,
   hoverStyle,
+  disabledStyle,
   ...props
 }: TouchableProps): ReactNode {
   const styles = useStyles();
@@ -38,7 +40,7 @@ export function Touchable({
         style,
         hovered && !isDisabled && (hoverStyle || styles[`${feedback}Hovered`]),
         pressed && styles[`${feedback}Pressed`],
-        isDisabled && styles.disabled,
+        isDisabled && (disabledStyle || styles.disabled),
       ]}
     />
   );

@@ -6,10 +6,11 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useState, type ReactNode } from 'react';
 import { ItemPreview } from '@/features/bulk/item-preview';
 import { Button } from '@/ui/button';
+import { ButtonRow } from '@/ui/button-row';
 import { Checkbox } from '@/ui/checkbox';
 import { DomainName } from '@/ui/domain-name';
 import { Icon } from '@/ui/icon';
-import { AdaptiveRow, Column } from '@/ui/layout';
+import { Column } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { useExportFailures, useJobCommand, useJobFailuresQuery, type Job } from './job-queries';
 
@@ -43,9 +44,8 @@ export function JobFailures({ job }: { job: Job }): ReactNode {
           onChange={setIncludeInUse}
         />
       )}
-      <AdaptiveRow>
+      <ButtonRow>
         <Button
-          fill
           icon={Download}
           label="Export failures"
           requiresNetwork
@@ -54,7 +54,6 @@ export function JobFailures({ job }: { job: Job }): ReactNode {
         />
         {job.retryJobId === null ? (
           <Button
-            fill
             icon={RotateCw}
             label={`Retry ${formatCount(job.failedCount)}`}
             requiresNetwork
@@ -63,13 +62,9 @@ export function JobFailures({ job }: { job: Job }): ReactNode {
             onPress={() => retryJob.mutate()}
           />
         ) : (
-          <Button
-            fill
-            label="View retry"
-            onPress={() => router.push(`/bulk-jobs/${job.retryJobId}`)}
-          />
+          <Button label="View retry" onPress={() => router.push(`/bulk-jobs/${job.retryJobId}`)} />
         )}
-      </AdaptiveRow>
+      </ButtonRow>
     </Column>
   );
 }

@@ -10,6 +10,7 @@ import { api } from '@/api/client';
 import { QueryBoundary } from '@/query/query-boundary';
 import { useApiMutation } from '@/query/use-api-mutation';
 import { Button } from '@/ui/button';
+import { ButtonRow } from '@/ui/button-row';
 import { FormError, SubmitButton } from '@/ui/form/form-fields';
 import { useSchemaForm } from '@/ui/form/use-schema-form';
 import { FormScrollView } from '@/ui/form-scroll-view';
@@ -60,20 +61,22 @@ function ForwardingForm({ zone }: { zone: DomainZone }): ReactNode {
       <RecordPreview verb="Replaces" records={selectReplacedWebRecords(zone.records)} />
       <FormError form={form} />
       <Column gap={8}>
-        <SubmitButton
-          form={form}
-          label={forwarding ? 'Save changes' : 'Turn on forwarding'}
-          disabled={forwarding !== null && !form.isDirty}
-        />
-        {forwarding && (
-          <Button
-            variant="danger"
-            label="Turn off forwarding"
-            requiresNetwork
-            disabled={saveForwarding.isPending}
-            onPress={() => saveForwarding.mutate({ forwardingUrl: null })}
+        <ButtonRow>
+          <SubmitButton
+            form={form}
+            label={forwarding ? 'Save changes' : 'Turn on forwarding'}
+            disabled={forwarding !== null && !form.isDirty}
           />
-        )}
+          {forwarding && (
+            <Button
+              variant="danger"
+              label="Turn off forwarding"
+              requiresNetwork
+              disabled={saveForwarding.isPending}
+              onPress={() => saveForwarding.mutate({ forwardingUrl: null })}
+            />
+          )}
+        </ButtonRow>
       </Column>
       <UnsavedChangesGuard enabled={form.isDirty} />
     </>

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { api } from '@/api/client';
 import { useApiMutation } from '@/query/use-api-mutation';
 import { Button } from '@/ui/button';
+import { ButtonRow } from '@/ui/button-row';
 import { ConfirmDialog } from '@/ui/confirm-dialog';
 import { Notice } from '@/ui/notice';
 import { DOMAIN_QUERY_KEYS, type DomainZone } from './dns-queries';
@@ -39,7 +40,9 @@ export function ZoneNotice({ zone, consequence }: ZoneNoticeProps): ReactNode {
   if (zone.isServed) return null;
   return (
     <Notice tone="warning" title="The nameservers point elsewhere" message={consequence}>
-      <Button label="Use our nameservers" requiresNetwork onPress={() => setIsConfirming(true)} />
+      <ButtonRow>
+        <Button label="Use our nameservers" requiresNetwork onPress={() => setIsConfirming(true)} />
+      </ButtonRow>
       {isConfirming && (
         <ConfirmDialog
           title="Use our nameservers?"

@@ -2,6 +2,7 @@ import type { DomainStatus } from '@domain-manager/core/domains/domain-status';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Button } from '@/ui/button';
+import { ButtonRow } from '@/ui/button-row';
 import { Notice } from '@/ui/notice';
 import type { Tone } from '@/ui/tokens';
 import type { DomainViewProps } from './use-domain-detail';
@@ -44,7 +45,9 @@ export function DomainNotice({ row, domain }: DomainViewProps): ReactNode {
         title="Someone asked to transfer this name away"
         message="It leaves your account within days unless you reject the request."
       >
-        <Button label="Answer the request" onPress={() => router.push('/transfers')} />
+        <ButtonRow>
+          <Button label="Answer the request" onPress={() => router.push('/transfers')} />
+        </ButtonRow>
       </Notice>
     );
   }
@@ -62,11 +65,13 @@ export function DomainNotice({ row, domain }: DomainViewProps): ReactNode {
       <Notice
         message={`Registered at ${row.registrar}. Renew it and change its settings there, or transfer it in.`}
       >
-        <Button
-          label="Transfer in"
-          requiresNetwork
-          onPress={() => router.push({ pathname: '/transfer-in', params: { names: row.name } })}
-        />
+        <ButtonRow>
+          <Button
+            label="Transfer in"
+            requiresNetwork
+            onPress={() => router.push({ pathname: '/transfer-in', params: { names: row.name } })}
+          />
+        </ButtonRow>
       </Notice>
     );
   }

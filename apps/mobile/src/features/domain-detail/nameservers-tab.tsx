@@ -8,6 +8,7 @@ import { ErrorBanner } from '@/query/query-boundary';
 import { useApiMutation } from '@/query/use-api-mutation';
 import { Badge } from '@/ui/badge';
 import { Button } from '@/ui/button';
+import { ButtonRow } from '@/ui/button-row';
 import { Card } from '@/ui/card';
 import { ConfirmDialog } from '@/ui/confirm-dialog';
 import { IconButton } from '@/ui/icon-button';
@@ -50,13 +51,15 @@ export function NameserversTab({ row, domain }: DomainViewProps): ReactNode {
             ))}
           </Card>
           {restriction ? <Notice message={restriction} /> : null}
-          <Button
-            variant="primary"
-            label="Change nameservers"
-            requiresNetwork
-            disabled={Boolean(restriction)}
-            onPress={() => setDraftNameservers(row.nameservers)}
-          />
+          <ButtonRow>
+            <Button
+              variant="primary"
+              label="Change nameservers"
+              requiresNetwork
+              disabled={Boolean(restriction)}
+              onPress={() => setDraftNameservers(row.nameservers)}
+            />
+          </ButtonRow>
         </Section>
 
         <Section

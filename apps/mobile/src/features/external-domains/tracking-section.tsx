@@ -4,9 +4,10 @@ import { api } from '@/api/client';
 import { QueryBoundary } from '@/query/query-boundary';
 import { useApiMutation } from '@/query/use-api-mutation';
 import { Button } from '@/ui/button';
+import { ButtonRow } from '@/ui/button-row';
 import { formatDateTime } from '@/ui/format-date';
 import { KeyValueRow } from '@/ui/key-value-row';
-import { AdaptiveRow, Column } from '@/ui/layout';
+import { Column } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { Section } from '@/ui/section';
 import { useTrackingQuery, type Tracking } from './tracking-queries';
@@ -78,22 +79,16 @@ export function TrackingSection({ name }: { name: string }): ReactNode {
       <QueryBoundary query={query}>
         {(tracking) => <TrackingState tracking={tracking} />}
       </QueryBoundary>
-      <AdaptiveRow>
+      <ButtonRow>
         {query.data?.ownershipVerified === false && (
           <Button
-            fill
             label="Verify ownership"
             requiresNetwork
             onPress={() => setOpenDialog('verify')}
           />
         )}
-        <Button
-          fill
-          label="Stop tracking"
-          requiresNetwork
-          onPress={() => setOpenDialog('untrack')}
-        />
-      </AdaptiveRow>
+        <Button label="Stop tracking" requiresNetwork onPress={() => setOpenDialog('untrack')} />
+      </ButtonRow>
       {openDialog === 'verify' && <VerifyOwnershipSheet {...dialogProps} />}
       {openDialog === 'untrack' && (
         <UntrackDialog {...dialogProps} onUntracked={() => router.dismissTo('/domains')} />

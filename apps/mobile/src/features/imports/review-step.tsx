@@ -4,6 +4,7 @@ import { useApiMutation } from '@/query/use-api-mutation';
 import { Button } from '@/ui/button';
 import { FooterActions } from '@/ui/footer-actions';
 import { Screen } from '@/ui/screen';
+import { Text } from '@/ui/text';
 import { ColumnMappingSection } from './column-mapping-section';
 import { DateOrderQuestion } from './date-order-question';
 import {
@@ -57,6 +58,11 @@ export function ReviewStep({ initialDraft, onBack, onImported }: ReviewStepProps
       onBack={onBack}
       footer={
         <FooterActions>
+          {needsDateOrder && (
+            <Text variant="caption" color="secondary" align="center">
+              Answer the date question first.
+            </Text>
+          )}
           <Button
             variant="primary"
             label={needsDateOrder ? 'Import' : `Import ${formatCount(nameCount, 'name')}`}

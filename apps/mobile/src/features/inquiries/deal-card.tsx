@@ -1,7 +1,7 @@
 import { formatAskingPrice } from '@domain-manager/core/listings/listing';
 import { formatCount } from '@domain-manager/core/text/format-count';
 import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { api } from '@/api/client';
 import { usePlatform } from '@/platform/platform-context';
@@ -15,7 +15,7 @@ import { Text } from '@/ui/text';
 import { createStyles } from '@/ui/theme';
 import type { InquiryThread } from './inquiry-queries';
 import { ProceedsSummary } from './proceeds-summary';
-import { ProposalSheet, type ProposalDraft } from './proposal-sheet';
+import type { ProposalDraft } from './proposal-sheet';
 
 /** In a narrower window, the checkout button's label would wrap if it included the price. */
 const PRICE_LABEL_MIN_WIDTH = 375;
@@ -25,11 +25,15 @@ function describeOffer({ offerMinor, currency, listing }: InquiryThread): string
   return `Latest offer, ${Math.round((100 * offerMinor) / listing.priceMinor)}% of asking`;
 }
 
+interface DealCardProps {
+  thread: InquiryThread;
+  onPropose: (draft: ProposalDraft) => void;
+}
+
 /** What the seller would receive, and the actions that lead to a sale. */
-export function DealCard({ thread }: { thread: InquiryThread }): ReactNode {
+export function DealCard({ thread, onPropose }: DealCardProps): ReactNode {
   const styles = useStyles();
   const { clipboard } = usePlatform();
-  const [draft, setDraft] = useState<ProposalDraft>();
   const { id, checkoutLink, offerMinor, saleId, saleRestriction } = thread;
   const checkoutLabel =
     useWindowDimensions().width < PRICE_LABEL_MIN_WIDTH
@@ -75,7 +79,7 @@ export function DealCard({ thread }: { thread: InquiryThread }): ReactNode {
             fill
             label="Change price"
             requiresNetwork
-            onPress={() => setDraft({ kind: 'checkout', amountMinor: checkoutLink.amountMinor })}
+            onPress={() => onPropose({ kind: 'checkout', amountMinor: checkoutLink.amountMinor })}
           />
         </AdaptiveRow>
       ) : (
@@ -83,14 +87,14 @@ export function DealCard({ thread }: { thread: InquiryThread }): ReactNode {
           <Button
             label="Counter"
             requiresNetwork
-            onPress={() => setDraft({ kind: 'counter', amountMinor: null })}
+            onPress={() => onPropose({ kind: 'counter', amountMinor: null })}
           />
           <Button
             fill
             variant="primary"
             label={checkoutLabel}
             requiresNetwork
-            onPress={() => setDraft({ kind: 'checkout', amountMinor: offerMinor })}
+            onPress={() => onPropose({ kind: 'checkout', amountMinor: offerMinor })}
           />
         </AdaptiveRow>
       )}
@@ -99,7 +103,6 @@ export function DealCard({ thread }: { thread: InquiryThread }): ReactNode {
           ? `The checkout link expires on ${formatDate(checkoutLink.expiresAt)}.`
           : `The checkout link expires after ${formatCount(thread.checkoutLinkDays, 'day')}.`}
       </Text>
-      {draft && <ProposalSheet thread={thread} draft={draft} onClose={() => setDraft(undefined)} />}
     </Card>
   );
 }

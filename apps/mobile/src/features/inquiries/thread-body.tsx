@@ -12,6 +12,7 @@ import { DealCard } from './deal-card';
 import type { InquiryThread } from './inquiry-queries';
 import { MessageBubble } from './message-bubble';
 import { OtherOffers } from './other-offers';
+import { ProposalSheet, type ProposalDraft } from './proposal-sheet';
 
 const MIN_TWO_COLUMN_WINDOW_WIDTH = 1100;
 
@@ -20,6 +21,8 @@ export function ThreadBody({ thread }: { thread: InquiryThread }): ReactNode {
   const scrollViewRef = useRef<ScrollView>(null);
   const shownMessageCountRef = useRef(0);
   const [showsOtherOffers, setShowsOtherOffers] = useState(false);
+  // DealCard remounts when the layout changes, so its sheet is rendered here.
+  const [draft, setDraft] = useState<ProposalDraft>();
   const hasSidePane = useWindowDimensions().width >= MIN_TWO_COLUMN_WINDOW_WIDTH;
   const { messages, currency, otherOffers } = thread;
   const scrollToEnd = (): void => scrollViewRef.current?.scrollToEnd({ animated: false });
@@ -55,11 +58,11 @@ export function ThreadBody({ thread }: { thread: InquiryThread }): ReactNode {
             onPress={() => setShowsOtherOffers(true)}
           />
         )}
-        {!hasSidePane && <DealCard thread={thread} />}
+        {!hasSidePane && <DealCard thread={thread} onPropose={setDraft} />}
       </ScrollView>
       {hasSidePane && (
         <ScrollView style={styles.sidePane} contentContainerStyle={styles.content}>
-          <DealCard thread={thread} />
+          <DealCard thread={thread} onPropose={setDraft} />
           {otherOffers.length > 0 && (
             <Section title="Other offers on this name">
               <OtherOffers offers={otherOffers} />
@@ -67,6 +70,7 @@ export function ThreadBody({ thread }: { thread: InquiryThread }): ReactNode {
           )}
         </ScrollView>
       )}
+      {draft && <ProposalSheet thread={thread} draft={draft} onClose={() => setDraft(undefined)} />}
       {showsOtherOffers && (
         <Sheet title="Other offers on this name" onClose={() => setShowsOtherOffers(false)}>
           <OtherOffers offers={otherOffers} onOpen={() => setShowsOtherOffers(false)} />

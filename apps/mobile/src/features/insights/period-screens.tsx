@@ -56,7 +56,13 @@ export function ExpensesScreen(): ReactNode {
     >
       <PagedList
         query={query}
-        emptyState={<EmptyState icon={Receipt} title={`You spent nothing in ${label}`} />}
+        emptyState={
+          <EmptyState
+            icon={Receipt}
+            title={`You spent nothing in ${label}`}
+            message="Orders appear here, and so do the costs that you enter on a name."
+          />
+        }
         renderItem={(expense) => (
           <ListRow
             bordered
@@ -87,7 +93,13 @@ export function SaleProfitsScreen(): ReactNode {
     >
       <PagedList
         query={query}
-        emptyState={<EmptyState icon={Banknote} title={`No sales in ${label}`} />}
+        emptyState={
+          <EmptyState
+            icon={Banknote}
+            title={`No sales in ${label}`}
+            message="Each name that you sell appears here with its profit."
+          />
+        }
         renderItem={({ profitMinor, currency, ...sale }) => (
           <ListRow
             bordered

@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { api } from '@/api/client';
 import { QueryBoundary } from '@/query/query-boundary';
 import { useApiMutation } from '@/query/use-api-mutation';
+import { ButtonRow } from '@/ui/button-row';
 import { Chip } from '@/ui/chip';
 import { CURRENCY_OPTIONS } from '@/ui/currency-options';
 import { Field } from '@/ui/field';
@@ -81,11 +82,11 @@ function SaleDefaultsForm({ defaults }: { defaults: SaleDefaults }): ReactNode {
           form={form}
           name="headline"
           label="Headline (optional)"
-          placeholder="A memorable name for your next project."
+          placeholder="A name for your next project."
           requiresNetwork
         />
         <Field label="Theme">
-          <Row>
+          <Row wrap>
             {THEME_OPTIONS.map(({ value, label }) => (
               <Chip
                 key={value}
@@ -100,7 +101,9 @@ function SaleDefaultsForm({ defaults }: { defaults: SaleDefaults }): ReactNode {
         <LandingPreview defaults={form.values} />
       </Section>
       <FormError form={form} />
-      <SubmitButton form={form} label="Save defaults" disabled={!form.isDirty} />
+      <ButtonRow>
+        <SubmitButton form={form} label="Save defaults" disabled={!form.isDirty} />
+      </ButtonRow>
       <UnsavedChangesGuard enabled={form.isDirty} />
     </>
   );

@@ -17,11 +17,12 @@ import { QueryBoundary } from '@/query/query-boundary';
 import { useApiMutation } from '@/query/use-api-mutation';
 import { useCopyText } from '@/query/use-copy-text';
 import { Button } from '@/ui/button';
+import { ButtonRow } from '@/ui/button-row';
 import { ConfirmDialog } from '@/ui/confirm-dialog';
 import { EmptyState } from '@/ui/empty-state';
 import { formatTime } from '@/ui/format-date';
 import { KeyValueRow } from '@/ui/key-value-row';
-import { AdaptiveRow, Column, Divider } from '@/ui/layout';
+import { Column, Divider } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { Section } from '@/ui/section';
 import { StatTiles } from '@/ui/stat-tiles';
@@ -40,12 +41,14 @@ function DelistButton({ name }: { name: string }): ReactNode {
   });
   return (
     <>
-      <Button
-        variant="danger"
-        label="Stop selling"
-        requiresNetwork
-        onPress={() => setIsConfirming(true)}
-      />
+      <ButtonRow>
+        <Button
+          variant="danger"
+          label="Stop selling"
+          requiresNetwork
+          onPress={() => setIsConfirming(true)}
+        />
+      </ButtonRow>
       <ConfirmDialog
         visible={isConfirming}
         title={`Stop selling ${toDisplayName(name)}?`}
@@ -115,7 +118,9 @@ function ListingDetails({ listing, onEdit }: { listing: Listing; onEdit: () => v
           />
         )}
       </Section>
-      <Button variant="primary" label="Edit listing" requiresNetwork onPress={onEdit} />
+      <ButtonRow>
+        <Button variant="primary" label="Edit listing" requiresNetwork onPress={onEdit} />
+      </ButtonRow>
       <Divider />
       <Section
         title="Sale page"
@@ -126,16 +131,15 @@ function ListingDetails({ listing, onEdit }: { listing: Listing; onEdit: () => v
         <Text variant="mono" color="secondary" selectable>
           {pageUrl}
         </Text>
-        <AdaptiveRow>
+        <ButtonRow>
           <Button
-            fill
             icon={ExternalLink}
             label="Open page"
             requiresNetwork
             onPress={() => void browser.openUrl(pageUrl)}
           />
-          <Button fill icon={Copy} label="Copy link" onPress={() => copyLink(pageUrl)} />
-        </AdaptiveRow>
+          <Button icon={Copy} label="Copy link" onPress={() => copyLink(pageUrl)} />
+        </ButtonRow>
       </Section>
       <Divider />
       {listing.viewCount > 0 && <MonthlyViewsSection name={listing.name} />}

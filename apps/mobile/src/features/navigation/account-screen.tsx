@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { signOut, useSession } from '@/api/session';
 import { CountBadge } from '@/ui/badge';
 import { Button } from '@/ui/button';
+import { ButtonRow } from '@/ui/button-row';
 import { Card } from '@/ui/card';
 import { ListRow } from '@/ui/list-row';
 import { Screen } from '@/ui/screen';
@@ -48,7 +49,9 @@ export function AccountScreen(): ReactNode {
           </Card>
         </Section>
       ))}
-      <Button label="Sign out" icon={LogOut} onPress={signOut} />
+      <ButtonRow>
+        <Button label="Sign out" icon={LogOut} onPress={signOut} />
+      </ButtonRow>
     </Screen>
   );
 }

@@ -27,6 +27,7 @@ export { ListingsScreen } from '@/features/listings/listings-screen';
 export { SaleDefaultsScreen } from '@/features/listings/sale-defaults-screen';
 export { MarketListingScreen } from '@/features/marketplace/market-listing-screen';
 export { MarketplaceScreen } from '@/features/marketplace/marketplace-screen';
+export { AccountScreen } from '@/features/navigation/account-screen';
 export { DigestScreen } from '@/features/notifications/digest-screen';
 export { NotificationSettingsScreen } from '@/features/notifications/notification-settings-screen';
 export { NotificationsScreen } from '@/features/notifications/notifications-screen';

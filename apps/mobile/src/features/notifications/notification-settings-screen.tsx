@@ -9,6 +9,7 @@ import { api } from '@/api/client';
 import { QueryBoundary } from '@/query/query-boundary';
 import { useApiMutation } from '@/query/use-api-mutation';
 import { Button } from '@/ui/button';
+import { ButtonRow } from '@/ui/button-row';
 import { Card } from '@/ui/card';
 import { Column, Row } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
@@ -104,7 +105,9 @@ export function NotificationSettingsScreen(): ReactNode {
           title="Push is off on this device"
           message="You still get notifications and the unread badge inside the app."
         >
-          <Button label="Open device settings" onPress={() => void Linking.openSettings()} />
+          <ButtonRow>
+            <Button label="Open device settings" onPress={() => void Linking.openSettings()} />
+          </ButtonRow>
         </Notice>
       )}
       <QueryBoundary query={query}>

@@ -6,10 +6,11 @@ import { useState, type ReactNode } from 'react';
 import { usePlatform } from '@/platform/platform-context';
 import { QueryBoundary } from '@/query/query-boundary';
 import { Button } from '@/ui/button';
+import { ButtonRow } from '@/ui/button-row';
 import { Card } from '@/ui/card';
 import { formatDateTime, formatShortDate } from '@/ui/format-date';
 import { KeyValueRow } from '@/ui/key-value-row';
-import { AdaptiveRow, Column, Divider, Row } from '@/ui/layout';
+import { Column, Divider, Row } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { OrderItemRow } from './order-item-row';
 import { OrderNotice } from './order-notice';
@@ -44,7 +45,7 @@ function PaymentSummary({ order }: { order: Order }): ReactNode {
           <KeyValueRow
             key={id}
             label={`${REFUND_LABELS[status]} (${formatShortDate(createdAt)})`}
-            value={formatMoney(-amountMinor, currency)}
+            value={`−${formatMoney(amountMinor, currency)}`}
             color={status === 'failed' ? 'danger' : 'success'}
           />
         ))}
@@ -63,9 +64,8 @@ function OrderActions({ order: { receiptUrl, deliveredCount } }: { order: Order 
   const { browser } = usePlatform();
   if (receiptUrl === null) return null;
   return (
-    <AdaptiveRow>
+    <ButtonRow>
       <Button
-        fill
         icon={Printer}
         label="Receipt"
         requiresNetwork
@@ -73,13 +73,12 @@ function OrderActions({ order: { receiptUrl, deliveredCount } }: { order: Order 
       />
       {deliveredCount > 0 && (
         <Button
-          fill
           variant="primary"
           label="Go to domains"
           onPress={() => router.dismissTo('/domains')}
         />
       )}
-    </AdaptiveRow>
+    </ButtonRow>
   );
 }
 

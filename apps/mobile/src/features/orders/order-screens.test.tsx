@@ -66,7 +66,7 @@ test("an order opens the bank's page, then shows the item's result, the refund a
     order.actionUrl,
     'domainmanager://orders/order',
   );
-  expect(screen.getByText('-$13.00')).toBeVisible();
+  expect(screen.getByText('−$13.00')).toBeVisible();
   fireEvent.press(screen.getByRole('button', { name: 'Receipt' }));
   expect(platform.browser.openUrl).toHaveBeenCalledWith('https://api.example/receipt');
 });

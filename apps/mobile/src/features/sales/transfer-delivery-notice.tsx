@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { api } from '@/api/client';
 import { openTransferIn } from '@/features/transfers/transfer-in/open-transfer-in';
 import { Button } from '@/ui/button';
+import { ButtonRow } from '@/ui/button-row';
 import { formatDate } from '@/ui/format-date';
 import { Notice } from '@/ui/notice';
 import type { SaleDetail } from './sale-queries';
@@ -40,12 +41,14 @@ export function TransferDeliveryNotice({
       title={`Transfer it in by ${formatDate(dueAt)}`}
       message="We are holding the buyer's payment. If no transfer has started by then, the buyer is refunded."
     >
-      <Button
-        variant="primary"
-        label="Transfer in"
-        requiresNetwork
-        onPress={() => openTransferIn([name])}
-      />
+      <ButtonRow>
+        <Button
+          variant="primary"
+          label="Transfer in"
+          requiresNetwork
+          onPress={() => openTransferIn([name])}
+        />
+      </ButtonRow>
     </Notice>
   );
 }

@@ -1,5 +1,6 @@
 import { formatCount } from '@domain-manager/core/text/format-count';
 import SearchX from 'lucide-react-native/icons/search-x';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { useAddToCart, useCartQuery } from '@/features/cart/cart-queries';
 import { ErrorBanner, QueryBoundary } from '@/query/query-boundary';
@@ -59,7 +60,17 @@ export function SearchResults({ names }: { names: string[] }): ReactNode {
   // The search is offline, or failed before its first result.
   if (!data && !isFetching)
     return (
-      <QueryBoundary query={query} inset>
+      <QueryBoundary
+        query={query}
+        inset
+        offlineState={
+          <EmptyState
+            icon={WifiOff}
+            title="Search needs a connection"
+            message="The results will load when you are connected again."
+          />
+        }
+      >
         {() => null}
       </QueryBoundary>
     );

@@ -13,14 +13,16 @@ import { SelectableRow } from '@/features/item-actions/selectable-row';
 import { useItemSelection } from '@/features/item-actions/use-item-selection';
 import { QueryBoundary } from '@/query/query-boundary';
 import { Button } from '@/ui/button';
+import { ButtonRow } from '@/ui/button-row';
 import { EmptyState } from '@/ui/empty-state';
 import { FooterActions } from '@/ui/footer-actions';
-import { formatDateTime } from '@/ui/format-date';
+import { formatAge } from '@/ui/format-date';
 import { IconButton } from '@/ui/icon-button';
 import { Column } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
+import { gutter } from '@/ui/tokens';
 import { useUnwatchName, useWatchListQuery, type WatchedName } from './watch-list-queries';
 import { WatchNamesSheet } from './watch-names-sheet';
 
@@ -53,7 +55,7 @@ const WATCHED_ITEM_TYPE: ItemType<WatchedName & { id: string }> = {
 
 function describeAvailability({ available, checkedAt }: WatchedName): string {
   if (available) return 'Available';
-  return checkedAt ? `Taken as of ${formatDateTime(checkedAt)}` : 'Not known yet';
+  return checkedAt ? `Taken as of ${formatAge(checkedAt)}` : 'Not known yet';
 }
 
 function WatchedNameRow(item: WatchedName): ReactNode {
@@ -97,17 +99,19 @@ function RegisterAllButton({ items }: { items: WatchedName[] }): ReactNode {
   const addToCart = useAddToCart();
   if (items.length < 2) return null;
   return (
-    <Button
-      label={`Add all ${items.length} available names to the cart`}
-      requiresNetwork
-      loading={addToCart.isPending}
-      onPress={() =>
-        addToCart.mutate(
-          items.map(({ name }) => ({ name, kind: 'register' })),
-          { onSuccess: () => router.push('/cart') },
-        )
-      }
-    />
+    <ButtonRow>
+      <Button
+        label={`Add all ${items.length} available names to the cart`}
+        requiresNetwork
+        loading={addToCart.isPending}
+        onPress={() =>
+          addToCart.mutate(
+            items.map(({ name }) => ({ name, kind: 'register' })),
+            { onSuccess: () => router.push('/cart') },
+          )
+        }
+      />
+    </ButtonRow>
   );
 }
 
@@ -158,7 +162,7 @@ export function WatchListScreen(): ReactNode {
             <>
               <Text color="secondary">{EXPLANATION}</Text>
               <RegisterAllButton items={items.filter((item) => item.available)} />
-              <Column>
+              <Column style={{ marginHorizontal: -gutter }}>
                 {rows.map((row) => (
                   <SelectableRow
                     key={row.id}

@@ -1,1 +1,3 @@
-export { AccountScreen as default } from '@/features/navigation/account-screen';
+import { deferComponent } from '@/features/navigation/defer-component';
+
+export default deferComponent('AccountScreen');

@@ -8,6 +8,7 @@ import { ActionForm } from '@/features/bulk/action-form';
 import type { BulkActionFormProps } from '@/features/bulk/bulk-action';
 import { useFilePicker } from '@/platform/use-file-picker';
 import { Button } from '@/ui/button';
+import { ButtonRow } from '@/ui/button-row';
 import { FormCheckbox } from '@/ui/form/form-fields';
 import { useSchemaForm } from '@/ui/form/use-schema-form';
 import { Notice } from '@/ui/notice';
@@ -64,7 +65,9 @@ export function ImportPricesForm({
 
   return (
     <ActionForm form={form}>
-      <Button icon={FileUp} label="Choose a CSV file" onPress={pickFile} />
+      <ButtonRow>
+        <Button icon={FileUp} label="Choose a CSV file" onPress={pickFile} />
+      </ButtonRow>
       <TextField
         label="Or paste names and prices"
         hint="Exports from Afternic, Dan and Sedo work as they are."

@@ -15,6 +15,7 @@ import type { PickedFile } from '@/platform/platform-services';
 import { fetchAllItems } from '@/query/fetch-all-items';
 import { useApiMutation } from '@/query/use-api-mutation';
 import { Button } from '@/ui/button';
+import { ButtonRow } from '@/ui/button-row';
 import { Card } from '@/ui/card';
 import { ListRow } from '@/ui/list-row';
 import { Notice } from '@/ui/notice';
@@ -67,13 +68,15 @@ export function ZoneFilesImport(): ReactNode {
   const result = importFiles.data;
   return (
     <>
-      <Button
-        icon={Upload}
-        label="Import several zone files"
-        requiresNetwork
-        loading={importFiles.isPending}
-        onPress={() => importFiles.mutate()}
-      />
+      <ButtonRow>
+        <Button
+          icon={Upload}
+          label="Import several zone files"
+          requiresNetwork
+          loading={importFiles.isPending}
+          onPress={() => importFiles.mutate()}
+        />
+      </ButtonRow>
       {result && (
         <Sheet
           title="Zone files"

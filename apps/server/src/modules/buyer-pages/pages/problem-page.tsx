@@ -4,6 +4,11 @@ import { renderBuyerPage } from './page-parts';
 export function renderProblemPage({ status, detail }: ProblemError): string {
   return renderBuyerPage(
     { title: status === 404 ? 'Nothing here' : "That didn't work" },
-    <p className="card">{detail}</p>,
+    <div className="card">
+      <p>{detail}</p>
+      {status === 404 && (
+        <small>If the link came by e-mail, open it from our latest message.</small>
+      )}
+    </div>,
   );
 }
