@@ -237,8 +237,12 @@ test('listings, sales and orders are exported as CSV files', async ({ page, serv
   await page.goto('/sales');
   await getButton(page, 'More actions').click();
   expect(await downloadRows(page.getByRole('menuitem', { name: 'Export sales as CSV' }))).toEqual([
-    expect.stringMatching(`,${name},.+,${email},USD,500.00,25.00,475.00,$`),
+    expect.stringMatching(`,${name},.+,${email},USD,500.00,25.00,475.00,,500.00$`),
   ]);
+  await getButton(page, 'More actions').click();
+  expect(
+    await downloadRows(page.getByRole('menuitem', { name: 'Export payments as CSV' })),
+  ).toEqual([expect.stringMatching(`,${name},Purchase,USD,500,25,475$`)]);
 
   await orderNames(server, seller, ['exported-order.com']);
   await page.goto('/orders');

@@ -1,6 +1,7 @@
 import type { DomainStatus } from '@domain-manager/core/domains/domain-status';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { LeasedDomainNotice } from '@/features/leases/lease-notices';
 import { Button } from '@/ui/button';
 import { ButtonRow } from '@/ui/button-row';
 import { Notice } from '@/ui/notice';
@@ -15,10 +16,6 @@ const STATUS_NOTICES: Partial<Record<DomainStatus, { tone: Tone; message: string
   transfer_in: {
     tone: 'accent',
     message: 'This name is on its way from another registrar. That can take up to five days.',
-  },
-  leased: {
-    tone: 'accent',
-    message: 'You are leasing this name. It becomes yours with the last payment.',
   },
   expired: {
     tone: 'danger',
@@ -84,6 +81,7 @@ export function DomainNotice({ row, domain }: DomainViewProps): ReactNode {
       />
     );
   }
+  if (row.status === 'leased') return <LeasedDomainNotice name={row.name} />;
   const notice = STATUS_NOTICES[row.status];
   return notice && <Notice {...notice} />;
 }

@@ -13,6 +13,7 @@ import { AdaptiveRow } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
 import { createStyles } from '@/ui/theme';
+import { useCurrentTime } from '@/ui/use-current-time';
 import type { InquiryThread } from './inquiry-queries';
 import { ProceedsSummary } from './proceeds-summary';
 import type { ProposalDraft } from './proposal-sheet';
@@ -30,9 +31,20 @@ interface DealCardProps {
   onPropose: (draft: ProposalDraft) => void;
 }
 
+function describeDeadline(
+  { checkoutLink, counterExpiresAt, checkoutLinkDays }: InquiryThread,
+  now: number,
+): string {
+  if (checkoutLink) return `The checkout link expires on ${formatDate(checkoutLink.expiresAt)}.`;
+  if (!counterExpiresAt)
+    return `The checkout link expires after ${formatCount(checkoutLinkDays, 'day')}.`;
+  return `Your counter ${Date.parse(counterExpiresAt) > now ? 'expires' : 'expired'} on ${formatDate(counterExpiresAt)}.`;
+}
+
 /** What the seller would receive, and the actions that lead to a sale. */
 export function DealCard({ thread, onPropose }: DealCardProps): ReactNode {
   const styles = useStyles();
+  const now = useCurrentTime(60_000);
   const { clipboard } = usePlatform();
   const { id, checkoutLink, offerMinor, saleId, saleRestriction } = thread;
   const checkoutLabel =
@@ -99,9 +111,7 @@ export function DealCard({ thread, onPropose }: DealCardProps): ReactNode {
         </AdaptiveRow>
       )}
       <Text variant="caption" color="secondary" align="center">
-        {checkoutLink
-          ? `The checkout link expires on ${formatDate(checkoutLink.expiresAt)}.`
-          : `The checkout link expires after ${formatCount(thread.checkoutLinkDays, 'day')}.`}
+        {describeDeadline(thread, now)}
       </Text>
     </Card>
   );

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Button } from '@/ui/button';
+import { ButtonRow } from '@/ui/button-row';
 import { formatDateTime } from '@/ui/format-date';
 import { Notice } from '@/ui/notice';
 import { useRunningLease, type Lease } from './lease-queries';
@@ -38,10 +39,12 @@ export function LeaseNotice({
 export function LeasedDomainNotice({ name }: { name: string }): ReactNode {
   const lease = useRunningLease(name);
   const button = (
-    <Button
-      label="Open the lease"
-      onPress={() => router.navigate(lease ? `/leases/${lease.id}` : '/leases')}
-    />
+    <ButtonRow>
+      <Button
+        label="Open the lease"
+        onPress={() => router.navigate(lease ? `/leases/${lease.id}` : '/leases')}
+      />
+    </ButtonRow>
   );
   if (lease?.defaultsAt) return <LeaseNotice lease={lease}>{button}</LeaseNotice>;
   return (

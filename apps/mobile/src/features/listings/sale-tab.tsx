@@ -30,6 +30,7 @@ import { Text } from '@/ui/text';
 import { useDomainSaleQuery, type Listing } from './listing-queries';
 import { ListingSheet } from './listing-sheet';
 import { MonthlyViewsSection } from './monthly-views-section';
+import { SaleHoldNotice } from './sale-hold-notice';
 import { AskingPriceRow } from './sale-summary-section';
 
 function DelistButton({ name }: { name: string }): ReactNode {
@@ -173,6 +174,7 @@ export function SaleTab({ domain }: { domain: DomainRow }): ReactNode {
           {(sale) => (
             <>
               {!sale.listing?.active && <VerifyEmailNotice />}
+              {sale.listing?.active && domain.registrar === null && <SaleHoldNotice name={name} />}
               {sale.listing?.active ? (
                 <ListingDetails listing={sale.listing} onEdit={startEditing} />
               ) : (
