@@ -106,6 +106,15 @@ test('an appeal of a dispute that was lost before the upgrade benefits the side 
   });
 });
 
+test('a plan from before the upgrade has batches of the domains that it changes', () => {
+  const [{ change_count: changeCount, batches }] = migratedRowsByTable.get('bulk_plans');
+  expect(changeCount).toBe(101);
+  expect(batches.map((targets) => targets.length).sort()).toEqual([1, 100]);
+  expect(batches.flat().filter(({ allowsCutOff }) => allowsCutOff)).toEqual([
+    { domainId: 'included', allowsCutOff: true },
+  ]);
+});
+
 test('after an upgrade, queued tasks run, open disputes freeze names and listings are served', async () => {
   const server = await startTestServer({ environment: { DATABASE_URL: database.url } });
   onTestFinished(() => server.stop());

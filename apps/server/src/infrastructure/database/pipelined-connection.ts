@@ -35,17 +35,13 @@ export class PipelinedConnection implements DatabaseConnection {
     this.#client = client;
   }
 
-  async sendStatement(
-    text: string,
-    values?: unknown[],
-    name?: string,
-  ): Promise<pg.QueryArrayResult> {
+  async sendStatement(statement: string | pg.QueryArrayConfig): Promise<pg.QueryResult> {
     if (!this.#client) throw new Error('A statement was started after its transaction ended');
     const { stream } = this.#client.connection;
     stream.cork();
     process.nextTick(() => stream.uncork());
     try {
-      return await this.#client.query({ text, values, name, rowMode: 'array' });
+      return await this.#client.query(statement);
     } catch (error) {
       // The statements behind a failed one report its error, whichever rejection is seen first.
       const isConsequence =
@@ -61,11 +57,12 @@ export class PipelinedConnection implements DatabaseConnection {
   }
 
   async executeQuery<Row>(query: CompiledQuery): Promise<QueryResult<Row>> {
-    const result = await this.sendStatement(
-      query.sql,
-      [...query.parameters],
-      getStatementName(query),
-    );
+    const result = await this.sendStatement({
+      text: query.sql,
+      values: [...query.parameters],
+      name: getStatementName(query),
+      rowMode: 'array',
+    });
     return { rows: convertRows(result) as Row[], numAffectedRows: BigInt(result.rowCount ?? 0) };
   }
 

@@ -11,7 +11,8 @@ export function createPool(databaseUrl: string, size: number, logger?: Logger): 
     max: size,
     connectionTimeoutMillis: 30_000,
     idleTimeoutMillis: 60_000,
-    options: '-c timezone=UTC -c jit=off',
+    // At the default random_page_cost, a batch of 100 keys scans any table of up to about 20,000 rows.
+    options: '-c timezone=UTC -c jit=off -c random_page_cost=1.1',
     pipeline: true,
     types,
   });

@@ -3,11 +3,7 @@ import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import websocket from '@fastify/websocket';
 import { fastify, type FastifyBaseLogger, type FastifyReply, type FastifyRequest } from 'fastify';
-import {
-  serializerCompiler,
-  validatorCompiler,
-  type ZodTypeProvider,
-} from 'fastify-type-provider-zod';
+import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { Context } from '../context';
 import { RequestLogController } from '../logger';
 import { createMetrics } from '../metrics';
@@ -17,6 +13,7 @@ import { routeByHost } from './customer-hosts';
 import { convertToProblem, sendProblem } from './error-handler';
 import { registerOpenApi } from './openapi';
 import { createNotFoundError } from './problem';
+import { createResponseSerializer } from './serialize-response';
 import { refuseUnstorableText } from './unstorable-text';
 
 /** Creates the Fastify instance with the behaviour that all routes share. */
@@ -38,7 +35,7 @@ export async function createApi(context: Context): Promise<Api> {
   }).withTypeProvider<ZodTypeProvider>();
 
   api.setValidatorCompiler(validatorCompiler);
-  api.setSerializerCompiler(serializerCompiler);
+  api.setSerializerCompiler(createResponseSerializer);
   api.setErrorHandler(handleError);
   api.setNotFoundHandler((_request, reply) => sendProblem(reply, createNotFoundError('page')));
   api.decorateRequest('userId', '');

@@ -60,7 +60,10 @@ export function sendProblem(
   { status, code, detail, members }: ProblemError,
 ): FastifyReply {
   if (members.retryAfterSeconds) reply.header('retry-after', members.retryAfterSeconds);
+  // A streamed body that fails before its first byte has already set the two headers.
   return reply
+    .removeHeader('content-encoding')
+    .removeHeader('content-disposition')
     .status(status)
     .type('application/problem+json')
     .send(JSON.stringify({ ...members, title: STATUS_CODES[status], status, code, detail }));

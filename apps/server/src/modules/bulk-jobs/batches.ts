@@ -1,11 +1,13 @@
-import { chunk, shuffle } from 'es-toolkit';
-import { sql } from 'kysely';
+import { chunk, shuffle, sortBy } from 'es-toolkit';
+import { sql, type RawBuilder } from 'kysely';
 import { CACHED_PLAN } from '../../infrastructure/database/cached-plan';
 import type { Transaction } from '../../infrastructure/database/database';
+import type { Json } from '../../infrastructure/database/schema.generated';
 import type { ChangeResult, ChangeTarget } from '../domains/changes/change-request';
 import type { JobKey } from './job';
 
 const BATCH_SIZE = 100;
+const BATCHES_PER_ID_RANGE = 8;
 
 export interface Batch {
   id: number;
@@ -17,24 +19,32 @@ export function getOwnerKey({ id }: JobKey): string {
   return `job:${id}`;
 }
 
+/** A JSON array with the targets of each batch. */
+export type BatchList = RawBuilder<Json>;
+
 /**
- * A shuffled batch changes few rows of any one table page, whatever the order of their insertion.
- * That leaves room in the page for heap-only updates, which write no index.
+ * Each batch is a random sample of a range of ids. Its rows share few table and index pages, yet are
+ * sparse enough to leave room in each table page for heap-only updates, which write no index.
  */
+export function createBatchList(targets: ChangeTarget[]): BatchList {
+  const sortedTargets = targets.toSorted((left, right) =>
+    left.domainId < right.domainId ? -1 : 1,
+  );
+  const ranges = chunk(sortedTargets, BATCHES_PER_ID_RANGE * BATCH_SIZE);
+  const batches = shuffle(ranges.flatMap((range) => chunk(shuffle(range), BATCH_SIZE)));
+  return sql`${JSON.stringify(batches)}::json`;
+}
+
 export async function insertBatches(
   transaction: Transaction,
   job: JobKey,
-  targets: ChangeTarget[],
-  attempt = { attemptCount: 1, pendingCount: 0 },
+  batchList: BatchList,
+  { attemptCount, pendingCount } = { attemptCount: 1, pendingCount: 0 },
 ): Promise<void> {
-  if (targets.length === 0) return;
-  const rows = chunk(shuffle(targets), BATCH_SIZE).map((batchTargets) => ({
-    userId: job.userId,
-    jobId: job.id,
-    targets: JSON.stringify(batchTargets),
-    ...attempt,
-  }));
-  await transaction.insertInto('bulkJobBatches').values(rows).execute();
+  await sql`
+    INSERT INTO bulk_job_batches (user_id, job_id, attempt_count, pending_count, targets)
+    SELECT ${job.userId}, ${job.id}, ${attemptCount}, ${pendingCount}, json_array_elements(${batchList})
+  `.execute(transaction);
 }
 
 export function listBatches(transaction: Transaction, job: JobKey): Promise<Batch[]> {
@@ -84,10 +94,12 @@ export async function completeBatch(
       deferredTargets.push(target);
     }
   }
-  await insertBatches(transaction, job, deferredTargets, {
-    attemptCount: batch.attemptCount + 1,
-    pendingCount: results.filter(({ outcome }) => outcome === 'pending').length,
-  });
+  if (deferredTargets.length > 0) {
+    await insertBatches(transaction, job, createBatchList(deferredTargets), {
+      attemptCount: batch.attemptCount + 1,
+      pendingCount: results.filter(({ outcome }) => outcome === 'pending').length,
+    });
+  }
 
   const { rows } = await sql<{ isCancelRequested: boolean }>`
     WITH batch AS (

@@ -1,13 +1,13 @@
 import { pick } from 'es-toolkit';
 import type { FastifyRequest } from 'fastify';
+import { sql } from 'kysely';
 import type { Context } from '../../infrastructure/context';
 import type { Transaction } from '../../infrastructure/database/database';
 import { authorizeChanges } from '../domains/changes/authorize-changes';
-import type { ChangeTarget } from '../domains/changes/change-request';
 import { getDomainAction } from '../domains/changes/domain-action';
 import { insertJob } from './insert-job';
 import type { JobKey } from './job';
-import { CATEGORY_PREDICATES, getPlan } from './plan';
+import { createExpiredPlanError, selectPlan } from './plan';
 
 export async function confirmPlan(
   context: Context,
@@ -15,20 +15,23 @@ export async function confirmPlan(
   request: FastifyRequest,
   planId: string,
 ): Promise<JobKey> {
-  const plan = await getPlan(transaction, request.userId, planId);
+  const plan = await selectPlan(transaction, request.userId, planId)
+    .select('changeCount')
+    .forShare()
+    .executeTakeFirstOrThrow(createExpiredPlanError);
   const action = getDomainAction(context, plan.action);
-  const targets = plan.items
-    .filter(CATEGORY_PREDICATES.change)
-    .flatMap(({ domainId, included }): ChangeTarget[] =>
-      domainId ? [{ domainId, allowsCutOff: plan.includesAllInUse || included }] : [],
-    );
   const fields = {
     ...authorizeChanges(request, action, plan.requiresRecentAuthentication),
     ...pick(plan, ['action', 'params', 'rateLimits']),
     kind: 'update',
     sourceId: plan.id,
     isInverse: false,
-    totalCount: targets.length,
+    totalCount: plan.changeCount,
   } as const;
-  return insertJob(context, transaction, fields, targets);
+  return insertJob(
+    context,
+    transaction,
+    fields,
+    sql`(SELECT batches FROM bulk_plans WHERE user_id = ${request.userId} AND id = ${plan.id})`,
+  );
 }

@@ -15,7 +15,7 @@ import {
 } from '../domains/changes/plan-changes';
 import { createPreviewScope } from '../domains/changes/preview-scope';
 import { findReservations } from '../domains/reservations';
-import type { Plan, PlanItem } from './plan';
+import { createItemColumns, type Plan, type PlanItem } from './plan';
 import { resolveSelection, type Selection } from '../domains/resolve-selection';
 
 const MAX_TEXT_LENGTH = 300;
@@ -118,7 +118,7 @@ export function createPlan(
         createdAt: context.clock.now(),
         params: JSON.stringify(params),
         rateLimits: JSON.stringify(plan.rateLimits),
-        items: JSON.stringify(plan.items),
+        ...createItemColumns(plan),
       })
       .execute();
     return plan;

@@ -1,5 +1,5 @@
 import type { Transaction } from '../../infrastructure/database/database';
-import { getPlan, type Plan } from './plan';
+import { createItemColumns, getPlan, type Plan } from './plan';
 
 /** Replaces the set of domains in use that the plan changes. `all` also skips the job's look-ups. */
 export async function includeInUseDomains(
@@ -14,11 +14,12 @@ export async function includeInUseDomains(
   const items = plan.items.map((item) =>
     item.usage ? { ...item, included: includesAllInUse || includedNames.has(item.name) } : item,
   );
+  const updatedPlan = { ...plan, includesAllInUse, items };
   await transaction
     .updateTable('bulkPlans')
-    .set({ includesAllInUse, items: JSON.stringify(items) })
+    .set({ includesAllInUse, ...createItemColumns(updatedPlan) })
     .where('userId', '=', userId)
     .where('id', '=', planId)
     .execute();
-  return { ...plan, includesAllInUse, items };
+  return updatedPlan;
 }

@@ -2,8 +2,7 @@ import type { Context } from '../../infrastructure/context';
 import type { Transaction } from '../../infrastructure/database/database';
 import { publishUserEvent } from '../../infrastructure/events';
 import { createLimitError } from '../../infrastructure/http/problem';
-import type { ChangeTarget } from '../domains/changes/change-request';
-import { insertBatches } from './batches';
+import { insertBatches, type BatchList } from './batches';
 import { lockJobQueue, selectJobs, type Job, type JobKey } from './job';
 import { scheduleJob } from './tasks';
 
@@ -31,7 +30,7 @@ export async function insertJob(
   context: Context,
   transaction: Transaction,
   fields: NewJob,
-  targets: ChangeTarget[],
+  batchList: BatchList,
 ): Promise<JobKey> {
   const { userId } = fields;
   await lockJobQueue(transaction, userId);
@@ -62,7 +61,7 @@ export async function insertJob(
     })
     .returning(['userId', 'id'])
     .executeTakeFirstOrThrow();
-  await insertBatches(transaction, job, targets);
+  await insertBatches(transaction, job, batchList);
   if (!unfinishedJobs.some(({ action }) => action === fields.action))
     await scheduleJob(transaction, job);
   await publishUserEvent(transaction, userId, { type: 'bulk-jobs', id: job.id });

@@ -3,10 +3,13 @@ import {
   type ItemRateLimit,
 } from '@domain-manager/core/bulk/estimate-duration';
 import { subHours } from 'date-fns';
+import type { SelectQueryBuilder } from 'kysely';
 import { z } from 'zod';
 import type { Context } from '../../infrastructure/context';
 import type { Transaction } from '../../infrastructure/database/database';
+import type { DB } from '../../infrastructure/database/schema.generated';
 import { ProblemError } from '../../infrastructure/http/problem';
+import { createBatchList, type BatchList } from './batches';
 
 const PLAN_LIFETIME_HOURS = 24;
 
@@ -89,17 +92,53 @@ export function summarizePlan({
   };
 }
 
-export function getPlan(transaction: Transaction, userId: string, planId: string): Promise<Plan> {
+/** Returns the columns that follow from `items`. A confirmation copies `batches` to the job. */
+export function createItemColumns({ items, includesAllInUse }: Plan): {
+  items: string;
+  changeCount: number;
+  batches: BatchList;
+} {
+  const targets = items.filter(CATEGORY_PREDICATES.change).map(({ domainId, included }) => ({
+    domainId: domainId as string,
+    allowsCutOff: includesAllInUse || included,
+  }));
+  return {
+    items: JSON.stringify(items),
+    changeCount: targets.length,
+    batches: createBatchList(targets),
+  };
+}
+
+export function createExpiredPlanError(): ProblemError {
+  return new ProblemError(404, 'not_found', 'This review has expired. Go back and review again.');
+}
+
+/** Selects a plan without its items. */
+export function selectPlan(
+  transaction: Transaction,
+  userId: string,
+  planId: string,
+): SelectQueryBuilder<DB, 'bulkPlans', Omit<Plan, 'items'>> {
   return transaction
     .selectFrom('bulkPlans')
-    .selectAll()
+    .select([
+      'id',
+      'action',
+      'params',
+      'requiresRecentAuthentication',
+      'includesAllInUse',
+      'rateLimits',
+    ])
     .where('userId', '=', userId)
     .where('id', '=', planId)
+    .$castTo();
+}
+
+export function getPlan(transaction: Transaction, userId: string, planId: string): Promise<Plan> {
+  return selectPlan(transaction, userId, planId)
+    .select('items')
     .$castTo<Plan>()
-    .executeTakeFirstOrThrow(
-      () =>
-        new ProblemError(404, 'not_found', 'This review has expired. Go back and review again.'),
-    );
+    .executeTakeFirstOrThrow(createExpiredPlanError);
 }
 
 export async function deleteExpiredPlans({ database, clock }: Context): Promise<void> {

@@ -4,6 +4,7 @@ import type { Context } from '../../infrastructure/context';
 import type { Transaction } from '../../infrastructure/database/database';
 import { ProblemError } from '../../infrastructure/http/problem';
 import { authorizeTargets } from './authorize-targets';
+import { createBatchList } from './batches';
 import { insertJob } from './insert-job';
 import { getJob, type JobKey } from './job';
 import { listFailedTargets } from './job-targets';
@@ -32,5 +33,5 @@ export async function retryJob(
     sourceId: source.id,
     totalCount: targets.length,
   } as const;
-  return insertJob(context, transaction, fields, targets);
+  return insertJob(context, transaction, fields, createBatchList(targets));
 }

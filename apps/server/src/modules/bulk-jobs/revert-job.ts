@@ -3,6 +3,7 @@ import type { FastifyRequest } from 'fastify';
 import type { Context } from '../../infrastructure/context';
 import type { Transaction } from '../../infrastructure/database/database';
 import { authorizeTargets } from './authorize-targets';
+import { createBatchList } from './batches';
 import { cancelJob } from './cancel-job';
 import { insertJob } from './insert-job';
 import type { JobKey } from './job';
@@ -28,5 +29,5 @@ export async function revertJob(
     isInverse: !source.isInverse,
     totalCount: targets.length,
   } as const;
-  return insertJob(context, transaction, fields, []);
+  return insertJob(context, transaction, fields, createBatchList([]));
 }

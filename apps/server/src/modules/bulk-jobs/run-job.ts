@@ -7,6 +7,7 @@ import { runChanges } from '../domains/changes/run-changes';
 import {
   collectCompletedBatches,
   completeBatch,
+  createBatchList,
   deleteUnstartedBatches,
   getOwnerKey,
   insertBatches,
@@ -28,7 +29,7 @@ async function startJob(context: Context, transaction: Transaction, job: Job): P
   let { totalCount } = job;
   if (job.kind === 'undo') {
     const targets = await listUndoTargets(transaction, { userId: job.userId, id: job.sourceId });
-    await insertBatches(transaction, job, targets);
+    await insertBatches(transaction, job, createBatchList(targets));
     totalCount = targets.length;
   }
   await updateJob(transaction, job, {

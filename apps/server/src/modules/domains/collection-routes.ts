@@ -29,6 +29,7 @@ function registerRoutesOfKind(
         builder.ref(field).as('id'),
         builder.fn.countAll<number>().as('domainCount'),
       ])
+      .where(field, 'is not', null)
       .groupBy(field)
       .execute();
     return new Map(rows.map(({ id, domainCount }) => [id, domainCount]));

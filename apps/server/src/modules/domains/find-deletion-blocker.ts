@@ -8,6 +8,8 @@ export async function findDeletionBlocker(
 ): Promise<string | undefined> {
   const heldDomain = await selectMatchingDomains(transaction, userId, { registrar: FILTER_NONE })
     .select('id')
+    // Without an order, the planner would search the whole table for a large account's first row.
+    .orderBy('name')
     .limit(1)
     .executeTakeFirst();
   return heldDomain && 'You still hold domains. Transfer or sell them, or let them expire.';

@@ -1,4 +1,8 @@
-import { toFilterConditions, type DomainFilter } from '@domain-manager/core/domains/domain-filter';
+import {
+  toFilterConditions,
+  type FilterCondition,
+  type DomainFilter,
+} from '@domain-manager/core/domains/domain-filter';
 import {
   parseDomainSort,
   type DomainSort,
@@ -7,6 +11,7 @@ import {
 import { snakeCase } from 'es-toolkit';
 import { sql, type RawBuilder } from 'kysely';
 import { z } from 'zod';
+import { CACHED_PLAN } from '../../infrastructure/database/cached-plan';
 import type { Transaction } from '../../infrastructure/database/database';
 import {
   decodeCursor,
@@ -21,6 +26,8 @@ import { selectMatchingDomains } from './select-matching-domains';
 
 function selectItemColumn(field: string): string {
   const column = snakeCase(field);
+  // JSON decodes faster than PostgreSQL's array syntax.
+  if (field === 'nameservers') return 'to_json(nameservers) AS nameservers';
   return field.endsWith('At')
     ? `to_char(${column} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') AS ${column}`
     : column;
@@ -61,6 +68,13 @@ function createCursorCondition(sort: DomainSort, cursor: string): RawBuilder<unk
   return sql`${isAfterKey} OR sort_key IS NULL OR (sort_key = ${key} AND name > ${name})`;
 }
 
+/** Tells whether the index `domains_listed_name` holds the columns that `condition` reads. */
+function isInNameIndex(condition: FilterCondition): boolean {
+  return (
+    condition.operator === 'nameContains' || ('field' in condition && condition.field === 'status')
+  );
+}
+
 export async function listDomains(
   transaction: Transaction,
   userId: string,
@@ -70,27 +84,40 @@ export async function listDomains(
   const direction = descending ? sql`DESC` : sql`ASC`;
   const order =
     field === 'name' ? sql`name ${direction}` : sql`sort_key ${direction} NULLS LAST, name`;
-  const matches = selectMatchingDomains(transaction, userId, filter).select([
+  const matches = selectMatchingDomains(transaction, hideFromPlanner(userId), filter).select([
     'name',
     createSortKey(userId, field).as('sortKey'),
   ]);
-  // Page and count share one scan, unless the page is simply a range of the name index.
-  const isIndexRange = field === 'name' && toFilterConditions(filter).length === 1;
-
+  const isAfterCursor = cursor ? createCursorCondition(sort, cursor) : sql`true`;
+  const conditions = toFilterConditions(filter);
+  const isIndexRange = field === 'name' && conditions.every(isInNameIndex);
+  // Either way the matches are read once: kept in memory, or as the ranges before, of and after the page.
+  const totalCount = isIndexRange
+    ? sql`(SELECT count(*) FROM matches WHERE NOT (${isAfterCursor})) + (SELECT count(*) FROM page)
+        + (SELECT count(*) FROM matches WHERE name ${descending ? sql`<` : sql`>`}
+            (SELECT name FROM page ORDER BY ${order} OFFSET ${sql.lit(limit)}))`
+    : sql`(SELECT count(*) FROM matches)`;
   // The outer join yields the count even when the page is empty.
-  const { rows } = await sql<DomainListItem & { sortKey: unknown; totalCount: number }>`
+  const query = sql<DomainListItem & { sortKey: unknown; totalCount: number }>`
     WITH matches AS ${isIndexRange ? sql`NOT` : sql``} MATERIALIZED ${matches},
     page AS (
-      SELECT * FROM matches WHERE ${cursor ? createCursorCondition(sort, cursor) : true}
-      ORDER BY ${order} LIMIT ${limit + 1})
-    SELECT * FROM (SELECT count(*) AS total_count FROM matches) AS total
+      SELECT * FROM matches WHERE ${isAfterCursor} ORDER BY ${order} LIMIT ${sql.lit(limit + 1)})
+    SELECT * FROM (SELECT ${totalCount} AS total_count) AS total
     LEFT JOIN (
       SELECT sort_key, domain.* FROM page, LATERAL (
         SELECT ${ITEM_COLUMNS} FROM domains
         WHERE user_id = ${hideFromPlanner(userId)} AND name = page.name AND NOT hidden LIMIT 1) AS domain
     ) AS items ON true
     ORDER BY ${order}
-  `.execute(transaction);
+  `;
+  // The best plan for a range of dates or prices depends on its bounds.
+  const isPlanShared =
+    !cursor &&
+    sort === 'name' &&
+    !conditions.some(({ operator }) => operator === 'atLeast' || operator === 'atMost');
+  const { rows } = await (isPlanShared ? query.withPlugin(CACHED_PLAN) : query).execute(
+    transaction,
+  );
 
   const items = rows.slice(0, limit).filter(({ id }) => id !== null);
   const lastItem = rows.length > limit ? items.at(-1) : undefined;

@@ -2,7 +2,7 @@ import { sql, type RawBuilder } from 'kysely';
 import { CACHED_PLAN } from '../../infrastructure/database/cached-plan';
 import type { Transaction } from '../../infrastructure/database/database';
 import { createNotFoundError } from '../../infrastructure/http/problem';
-import { matchAny } from '../../infrastructure/match-any';
+import { matchAny, matchAnyId } from '../../infrastructure/match-any';
 import { hideFromPlanner } from '../../infrastructure/database/hide-from-planner';
 import type { Domain, DomainQuery } from './domain';
 import { fetchDomains } from './fetch-domains';
@@ -53,11 +53,8 @@ export async function getDomain(
   return domain;
 }
 
-/** The subquery hides `ids` from the planner, which would estimate each element separately. */
 export function selectDomainsById(transaction: Transaction, ids: readonly string[]): DomainQuery {
-  return transaction
-    .selectFrom('domains')
-    .where(sql<boolean>`id = ANY((SELECT ${ids}::uuid[])::uuid[])`);
+  return transaction.selectFrom('domains').where('id', '=', matchAnyId(ids));
 }
 
 export function findDomains(transaction: Transaction, ids: readonly string[]): Promise<Domain[]> {

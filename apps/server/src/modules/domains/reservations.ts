@@ -2,7 +2,7 @@ import { sql, type Selectable } from 'kysely';
 import { CACHED_PLAN } from '../../infrastructure/database/cached-plan';
 import type { Transaction } from '../../infrastructure/database/database';
 import type { DomainReservations } from '../../infrastructure/database/schema.generated';
-import { matchAny } from '../../infrastructure/match-any';
+import { matchAnyId } from '../../infrastructure/match-any';
 
 /** `ownerKey` identifies the operation, such as `order-item:<id>`. */
 export type Reservation = Omit<Selectable<DomainReservations>, 'userId'>;
@@ -15,7 +15,8 @@ export async function findReservations(
   const reservations = await transaction
     .selectFrom('domainReservations')
     .select(['domainId', 'kind', 'ownerKey'])
-    .where('domainId', '=', matchAny(domainIds))
+    .where('domainId', '=', matchAnyId(domainIds))
+    .withPlugin(CACHED_PLAN)
     .execute();
   return new Map(reservations.map((reservation) => [reservation.domainId, reservation]));
 }

@@ -51,7 +51,7 @@ export function compileDomainFilter(filter: DomainFilter): RawBuilder<boolean> {
 /** Starts a query over the user's domains that match `filter`: for lists, selections and exports. */
 export function selectMatchingDomains(
   transaction: Transaction,
-  userId: string,
+  userId: string | RawBuilder<string>,
   filter: DomainFilter,
 ): DomainQuery {
   return selectListedDomains(transaction, userId).where(compileDomainFilter(filter));

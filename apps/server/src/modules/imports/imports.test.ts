@@ -386,3 +386,11 @@ describe('exports', () => {
     expect((await server.anonymous.get(secondUrl)).status).toBe(404);
   });
 });
+
+test('a compressed export that fails before its first byte is a readable problem', async () => {
+  const owner = await server.createAccount();
+  const { status, headers, body } = await owner.get('/v1/exports/domains.csv?registrar=a%00');
+  expect([status, body.code]).toEqual([400, 'validation_failed']);
+  expect(body.detail).toContain('control character');
+  expect(headers.get('content-disposition')).toBeNull();
+});

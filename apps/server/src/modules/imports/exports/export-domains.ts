@@ -44,7 +44,7 @@ export function exportDomains(
   return streamCsv(context, userId, {
     columns: mapKeys(FIELD_EXPRESSIONS, (_expression, field) => PORTFOLIO_FIELD_LABELS[field]),
     sortKey: sql`domains.name`,
-    pageSize: 2000,
+    isIndexOrder: true,
     selectRows: (transaction) =>
       selectMatchingDomains(transaction, userId, filter)
         .leftJoin('groups', (join) =>
