@@ -3,6 +3,7 @@ import { listRoutes } from '../../apps/mobile/scripts/list-routes.cjs';
 import { DESKTOP_VIEWPORT, expect, openAs, test } from '../support/browser-test';
 import { findAccessibilityViolations } from '../support/expect-no-accessibility-violations';
 import { createScreenOpener, resolvePath } from '../support/screens/create-screen-opener';
+import { findBrokenWords } from '../support/screens/find-broken-words';
 import { findClippedText } from '../support/screens/find-clipped-text';
 import {
   SERVER_RENDERED_PAGES,
@@ -69,6 +70,15 @@ test.describe('no screen has an accessibility violation, clipped text or a conso
     screenData ??= await seedScreenData(server);
   });
 
+  test('a counter keeps its price when the thread gains its side pane', async ({ page }) => {
+    await openAs(page, screenData.owner, `/inquiries/${screenData.params.inquiryId}`);
+    await page.getByRole('button', { name: 'Counter' }).click();
+    await page.getByLabel('Price in USD').fill('99000');
+    await page.setViewportSize(DESKTOP_VIEWPORT);
+    await expect(page.getByText('Other offers on this name')).toBeVisible();
+    await expect(page.getByLabel('Price in USD')).toHaveValue('99000');
+  });
+
   test("receipts and buyers' pages follow the browser's settings, and landing pages keep their theme", async ({
     page,
   }) => {
@@ -106,6 +116,7 @@ test.describe('no screen has an accessibility violation, clipped text or a conso
           const messages = [
             ...(await findAccessibilityViolations(page)),
             ...(await findClippedText(page)).map((text) => `clipped "${text}"`),
+            ...(await findBrokenWords(page)).map((word) => `line break inside "${word}"`),
             ...consoleErrors.splice(0).filter((text) => !ignoredErrorPattern?.test(text)),
           ];
           problems.push(...messages.map((message) => `${screen.name}: ${message}`));

@@ -71,6 +71,11 @@ export const SIGNED_IN_SCREENS = [
     path: DNS_PATH,
     steps: [clickButton('More DNS actions'), clickMenuItem('Use a template')],
   },
+  {
+    name: 'domain-dns-activation',
+    path: '/domains/{parkedName}?tab=dns',
+    steps: [clickButton('Use our nameservers')],
+  },
   { name: 'domain-forwarding', path: `${WEBSITE_PATH}?tab=forwarding` },
   { name: 'domain-sale', path: '/domains/{listedName}?tab=sale' },
   { name: 'domain-unlisted', path: `${WEBSITE_PATH}?tab=sale` },

@@ -29,7 +29,7 @@ export function PagedList<Item extends { id: string | number }>({
             onEndReached={() => {
               if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false });
             }}
-            ListFooterComponent={query.isFetchingNextPage ? <Skeleton /> : null}
+            ListFooterComponent={query.isFetchingNextPage ? <Skeleton inset /> : null}
           />
         )
       }

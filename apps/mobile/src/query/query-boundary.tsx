@@ -84,7 +84,7 @@ export function QueryBoundary<Data>({
       ) : (
         offlineState
       );
-    return query.error ? null : (skeleton ?? <Skeleton />);
+    return query.error ? null : (skeleton ?? <Skeleton inset={inset} />);
   }
   return (
     <>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { Button } from './button';
-import { Column, Row } from './layout';
+import { AdaptiveRow, Column } from './layout';
 import { Overlay } from './overlay';
 import { Text } from './text';
 import { useTheme } from './theme';
@@ -48,7 +48,7 @@ export function ConfirmDialog({
           {children}
         </Column>
       </ScrollView>
-      <Row justify="flex-end" padding={16} style={{ paddingTop: 4 }}>
+      <AdaptiveRow justify="flex-end" padding={16} style={{ paddingTop: 4 }}>
         <Button label={cancelLabel} fill={!isDesktop} onPress={onClose} />
         <Button
           label={confirmLabel}
@@ -58,7 +58,7 @@ export function ConfirmDialog({
           requiresNetwork={requiresNetwork}
           onPress={onConfirm}
         />
-      </Row>
+      </AdaptiveRow>
     </Overlay>
   );
 }

@@ -92,7 +92,7 @@ const useStyles = createStyles(({ colors, isDesktop, hasLargeText }) => ({
   bordered: { borderBottomWidth: 1, borderColor: colors.border },
   content: {
     // With large text, actions that need more than the remaining width wrap below.
-    ...(hasLargeText ? { flexGrow: 1, width: '60%' } : { flex: 1 }),
+    ...(hasLargeText ? { flexGrow: 1, width: '70%' } : { flex: 1 }),
     minHeight: isDesktop ? 40 : 52,
     paddingHorizontal: gutter,
     paddingVertical: isDesktop ? 8 : 10,

@@ -91,7 +91,11 @@ export function Screen({
                 <IconButton icon={ChevronLeft} label="Back" onPress={handleBack} />
               </View>
             )}
-            <Row align="baseline" wrap={hasLargeText} style={styles.title}>
+            <Row
+              align="baseline"
+              wrap={hasLargeText}
+              style={[styles.title, handleBack && styles.titleAfterBackButton]}
+            >
               {titleContent ?? (
                 <Text
                   role="heading"
@@ -152,8 +156,9 @@ const useStyles = createStyles(({ colors, sizes, isDesktop, hasLargeText }) => (
   title: {
     paddingVertical: 6,
     rowGap: 0,
-    ...(hasLargeText ? { flexGrow: 1, maxWidth: '90%' } : { flex: 1 }),
+    ...(hasLargeText ? { flexGrow: 1, maxWidth: '100%' } : { flex: 1 }),
   },
+  titleAfterBackButton: hasLargeText ? { maxWidth: '90%' } : {},
   backButton: isDesktop
     ? { marginLeft: -8, marginRight: -4 }
     : { marginLeft: -14, marginRight: -10 },

@@ -5,11 +5,22 @@ import { gutter, radii } from './tokens';
 
 const LINE_WIDTHS = ['46%', '62%', '38%', '54%'] as const;
 
+interface SkeletonProps {
+  rowCount?: number;
+  /** Adds a margin, for a parent without padding. */
+  inset?: boolean;
+}
+
 /** Placeholder rows while data loads. */
-export function Skeleton({ rowCount = 5 }: { rowCount?: number }): ReactNode {
+export function Skeleton({ rowCount = 5, inset }: SkeletonProps): ReactNode {
   const styles = useStyles();
   return (
-    <View accessible role="progressbar" aria-label="Loading" style={styles.container}>
+    <View
+      accessible
+      role="progressbar"
+      aria-label="Loading"
+      style={[styles.container, inset && styles.inset]}
+    >
       {Array.from({ length: rowCount }, (_, index) => (
         <View key={index} style={styles.row}>
           <View style={[styles.line, { width: LINE_WIDTHS[index % LINE_WIDTHS.length] }]} />
@@ -22,9 +33,9 @@ export function Skeleton({ rowCount = 5 }: { rowCount?: number }): ReactNode {
 
 const useStyles = createStyles(({ colors, sizes }) => ({
   container: { flexShrink: 1, overflow: 'hidden' },
+  inset: { paddingHorizontal: gutter },
   row: {
     height: sizes.row,
-    paddingHorizontal: gutter,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',

@@ -7,6 +7,8 @@ import { fontFamilies, Text } from './text';
 import { createStyles, useTheme } from './theme';
 import type { ControlProps } from './touchable';
 
+const MAX_MULTILINE_HEIGHT = 260;
+
 export interface TextFieldProps extends FieldProps, ControlProps, Omit<TextInputProps, 'style'> {
   ref?: Ref<TextInput>;
   icon?: IconComponent;
@@ -37,7 +39,7 @@ export function TextField({
 }: TextFieldProps): ReactNode {
   const styles = useStyles();
   const boxStyles = useInputBoxStyles();
-  const { colors, sizes } = useTheme();
+  const { colors, sizes, scaleFont } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const isOffline = useIsOffline();
   const isDisabled = disabled || (requiresNetwork && isOffline);
@@ -78,7 +80,12 @@ export function TextField({
             monospace && styles.monospace,
             props.multiline && [
               styles.multiline,
-              { minHeight: sizes.control - 2 + 20 * ((props.numberOfLines ?? 4) - 1) },
+              {
+                minHeight: Math.min(
+                  MAX_MULTILINE_HEIGHT,
+                  sizes.control - 2 + scaleFont(20) * ((props.numberOfLines ?? 4) - 1),
+                ),
+              },
             ],
           ]}
         />
@@ -110,7 +117,7 @@ const useStyles = createStyles(({ colors, sizes, isDesktop, scaleFont }) => ({
   multiline: {
     paddingVertical: isDesktop ? 5 : 10,
     lineHeight: scaleFont(20),
-    maxHeight: 260,
+    maxHeight: MAX_MULTILINE_HEIGHT,
     textAlignVertical: 'top',
   },
   suffix: { maxWidth: '50%' },

@@ -14,6 +14,7 @@ import { Menu } from '@/ui/menu';
 import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
+import { Skeleton } from '@/ui/skeleton';
 import { Text } from '@/ui/text';
 import {
   COLLECTION_TYPES,
@@ -57,7 +58,11 @@ function CollectionSection({ kind }: { kind: CollectionKind }): ReactNode {
         />
       }
     >
-      <QueryBoundary query={query}>
+      <QueryBoundary
+        query={query}
+        skeleton={<Skeleton rowCount={2} />}
+        offlineState="These load when you are connected again."
+      >
         {(collections) =>
           collections.length === 0 ? (
             <Notice icon={icon} message={EMPTY_MESSAGES[kind]} />

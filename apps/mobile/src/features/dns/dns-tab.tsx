@@ -71,7 +71,7 @@ function ZoneEditor({ zone }: { zone: DomainZone }): ReactNode {
     <Column fill gap={0}>
       <Row wrap gap={8} style={styles.inset}>
         <Text weight="semibold" style={styles.count}>
-          {formatRecordCount(records.length)}
+          {isEditable || records.length > 0 ? formatRecordCount(records.length) : 'No records here'}
         </Text>
         <Menu
           label="More DNS actions"

@@ -79,12 +79,11 @@ function HistoryRow({ entry, lineCount }: { entry: HistoryEntry; lineCount?: num
   const change = [entry.before, entry.after].filter(Boolean).join(' → ');
   return (
     <Column gap={2}>
-      <Row justify="space-between" align="baseline">
+      <Row wrap justify="space-between" align="baseline" gap={2}>
         <Text>{entry.title}</Text>
         <Text
           variant="caption"
           color="secondary"
-          align="right"
         >{`${ACTOR_LABELS[entry.actor]} · ${formatDateTime(entry.createdAt)}`}</Text>
       </Row>
       {change !== '' && (

@@ -74,7 +74,7 @@ function DomainList(): ReactNode {
   const hasControls = !hasNoDomains || Boolean(list.replicaRows?.length);
   const totalSuffix = isFiltered && summary ? ` of ${formatCount(summary.domainCount)}` : '';
   const nameField = <NameFilterField firstName={list.data?.rows[0]?.name} />;
-  const skeleton = <Skeleton rowCount={12} />;
+  const skeleton = <Skeleton inset rowCount={12} />;
 
   return (
     <Screen

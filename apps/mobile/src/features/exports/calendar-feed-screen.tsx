@@ -12,6 +12,7 @@ import { AdaptiveRow, Row } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
+import { Skeleton } from '@/ui/skeleton';
 import { Text } from '@/ui/text';
 
 const QUERY_KEY = ['calendar-feed'];
@@ -33,7 +34,11 @@ export function CalendarFeedScreen(): ReactNode {
         See the expiry dates of all your names in your own calendar. It updates when you add or
         renew a name.
       </Text>
-      <QueryBoundary query={query}>
+      <QueryBoundary
+        query={query}
+        skeleton={<Skeleton rowCount={2} />}
+        offlineState="Your link loads when you are connected again."
+      >
         {({ createdAt }) => <LinkSection createdAt={createdAt} />}
       </QueryBoundary>
       <Section title="Where to paste the link">

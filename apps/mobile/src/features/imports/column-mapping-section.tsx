@@ -39,7 +39,7 @@ export function ColumnMappingSection({
           const title = header || `Column ${index + 1}`;
           return (
             <AdaptiveRow key={index} gap={12} padding={12}>
-              <Column fill gap={2}>
+              <Column gap={2} style={{ flex: 0.7 }}>
                 <Text weight="medium" numberOfLines={2}>
                   {title}
                 </Text>

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { DomainName } from '@/ui/domain-name';
 import { countDaysUntil, formatAge, formatDate } from '@/ui/format-date';
-import { Column, Row } from '@/ui/layout';
+import { AdaptiveRow, Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { createStyles } from '@/ui/theme';
 import { gutter } from '@/ui/tokens';
@@ -29,15 +29,17 @@ export function InquiryRow({
       onPress={onPress}
       style={styles.row}
     >
-      <Row>
-        {unread && <View style={styles.unreadDot} />}
-        <Column fill>
-          <DomainName name={name} weight={unread ? 'semibold' : 'medium'} />
-        </Column>
+      <AdaptiveRow>
+        <Row fill>
+          {unread && <View style={styles.unreadDot} />}
+          <Column fill>
+            <DomainName name={name} weight={unread ? 'semibold' : 'medium'} />
+          </Column>
+        </Row>
         <Text weight="semibold" style={styles.fixed}>
           {offer}
         </Text>
-      </Row>
+      </AdaptiveRow>
       <Row justify="space-between">
         <Text variant="base" color="secondary" numberOfLines={1}>
           {buyerEmail}

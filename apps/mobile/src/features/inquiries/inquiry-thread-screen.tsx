@@ -10,6 +10,7 @@ import { DomainName } from '@/ui/domain-name';
 import { Row } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
+import { useTheme } from '@/ui/theme';
 import { Toolbar } from '@/ui/toolbar';
 import { useThreadQuery, type InquiryThread } from './inquiry-queries';
 import { InquiryStatusBadge } from './inquiry-status-badge';
@@ -48,6 +49,18 @@ export function InquiryThreadScreen(): ReactNode {
   const query = useThreadQuery(id);
   const thread = query.data;
   useMarkAsRead(thread);
+  // With large text the summary scrolls with the messages, which a toolbar would leave no room for.
+  const { hasLargeText } = useTheme();
+  const summary = thread && (
+    <Row wrap justify="space-between" gap={4}>
+      <Text variant="base" color="secondary" selectable>
+        {thread.buyerEmail}
+      </Text>
+      <Text variant="base" color="secondary">
+        {describeListing(thread.listing)}
+      </Text>
+    </Row>
+  );
 
   return (
     <Screen
@@ -66,26 +79,11 @@ export function InquiryThreadScreen(): ReactNode {
           </>
         )
       }
-      toolbar={
-        thread && (
-          <Toolbar
-            header={
-              <Row wrap justify="space-between" gap={4}>
-                <Text variant="base" color="secondary" selectable>
-                  {thread.buyerEmail}
-                </Text>
-                <Text variant="base" color="secondary">
-                  {describeListing(thread.listing)}
-                </Text>
-              </Row>
-            }
-          />
-        )
-      }
+      toolbar={thread && !hasLargeText && <Toolbar header={summary} />}
       footer={thread && <ReplyComposer inquiryId={id} />}
     >
       <QueryBoundary inset query={query}>
-        {(data) => <ThreadBody thread={data} />}
+        {(data) => <ThreadBody thread={data} header={hasLargeText && summary} />}
       </QueryBoundary>
     </Screen>
   );

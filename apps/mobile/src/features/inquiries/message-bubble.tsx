@@ -39,7 +39,7 @@ export function MessageBubble({ message, currency }: MessageBubbleProps): ReactN
   }
   return (
     <View style={[styles.bubble, from === 'seller' && styles.ownBubble]}>
-      <Row justify="space-between">
+      <Row wrap justify="space-between" style={{ rowGap: 0 }}>
         <Text variant="caption" color="secondary">
           {MESSAGE_LABELS[automatic ? 'rule' : from][kind]}
           {mailText !== null && ', by e-mail'}

@@ -24,7 +24,7 @@ function AmountLine({
       <Text variant="base" color="secondary">
         {label}
       </Text>
-      <Text variant="base" color={color}>
+      <Text variant="base" color={color} style={{ flexShrink: 0 }}>
         {amount}
       </Text>
     </Row>

@@ -16,7 +16,13 @@ import { ProposalSheet, type ProposalDraft } from './proposal-sheet';
 
 const MIN_TWO_COLUMN_WINDOW_WIDTH = 1100;
 
-export function ThreadBody({ thread }: { thread: InquiryThread }): ReactNode {
+export function ThreadBody({
+  thread,
+  header,
+}: {
+  thread: InquiryThread;
+  header: ReactNode;
+}): ReactNode {
   const styles = useStyles();
   const scrollViewRef = useRef<ScrollView>(null);
   const shownMessageCountRef = useRef(0);
@@ -43,6 +49,7 @@ export function ThreadBody({ thread }: { thread: InquiryThread }): ReactNode {
         style={styles.conversation}
         contentContainerStyle={styles.content}
       >
+        {header}
         <Column role="log" aria-label="Messages" gap={12} style={styles.messages}>
           {messages.map((message) => (
             <MessageBubble key={message.id} message={message} currency={currency} />

@@ -157,7 +157,7 @@ export function ChartLegend({
 const styles = StyleSheet.create({
   chart: { paddingLeft: 10, paddingRight: 16, paddingBottom: 12, marginTop: 'auto' },
   tick: { position: 'absolute', left: 0, right: 0, height: LABEL_HEIGHT },
-  tickLabel: { width: AXIS_WIDTH - 6 },
+  tickLabel: { minWidth: AXIS_WIDTH - 6 },
   gridLine: { flex: 1, height: 1 },
   plot: { marginLeft: AXIS_WIDTH },
   bar: { flex: 1, maxWidth: 48, alignItems: 'center', justifyContent: 'flex-end', gap: 1 },

@@ -31,7 +31,7 @@ function describeCostliest(figures: LabelledFigure[], total: Figure): string {
 }
 
 export function BreakdownCard({ dimension, figures, total }: BreakdownCardProps): ReactNode {
-  const { colors } = useTheme();
+  const { colors, hasLargeText } = useTheme();
   const tableStyles = useTableStyles();
   const openDomainList = useOpenDomainList();
   const [isExpanded, setIsExpanded] = useState(false);
@@ -43,12 +43,12 @@ export function BreakdownCard({ dimension, figures, total }: BreakdownCardProps)
       key={figure.label}
       aria-label={`${figure.label}: ${formatCount(figure.domainCount, 'name')}, ${formatTotal(figure.renewalMinor)} a year`}
       onPress={() => openDomainList(figure)}
-      style={[tableStyles.row, isTotal && tableStyles.footer]}
+      style={[tableStyles.row, hasLargeText && styles.stackedRow, isTotal && tableStyles.footer]}
     >
       <Text
         weight={isTotal ? 'semibold' : 'medium'}
         numberOfLines={1}
-        style={{ flex: dimension === 'Registrar' ? 3 : 0.6 }}
+        style={hasLargeText ? styles.stackedLabel : { flex: dimension === 'Registrar' ? 5 : 0.6 }}
       >
         {figure.label}
       </Text>
@@ -85,9 +85,7 @@ export function BreakdownCard({ dimension, figures, total }: BreakdownCardProps)
       description={describeCostliest(figures, total)}
     >
       <View aria-hidden style={[tableStyles.row, tableStyles.header]}>
-        <Column fill>
-          <Text {...HEADER_TEXT_PROPS}>{dimension}</Text>
-        </Column>
+        <Column fill>{!hasLargeText && <Text {...HEADER_TEXT_PROPS}>{dimension}</Text>}</Column>
         <Text {...HEADER_TEXT_PROPS} style={styles.count}>
           Names
         </Text>
@@ -112,6 +110,8 @@ export function BreakdownCard({ dimension, figures, total }: BreakdownCardProps)
 
 const styles = StyleSheet.create({
   rows: { paddingVertical: 8 },
+  stackedRow: { flexWrap: 'wrap', rowGap: 0, columnGap: 16, paddingVertical: 8 },
+  stackedLabel: { width: '100%' },
   bar: { height: 8, minWidth: 2, borderRadius: 2 },
   count: { minWidth: 52, flexShrink: 0, textAlign: 'right' },
   amount: { minWidth: 76, flexShrink: 0, textAlign: 'right' },

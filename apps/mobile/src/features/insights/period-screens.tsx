@@ -12,10 +12,10 @@ import { usePagedQuery } from '@/query/use-paged-query';
 import { DomainName } from '@/ui/domain-name';
 import { EmptyState } from '@/ui/empty-state';
 import { formatDate, formatUtcDay } from '@/ui/format-date';
-import { Column } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
+import { TrailingColumn } from '@/ui/trailing-column';
 import { formatAmounts, formatProfit, getProfitColor } from './format-figures';
 
 interface Period {
@@ -106,7 +106,7 @@ export function SaleProfitsScreen(): ReactNode {
             title={<DomainName name={sale.name} />}
             subtitle={`${sale.isLease ? 'Leased' : 'Sold'} ${formatDate(sale.soldAt)} · Cost ${formatAmounts(sale.lifetimeCost) || 'unknown'}`}
             trailing={
-              <Column align="flex-end">
+              <TrailingColumn>
                 <Text>{formatMoney(sale.receivedMinor, currency)}</Text>
                 {sale.isReversed && (
                   <Text variant="caption" color="secondary">
@@ -118,7 +118,7 @@ export function SaleProfitsScreen(): ReactNode {
                     {formatProfit(profitMinor, currency)} {sale.isLease ? 'to date' : 'profit'}
                   </Text>
                 )}
-              </Column>
+              </TrailingColumn>
             }
             onPress={() => router.push(`/sales/${sale.id}`)}
           />

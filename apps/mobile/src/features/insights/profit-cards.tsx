@@ -1,8 +1,9 @@
 import { formatCount } from '@domain-manager/core/text/format-count';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Column } from '@/ui/layout';
+import { Column, Divider } from '@/ui/layout';
 import { Text } from '@/ui/text';
+import { useTheme } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 import { BarChart, ChartLegend } from './bar-chart';
 import { calculateNet, calculateSpend } from './cash-flow';
@@ -52,9 +53,15 @@ export function SpendChartCard({ report, portfolioId }: YearProps): ReactNode {
 function YearRow({ report, portfolioId, hasSales }: YearProps & { hasSales: boolean }): ReactNode {
   const tableStyles = useTableStyles();
   const { year, currency } = report;
+  const { hasLargeText } = useTheme();
   const netMinor = calculateNet(report);
+  // Large text stacks the columns, so each amount needs its label.
+  const formatCell = (label: string, amount: string): string =>
+    hasLargeText ? `${label} ${amount}` : amount;
   return (
-    <View style={[tableStyles.row, tableStyles.bordered]}>
+    <View
+      style={[tableStyles.row, tableStyles.bordered, styles.row, hasLargeText && styles.stackedRow]}
+    >
       <Text weight="medium" style={styles.year}>
         {year}
       </Text>
@@ -64,16 +71,21 @@ function YearRow({ report, portfolioId, hasSales }: YearProps & { hasSales: bool
           aria-label={`${label} in ${year}: ${formatTotal(getAmount(report), currency)}`}
           feedback="opacity"
           onPress={() => openPeriodList(list, report, { portfolioId })}
-          style={styles.link}
+          style={hasLargeText ? styles.stackedLink : styles.link}
         >
-          <Text variant="base" color="accent" align="right">
-            {formatTotal(getAmount(report), currency)}
+          <Text variant="base" color="accent" align={hasLargeText ? 'left' : 'right'}>
+            {formatCell(label, formatTotal(getAmount(report), currency))}
           </Text>
         </Touchable>
       ))}
       {hasSales && (
-        <Text variant="base" weight="medium" color={getProfitColor(netMinor)} style={styles.amount}>
-          {formatProfit(netMinor, currency)}
+        <Text
+          variant="base"
+          weight="medium"
+          color={getProfitColor(netMinor)}
+          style={!hasLargeText && styles.signedAmount}
+        >
+          {formatCell('Net', formatProfit(netMinor, currency))}
         </Text>
       )}
     </View>
@@ -106,6 +118,7 @@ export function YearsCard({
   ...props
 }: YearProps & { years: YearReport[]; hasSales: boolean }): ReactNode {
   const tableStyles = useTableStyles();
+  const { hasLargeText } = useTheme();
   const [isExpanded, setIsExpanded] = useState(false);
   const visibleYears = isExpanded ? years : years.slice(0, COLLAPSED_ROW_COUNT);
   return (
@@ -118,16 +131,24 @@ export function YearsCard({
           : 'Purchases, and renewals paid here'
       }
     >
-      <View style={[tableStyles.row, tableStyles.header]}>
-        <Text {...HEADER_TEXT_PROPS} style={styles.year}>
-          Year
-        </Text>
-        {(props.hasSales ? ['Spend', 'Sales', 'Net'] : ['Spend']).map((label) => (
-          <Text key={label} {...HEADER_TEXT_PROPS} style={styles.amount}>
-            {label}
+      {hasLargeText ? (
+        <Divider />
+      ) : (
+        <View style={[tableStyles.row, tableStyles.header, styles.row]}>
+          <Text {...HEADER_TEXT_PROPS} style={styles.year}>
+            Year
           </Text>
-        ))}
-      </View>
+          {(props.hasSales ? ['Spend', 'Sales', 'Net'] : ['Spend']).map((label) => (
+            <Text
+              key={label}
+              {...HEADER_TEXT_PROPS}
+              style={label === 'Net' ? styles.signedAmount : styles.amount}
+            >
+              {label}
+            </Text>
+          ))}
+        </View>
+      )}
       <View style={styles.rows}>
         {visibleYears.map((report) => (
           <YearRow key={report.year + report.currency} {...props} report={report} />
@@ -148,7 +169,11 @@ export function YearsCard({
 const styles = StyleSheet.create({
   // The last row's border overlaps the next one.
   rows: { marginBottom: -1 },
-  year: { minWidth: 44, flexShrink: 0 },
+  row: { gap: 4 },
+  year: { minWidth: 40, flexShrink: 0 },
   link: { flex: 1, alignSelf: 'stretch', justifyContent: 'center' },
+  stackedRow: { flexDirection: 'column', alignItems: 'stretch', gap: 0, paddingVertical: 8 },
+  stackedLink: { minHeight: 44, justifyContent: 'center' },
   amount: { flex: 1, textAlign: 'right' },
+  signedAmount: { flex: 1.15, textAlign: 'right' },
 });

@@ -5,11 +5,12 @@ import {
   MIN_LEASE_MONTH_COUNT,
 } from '@domain-manager/core/sales/lease-schedule';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { CURRENCY_OPTIONS } from '@/ui/currency-options';
 import { FormMoneyField, FormRadioList, FormSelect } from '@/ui/form/form-fields';
 import type { SchemaForm } from '@/ui/form/use-schema-form';
 import { AdaptiveRow } from '@/ui/layout';
+import { createStyles } from '@/ui/theme';
 import { METHOD_OPTIONS } from './listing-options';
 import type { ListingParams } from './listing-queries';
 
@@ -30,6 +31,7 @@ interface PriceRowProps {
 }
 
 export function PriceRow({ priceField, currencyField }: PriceRowProps): ReactNode {
+  const styles = useStyles();
   return (
     <AdaptiveRow gap={12} align="flex-start">
       {priceField}
@@ -90,4 +92,6 @@ export function SaleTermsFields({ form, priceHint }: SaleTermsFieldsProps): Reac
   );
 }
 
-const styles = StyleSheet.create({ currency: { width: 104 } });
+const useStyles = createStyles(({ hasLargeText }) => ({
+  currency: hasLargeText ? { flex: 1 } : { width: 104 },
+}));

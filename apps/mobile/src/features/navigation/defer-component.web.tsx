@@ -21,7 +21,7 @@ function ChunkLoader({ isOverlay }: { isOverlay: boolean }): ReactNode {
   useEffect(() => {
     loadDeferredComponents().catch(setError);
   }, [isOffline]);
-  if (!error) return isOverlay ? null : <Skeleton />;
+  if (!error) return isOverlay ? null : <Skeleton inset />;
   // Retry reloads the page, because a deployment may have replaced the chunk.
   const query = {
     data: undefined,

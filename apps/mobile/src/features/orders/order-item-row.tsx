@@ -11,6 +11,7 @@ import { DomainName } from '@/ui/domain-name';
 import { Column, Row } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Text } from '@/ui/text';
+import { TrailingColumn } from '@/ui/trailing-column';
 import type { Order } from './order-queries';
 
 const DELIVERED_LABELS: Record<CartItemKind, string> = {
@@ -55,7 +56,7 @@ export function OrderItemRow({
         </Column>
       }
       trailing={
-        <Column gap={2} align="flex-end">
+        <TrailingColumn>
           <Text weight="medium">{formatMoney(item.totalMinor, currency)}</Text>
           <Row>
             {item.status === 'delivered' ? (
@@ -64,7 +65,7 @@ export function OrderItemRow({
               <Badge {...UNDELIVERED_BADGES[item.status]} />
             )}
           </Row>
-        </Column>
+        </TrailingColumn>
       }
       onPress={item.status === 'delivered' ? () => router.push(href) : undefined}
     />

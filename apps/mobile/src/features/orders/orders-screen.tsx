@@ -11,10 +11,11 @@ import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { formatDate } from '@/ui/format-date';
 import { IconButton } from '@/ui/icon-button';
-import { Column, Row } from '@/ui/layout';
+import { Row } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
+import { TrailingColumn } from '@/ui/trailing-column';
 import { useOrdersQuery, type OrderSummary } from './order-queries';
 import { OrderStatusBadge } from './order-status-badge';
 
@@ -25,12 +26,12 @@ function OrderRow({ order }: { order: OrderSummary }): ReactNode {
       title={describeNames(order.firstItemName, order.itemCount)}
       subtitle={`${order.source === 'auto_renew' ? 'Auto-renewal' : 'Order'} ${order.number} · ${formatDate(order.createdAt)}`}
       trailing={
-        <Column gap={2} align="flex-end">
+        <TrailingColumn>
           <Text weight="medium">{formatMoney(order.totalMinor, order.currency)}</Text>
           <Row>
             <OrderStatusBadge order={order} />
           </Row>
-        </Column>
+        </TrailingColumn>
       }
       onPress={() => router.push(`/orders/${order.id}`)}
     />

@@ -27,12 +27,18 @@ export function SecretValue({ name, value }: SecretValueProps): ReactNode {
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const useStyles = createStyles(({ colors, scaleFont }) => ({
   box: {
     paddingLeft: 12,
     paddingRight: 4,
     borderRadius: radii.control,
     backgroundColor: colors.muted,
   },
-  value: { flex: 1, minWidth: 0, paddingVertical: 12, fontSize: 14, lineHeight: 24 },
+  value: {
+    flex: 1,
+    minWidth: 0,
+    paddingVertical: 12,
+    fontSize: scaleFont(14),
+    lineHeight: scaleFont(24),
+  },
 }));

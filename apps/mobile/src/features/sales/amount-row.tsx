@@ -1,9 +1,9 @@
 import { router, type Href } from 'expo-router';
 import type { ReactNode } from 'react';
 import { DomainName } from '@/ui/domain-name';
-import { Column } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Text } from '@/ui/text';
+import { TrailingColumn } from '@/ui/trailing-column';
 
 interface AmountRowProps {
   name: string;
@@ -22,10 +22,10 @@ export function AmountRow({ name, subtitle, amount, detail, href }: AmountRowPro
       title={<DomainName name={name} />}
       subtitle={subtitle}
       trailing={
-        <Column align="flex-end" gap={2}>
+        <TrailingColumn>
           <Text weight="semibold">{amount}</Text>
           {detail}
-        </Column>
+        </TrailingColumn>
       }
       onPress={() => router.push(href)}
     />

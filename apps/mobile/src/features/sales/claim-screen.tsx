@@ -11,6 +11,7 @@ import { QueryBoundary } from '@/query/query-boundary';
 import { useApiMutation } from '@/query/use-api-mutation';
 import { Button } from '@/ui/button';
 import { Notice } from '@/ui/notice';
+import { Skeleton } from '@/ui/skeleton';
 import { Text } from '@/ui/text';
 
 function ClaimActions({ token }: { token: string }): ReactNode {
@@ -104,7 +105,11 @@ export function ClaimScreen(): ReactNode {
       title={`Claim ${claim ? toDisplayName(claim.name) : 'your name'}`}
       description={claim && STATUS_DESCRIPTIONS[claim.status]}
     >
-      <QueryBoundary query={query}>
+      <QueryBoundary
+        query={query}
+        skeleton={<Skeleton rowCount={2} />}
+        offlineState="You are offline. Your name loads when you are connected again."
+      >
         {({ status, leased }) => (
           <>
             {status === 'open' && leased && (

@@ -97,7 +97,7 @@ export function SearchResults({ names }: { names: string[] }): ReactNode {
             onRetry={() => void query.refetch({ cancelRefetch: false })}
           />
         )}
-        ListEmptyComponent={isFetching ? <Skeleton /> : <NoMatches />}
+        ListEmptyComponent={isFetching ? <Skeleton inset /> : <NoMatches />}
         ListFooterComponent={isFetching ? null : <AddAllButton names={addableNames} />}
       />
     </>

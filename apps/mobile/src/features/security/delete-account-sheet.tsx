@@ -41,7 +41,11 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactN
         {({ blockers }) => (
           <>
             {blockers.length > 0 && (
-              <Notice tone="warning" title="You can't delete it yet" message={blockers.join(' ')} />
+              <Notice
+                tone="warning"
+                title="You can't delete it yet"
+                message={blockers.join('\n')}
+              />
             )}
             <Button
               variant="danger"

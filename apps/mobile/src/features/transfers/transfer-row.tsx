@@ -2,7 +2,7 @@ import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
 import ArrowUpFromLine from 'lucide-react-native/icons/arrow-up-from-line';
 import type { ReactNode } from 'react';
 import { Badge } from '@/ui/badge';
-import { AdaptiveRow } from '@/ui/layout';
+import { Row } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import type { Tone } from '@/ui/tokens';
 
@@ -26,10 +26,10 @@ export function TransferRow({
       bordered
       icon={direction === 'in' ? ArrowDownToLine : ArrowUpFromLine}
       title={
-        <AdaptiveRow justify="space-between">
+        <Row wrap justify="space-between" style={{ rowGap: 2 }}>
           {title}
           <Badge {...badge} />
-        </AdaptiveRow>
+        </Row>
       }
       subtitle={description}
       onPress={onPress}

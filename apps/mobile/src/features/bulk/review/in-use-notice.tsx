@@ -7,7 +7,7 @@ import { Checkbox } from '@/ui/checkbox';
 import { Row } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
-import { createStyles } from '@/ui/theme';
+import { createStyles, useTheme } from '@/ui/theme';
 import { SeeAllButton } from '../item-preview';
 import { usePlanItemsQuery, type Inclusion, type Plan, type PlanItem } from './plan-queries';
 
@@ -37,6 +37,7 @@ function IncludeAllCheckbox({
 export function InUseNotice(props: InclusionProps): ReactNode {
   const { plan, inclusion, onChange } = props;
   const styles = useStyles();
+  const { hasLargeText } = useTheme();
   const query = usePlanItemsQuery(plan.id, 'in_use');
   const includedNames = inclusion === 'all' ? [] : inclusion;
 
@@ -52,16 +53,19 @@ export function InUseNotice(props: InclusionProps): ReactNode {
             isChecked ? [...includedNames, name] : includedNames.filter((other) => other !== name),
           )
         }
+        description={hasLargeText ? usage : undefined}
         trailing={
-          <Text
-            variant="base"
-            color="secondary"
-            align="right"
-            numberOfLines={2}
-            style={styles.usage}
-          >
-            {usage}
-          </Text>
+          !hasLargeText && (
+            <Text
+              variant="base"
+              color="secondary"
+              align="right"
+              numberOfLines={2}
+              style={styles.usage}
+            >
+              {usage}
+            </Text>
+          )
         }
       />
     );

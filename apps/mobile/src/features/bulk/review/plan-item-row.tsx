@@ -4,7 +4,7 @@ import { DomainName } from '@/ui/domain-name';
 import { Icon } from '@/ui/icon';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
-import { createStyles } from '@/ui/theme';
+import { createStyles, useTheme } from '@/ui/theme';
 import type { BulkAction } from '../bulk-action';
 import type { PlanItem } from './plan-queries';
 
@@ -19,11 +19,13 @@ interface ValueChangeProps {
 
 function ValueChange({ before, after, action }: ValueChangeProps): ReactNode {
   const styles = useStyles();
+  const { hasLargeText } = useTheme();
   const { isMonospace, summarizeValue = String } = action;
   const beforeText = summarizeValue(before);
   const afterText = summarizeValue(after);
   const variant = isMonospace ? 'mono' : 'base';
-  const isInline = Math.max(beforeText.length, afterText.length) <= MAX_INLINE_VALUE_LENGTH;
+  const isInline =
+    !hasLargeText && Math.max(beforeText.length, afterText.length) <= MAX_INLINE_VALUE_LENGTH;
   const Container = isInline ? Row : Column;
   return (
     <Container

@@ -29,7 +29,7 @@ export function QueueFilters({
   onChange: (filter: QueueFilter) => void;
 }): ReactNode {
   return (
-    <Row wrap>
+    <Row wrap style={{ flexShrink: 1 }}>
       <Select<string | undefined>
         variant="chip"
         label={filter.dayCount ? 'Expiring within' : QUEUE_WINDOWS[0].label}

@@ -18,6 +18,7 @@ import { ListRow } from '@/ui/list-row';
 import { Screen } from '@/ui/screen';
 import { StatTiles } from '@/ui/stat-tiles';
 import { Text } from '@/ui/text';
+import { TrailingColumn } from '@/ui/trailing-column';
 import { VirtualList } from '@/ui/virtual-list';
 import { useCreateTransfers } from '../transfer-queries';
 
@@ -74,10 +75,10 @@ function EntryRow({
         </Text>
       }
       trailing={
-        <Column align="flex-end" gap={2}>
+        <TrailingColumn>
           <Text weight="semibold">{formatMoney(entry.totalMinor, currency)}</Text>
           {entry.premium && <Badge tone="warning" label="Premium" />}
-        </Column>
+        </TrailingColumn>
       }
     />
   );
