@@ -70,12 +70,13 @@ SELECT user_id, id, id, 50000, 2500, 'reversed', now(), now() FROM sales;
 INSERT INTO custody_renewals (sale_id, domain_id, expected_expires_at, amount_minor, status, next_charge_at)
 SELECT id, id, now(), 1200, 'billed', now() FROM sales;
 
+-- The last item's `before` was truncated inside a surrogate pair.
 INSERT INTO bulk_plans (user_id, created_at, action, params, requires_recent_authentication, rate_limits, items)
-SELECT id, now(), 'set_lock', '{}', false, '[]', (
+SELECT id, now(), 'set_lock', '{}', false, '[]', replace((
   SELECT jsonb_agg(jsonb_build_object('name', index || '.com', 'domainId', index::text)) || '[
     {"name": "unchanged.com"},
     {"name": "refused.com", "reason": "Expired"},
     {"name": "in-use.com", "domainId": "excluded", "usage": "1 MX record"},
-    {"name": "included.com", "domainId": "included", "usage": "1 MX record", "included": true}]'
-  FROM generate_series(1, 100) AS index)::json
+    {"name": "included.com", "domainId": "included", "usage": "1 MX record", "included": true, "before": "…"}]'
+  FROM generate_series(1, 100) AS index)::text, '…', '\ud83d…')::json
 FROM users WHERE email = 'owner@example.com';

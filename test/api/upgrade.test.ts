@@ -45,7 +45,7 @@ async function readRowsByTable() {
   );
   const rowsByTable = new Map();
   for (const [table] of tables) {
-    const rows = await queryValues(`SELECT to_jsonb(${table}.*) FROM ${table}`);
+    const rows = await queryValues(`SELECT to_json(${table}.*) FROM ${table}`);
     rowsByTable.set(table, rows.flat());
   }
   return rowsByTable;

@@ -11,7 +11,9 @@ UPDATE bulk_plans SET (change_count, batches) = (
     FROM (
       SELECT (row_number() OVER () - 1) / 100 AS batch_index,
         json_build_object('domainId', "domainId", 'allowsCutOff', includes_all_in_use OR included IS TRUE) AS target
-      FROM json_to_recordset(items) AS item("domainId" text, usage text, included boolean)
+      -- A truncated `before` or `after` can end in a lone surrogate, which json_to_recordset rejects.
+      FROM json_to_recordset(replace(items::text, '\ud', '\u0')::json)
+        AS item("domainId" text, usage text, included boolean)
       WHERE "domainId" IS NOT NULL AND (usage IS NULL OR included)
     ) AS changes
     GROUP BY batch_index
