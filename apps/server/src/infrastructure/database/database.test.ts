@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { createTemporaryDatabase } from '../../../../../dev/database/create-database';
-import { CACHED_PLAN } from './cached-plan';
+import { CACHED_PLAN, createCachedPlanPlugin } from './cached-plan';
 import { createDatabase } from './database';
 
 let temporaryDatabase;
@@ -101,4 +101,38 @@ test('a cached plan is prepared once, and its policy follows the scope of each e
   const statements = await queryRows(sql`
     SELECT generic_plans FROM pg_prepared_statements WHERE statement LIKE '%rate_limits%'`);
   expect(statements).toEqual([{ genericPlans: 3 }]);
+});
+
+test("a query's variants are limited, and leave other queries their prepared statements", async () => {
+  const plugin = createCachedPlanPlugin();
+  for (let index = 0; index < 110; index++)
+    await queryRows(sql`SELECT ${sql.lit(index)} AS variant`.withPlugin(plugin));
+  await queryRows(sql`SELECT 1 AS constant`.withPlugin(CACHED_PLAN));
+  const counts = await queryRows(sql`
+    SELECT count(*) FILTER (WHERE statement LIKE '% AS variant') AS variant_count,
+      count(*) FILTER (WHERE statement LIKE '% AS constant') AS constant_count
+    FROM pg_prepared_statements`);
+  expect(counts).toEqual([{ variantCount: 100, constantCount: 1 }]);
+});
+
+test('a statement that was first sent behind a failed one is prepared by its next execution', async () => {
+  const query = sql`SELECT 2 AS value`.withPlugin(CACHED_PLAN);
+  await expect(
+    database.runAsSystem((transaction) =>
+      Promise.all([sql`SELECT 1 / 0`, query, query].map((entry) => entry.execute(transaction))),
+    ),
+  ).rejects.toThrow('division by zero');
+  expect(await queryRows(query)).toEqual([{ value: 2 }]);
+});
+
+test('a connection that is lost with statements in flight is replaced', async () => {
+  await expect(
+    database.runAsSystem((transaction) =>
+      Promise.all([
+        sql`SELECT pg_terminate_backend(pg_backend_pid())`.execute(transaction),
+        sql`SELECT 1`.execute(transaction),
+      ]),
+    ),
+  ).rejects.toThrow(/terminat|not queryable|ECONNRESET|EPIPE/);
+  expect(await queryRows(sql`SELECT 1 AS value`)).toEqual([{ value: 1 }]);
 });

@@ -11,7 +11,7 @@ import {
 import { snakeCase } from 'es-toolkit';
 import { sql, type RawBuilder } from 'kysely';
 import { z } from 'zod';
-import { CACHED_PLAN } from '../../infrastructure/database/cached-plan';
+import { createCachedPlanPlugin } from '../../infrastructure/database/cached-plan';
 import type { Transaction } from '../../infrastructure/database/database';
 import {
   decodeCursor,
@@ -34,6 +34,9 @@ function selectItemColumn(field: string): string {
 }
 
 const ITEM_COLUMNS = sql.raw(Object.keys(domainListItemSchema.shape).map(selectItemColumn).join());
+
+/** The query's text varies with the filter and `limit`. */
+const CACHED_LIST_PLAN = createCachedPlanPlugin();
 
 const SORT_KEY_SCHEMAS: Record<DomainSortField, z.ZodType> = {
   name: z.string(),
@@ -115,7 +118,7 @@ export async function listDomains(
     !cursor &&
     sort === 'name' &&
     !conditions.some(({ operator }) => operator === 'atLeast' || operator === 'atMost');
-  const { rows } = await (isPlanShared ? query.withPlugin(CACHED_PLAN) : query).execute(
+  const { rows } = await (isPlanShared ? query.withPlugin(CACHED_LIST_PLAN) : query).execute(
     transaction,
   );
 
