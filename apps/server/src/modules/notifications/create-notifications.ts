@@ -19,6 +19,8 @@ export interface NotificationEvent {
   link: string;
   /** In punycode. A digest lists the first few. */
   domainName?: string;
+  /** True if the caller has mailed this event to the user's address, so no second mail is sent. */
+  isAlreadyMailed?: boolean;
   /**
    * Events with the same user, category and `digest.title` merge into one notification, across
    * calls too. `{count}` in the title is replaced with their number.
@@ -44,6 +46,7 @@ function mergeEvents(events: readonly NotificationEvent[]): NotificationDraft[] 
     const key = digest ? `${content.userId} ${content.category} ${digest.title}` : index;
     const draft: NotificationDraft = drafts.get(key) ?? {
       ...content,
+      isAlreadyMailed: content.isAlreadyMailed ?? false,
       digestTitle: digest?.title,
       digestLink: digest?.link,
       eventCount: 0,
@@ -68,13 +71,14 @@ async function upsertNotifications(
   await sql`
     WITH notification AS (
       INSERT INTO notifications AS existing (user_id, category, title, body, link, digest_title,
-        digest_link, event_count, sample_names, accepts_events, created_at, deliver_at)
+        digest_link, event_count, sample_names, is_already_mailed, accepts_events, created_at, deliver_at)
       SELECT draft.*, "digestTitle" IS NOT NULL, ${now},
         CASE WHEN "digestTitle" IS NULL THEN ${now}::timestamptz
           ELSE ${addSeconds(now, DIGEST_DEBOUNCE_SECONDS)} END
       FROM json_to_recordset(${JSON.stringify(mergeEvents(events))}) AS draft(
         "userId" uuid, category text, title text, body text, link text,
-        "digestTitle" text, "digestLink" text, "eventCount" integer, "sampleNames" text[])
+        "digestTitle" text, "digestLink" text, "eventCount" integer, "sampleNames" text[],
+        "isAlreadyMailed" boolean)
       ON CONFLICT (user_id, category, digest_title) WHERE accepts_events DO UPDATE SET
         event_count = existing.event_count + excluded.event_count,
         sample_names = (existing.sample_names || excluded.sample_names)[1:${SAMPLE_NAME_COUNT}],

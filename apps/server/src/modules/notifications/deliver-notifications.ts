@@ -89,7 +89,8 @@ export function deliverNotifications(
         preferences.some((entry) => entry.category === row.category && entry[channel]),
       );
 
-    await enqueueNotificationMail(context, transaction, userId, selectRows('mailEnabled'));
+    const mailRows = selectRows('mailEnabled').filter((row) => !row.isAlreadyMailed);
+    await enqueueNotificationMail(context, transaction, userId, mailRows);
     const notificationIds = selectRows('pushEnabled').map((row) => row.id);
     if (notificationIds.length > 0) {
       await sendPushTask.enqueue(transaction, { userId, notificationIds });

@@ -1,6 +1,7 @@
 import type { Context } from '../../infrastructure/context';
 import type { Transaction } from '../../infrastructure/database/database';
 import { enqueueMail } from '../../infrastructure/mail/outbox';
+import { getUserEmail } from '../../infrastructure/user-email';
 import { applyInquiryEvent } from '../inquiries/apply-inquiry-event';
 import { getThreadUrl } from '../inquiries/buyer-links';
 import { getInquiry, lockInquiry } from '../inquiries/inquiry-rows';
@@ -45,11 +46,11 @@ export async function notifyBuyer(
   });
 }
 
-/** Warns the account that claimed a leased name, whose address need not be the payer's. */
+/** Follows `notifyBuyer` to warn the account that claimed a leased name, whose address can differ. */
 export async function notifyLessee(
   context: Context,
   transaction: Transaction,
-  { id, name, buyerUserId }: Sale,
+  { id, name, buyerUserId, buyerEmail }: Sale,
   message: SaleMessage,
 ): Promise<void> {
   if (!buyerUserId) return;
@@ -60,6 +61,7 @@ export async function notifyLessee(
       category: 'payments',
       link: `/leases/${id}`,
       domainName: name,
+      isAlreadyMailed: (await getUserEmail(transaction, buyerUserId)) === buyerEmail,
     },
   ]);
 }

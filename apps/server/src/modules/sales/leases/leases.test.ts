@@ -93,6 +93,7 @@ describe('lease to own', () => {
     await server.advanceClock({ hours: 1 });
 
     expect(await market.listMail(email, /is due/)).toHaveLength(1);
+    expect(await market.listMail(buyer.email, /to keep|has left/)).toHaveLength(2);
     expect((await buyer.get('/v1/notifications')).body.items).toMatchObject([
       { title: `${name} has left your account`, link: `/leases/${lease.id}` },
       { title: `Pay $250.00 to keep ${name}`, link: `/leases/${lease.id}` },
@@ -112,6 +113,22 @@ describe('lease to own', () => {
       seller_payable: -23751,
       marketplace_fees: -1250,
     });
+  });
+
+  test("a lessee with the payer's address gets each warning in one mail", async () => {
+    const lease = await market.startLease();
+    const { buyer, name, email } = lease;
+    await server.queryRows('UPDATE users SET email = $1 WHERE id = $2', [email, buyer.userId]);
+    await market.declineLeaseCard(lease);
+    const previousMailCount = (await market.listMail(email)).length;
+    await server.advanceClock({ days: 32 });
+    await server.advanceClock({ days: 14 });
+
+    expect((await market.listMail(email)).slice(previousMailCount)).toMatchObject([
+      { subject: `Your payment for ${name} is due` },
+      { subject: `The lease of ${name} has ended` },
+    ]);
+    expect((await buyer.get('/v1/notifications')).body.items).toHaveLength(2);
   });
 
   test('a default needs seven days of notice and a last check with the gateway', async () => {

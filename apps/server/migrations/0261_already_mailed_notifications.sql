@@ -1,0 +1,1 @@
+ALTER TABLE notifications ADD COLUMN is_already_mailed boolean NOT NULL DEFAULT false;
