@@ -23,7 +23,8 @@ const MAX_TEXT_LENGTH = 300;
 const MAX_STORED_PLAN_COUNT = 100;
 
 function truncateText(text: string): string {
-  return text.length > MAX_TEXT_LENGTH ? `${text.slice(0, MAX_TEXT_LENGTH)}…` : text;
+  if (text.length <= MAX_TEXT_LENGTH) return text;
+  return `${text.slice(0, MAX_TEXT_LENGTH).replace(/\p{Surrogate}$/u, '')}…`;
 }
 
 function createPlanItem(action: DomainAction, plan: DomainPlan): PlanItem {
@@ -76,10 +77,7 @@ export function createPlan(
     domains.sort((left, right) => (left.name < right.name ? -1 : 1));
     const reservations = action.ignoresReservations
       ? undefined
-      : await findReservations(
-          transaction,
-          domains.map(({ id }) => id),
-        );
+      : await findReservations(transaction, { userId });
     const { plans, state } = await planChanges(
       createPreviewScope(context, transaction, request),
       action,

@@ -1,6 +1,7 @@
 import { formatRecordCount } from '@domain-manager/core/dns/describe-records';
 import { areNameserversEqual } from '@domain-manager/core/names/nameservers';
 import { subHours } from 'date-fns';
+import { groupBy } from 'es-toolkit';
 import { sql } from 'kysely';
 import type { Context } from '../../infrastructure/context';
 import { hideFromPlanner } from '../../infrastructure/database/hide-from-planner';
@@ -51,7 +52,7 @@ function isParked({ nameservers }: Domain): boolean {
 async function readEvidence(
   { context, transaction, userId }: UsageScope,
   domains: readonly Domain[],
-): Promise<Map<string, UsageEvidence>> {
+): Promise<Map<string, UsageEvidence[]>> {
   const now = context.clock.now();
   const { rows } = await sql<UsageEvidence>`
     SELECT domain_id, kind, record_count, nameservers, detail
@@ -71,17 +72,17 @@ async function readEvidence(
     WHERE user_id = ${hideFromPlanner(userId)}
       AND domain_id = ANY(${domains.map(({ id }) => id)}::uuid[])
   `.execute(transaction);
-  return new Map(rows.map((row) => [`${row.kind} ${row.domainId}`, row]));
+  return new Map(Object.entries(groupBy(rows, ({ domainId }) => domainId)));
 }
 
 /** Returns null for an unused domain, and undefined when only public DNS can tell. */
 function describeUsage(
   context: Context,
   domain: Domain,
-  evidence: Map<string, UsageEvidence>,
+  evidence: UsageEvidence[] = [],
 ): string | null | undefined {
   const getEvidence = (kind: UsageEvidence['kind']): UsageEvidence | undefined =>
-    evidence.get(`${kind} ${domain.id}`);
+    evidence.find((item) => item.kind === kind);
 
   const ds = getEvidence('ds');
   if (ds)
@@ -107,10 +108,10 @@ export async function findUsage(
   scope: UsageScope,
   domains: readonly Domain[],
 ): Promise<{ detailById: Map<string, string>; unknownIds: Set<string> }> {
-  const evidence = await readEvidence(scope, domains);
+  const evidenceById = await readEvidence(scope, domains);
   const usage = { detailById: new Map<string, string>(), unknownIds: new Set<string>() };
   for (const domain of domains) {
-    const detail = describeUsage(scope.context, domain, evidence);
+    const detail = describeUsage(scope.context, domain, evidenceById.get(domain.id));
     if (detail === undefined) usage.unknownIds.add(domain.id);
     else if (detail !== null) usage.detailById.set(domain.id, detail);
   }

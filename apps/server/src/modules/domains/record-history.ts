@@ -31,11 +31,21 @@ export async function recordHistory(
   scope: { context: Context; transaction: Transaction; actor: ChangeActor; jobId?: string | null },
   entries: readonly HistoryEntry[],
 ): Promise<void> {
-  if (entries.length === 0) return;
+  if (!entries[0]) return;
+  const { userId, action } = entries[0];
+  // The entries of a job's batch share these two values, which are a third of the text to parse.
+  const records = entries.map((entry) => ({
+    domainId: entry.domainId,
+    before: entry.before,
+    after: entry.after,
+    userId: entry.userId === userId ? undefined : entry.userId,
+    action: entry.action === action ? undefined : entry.action,
+  }));
   await sql`
-    INSERT INTO domain_changes (user_id, domain_id, action, before, after, actor, job_id, created_at)
-    SELECT entry.*, ${scope.actor}, ${scope.jobId ?? null}, ${scope.context.clock.now()}
-    FROM jsonb_to_recordset(${JSON.stringify(entries)})
+    INSERT INTO domain_changes (user_id, action, domain_id, before, after, actor, job_id, created_at)
+    SELECT coalesce("userId", ${userId}), coalesce(action, ${action}), "domainId", before, after,
+      ${scope.actor}, ${scope.jobId ?? null}, ${scope.context.clock.now()}
+    FROM jsonb_to_recordset(${JSON.stringify(records)})
       AS entry("userId" uuid, "domainId" uuid, action text, before jsonb, after jsonb)
   `
     .withPlugin(CACHED_PLAN)

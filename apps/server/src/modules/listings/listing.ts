@@ -8,6 +8,7 @@ import type { Context } from '../../infrastructure/context';
 import { CACHED_PLAN } from '../../infrastructure/database/cached-plan';
 import type { Transaction } from '../../infrastructure/database/database';
 import { defineJsonRow } from '../../infrastructure/database/json-row';
+import { matchAnyId } from '../../infrastructure/match-any';
 import type { Domain } from '../domains/domain';
 
 /** The columns that the seller controls. */
@@ -71,19 +72,14 @@ export async function readStoredListings(
   transaction: Transaction,
   domains: readonly Domain[],
 ): Promise<(domain: Domain) => StoredListing> {
-  const { rows } = await sql<{ listing: unknown[] | null }>`
-    SELECT (
-      SELECT ${LISTING_ROW.expression} FROM listings WHERE domain_id = keys.domain_id) AS listing
-    FROM unnest(${domains.map(({ id }) => id)}::uuid[]) WITH ORDINALITY AS keys(domain_id)
-    ORDER BY ordinality
-  `
+  const rows = await transaction
+    .selectFrom('listings')
+    .select(['domainId', LISTING_ROW.expression.as('listing')])
+    .where('domainId', '=', matchAnyId(domains.map(({ id }) => id)))
     .withPlugin(CACHED_PLAN)
-    .execute(transaction);
+    .execute();
   const listingByDomainId = new Map(
-    rows.map(({ listing }, index) => [
-      domains[index]?.id,
-      listing && LISTING_ROW.decodeRow(listing),
-    ]),
+    rows.map(({ domainId, listing }) => [domainId, LISTING_ROW.decodeRow(listing)]),
   );
   return ({ id }) => listingByDomainId.get(id) ?? NEVER_LISTED;
 }

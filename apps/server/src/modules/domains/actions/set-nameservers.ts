@@ -42,7 +42,7 @@ export const setNameserversAction: DomainAction<{ nameservers: string[] }, strin
         const refusal = refusalById.get(domain.id);
         return refusal
           ? { outcome: 'refused', ...refusal }
-          : { ...change, requiresRecentAuthentication: true };
+          : { requiresRecentAuthentication: true, ...change };
       },
     }),
     createRegistryCall:
