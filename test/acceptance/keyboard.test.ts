@@ -80,6 +80,16 @@ test.describe('on a desktop', () => {
     await expect(getByRole(page, 'button', 'Actions for x')).toBeFocused();
   });
 
+  test('a button that is disabled during its request gets focus back', async ({ page, server }) => {
+    await openAs(page, await server.createAccount(), '/search?query=keyboard-only.com');
+    await page.route('**/v1/cart/items', async (route) => {
+      await page.waitForFunction(() => document.activeElement === document.body);
+      await route.continue();
+    });
+    await getByRole(page, 'button', 'Add to cart: keyboard-only.com').press('Enter');
+    await expect(getByRole(page, 'button', 'Remove from cart: keyboard-only.com')).toBeFocused();
+  });
+
   test('tabs, radio lists and selects follow arrow keys, and an invalid field takes focus', async ({
     page,
     server,

@@ -58,6 +58,29 @@ export function useOverlayFocus(): Ref<HTMLElement> {
 }
 
 /**
+ * A browser takes focus from a button that is disabled during its request. This returns it when the
+ * button is enabled again, unless the user has moved it. Returns the stop function.
+ */
+function watchDisabledControl(): () => void {
+  const observer = new MutationObserver(([record]) => {
+    if (document.activeElement === document.body)
+      (record?.target as HTMLElement).focus({ preventScroll: true });
+  });
+  const stopObserving = (): void => observer.disconnect();
+  function observeControl({ target }: FocusEvent): void {
+    stopObserving();
+    observer.observe(target as Node, { attributeFilter: ['disabled'] });
+  }
+  document.addEventListener('focusin', observeControl);
+  document.addEventListener('pointerdown', stopObserving);
+  return () => {
+    document.removeEventListener('focusin', observeControl);
+    document.removeEventListener('pointerdown', stopObserving);
+    stopObserving();
+  };
+}
+
+/**
  * Returns the ref of a screen's header, which takes focus when the user navigates to the screen.
  * On a return to the screen, the control that had focus gets it back.
  */
@@ -84,6 +107,7 @@ export function useScreenFocus(): Ref<HTMLElement> {
     screen.addEventListener('focusin', rememberControl);
     return () => screen.removeEventListener('focusin', rememberControl);
   }, [isScreenFocused]);
+  useEffect(() => (isScreenFocused ? watchDisabledControl() : undefined), [isScreenFocused]);
   return headerRef;
 }
 

@@ -73,6 +73,7 @@ export function ListRow({
           aria-label={accessibilityLabel}
           onPress={() => onPress()}
           style={styles.content}
+          disabledStyle={actions ? styles.readOnlyContent : undefined}
         >
           {content}
         </Touchable>
@@ -100,6 +101,8 @@ const useStyles = createStyles(({ colors, isDesktop, hasLargeText }) => ({
     alignItems: 'center',
     gap: 12,
   },
+  // A row with actions shows a record, which stays readable offline.
+  readOnlyContent: { opacity: 1 },
   actions: {
     paddingRight: 12,
     paddingVertical: 4,

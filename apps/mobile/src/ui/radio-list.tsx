@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useIsOffline } from '@/query/connectivity';
 import { getArrowKeyProps, getTabStopProps } from './arrow-key-props';
 import { Card } from './card';
 import { Field, type FieldProps } from './field';
@@ -36,6 +37,7 @@ export function RadioList<Value>({
   ...fieldProps
 }: RadioListProps<Value>): ReactNode {
   const styles = useStyles();
+  const isOffline = useIsOffline();
   const enabledOptions = disabled ? [] : options.filter((option) => !option.disabled);
   const tabStopOption =
     enabledOptions.find((option) => option.value === value) ?? enabledOptions[0];
@@ -50,6 +52,7 @@ export function RadioList<Value>({
       >
         {options.map((option) => {
           const isSelected = option.value === value;
+          const isDisabled = disabled || option.disabled || (requiresNetwork && isOffline);
           const selectOption = (): void => onChange(option.value);
           return (
             <Touchable
@@ -58,22 +61,21 @@ export function RadioList<Value>({
               {...getTabStopProps(option === tabStopOption)}
               role="radio"
               aria-checked={isSelected}
-              disabled={disabled || option.disabled}
-              requiresNetwork={requiresNetwork}
+              disabled={isDisabled}
               feedback={isSelected ? 'opacity' : 'highlight'}
               onPress={selectOption}
               style={[styles.option, isSelected && styles.selectedOption]}
-              disabledStyle={option.disabled && styles.disabledOption}
+              disabledStyle={styles.disabledOption}
             >
               <View
                 style={[
                   styles.indicator,
                   isSelected && styles.selectedIndicator,
-                  option.disabled && styles.disabledIndicator,
+                  isDisabled && styles.disabledIndicator,
                 ]}
               />
               <Column fill gap={2}>
-                <Text weight="medium" color={option.disabled ? 'secondary' : 'text'}>
+                <Text weight="medium" color={isDisabled ? 'secondary' : 'text'}>
                   {option.label}
                 </Text>
                 {option.description !== undefined && (
@@ -101,7 +103,7 @@ const useStyles = createStyles(({ colors, sizes, isDesktop }) => ({
     gap: 12,
   },
   selectedOption: { backgroundColor: colors.accentTint },
-  // The description says why the option is disabled, so it keeps its contrast.
+  // The text keeps its contrast: it gives the current value, or why the option is disabled.
   disabledOption: { opacity: 1 },
   disabledIndicator: { opacity: 0.45, backgroundColor: colors.border },
   indicator: {
