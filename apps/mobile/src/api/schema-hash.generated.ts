@@ -1,1 +1,1 @@
-export const API_SCHEMA_HASH = '6ba9bc7a82eae1a4';
+export const API_SCHEMA_HASH = 'a1911d1de0ec5d24';

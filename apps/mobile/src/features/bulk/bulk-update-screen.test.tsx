@@ -65,6 +65,25 @@ test('goes from a pasted list through the review to the job', async () => {
   await waitFor(() => expect(getPathname()).toBe('/bulk-jobs/job'));
 });
 
+test('the review shows the values of names in use beside those of other names', async () => {
+  const itemsByCategory = {
+    change: [{ name: 'alder.com', before: 'Off', after: 'On' }],
+    in_use: [{ name: 'birch.com', before: 'Off', after: 'On', usage: '1 MX record' }],
+  };
+  await renderScreen(<BulkUpdateScreen />, {
+    api: {
+      'POST /v1/bulk-plans': { ...PLAN, unchangedCount: 0, excludedCount: 1, inUseCount: 1 },
+      'GET /v1/bulk-plans/plan/items': ({ query }) => createPage(itemsByCategory[query.category]),
+    },
+  });
+
+  fireEvent.changeText(await screen.findByLabelText('Domain names'), 'alder.com\nbirch.com');
+  await pressButton('Confirm selection of 2');
+  await pressButton(/Set auto-renew/);
+  await pressButton('Review changes');
+  await waitFor(() => expect(screen.getAllByLabelText('From Off to On')).toHaveLength(2));
+});
+
 test('shows the progress, time left and failures of a running job', async () => {
   await renderScreen(<JobScreen />, {
     route: 'bulk-jobs/[id]',

@@ -59,14 +59,15 @@ test('lists inquiries with their unread state, and filters by status', async () 
 test.each([
   ['Decline', 'decline'],
   ['Counter with asking price', 'counter_with_asking_price'],
-])('%s sends the selected offers in one request, and lists refusals', async (label, action) => {
+])('%s sends the selected offers in one request, and retries a refusal', async (label, action) => {
   const route = 'POST /v1/inquiries/batch';
   const items = ['1', '2', '3'].map((id) => ({ ...thread, id }));
-  const message = 'The buyer now offers $5,000.';
+  const message = 'The buyer now offers $4,000.';
+  const current = { offerMinor: 400000, status: 'new' };
   const { api } = await renderScreen(<InquiriesScreen />, {
     api: {
       'GET /v1/inquiries': { items, totalCount: items.length, nextCursor: null },
-      [route]: { succeededIds: ['1', '2'], failures: [{ id: '3', message }] },
+      [route]: { succeededIds: ['1', '2'], failures: [{ id: '3', message, current }] },
     },
   });
   for (const text of ['Select', 'Select all 3']) fireEvent.press(await screen.findByText(text));
@@ -75,9 +76,17 @@ test.each([
     fireEvent.press(await screen.findByText(text));
 
   expect(await screen.findByText(message)).toBeOnTheScreen();
+  for (const text of ['Back to the list', 'Actions', label])
+    fireEvent.press(await screen.findByText(text));
+  expect(await screen.findByText('$4,000 from studio@example.com')).toBeOnTheScreen();
+  api.handlers[route] = { succeededIds: ['3'], failures: [] };
+  fireEvent.press(screen.getByText('Confirm for 1 inquiry'));
+  await screen.findByText('Select');
+
   const expected = { offerMinor: 380000, status: 'new' };
   expect(api.getRequests(route)).toMatchObject([
     { body: { action, items: items.map(({ id }) => ({ id, expected })) } },
+    { body: { action, items: [{ id: '3', expected: current }] } },
   ]);
 });
 

@@ -54,7 +54,9 @@ export function ItemActionSheet<Item extends { id: string }>({
       });
       for (const queryKey of type.invalidates) void queryClient.invalidateQueries({ queryKey });
       const succeededItems = new Set(runResult.succeededItems);
-      onFinish(items.filter((item) => !succeededItems.has(item)));
+      const failedItemsById = new Map(runResult.failures.map(({ item }) => [item.id, item]));
+      const remainingItems = items.filter((item) => !succeededItems.has(item));
+      onFinish(remainingItems.map((item) => failedItemsById.get(item.id) ?? item));
       if (succeededItems.size < items.length) return setResult(runResult);
       toasts.showSuccess(`${itemCount} updated`);
       onClose();

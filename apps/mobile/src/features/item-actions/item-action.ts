@@ -5,7 +5,7 @@ export const BATCH_TIMEOUT_MS = 120_000;
 
 export interface BatchResult {
   succeededIds: string[];
-  failures: { id: string; message: string }[];
+  failures: { id: string; message: string; current?: Record<string, unknown> }[];
 }
 
 /** An action on the selected rows of a list. */

@@ -3,7 +3,10 @@ import { getErrorMessage } from '@/query/get-error-message';
 import type { BatchResult } from './item-action';
 import type { RunResult } from './run-for-each';
 
-/** Sends one batch at a time. Batches after an abort or a failed request are not started. */
+/**
+ * Sends one batch at a time. Batches after an abort or a failed request are not started.
+ * A failed item takes the `current` values of its failure, so that a retry refers to them.
+ */
 export async function runInBatches<Item extends { id: string }>(
   items: readonly Item[],
   runBatch: (items: Item[]) => Promise<BatchResult>,
@@ -16,7 +19,8 @@ export async function runInBatches<Item extends { id: string }>(
       const { succeededIds, failures } = await runBatch(batch);
       for (const item of batch) {
         const failure = failures.find(({ id }) => id === item.id);
-        if (failure) result.failures.push({ item, message: failure.message });
+        if (failure)
+          result.failures.push({ item: { ...item, ...failure.current }, message: failure.message });
         else if (succeededIds.includes(item.id)) result.succeededItems.push(item);
       }
     } catch (error) {

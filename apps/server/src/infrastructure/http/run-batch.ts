@@ -16,7 +16,17 @@ export function createBatchSchema<Item extends z.ZodType>(itemSchema: Item): z.Z
 
 export const batchResultSchema = z.object({
   succeededIds: z.array(z.string()),
-  failures: z.array(z.object({ id: z.string(), code: z.string(), message: z.string() })),
+  failures: z.array(
+    z.object({
+      id: z.string(),
+      code: z.string(),
+      message: z.string(),
+      current: z
+        .record(z.string(), z.unknown())
+        .optional()
+        .describe("The item's current values, if they differ from its `expected` values."),
+    }),
+  ),
 });
 
 type BatchResult = z.output<typeof batchResultSchema>;
@@ -36,8 +46,9 @@ export async function runBatch<Item extends { id: string }>(
         await runItem(item);
         result.succeededIds.push(item.id);
       } catch (error) {
-        const { code, detail } = convertToProblem(context, error, request);
-        result.failures.push({ id: item.id, code, message: detail });
+        const { code, detail, members } = convertToProblem(context, error, request);
+        const current = members.current as Record<string, unknown> | undefined;
+        result.failures.push({ id: item.id, code, message: detail, current });
       }
     },
     { concurrency: CONCURRENCY },

@@ -76,6 +76,9 @@ describe('answers to a changed offer', () => {
       'not_found',
       'offer_changed',
     ]);
+    expect(body.failures.filter(({ current }) => current)).toMatchObject([
+      { id: inquiries[1].id, current: { offerMinor: 250000, status: 'new' } },
+    ]);
     const threads = await Promise.all(inquiries.map((inquiry) => getThread(listing, inquiry)));
     expect(threads.map(({ status }) => status)).toEqual(statuses);
   });

@@ -170,6 +170,9 @@ export function ReviewStep({
           title={visibleGroup.title}
         />
       )}
+      {visibleGroup?.category === 'change' && plan.inUseCount > 0 && (
+        <PlanItems action={action} plan={plan} category="in_use" title="Names in use, if ticked" />
+      )}
     </Screen>
   );
 }
