@@ -2,7 +2,6 @@ import { toDisplayName } from '@domain-manager/core/names/display-name';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { api } from '@/api/client';
-import { useCartQuery, useRemoveFromCart } from '@/features/cart/cart-queries';
 import { useApiMutation } from '@/query/use-api-mutation';
 import { Button } from '@/ui/button';
 import { ConfirmDialog } from '@/ui/confirm-dialog';
@@ -46,19 +45,12 @@ export function TransferSheet({
 }): ReactNode {
   const { id, domainName, direction, status, supportsApproval } = transfer;
   const [confirmedAction, setConfirmedAction] = useState<keyof typeof CONFIRMATIONS>();
-  const cartItem = useCartQuery().data?.items.find(
-    ({ name, kind }) => name === domainName && kind === 'transfer',
-  );
-  const removeFromCart = useRemoveFromCart();
   const runAction = useApiMutation({
     mutationFn: (action: keyof typeof SUCCESS_MESSAGES) =>
       api.post(`/v1/transfers/{id}/${action}`, { params: { path: { id } } }),
-    invalidates: [['transfers'], ['domains']],
+    invalidates: [['transfers'], ['domains'], ['cart']],
     successMessage: (_, action) => SUCCESS_MESSAGES[action],
-    onSuccess() {
-      if (cartItem) removeFromCart.mutate(cartItem.id);
-      onClose();
-    },
+    onSuccess: onClose,
   });
   const needsAnswer = direction === 'out' && status === 'pending_approval';
 

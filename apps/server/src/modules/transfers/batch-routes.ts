@@ -8,7 +8,7 @@ import {
   runBatch,
 } from '../../infrastructure/http/run-batch';
 import { requireRecentAuthentication } from '../accounts/guards';
-import { cancelTransfer, transferCancellationHooks } from './incoming/cancel-transfer';
+import { cancelTransfer, runCancellationHooks } from './incoming/cancel-transfer';
 import { approveTransfer, rejectTransfer } from './outgoing/answer-transfer';
 
 const OPERATIONS = { approve: approveTransfer, reject: rejectTransfer, cancel: cancelTransfer };
@@ -34,12 +34,8 @@ export function registerTransferBatchRoutes(api: Api, context: Context): void {
       const result = await runBatch(context, request, body.items, ({ id }) =>
         OPERATIONS[body.action](context, userId, id),
       );
-      if (body.action === 'cancel') {
-        await context.database.runAsUser(userId, async (transaction) => {
-          for (const runHook of context.getExtensions(transferCancellationHooks))
-            await runHook(transaction, userId, result.succeededIds);
-        });
-      }
+      if (body.action === 'cancel')
+        await runCancellationHooks(context, userId, result.succeededIds);
       return result;
     },
   );

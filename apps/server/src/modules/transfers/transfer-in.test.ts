@@ -225,6 +225,14 @@ describe('transfer in', () => {
     expect((await account.get('/v1/cart')).body.items).toMatchObject([{ name: 'taken-kept.com' }]);
   });
 
+  test('a single cancellation takes the transfer out of the cart', async () => {
+    const account = await server.createAccount();
+    const { id } = await createTransfer(account, 'taken-single.com');
+    await addToCart(account, ['taken-single.com'], { kind: 'transfer' });
+    expect((await account.post(`/v1/transfers/${id}/cancel`)).status).toBe(204);
+    expect((await account.get('/v1/cart')).body.items).toEqual([]);
+  });
+
   test('refuses more than 10,000 names', async () => {
     const account = await server.createAccount();
     const items = Array.from({ length: 10_001 }, () => ({ name: 'a.com', authCode: 'x' }));

@@ -20,6 +20,17 @@ export const transferCancellationHooks =
     (transaction: Transaction, userId: string, transferIds: string[]) => Promise<void>
   >();
 
+export function runCancellationHooks(
+  context: Context,
+  userId: string,
+  transferIds: string[],
+): Promise<void> {
+  return context.database.runAsUser(userId, async (transaction) => {
+    for (const runHook of context.getExtensions(transferCancellationHooks))
+      await runHook(transaction, userId, transferIds);
+  });
+}
+
 export async function cancelTransfer(context: Context, userId: string, id: string): Promise<void> {
   const { status, domainName } = await context.database.runAsUser(userId, async (transaction) => {
     const transfer = await lockTransfer(transaction, userId, id);

@@ -18,7 +18,7 @@ import type { Api } from '../../../infrastructure/http/api';
 import { createLimitError } from '../../../infrastructure/http/problem';
 import { emptyResponses, idParamsSchema } from '../../../infrastructure/http/route-schemas';
 import { requireRecentAuthentication } from '../../accounts/guards';
-import { cancelTransfer } from './cancel-transfer';
+import { cancelTransfer, runCancellationHooks } from './cancel-transfer';
 import { createTransfers } from './create-transfers';
 import { quoteTransfers } from './quote-transfers';
 import { updateDnsPlan } from './update-dns-plan';
@@ -132,6 +132,7 @@ export function registerTransferInRoutes(api: Api, context: Context): void {
     },
     async (request, reply) => {
       await cancelTransfer(context, request.userId, request.params.id);
+      await runCancellationHooks(context, request.userId, [request.params.id]);
       return reply.status(204).send();
     },
   );
