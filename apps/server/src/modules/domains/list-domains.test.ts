@@ -18,14 +18,16 @@ afterAll(() => server.stop());
 
 async function fetchAllPages(account, query) {
   const items = [];
-  for (let cursor; ;) {
+  for (let cursor, totalCount; ;) {
     const { status, body } = await account.get(
       `/v1/domains?${new URLSearchParams({ ...query, ...(cursor && { cursor }) })}`,
     );
     expect(status).toBe(200);
+    totalCount ??= body.totalCount;
+    expect(body.totalCount).toBe(totalCount);
     items.push(...body.items);
     cursor = body.nextCursor;
-    if (!cursor) return { items, totalCount: body.totalCount };
+    if (!cursor) return { items, totalCount };
   }
 }
 
