@@ -24,7 +24,7 @@ export async function deliverDigests({ context, fakes, waitForTasks }) {
 }
 
 /** Runs the schedules at `time`, and mails the resulting digests. */
-export async function advanceTo(server, time) {
+export async function advanceClockTo(server, time) {
   await server.advanceClock({ seconds: (new Date(time) - server.context.clock.now()) / 1000 });
   await deliverDigests(server);
 }

@@ -1,6 +1,6 @@
 import { afterAll, afterEach, beforeEach, expect, vi } from 'vitest';
 import { seedPaymentProfile } from '../../dev/seed/seed-payment-profile';
-import { advanceTo, readDomain, takeSubjects, watchPayments } from './lifecycle';
+import { advanceClockTo, readDomain, takeSubjects, watchPayments } from './lifecycle';
 import { startTestServer } from './test-server';
 
 export const expiresAt = '2027-06-30T12:00:00.000Z';
@@ -36,7 +36,7 @@ export async function setUpRenewalTests() {
   /** Each step is [time, status, new charges, new mail subjects]. */
   async function expectTimeline(owner, name, steps) {
     for (const [time, status, charges, subjects] of steps) {
-      await advanceTo(server, `${time}Z`);
+      await advanceClockTo(server, `${time}Z`);
       expect({
         time,
         status: (await readDomain(owner, name)).status,

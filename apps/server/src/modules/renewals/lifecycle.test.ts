@@ -1,7 +1,7 @@
 import { chunk } from 'es-toolkit';
 import { describe, expect, test } from 'vitest';
 import {
-  advanceTo,
+  advanceClockTo,
   createOwner,
   listRegistryCalls,
   readDomain,
@@ -116,7 +116,7 @@ describe('reconciliation', () => {
       ...facts,
       expiresAt: new Date(renewedExpiresAt),
     });
-    await advanceTo(server, '2027-01-11T01:00:00Z');
+    await advanceClockTo(server, '2027-01-11T01:00:00Z');
 
     expect(await readDomain(owner, 'drift.com')).toMatchObject({
       ...facts,

@@ -1,7 +1,7 @@
 import { describe, expect, test, vi } from 'vitest';
 import { delayRegistryRequest } from '../../../../../test/support/delay-registry-request';
 import {
-  advanceTo,
+  advanceClockTo,
   createOwner,
   listRegistryCalls,
   readDomain,
@@ -39,7 +39,7 @@ describe('auto-renewal', () => {
       'premium-evening.com': { expiresAt: '2027-06-30T23:00:00Z', renewalPriceMinor: 7000 },
       'next-day.com': { expiresAt: '2027-07-01T01:00:00Z' },
     });
-    await advanceTo(server, '2027-05-31T01:05:00Z');
+    await advanceClockTo(server, '2027-05-31T01:05:00Z');
     expect((await takePayments()).charges).toEqual([priceMinor + 7000]);
     const [mail, ...otherMail] = takeMail(server, owner);
     expect(otherMail).toEqual([]);
@@ -50,7 +50,7 @@ describe('auto-renewal', () => {
   test('splits a declined charge, earliest expiry first', async () => {
     const owner = await createSameDayOwner('split', 5);
     await addDefaultCard(owner, 'approve', priceMinor * 2);
-    await advanceTo(server, '2027-05-31T12:00:30Z');
+    await advanceClockTo(server, '2027-05-31T12:00:30Z');
     expect((await takePayments()).charges).toEqual([priceMinor * 2, priceMinor * 2, priceMinor]);
     const renewals = server.fakes.registry.calls.filter(({ method }) => method === 'renewDomain');
     expect(renewals.at(-1).name).toBe('split-4.com');
@@ -65,7 +65,7 @@ describe('auto-renewal', () => {
       'max-b.com': fields,
       'max-c.com': fields,
     });
-    await advanceTo(server, '2027-06-01T00:00:00Z');
+    await advanceClockTo(server, '2027-06-01T00:00:00Z');
     expect((await takePayments()).charges).toEqual([renewalPriceMinor * 2, renewalPriceMinor]);
     expect(await listRenewedNames(owner)).toHaveLength(3);
   });
@@ -73,7 +73,7 @@ describe('auto-renewal', () => {
   test('bounds the attempts on a declining card, and retries when the default changes', async () => {
     const owner = await createSameDayOwner('declined', 9);
     await addDefaultCard(owner, 'decline');
-    await advanceTo(server, '2027-06-01T00:00:00Z');
+    await advanceClockTo(server, '2027-06-01T00:00:00Z');
     const { body: orders } = await owner.get('/v1/orders');
     expect(orders.items.map(({ itemCount }) => itemCount)).toEqual([1, 2, 4, 9]);
     expect(takeSubjects(server, owner)).toEqual(["We couldn't renew 9 names"]);
@@ -126,7 +126,7 @@ describe('auto-renewal', () => {
   test('refunds and reports a refusal by the registry, then succeeds at the next attempt', async () => {
     const owner = await createOwner(server, { 'refused.com': { expiresAt } });
     server.fakes.registry.injectFault({ method: 'renewDomain', kind: 'refusal', count: 1 });
-    await advanceTo(server, '2027-06-01T00:00:00Z');
+    await advanceClockTo(server, '2027-06-01T00:00:00Z');
     expect(await takePayments()).toEqual({ charges: [priceMinor], refunds: [priceMinor] });
     expect(takeSubjects(server, owner)).toContain("We couldn't renew refused.com");
     const [call] = listRegistryCalls(server, 'renewDomain', 'refused.com');
@@ -140,8 +140,8 @@ describe('auto-renewal', () => {
   test.each(['timeout_before', 'timeout_after'])('renews once after a %s', async (kind) => {
     await createOwner(server, { 'slow.com': { expiresAt } });
     server.fakes.registry.injectFault({ method: 'renewDomain', kind, count: 1 });
-    await advanceTo(server, '2027-06-01T00:00:00Z');
-    await advanceTo(server, '2027-06-24T00:00:00Z');
+    await advanceClockTo(server, '2027-06-01T00:00:00Z');
+    await advanceClockTo(server, '2027-06-24T00:00:00Z');
     expect(await takePayments()).toEqual({ charges: [priceMinor], refunds: [] });
     expect((await server.fakes.registry.readDomain('slow.com')).expiresAt).toBe(
       Date.parse(renewedExpiresAt),
@@ -152,10 +152,10 @@ describe('auto-renewal', () => {
     const owner = await createOwner(server, {
       'premium-risen.com': { expiresAt, renewalPriceMinor: 5000 },
     });
-    await advanceTo(server, '2027-06-01T00:00:00Z');
+    await advanceClockTo(server, '2027-06-01T00:00:00Z');
     expect(await takePayments()).toEqual({ charges: [5000], refunds: [5000] });
     expect((await owner.get('/v1/domains/premium-risen.com/renewal')).body.totalMinor).toBe(7000);
-    await advanceTo(server, '2027-06-24T00:00:00Z');
+    await advanceClockTo(server, '2027-06-24T00:00:00Z');
     expect(await takePayments()).toEqual({ charges: [7000], refunds: [] });
     expect((await readDomain(owner, 'premium-risen.com')).expiresAt).toBe(renewedExpiresAt);
   });
@@ -165,7 +165,7 @@ describe('auto-renewal', () => {
     await addDefaultCard(owner, 'delay');
     const order = await orderNames(server, owner, ['once.com'], { kind: 'renew' });
     expect(order.status).toBe('pending');
-    await advanceTo(server, '2027-06-01T00:00:00Z');
+    await advanceClockTo(server, '2027-06-01T00:00:00Z');
     expect((await readOrder(server, owner, order)).status).toBe('paid');
     expect(await takePayments()).toEqual({ charges: [priceMinor], refunds: [] });
     expect(listRegistryCalls(server, 'renewDomain', 'once.com')).toHaveLength(1);
@@ -179,7 +179,7 @@ describe('renewal through the cart', () => {
     ['2027-07-03', 'expired'],
   ])('on %s, when the name is %s, extends from its expiry', async (date, status) => {
     const owner = await createOwner(server, { 'cart.com': { expiresAt, autoRenew: false } });
-    await advanceTo(server, date);
+    await advanceClockTo(server, date);
     expect((await readDomain(owner, 'cart.com')).status).toBe(status);
     await orderNames(server, owner, ['cart.com'], { kind: 'renew' });
     expect(await readDomain(owner, 'cart.com')).toMatchObject({
@@ -193,7 +193,7 @@ describe('renewal through the cart', () => {
     ['restore', 'restoreDomain', '2027-08-05'],
   ])('a %s request that completes during its retry is not refunded', async (kind, method, date) => {
     const owner = await createOwner(server, { 'late.com': { expiresAt, autoRenew: false } });
-    await advanceTo(server, date);
+    await advanceClockTo(server, date);
     delayRegistryRequest(server, method);
     const order = await orderNames(server, owner, ['late.com'], { kind });
     await server.advanceClock({ minutes: 1 });
@@ -213,7 +213,7 @@ describe('renewal through the cart', () => {
   test('drops a cart item that auto-renewal has paid for', async () => {
     const owner = await createOwner(server, { 'stale.com': { expiresAt } });
     await addToCart(owner, ['stale.com'], { kind: 'renew' });
-    await advanceTo(server, '2027-06-01T00:00:00Z');
+    await advanceClockTo(server, '2027-06-01T00:00:00Z');
     expect((await owner.get('/v1/cart')).body.items).toEqual([]);
     expect((await takePayments()).charges).toEqual([priceMinor]);
   });
@@ -222,12 +222,12 @@ describe('renewal through the cart', () => {
     server.fakes.registry.configure({ capabilities: { autoRenewRefundDays: 20 } });
     const fields = { expiresAt, autoRenew: false };
     const owner = await createOwner(server, { 'adopted.com': fields, 'dropped.com': fields });
-    await advanceTo(server, '2027-07-03T00:00:00Z');
-    await advanceTo(server, '2027-07-05T00:00:00Z');
+    await advanceClockTo(server, '2027-07-03T00:00:00Z');
+    await advanceClockTo(server, '2027-07-05T00:00:00Z');
     expect(await readDomain(owner, 'adopted.com')).toMatchObject({ status: 'expired', expiresAt });
 
     await orderNames(server, owner, ['adopted.com'], { kind: 'renew' });
-    await advanceTo(server, '2027-07-17T00:00:00Z');
+    await advanceClockTo(server, '2027-07-17T00:00:00Z');
     expect(await readDomain(owner, 'adopted.com')).toMatchObject({
       status: 'active',
       expiresAt: renewedExpiresAt,

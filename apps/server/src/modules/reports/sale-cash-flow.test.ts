@@ -17,7 +17,7 @@ beforeEach(async () => {
 });
 afterEach(() => server.stop());
 
-const advanceTo = (day) => market.advanceClockPast(`${year}-${day}T12:00Z`);
+const advanceClockTo = (day) => market.advanceClockPast(`${year}-${day}T12:00Z`);
 
 /** Returns `field` of the year, followed by that of each quarter. */
 async function readTotals(account, field) {
@@ -58,7 +58,7 @@ async function expectBackfillToMatch() {
 
 test('a lease counts each payment on its date while it runs, and after a payoff', async () => {
   const { seller, buyer, name, path } = await market.startLease();
-  await advanceTo('04-20');
+  await advanceClockTo('04-20');
   expect(await readTotals(buyer, 'purchaseMinor')).toEqual([50001, 25001, 25000, 0, 0]);
   expect(await readTotals(seller, 'salesMinor')).toEqual([47501, 23751, 23750, 0, 0]);
   expect(await readPurchasePrice(buyer, name)).toBe(50001);
@@ -66,7 +66,7 @@ test('a lease counts each payment on its date while it runs, and after a payoff'
     ['1000.01', '500.01', '25.00', '475.01'],
   ]);
 
-  await advanceTo('05-01');
+  await advanceClockTo('05-01');
   const page = await buyer.post(`${path}/payments`, { scope: 'payoff', returnUrl: server.url });
   await market.payHostedPage(page.body.url);
   expect(await readExpenses(buyer)).toEqual([
@@ -86,8 +86,8 @@ test("a defaulted lease keeps its payments, also after the seller's account is d
   const lease = await market.startLease();
   const { seller, buyer } = lease;
   await market.declineLeaseCard(lease);
-  await advanceTo('04-20');
-  await advanceTo('05-05');
+  await advanceClockTo('04-20');
+  await advanceClockTo('05-05');
   expect(await readCsvColumns(seller, 'sales.csv', ['Paid', 'Net'])).toEqual([
     ['250.01', '237.51'],
   ]);
@@ -102,7 +102,7 @@ test("a defaulted lease keeps its payments, also after the seller's account is d
 test('a terminated lease keeps its payments, and their refund counts on its own date', async () => {
   const { seller, buyer, name } = await market.startLease();
   await market.releaseName(name);
-  await advanceTo('04-02');
+  await advanceClockTo('04-02');
   expect(await readTotals(buyer, 'purchaseMinor')).toEqual([25001, 25001, 0, 0, 0]);
 
   await refundSaleByName(server.context, name);
@@ -131,18 +131,18 @@ test.each([
   'a dispute counts when it is lost and when it is won on appeal, if the name %s',
   async (outcome, expectedAppeals, expectedSales) => {
     const { seller, name, inquiry, payment } = await market.sellName();
-    await advanceTo('04-01');
+    await advanceClockTo('04-01');
     const buyer = await market.claimName(inquiry.email);
     expect((await buyer.get(`/v1/domains/${name}/costs`)).body.acquiredOn).toBe(`${year}-03-20`);
     const disputeRef = await gateway.openDispute(payment.paymentRef);
-    await advanceTo('06-01');
+    await advanceClockTo('06-01');
     expect(await readTotals(buyer, 'purchaseMinor')).toEqual([50000, 50000, 0, 0, 0]);
     expect(await readTotals(seller, 'salesMinor')).toEqual([47500, 47500, 0, 0, 0]);
 
     if (outcome === 'has left') await market.releaseName(name);
     await gateway.closeDispute(disputeRef, 'lost');
     await server.waitForTasks();
-    await advanceTo('07-01');
+    await advanceClockTo('07-01');
     await gateway.closeDispute(disputeRef, 'won');
     await server.waitForTasks();
     expect(await readExpenses(buyer)).toEqual([
@@ -166,7 +166,7 @@ test('a cart purchase counts once, in its portfolio, also after a resale is refu
   await buyer.patch(`/v1/domains/${name}`, { portfolioId });
   expect(await readPortfolioYears()).toMatchObject([{ purchaseMinor: 480000, heldCount: 1 }]);
 
-  await advanceTo('06-01');
+  await advanceClockTo('06-01');
   await buyer.put(`/v1/domains/${name}/listing`, terms);
   await market.payLink((await market.sendCheckout({ seller: buyer, name })).link);
   await refundSaleByName(server.context, name);
@@ -175,10 +175,10 @@ test('a cart purchase counts once, in its portfolio, also after a resale is refu
 
 test('a renewal that is billed for a name in custody counts as a renewal', async () => {
   const { name, inquiry } = await market.sellName();
-  await advanceTo('11-20');
+  await advanceClockTo('11-20');
   await market.submitForm(`${inquiry.link.url}/claim-link`);
   const buyer = await market.claimName(inquiry.email);
-  const { charges } = await market.recordGatewayAmounts(() => advanceTo('11-21'));
+  const { charges } = await market.recordGatewayAmounts(() => advanceClockTo('11-21'));
   const [renewalMinor] = charges;
   expect(await readExpenses(buyer)).toEqual([
     ['03-20', 'purchase', 50000],
