@@ -83,6 +83,32 @@ test('a change to 10,000 domains finishes and is undone', async ({ page, server 
   expect(await countChangedDomains(account)).toBe(0);
 });
 
+test('a running job is cancelled, and undo restores the part that ran', async ({
+  page,
+  server,
+}) => {
+  const account = await server.createAccount({ domainCount: 1000 });
+  await page.setViewportSize(DESKTOP_VIEWPORT);
+  await openAs(page, account);
+  await getButton(page, 'Bulk update 1,000').click();
+  await reviewNameservers(page);
+
+  // The lock holds the job's first four batches until the cancellation is recorded.
+  await server.context.database.runAsUser(account.userId, async (transaction) => {
+    await transaction.selectFrom('domains').select('id').forNoKeyUpdate().execute();
+    await getButton(page, 'Confirm 1,000 changes').click();
+    await expect(page.getByText('Running', { exact: true })).toBeVisible();
+    await getButton(page, 'Cancel').click();
+    await expect(page.getByText('Stopping', { exact: true })).toBeVisible();
+  });
+  await expect(getFigure(page, '600 not started')).toBeVisible();
+  expect(await countChangedDomains(account)).toBe(400);
+
+  await getButton(page, 'Undo').click();
+  await getButton(page, 'Undo update').click();
+  await expect.poll(() => countChangedDomains(account)).toBe(0);
+});
+
 test('a pasted list protects names in use, and failures are exported and retried', async ({
   page,
   server,
@@ -135,12 +161,13 @@ test('a pasted list protects names in use, and failures are exported and retried
   await expect(getButton(page, /Set nameservers/)).toHaveText([/^Retry.*Finished/, /1 failed/]);
 });
 
-test('the DNS, forwarding, notes and costs actions change the selected names', async ({
+test('the DNS, forwarding, group, notes and costs actions change the selected names', async ({
   page,
   server,
 }) => {
   const names = ['bulk-zone-one.com', 'bulk-zone-two.net'];
   const account = await server.createAccount({ names });
+  const { body: group } = await account.post('/v1/groups', { name: 'Auction wins' });
   await openAs(page, account, '/bulk-update');
   const getField = (label) => page.getByLabel(label, { exact: true });
   async function selectRecordType(type) {
@@ -169,6 +196,7 @@ test('the DNS, forwarding, notes and costs actions change the selected names', a
   });
   await runAction(/^Delete DNS records/, () => selectRecordType('MX'));
   await runAction(/^Set forwarding/, () => getField('Forward to').fill('example.org/shop'));
+  await runAction(/^Assign group/, () => page.getByRole('radio', { name: group.name }).click());
   await runAction(/^Set notes/, () => getField('Notes').fill('Auction lot 12'));
   await runAction(/^Set costs/, () => getField('Purchase price').fill('40'));
   await runAction(/^Set costs/, () => getField('Purchase date').fill('2024-03-14'));
@@ -182,6 +210,7 @@ test('the DNS, forwarding, notes and costs actions change the selected names', a
     ]);
     expect((await account.get(`/v1/domains/${name}`)).body).toMatchObject({
       forwardingUrl: 'https://example.org/shop',
+      groupId: group.id,
       notes: 'Auction lot 12',
     });
     expect((await account.get(`/v1/domains/${name}/costs`)).body).toMatchObject({
