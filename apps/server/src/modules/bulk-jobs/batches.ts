@@ -1,4 +1,4 @@
-import { chunk, shuffle, sortBy } from 'es-toolkit';
+import { chunk, shuffle } from 'es-toolkit';
 import { sql, type RawBuilder } from 'kysely';
 import { CACHED_PLAN } from '../../infrastructure/database/cached-plan';
 import type { Transaction } from '../../infrastructure/database/database';
