@@ -24,7 +24,8 @@ export async function migrateDatabase(
       dir: fileURLToPath(migrationsDirectory),
       direction: 'up',
       migrationsTable: 'migrations',
-      singleTransaction: true,
+      // One migration's locks would otherwise be held while later ones build their indexes.
+      singleTransaction: false,
       noLock: true,
       log: () => undefined,
     });

@@ -1,17 +1,19 @@
 import { randomUUID } from 'node:crypto';
 import type { ItemRateLimit } from '@domain-manager/core/bulk/estimate-duration';
-import { groupBy, memoize } from 'es-toolkit';
+import { chunk, groupBy, memoize } from 'es-toolkit';
 import type { FastifyRequest } from 'fastify';
 import type { Context } from '../../infrastructure/context';
 import {
   getDomainAction,
   parseActionParams,
+  type ChangeScope,
   type DomainAction,
 } from '../domains/changes/domain-action';
 import {
   planChanges,
   requiresRecentAuthentication,
   type DomainPlan,
+  type PlanInput,
 } from '../domains/changes/plan-changes';
 import { createPreviewScope } from '../domains/changes/preview-scope';
 import { findReservations } from '../domains/reservations';
@@ -19,6 +21,7 @@ import { createItemColumns, type Plan, type PlanItem } from './plan';
 import { resolveSelection, type Selection } from '../domains/resolve-selection';
 
 const MAX_TEXT_LENGTH = 300;
+const PART_SIZE = 1000;
 /** Bounds the storage that one user's previews can take. */
 const MAX_STORED_PLAN_COUNT = 100;
 
@@ -42,21 +45,41 @@ function createPlanItem(action: DomainAction, plan: DomainPlan): PlanItem {
   };
 }
 
+interface PreviewPart {
+  items: PlanItem[];
+  /** The extension of each domain whose change needs a registry call. */
+  calledTlds: string[];
+  requiresRecentAuthentication: boolean;
+}
+
+async function previewDomains(
+  scope: ChangeScope,
+  action: DomainAction,
+  params: unknown,
+  inputs: PlanInput[],
+): Promise<PreviewPart> {
+  const { plans, state } = await planChanges(scope, action, params, inputs);
+  return {
+    items: plans.map((plan) => createPlanItem(action, plan)),
+    calledTlds: plans
+      .filter((plan) => plan.outcome === 'change' && action.createRegistryCall?.(plan, state))
+      .map(({ domain }) => domain.tld),
+    requiresRecentAuthentication: requiresRecentAuthentication(plans),
+  };
+}
+
 /** Scales each provider's limits by its share of the changes. */
 function getItemRateLimits(
   context: Context,
-  action: DomainAction,
-  plans: DomainPlan[],
-  state: unknown,
+  items: PlanItem[],
+  calledTlds: string[],
 ): ItemRateLimit[] {
   const getCapabilities = memoize((tld: string) => context.registry.getCapabilities(tld));
-  const changes = plans.filter((plan) => plan.outcome === 'change');
-  const calls = changes
-    .filter((change) => action.createRegistryCall?.(change, state))
-    .map(({ domain }) => getCapabilities(domain.tld));
+  const changeCount = items.filter(({ domainId }) => domainId).length;
+  const calls = calledTlds.map((tld) => getCapabilities(tld));
   return Object.values(groupBy(calls, ({ provider }) => provider ?? '')).flatMap((providerCalls) =>
     (providerCalls[0]?.rateLimits ?? []).map(({ commandCount, intervalSeconds }) => ({
-      itemCount: (commandCount * changes.length) / providerCalls.length,
+      itemCount: (commandCount * changeCount) / providerCalls.length,
       intervalSeconds,
     })),
   );
@@ -78,22 +101,26 @@ export function createPlan(
     const reservations = action.ignoresReservations
       ? undefined
       : await findReservations(transaction, { userId });
-    const { plans, state } = await planChanges(
-      createPreviewScope(context, transaction, request),
-      action,
-      params,
-      domains.map((domain) => ({ domain, reservation: reservations?.get(domain.id) })),
+    const scope = createPreviewScope(context, transaction, request);
+    const inputs = domains.map((domain) => ({ domain, reservation: reservations?.get(domain.id) }));
+    // PostgreSQL reads the state of one part while the previous part is planned.
+    const parts = await Promise.all(
+      chunk(inputs, PART_SIZE).map((partInputs) =>
+        previewDomains(scope, action, params, partInputs),
+      ),
     );
+    const items = parts.flatMap((part) => part.items);
+    const calledTlds = parts.flatMap((part) => part.calledTlds);
 
     const plan: Plan = {
       id: randomUUID(),
       action: action.name,
       params,
-      requiresRecentAuthentication: requiresRecentAuthentication(plans),
+      requiresRecentAuthentication: parts.some((part) => part.requiresRecentAuthentication),
       includesAllInUse: false,
-      rateLimits: getItemRateLimits(context, action, plans, state),
+      rateLimits: getItemRateLimits(context, items, calledTlds),
       items: [
-        ...plans.map((item) => createPlanItem(action, item)),
+        ...items,
         ...[...reasonByEntry].map(([entry, reason]) => ({ name: truncateText(entry), reason })),
       ],
     };

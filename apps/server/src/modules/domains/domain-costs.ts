@@ -3,8 +3,10 @@ import {
   calculateLifetimeCost,
   type CostComponents,
 } from '@domain-manager/core/reports/domain-cost';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { Transaction } from '../../infrastructure/database/database';
+import { hideFromPlanner } from '../../infrastructure/database/hide-from-planner';
+import type { Domain } from './domain';
 
 /** Matches the `order_items` that paid for keeping a name. A refunded item is not `delivered`. */
 export const IS_PAID_RENEWAL = sql<boolean>`
@@ -26,6 +28,23 @@ export const ORDERED_RENEWALS_MINOR = sql<number>`
   ) + (SELECT coalesce(sum(flow.amount_minor), 0)::bigint FROM sale_cash_flows AS flow
     WHERE flow.user_id = domains.user_id AND flow.name = domains.name AND flow.kind = 'renew'
       AND flow.paid_at ${WITHIN_OWNERSHIP}))`;
+
+/** Returns the columns that ORDERED_RENEWALS_MINOR reads, for rows that are already in memory. */
+export function createOwnershipRelation(
+  userId: string,
+  domains: readonly Domain[],
+): RawBuilder<unknown> {
+  const createArray = (
+    getValue: (domain: Domain) => string | number | undefined,
+  ): RawBuilder<unknown> => sql`string_to_array(${domains.map(getValue).join()}, ',', '')`;
+  return sql`(
+    SELECT ${hideFromPlanner(userId)} AS user_id, name COLLATE "C" AS name,
+      to_timestamp(acquired_ms::float8 / 1000) AS acquired_at, to_timestamp(left_ms::float8 / 1000) AS left_at
+    FROM unnest(
+      ${createArray(({ name }) => name)},
+      ${createArray(({ acquiredAt }) => acquiredAt?.getTime())},
+      ${createArray(({ leftAt }) => leftAt?.getTime())}) AS source(name, acquired_ms, left_ms))`;
+}
 
 /** Selects the CostComponents of a row of `domains`. */
 export const COST_COMPONENT_COLUMNS = sql`

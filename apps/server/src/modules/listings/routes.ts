@@ -132,7 +132,7 @@ export function registerListingRoutes(api: Api, context: Context): void {
         return {
           listing: await findListing(scope, domain),
           defaults: await getSaleDefaults(transaction, userId),
-          cost: (await readCosts(transaction, [domain]))(domain),
+          cost: (await readCosts(transaction, domain.userId, [domain]))(domain),
           usesOurNameservers: usesOurNameservers(context, domain),
           isExternal: domain.registrar !== null,
           isForwarded: domain.forwardingUrl !== null,

@@ -188,5 +188,8 @@ test('a renewal that is billed for a name in custody counts as a renewal', async
   expect((await buyer.get(`/v1/domains/${name}/costs`)).body.lifetimeCost).toEqual([
     { currency: 'USD', amountMinor: 50000 + renewalMinor },
   ]);
+  expect((await buyer.get(`/v1/domains/${name}/sale`)).body.cost.amountMinor).toBe(
+    50000 + renewalMinor,
+  );
   await expectBackfillToMatch();
 });

@@ -8,8 +8,7 @@ import type { Transaction } from '../../../infrastructure/database/database';
 import { readZones, type ZoneLookup } from '../../dns/read-zones';
 import type { ChangeScope } from '../../domains/changes/domain-action';
 import type { Domain } from '../../domains/domain';
-import { ORDERED_RENEWALS_MINOR } from '../../domains/domain-costs';
-import { selectDomainsById } from '../../domains/read-domains';
+import { createOwnershipRelation, ORDERED_RENEWALS_MINOR } from '../../domains/domain-costs';
 import { readStoredListings, type StoredListing } from '../listing';
 
 export interface ListingState {
@@ -27,32 +26,32 @@ export interface ListingState {
  */
 export async function readCosts(
   transaction: Transaction,
+  userId: string,
   domains: Domain[],
 ): Promise<ListingState['getCost']> {
-  const costs = selectDomainsById(
-    transaction,
-    domains.map(({ id }) => id),
-  ).select(['id', ORDERED_RENEWALS_MINOR.as('orderedRenewalsMinor')]);
+  const costs = sql`(
+    SELECT name, ${ORDERED_RENEWALS_MINOR} AS ordered_renewals_minor
+    FROM ${createOwnershipRelation(userId, domains)} AS domains)`;
   const { rows } = await sql<{
-    renewalsMinorById: Record<string, number> | null;
+    renewalsMinorByName: Record<string, number> | null;
     priceByTld: Record<string, Money> | null;
   }>`
     WITH costs AS MATERIALIZED ${costs}
     SELECT
-      (SELECT json_object_agg(id, ordered_renewals_minor) FROM costs
-        WHERE ordered_renewals_minor > 0) AS renewals_minor_by_id,
+      (SELECT json_object_agg(name, ordered_renewals_minor) FROM costs
+        WHERE ordered_renewals_minor > 0) AS renewals_minor_by_name,
       (SELECT json_object_agg(code, json_build_object('amountMinor', register_price_minor, 'currency', currency))
         FROM tlds WHERE code = ANY(${uniq(domains.map(({ tld }) => tld))})) AS price_by_tld
   `
     .withPlugin(CACHED_PLAN)
     .execute(transaction);
-  const { renewalsMinorById, priceByTld } = rows[0] ?? {};
-  return ({ id, tld, acquisitionCurrency, acquisitionPriceMinor, externalRenewalsMinor }) => {
+  const { renewalsMinorByName, priceByTld } = rows[0] ?? {};
+  return ({ name, tld, acquisitionCurrency, acquisitionPriceMinor, externalRenewalsMinor }) => {
     const costs = calculateLifetimeCost({
       acquisitionCurrency,
       acquisitionPriceMinor,
       externalRenewalsMinor,
-      orderedRenewalsMinor: renewalsMinorById?.[id] ?? 0,
+      orderedRenewalsMinor: renewalsMinorByName?.[name] ?? 0,
     });
     return maxBy(costs, ({ amountMinor }) => amountMinor) ?? priceByTld?.[tld] ?? null;
   };
@@ -75,7 +74,7 @@ export async function loadListingState(
 ): Promise<ListingState> {
   const [getListing, getCost, mayList] = await Promise.all([
     readStoredListings(transaction, domains),
-    readCosts(transaction, domains),
+    readCosts(transaction, userId, domains),
     !changesOnlyPrices && isEmailVerified(transaction, userId),
   ]);
   const zoneDomains = domains.filter((domain) => {
