@@ -53,7 +53,7 @@ export async function getDomain(
   return domain;
 }
 
-export function selectDomainsById(transaction: Transaction, ids: readonly string[]): DomainQuery {
+function selectDomainsById(transaction: Transaction, ids: readonly string[]): DomainQuery {
   return transaction.selectFrom('domains').where('id', '=', matchAnyId(ids));
 }
 
