@@ -53,6 +53,8 @@ test('decisions in the queue run as a bulk job', async ({ page, server }) => {
     `UPDATE domains SET auto_renew = false, expires_at = now() + interval '20 days' WHERE user_id = $1 RETURNING name`,
     [owner.userId],
   );
+  const consoleMessages = [];
+  page.on('console', (message) => consoleMessages.push(message.text()));
   await openAs(page, owner, '/insights');
   await getButton(page, 'See all 8 names').click();
   await getButton(page, 'Mark all').click();
@@ -65,4 +67,11 @@ test('decisions in the queue run as a bulk job', async ({ page, server }) => {
   await getButton(page, 'Confirm 7 changes').click();
   await expect(page.getByRole('button', { name: /^Undo/ })).toBeVisible();
   expect((await owner.get('/v1/renewal-queue')).body.items).toMatchObject([{ name }]);
+
+  // The queue's list has shrunk while the job's screen covered it.
+  await expect(page.getByText('Finished')).toBeVisible();
+  await page.goBack();
+  await expect(getButton(page, /^Drop \S+\.\S+$/)).toHaveCount(1);
+  await expect(getButton(page, `Drop ${name}`)).toBeVisible();
+  expect(consoleMessages.filter((text) => text.startsWith('TypeError'))).toEqual([]);
 });

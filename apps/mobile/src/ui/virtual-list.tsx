@@ -8,7 +8,12 @@ interface VirtualListProps<Item> extends Omit<FlashListProps<Item>, 'onCommitLay
 }
 
 /** A `FlashList` whose rows the Tab key and screen readers reach in their visual order. */
-export function VirtualList<Item>({ ref, ...props }: VirtualListProps<Item>): ReactNode {
+export function VirtualList<Item>({
+  ref,
+  keyExtractor,
+  renderItem,
+  ...props
+}: VirtualListProps<Item>): ReactNode {
   const ownRef = useRef<FlashListRef<Item>>(null);
   const listRef = ref ?? ownRef;
   const scheduleRowOrdering = useRowOrdering(listRef);
@@ -18,6 +23,11 @@ export function VirtualList<Item>({ ref, ...props }: VirtualListProps<Item>): Re
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
       {...props}
+      // When `data` shrinks on a covered screen, FlashList still asks for the indexes that it showed.
+      keyExtractor={(item, index) =>
+        item === undefined || !keyExtractor ? String(index) : keyExtractor(item, index)
+      }
+      renderItem={(info) => (info.item === undefined || !renderItem ? null : renderItem(info))}
       ref={listRef}
       onCommitLayoutEffect={scheduleRowOrdering}
     />
