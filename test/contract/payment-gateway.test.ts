@@ -99,6 +99,21 @@ describe('Stripe adapter', () => {
     expect(server.listObjects('transfer')).toMatchObject([{ amount: 11_875, currency: 'usd' }]);
   });
 
+  test.each([
+    ['usd', 7000],
+    ['eur', 10_000],
+  ])(
+    'reports the loss of a partly won dispute that settled in %s as %i',
+    async (currency, amountMinor) => {
+      const { paymentRef } = await gateway.charge(createChargeRequest());
+      const disputeRef = await server.openDispute(paymentRef);
+      await server.closeDispute(disputeRef, 'lost', {
+        balance_transactions: [-10_000, 3000].map((amount) => ({ amount, currency })),
+      });
+      expect(await gateway.getDispute(disputeRef)).toMatchObject({ status: 'lost', amountMinor });
+    },
+  );
+
   test('ignores an irrelevant event and rejects an expired signature', () => {
     const body = JSON.stringify({
       id: 'evt_1',

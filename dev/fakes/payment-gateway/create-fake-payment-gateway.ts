@@ -39,8 +39,8 @@ export interface FakePaymentGateway extends PaymentGateway, FaultControls {
   payCheckout(checkoutRef: string, options?: CardOptions): Promise<CheckoutOutcome>;
   settlePayment(paymentRef: string, status?: 'succeeded' | 'declined'): Promise<void>;
   settleRefund(refundRef: string, status: 'succeeded' | 'failed'): Promise<void>;
-  /** Returns the `disputeRef`. */
-  openDispute(paymentRef: string): Promise<string>;
+  /** Returns the `disputeRef`. `amountMinor` defaults to the whole payment. */
+  openDispute(paymentRef: string, amountMinor?: number): Promise<string>;
   closeDispute(disputeRef: string, status: 'won' | 'lost'): Promise<void>;
   completeOnboarding(accountRef: string): Promise<void>;
   setEventDelivery(delivery: EventDelivery): void;
@@ -162,12 +162,12 @@ export async function createFakePaymentGateway(
     },
     settlePayment: (paymentRef, status) => payments.settlePayment(state, paymentRef, status),
     settleRefund: (refundRef, status) => payments.settleRefund(state, refundRef, status),
-    async openDispute(paymentRef) {
-      const { amountMinor, currency } = await store.get('payment', paymentRef);
+    async openDispute(paymentRef, amountMinor) {
+      const payment = await store.get('payment', paymentRef);
       const { ref } = await store.insert('dispute', {
         paymentRef,
-        amountMinor,
-        currency,
+        amountMinor: amountMinor ?? payment.amountMinor,
+        currency: payment.currency,
         status: 'open',
       });
       await events.send('dispute', ref);

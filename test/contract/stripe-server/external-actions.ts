@@ -116,7 +116,8 @@ export function createExternalActions(state) {
       return dispute.id;
     },
 
-    closeDispute: (id, status) => updateObject('dispute', id, { status }, 'charge.dispute.closed'),
+    closeDispute: (id, status, fields) =>
+      updateObject('dispute', id, { status, ...fields }, 'charge.dispute.closed'),
 
     completeOnboarding: (id) =>
       updateObject(

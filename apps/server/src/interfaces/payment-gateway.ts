@@ -93,6 +93,7 @@ export type GatewayCheckout =
   | { status: 'open' | 'expired' }
   | { status: 'completed'; payment: GatewayPayment; card: SavedCard | null };
 
+/** `amountMinor` can differ from the payment's. For a `lost` dispute, it is what the payer got back. */
 export interface GatewayDispute extends Money {
   disputeRef: string;
   paymentRef: string;

@@ -111,17 +111,22 @@ export function convertRefund(refund: Stripe.Refund): GatewayRefund {
 }
 
 export function convertDispute(dispute: Stripe.Dispute): GatewayDispute {
+  const withdrawnMinor = -sumBy(dispute.balance_transactions, ({ amount }) => amount);
   // A dispute is prevented either by blocking it or by refunding the cardholder.
-  const preventedStatus =
-    sumBy(dispute.balance_transactions, ({ amount }) => amount) < 0 ? 'lost' : 'won';
+  const preventedStatus = withdrawnMinor > 0 ? 'lost' : 'won';
+  const status =
+    dispute.status === 'prevented' ? preventedStatus : (DISPUTE_STATUSES[dispute.status] ?? 'open');
+  // A partly won dispute is `lost` and keeps its `amount`. Only its balance transactions show the loss.
+  const isLossKnown =
+    status === 'lost' &&
+    withdrawnMinor > 0 &&
+    dispute.balance_transactions.every(({ currency }) => currency === dispute.currency);
   return {
     ...convertMoney(dispute),
+    ...(isLossKnown && { amountMinor: withdrawnMinor }),
     disputeRef: dispute.id,
     paymentRef: getId(dispute.payment_intent, 'payment_intent'),
-    status:
-      dispute.status === 'prevented'
-        ? preventedStatus
-        : (DISPUTE_STATUSES[dispute.status] ?? 'open'),
+    status,
   };
 }
 

@@ -22,7 +22,10 @@ function createOffsetEntries(
   }));
 }
 
-/** Settles the payment's failed refunds if its lost disputes cover them. Returns whether any was settled. */
+/**
+ * Settles the payment's failed refunds if they are covered by the part of its lost disputes that no
+ * sale or earlier refund has absorbed. Returns whether any was settled.
+ */
 export async function offsetFailedRefunds(
   context: Context,
   transaction: Transaction,
@@ -34,8 +37,10 @@ export async function offsetFailedRefunds(
     .where((builder) => builder.and({ paymentId: payment.id, status: 'failed' }))
     .where(
       sql<boolean>`
-        (SELECT sum(amount_minor) FROM refunds WHERE payment_id = ${payment.id} AND (status = 'failed' OR charged_back))
-        <= (SELECT sum(amount_minor) FROM disputes WHERE payment_id = ${payment.id} AND status = 'lost')`,
+        (SELECT sum(amount_minor) FROM refunds WHERE payment_id = ${payment.id} AND status = 'failed')
+        <= (SELECT sum(CASE debit_account WHEN 'dispute_losses' THEN amount_minor ELSE -amount_minor END)
+          FROM ledger_entries WHERE payment_id = ${payment.id} AND 'dispute_losses' IN (debit_account, credit_account)
+          HAVING EXISTS (SELECT FROM disputes WHERE payment_id = ${payment.id} AND status = 'lost'))`,
     )
     .returning(['id', 'amountMinor'])
     .execute();

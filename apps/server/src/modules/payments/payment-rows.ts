@@ -1,5 +1,5 @@
 import type { Money } from '@domain-manager/core/money/currency';
-import type { Selectable } from 'kysely';
+import { sql, type Selectable } from 'kysely';
 import type { Context } from '../../infrastructure/context';
 import type { Transaction } from '../../infrastructure/database/database';
 import type { Payments } from '../../infrastructure/database/schema.generated';
@@ -20,6 +20,20 @@ export interface PaymentRequest extends Money {
 /** Whether the payer's bank is deciding on a dispute, or has taken the money back. */
 export function isDisputed({ disputeStatus }: Pick<Payment, 'disputeStatus'>): boolean {
   return disputeStatus === 'open' || disputeStatus === 'lost';
+}
+
+/** The sum of the lost disputes of a row of `payments`. It can differ from the payment's amount. */
+export const LOST_MINOR = sql<number>`(
+  SELECT coalesce(sum(amount_minor), 0)::bigint FROM disputes
+  WHERE payment_id = payments.id AND status = 'lost')`;
+
+export async function getLostAmount(transaction: Transaction, paymentId: string): Promise<number> {
+  const { lostMinor } = await transaction
+    .selectFrom('payments')
+    .select(LOST_MINOR.as('lostMinor'))
+    .where('id', '=', paymentId)
+    .executeTakeFirstOrThrow();
+  return lostMinor;
 }
 
 export function getPayment(transaction: Transaction, paymentId: string): Promise<Payment> {

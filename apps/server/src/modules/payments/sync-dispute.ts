@@ -31,7 +31,7 @@ export async function syncDispute(context: Context, disputeRef: string): Promise
     const payment = await lockPayment(transaction, paymentId);
     const previous = await transaction
       .selectFrom('disputes')
-      .select('status')
+      .select(['status', 'amountMinor'])
       .where('disputeRef', '=', disputeRef)
       .executeTakeFirst();
     if (previous && !NEXT_STATUSES[previous.status].includes(status)) return;
@@ -57,7 +57,9 @@ export async function syncDispute(context: Context, disputeRef: string): Promise
     };
     if (status === 'lost') await postLedgerEntries(context, transaction, [entry]);
     if (previous?.status === 'lost')
-      await postLedgerEntries(context, transaction, [reverseLedgerEntry(entry)]);
+      await postLedgerEntries(context, transaction, [
+        reverseLedgerEntry({ ...entry, amountMinor: previous.amountMinor }),
+      ]);
     if (status === 'lost') await offsetFailedRefunds(context, transaction, payment);
     if (status === 'won') await resumeRefunds(context, transaction, payment);
     await notifyPaymentListeners(context, transaction, payment);

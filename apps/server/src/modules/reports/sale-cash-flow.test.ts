@@ -155,6 +155,35 @@ test.each([
   },
 );
 
+test.each([
+  ['returns', [['06-01', 'refund', -30000]], [], [0, 47500, -47500, 0, 0]],
+  ['has left', [], [['07-01', 'appeal', 20000]], [47500, 47500, -19000, 19000, 0]],
+])(
+  'a partly lost dispute counts for its amount, if the name %s',
+  async (outcome, expectedRefunds, expectedAppeals, expectedSales) => {
+    const { seller, name, inquiry, payment } = await market.sellName();
+    const buyer = await market.claimName(inquiry.email);
+    await advanceClockTo('06-01');
+    if (outcome === 'has left') await market.releaseName(name);
+    const disputeRef = await gateway.openDispute(payment.paymentRef, 20000);
+    await gateway.closeDispute(disputeRef, 'lost');
+    await advanceClockTo('07-01');
+    expect(await readCsvColumns(seller, 'sales.csv', ['Paid', 'Fee', 'Net'])).toEqual([
+      outcome === 'returns' ? ['0.00', '0.00', '0.00'] : ['300.00', '15.00', '285.00'],
+    ]);
+
+    await gateway.closeDispute(disputeRef, 'won');
+    await server.waitForTasks();
+    expect((await readExpenses(buyer)).sort()).toEqual([
+      ['03-20', 'purchase', 50000],
+      ['06-01', 'chargeback', -20000],
+      ...expectedRefunds,
+      ...expectedAppeals,
+    ]);
+    expect(await readTotals(seller, 'salesMinor')).toEqual(expectedSales);
+  },
+);
+
 test('a cart purchase counts once, in its portfolio, also after a resale is refunded', async () => {
   const { name, terms } = await market.listName();
   const buyer = await server.createAccount();

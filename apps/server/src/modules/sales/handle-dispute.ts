@@ -1,58 +1,15 @@
-import { formatMoney } from '@domain-manager/core/money/format-money';
 import { toDisplayName } from '@domain-manager/core/names/display-name';
 import { isDelivered } from '@domain-manager/core/sales/sale-status';
 import { compact } from 'es-toolkit';
 import type { Context } from '../../infrastructure/context';
 import type { Transaction } from '../../infrastructure/database/database';
 import { syncFreezes } from '../domains/sync-freezes';
-import { moveToSeller } from './move-sold-name';
-import { addThreadNotice, notifyBuyer, notifySeller } from './sale-messages';
-import {
-  hasUnresolvedDispute,
-  listSalePayments,
-  reverseSalePayment,
-  type SalePayment,
-} from './sale-payments';
+import { applyLostDispute } from './apply-lost-dispute';
+import { notifyBuyer, notifySeller } from './sale-messages';
+import { listSalePayments } from './sale-payments';
 import { lockSale, updateSale, type Sale } from './sale-rows';
 import { settleAppeal } from './settle-appeal';
 import type { PaymentPayload } from './tasks';
-
-async function applyLostDispute(
-  context: Context,
-  transaction: Transaction,
-  sale: Sale,
-  salePayment: SalePayment,
-): Promise<Sale> {
-  await reverseSalePayment(context, transaction, sale, salePayment, 'chargeback');
-  const isReturned = isDelivered(sale.status) && (await moveToSeller(context, transaction, sale));
-  await transaction
-    .updateTable('salePayments')
-    .set({ appealBeneficiary: isReturned ? 'buyer' : 'seller' })
-    .where('id', '=', salePayment.id)
-    .execute();
-  const title = `A payment for ${toDisplayName(sale.name)} was reversed`;
-  const proceeds = formatMoney(salePayment.amountMinor - salePayment.feeMinor, sale.currency);
-  await addThreadNotice(
-    context,
-    transaction,
-    sale,
-    'add_notice',
-    "The buyer's bank reversed a payment.",
-  );
-  await notifySeller(context, transaction, sale, {
-    title,
-    body: `The buyer's bank upheld the dispute, so your payout of ${proceeds} is reversed.${isReturned ? ' The name is back in your account.' : ''}`,
-  });
-  if (isReturned) {
-    await notifyBuyer(context, transaction, sale, {
-      title,
-      body: 'Your bank reversed the payment, so the name went back to the seller.',
-    });
-  }
-  return isDelivered(sale.status)
-    ? updateSale(transaction, sale, { status: 'charged_back' })
-    : sale;
-}
 
 async function setSaleDisputed(
   context: Context,
@@ -97,15 +54,14 @@ export async function handleSaleDispute(
       let sale = await lockSale(transaction, saleId);
       const salePayments = await listSalePayments(transaction, sale);
       for (const salePayment of salePayments) {
-        if (salePayment.appealBeneficiary && salePayment.disputeStatus === 'won')
+        if (salePayment.shortfallMinor > 0)
+          sale = await applyLostDispute(context, transaction, sale, salePayment);
+        else if (salePayment.appealBeneficiary && salePayment.lostMinor === 0)
           await settleAppeal(context, transaction, sale, salePayment);
       }
-      const unresolved = salePayments.filter(hasUnresolvedDispute);
-      for (const salePayment of unresolved) {
-        if (salePayment.disputeStatus === 'lost')
-          sale = await applyLostDispute(context, transaction, sale, salePayment);
-      }
-      const disputed = unresolved.some(({ disputeStatus }) => disputeStatus === 'open');
+      const disputed = salePayments.some(
+        ({ status, disputeStatus }) => status !== 'reversed' && disputeStatus === 'open',
+      );
       if (disputed !== sale.disputed) await setSaleDisputed(context, transaction, sale, disputed);
     });
   }

@@ -7,10 +7,12 @@ import type { Context } from '../../infrastructure/context';
 import type { Transaction } from '../../infrastructure/database/database';
 import { createNotFoundError, ProblemError } from '../../infrastructure/http/problem';
 import { cancelPayments } from '../payments/request-payment';
+import { requestRefund } from '../payments/request-refund';
 import { refundOrderItemsTask } from '../payments/tasks';
 import { waiveCustodyRenewals } from './custody/bill-custody-renewals';
 import { hasLostName } from './lost-names';
 import { moveToSeller } from './move-sold-name';
+import { recordCashFlow } from './record-cash-flow';
 import { addThreadNotice, notifyBuyer, notifySeller } from './sale-messages';
 import {
   hasUnresolvedDispute,
@@ -33,16 +35,16 @@ export function isRefundableByAgreement(sale: Sale, salePayments: SalePayment[])
   );
 }
 
-/** A cart purchase shares its payment with other items, so its order makes the refund. */
+/** Refunds all of a sale payment. A cart purchase shares its payment, so its order makes the refund. */
 export function refundBuyer(
   context: Context,
   transaction: Transaction,
   { orderItemId }: Sale,
-  { paymentIds, reason }: { paymentIds: string[]; reason: string },
+  { paymentId, reason }: { paymentId: string; reason: string },
 ): Promise<void> {
   return orderItemId
     ? refundOrderItemsTask.enqueue(transaction, { orderItemIds: [orderItemId], reason })
-    : cancelPayments(context, transaction, paymentIds);
+    : cancelPayments(context, transaction, [paymentId]);
 }
 
 /**
@@ -62,15 +64,18 @@ async function refundSale(context: Context, transaction: Transaction, sale: Sale
   else if (!(await moveToSeller(context, transaction, sale)))
     throw createRefusal('The buyer no longer has the name.');
 
-  for (const salePayment of salePayments) {
-    await reverseSalePayment(context, transaction, sale, salePayment, 'refund');
-  }
   const nameOutcome = isNameRemoved
     ? 'The registry had removed the name.'
     : 'The name went back to the seller.';
   const notice = `The sale was refunded. ${nameOutcome}`;
-  const paymentIds = salePayments.map(({ paymentId }) => paymentId);
-  await refundBuyer(context, transaction, sale, { paymentIds, reason: notice });
+  for (const salePayment of salePayments) {
+    const { id, paymentId, amountMinor, chargedBackMinor } = salePayment;
+    const refund = { key: `sale-refund:${id}`, paymentId, amountMinor, reason: notice };
+    await reverseSalePayment(context, transaction, sale, salePayment, 'customer_prepayments');
+    await recordCashFlow(context, transaction, sale, { ...salePayment, kind: 'refund' });
+    if (chargedBackMinor > 0) await requestRefund(context, transaction, refund);
+    else await refundBuyer(context, transaction, sale, refund);
+  }
   await updateSale(transaction, sale, { status: 'refunded', refundRequestedAt: null });
 
   const amountMinor = sumBy(salePayments, (salePayment) => salePayment.amountMinor);

@@ -7,14 +7,38 @@ import type { Transaction } from '../../infrastructure/database/database';
 import type { SalePayments } from '../../infrastructure/database/schema.generated';
 import { marketSettings } from '../inquiries/settings';
 import { postLedgerEntries, reverseLedgerEntry, type LedgerEntry } from '../payments/ledger';
-import { getPayment, isDisputed, lockPayment, type Payment } from '../payments/payment-rows';
+import {
+  getPayment,
+  isDisputed,
+  lockPayment,
+  LOST_MINOR,
+  type Payment,
+} from '../payments/payment-rows';
 import { requestPayoutReversal } from '../payments/request-payout';
 import { recordCashFlow } from './record-cash-flow';
 import { publishSaleEvent, type Sale } from './sale-rows';
 import { handleSaleDisputeTask } from './tasks';
 
 type SalePaymentRow = Selectable<SalePayments>;
-export type SalePayment = SalePaymentRow & Pick<Payment, 'method' | 'card' | 'disputeStatus'>;
+export interface SalePayment
+  extends SalePaymentRow, Pick<Payment, 'method' | 'card' | 'disputeStatus'> {
+  /** The sum of the gateway payment's lost disputes. */
+  lostMinor: number;
+  /** The part of `amountMinor` that lost disputes took and that is still credited to the sale. */
+  shortfallMinor: number;
+}
+
+/**
+ * A cart's payment can fund several sales and other items. What remains of it covers the sales first,
+ * because the payer can pay for the other items again. A charged-back refund is part of the loss.
+ */
+const SHORTFALL_MINOR = sql<number>`
+  CASE WHEN sale_payments.status = 'reversed' OR ${LOST_MINOR} = 0 THEN 0
+  ELSE least(sale_payments.amount_minor, greatest(0,
+    (SELECT sum(amount_minor) FROM sale_payments AS covered
+      WHERE payment_id = payments.id AND status <> 'reversed' AND sale_id <= sale_payments.sale_id)
+    + (SELECT coalesce(sum(amount_minor), 0) FROM refunds WHERE payment_id = payments.id AND NOT charged_back)
+    + ${LOST_MINOR} - payments.amount_minor))::bigint END`;
 
 /** Returns the oldest payment first. Requires the system scope. */
 export function listSalePayments(transaction: Transaction, sale: Sale): Promise<SalePayment[]> {
@@ -23,6 +47,7 @@ export function listSalePayments(transaction: Transaction, sale: Sale): Promise<
     .innerJoin('payments', 'payments.id', 'salePayments.paymentId')
     .selectAll('salePayments')
     .select(['method', 'card', 'disputeStatus'])
+    .select([LOST_MINOR.as('lostMinor'), SHORTFALL_MINOR.as('shortfallMinor')])
     .where('salePayments.userId', '=', sale.userId)
     .where('saleId', '=', sale.id)
     .orderBy('paidAt')
@@ -84,33 +109,32 @@ export async function recordSalePayment(
     await handleSaleDisputeTask.enqueue(transaction, { paymentId });
 }
 
-/** Credits a reversed payment to the seller again. Its new id is the key of a new payout. */
+/** Credits `amounts` of a reversed payment to the seller again. Its new id is the key of a new payout. */
 export async function reinstateSalePayment(
   context: Context,
   transaction: Transaction,
   sale: Sale,
   { id }: SalePayment,
+  amounts: Pick<SalePayment, 'amountMinor' | 'feeMinor'>,
 ): Promise<void> {
   const salePayment = await transaction
     .updateTable('salePayments')
-    .set({ id: sql`gen_random_uuid()`, status: 'held' })
+    .set({ ...amounts, id: sql`gen_random_uuid()`, status: 'held' })
     .where('id', '=', id)
     .returningAll()
     .executeTakeFirstOrThrow();
   await postLedgerEntries(context, transaction, createEarningEntries(sale, salePayment));
-  await recordCashFlow(context, transaction, sale, { ...salePayment, kind: 'appeal' });
   await publishSaleEvent(transaction, sale);
 }
 
-/** Takes the proceeds and the fee back, and cancels or reverses the payout. */
+/** Moves the proceeds and the fee to `creditAccount`, and cancels or reverses the payout. */
 export async function reverseSalePayment(
   context: Context,
   transaction: Transaction,
   sale: Sale,
   salePayment: SalePayment,
-  kind: 'refund' | 'chargeback',
+  creditAccount: 'customer_prepayments' | 'dispute_losses',
 ): Promise<void> {
-  const creditAccount = kind === 'refund' ? 'customer_prepayments' : 'dispute_losses';
   await transaction
     .updateTable('salePayments')
     .set({ status: 'reversed' })
@@ -124,9 +148,26 @@ export async function reverseSalePayment(
       creditAccount,
     })),
   );
-  await recordCashFlow(context, transaction, sale, { ...salePayment, kind });
   await requestPayoutReversal(transaction, salePayment.id);
   await publishSaleEvent(transaction, sale);
+}
+
+/** Returns the entry that makes `amountMinor` of a charged-back payment available to either side. */
+export function createRecoveryEntry(
+  { userId, currency }: Sale,
+  { id, paymentId }: SalePayment,
+  reason: 'appeal' | 'remainder',
+  amountMinor: number,
+): LedgerEntry {
+  return {
+    key: `sale-${reason}:${id}`,
+    debitAccount: 'dispute_losses',
+    creditAccount: 'customer_prepayments',
+    amountMinor,
+    currency,
+    paymentId,
+    userId,
+  };
 }
 
 /** Returns until when a name that was just paid for by `method` cannot leave the buyer's account. */
@@ -135,7 +176,11 @@ export function calculateCardHoldEnd(context: Context, method: Payment['method']
   return addUtcDays(context.clock.now(), context.getSettings(marketSettings).cardTransferHoldDays);
 }
 
-/** True while a dispute is open, and from its loss until the payment has been reversed. */
-export function hasUnresolvedDispute(salePayment: SalePayment): boolean {
-  return salePayment.status !== 'reversed' && isDisputed(salePayment);
+/** True while a dispute is open, and from its loss until that has been taken from the sale. */
+export function hasUnresolvedDispute({
+  status,
+  disputeStatus,
+  shortfallMinor,
+}: SalePayment): boolean {
+  return shortfallMinor > 0 || (status !== 'reversed' && disputeStatus === 'open');
 }

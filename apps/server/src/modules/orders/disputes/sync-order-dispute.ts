@@ -6,7 +6,7 @@ import { publishUserEvent } from '../../../infrastructure/events';
 import { selectListedDomains } from '../../domains/read-domains';
 import { syncFreezes } from '../../domains/sync-freezes';
 import { createNotifications } from '../../notifications/create-notifications';
-import { getPayment } from '../../payments/payment-rows';
+import { getLostAmount, getPayment } from '../../payments/payment-rows';
 import { cancelPayments } from '../../payments/request-payment';
 import { lockOrder, type Order } from '../order-rows';
 import { getAmountOwed, getDeliveredTotal, settleRepayments } from './repayments';
@@ -76,8 +76,7 @@ export async function syncOrderDispute(
     .updateTable('orders')
     .set({
       disputeStatus,
-      chargedBackMinor: sql`(SELECT coalesce(sum(amount_minor), 0) FROM disputes
-        WHERE payment_id = ${payment.id} AND status = 'lost')`,
+      chargedBackMinor: await getLostAmount(transaction, payment.id),
     })
     .where('id', '=', previous.id)
     .returningAll()

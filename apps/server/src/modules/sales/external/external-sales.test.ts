@@ -111,6 +111,19 @@ test('a payment that is charged back before delivery is not also refunded', asyn
   expect(await market.getLedgerBalances(name)).toEqual({});
 });
 
+test('a dispute that is partly lost before delivery refunds the rest', async () => {
+  const { name, payment } = await sellTrackedName('partly-disputed.com');
+  const gateway = server.fakes.paymentGateway;
+  await gateway.closeDispute(await gateway.openDispute(payment.paymentRef, 20000), 'lost');
+  await server.advanceClock({ minutes: 10 });
+  expect(
+    await server.queryRows('SELECT amount_minor, status FROM refunds WHERE payment_id = $1', [
+      payment.id,
+    ]),
+  ).toEqual([{ amountMinor: payment.amountMinor - 20000, status: 'succeeded' }]);
+  expect(await market.getLedgerBalances(name)).toEqual({});
+});
+
 test.each([
   ['no-record', ({ dnsResolver }, name) => dnsResolver.setAnswers(name, {})],
   ['dns-failure', ({ dnsResolver }, name) => dnsResolver.setAnswers(name, { fails: true })],

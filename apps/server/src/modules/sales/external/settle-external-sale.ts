@@ -5,8 +5,9 @@ import type { Domain } from '../../domains/domain';
 import { findDepartureRestrictions } from '../../domains/find-departure-restrictions';
 import { findDomainsByName, lockDomains } from '../../domains/read-domains';
 import { postLedgerEntries } from '../../payments/ledger';
-import { getPayment, type Payment } from '../../payments/payment-rows';
+import { getLostAmount, getPayment, type Payment } from '../../payments/payment-rows';
 import { cancelPayments } from '../../payments/request-payment';
+import { requestRefund } from '../../payments/request-refund';
 import { deliverSale } from '../deliver-sale';
 import { addThreadNotice, notifyBuyer, notifySeller } from '../sale-messages';
 import { lockSale, updateSale, type Sale } from '../sale-rows';
@@ -36,24 +37,32 @@ async function endSale(
   });
 }
 
-/** The held money covers the lost dispute, so it must not also be refunded. */
-function offsetLostDispute(
+/** The held money covers the lost dispute, so only the undisputed rest is refunded. */
+async function offsetLostDispute(
   context: Context,
   transaction: Transaction,
   sale: Sale,
-  payment: Payment,
+  { id: paymentId, amountMinor }: Payment,
 ): Promise<void> {
-  return postLedgerEntries(context, transaction, [
+  const lostMinor = Math.min(await getLostAmount(transaction, paymentId), amountMinor);
+  const key = `undelivered-sale-dispute:${sale.id}`;
+  await postLedgerEntries(context, transaction, [
     {
-      key: `undelivered-sale-dispute:${sale.id}`,
+      key,
       debitAccount: 'customer_prepayments',
       creditAccount: 'dispute_losses',
-      amountMinor: payment.amountMinor,
+      amountMinor: lostMinor,
       currency: sale.currency,
-      paymentId: payment.id,
+      paymentId,
       userId: sale.userId,
     },
   ]);
+  await requestRefund(context, transaction, {
+    key,
+    paymentId,
+    amountMinor: amountMinor - lostMinor,
+    reason: ENDING_MESSAGES.charged_back,
+  });
 }
 
 /** `domain` is the seller's current row for the name: a transfer in replaces the tracked row. */
