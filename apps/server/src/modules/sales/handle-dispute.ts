@@ -5,6 +5,7 @@ import type { Context } from '../../infrastructure/context';
 import type { Transaction } from '../../infrastructure/database/database';
 import { syncFreezes } from '../domains/sync-freezes';
 import { applyLostDispute } from './apply-lost-dispute';
+import { settleUndeliveredAppeal } from './external/undelivered-disputes';
 import { notifyBuyer, notifySeller } from './sale-messages';
 import { listSalePayments } from './sale-payments';
 import { lockSale, updateSale, type Sale } from './sale-rows';
@@ -47,11 +48,18 @@ export async function handleSaleDispute(
       .select('saleId')
       .where('paymentId', '=', paymentId)
       .where('disputeStatus', 'is not', null)
+      .union(
+        transaction
+          .selectFrom('sales')
+          .select('id as saleId')
+          .where((builder) => builder.and({ paymentId, status: 'charged_back' })),
+      )
       .execute(),
   );
   for (const { saleId } of sales) {
     await context.database.runAsSystem(async (transaction) => {
       let sale = await lockSale(transaction, saleId);
+      if (!sale.deliveredAt) return settleUndeliveredAppeal(context, transaction, sale);
       const salePayments = await listSalePayments(transaction, sale);
       for (const salePayment of salePayments) {
         if (salePayment.shortfallMinor > 0)

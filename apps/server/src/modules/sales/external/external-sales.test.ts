@@ -111,18 +111,27 @@ test('a payment that is charged back before delivery is not also refunded', asyn
   expect(await market.getLedgerBalances(name)).toEqual({});
 });
 
-test('a dispute that is partly lost before delivery refunds the rest', async () => {
-  const { name, payment } = await sellTrackedName('partly-disputed.com');
-  const gateway = server.fakes.paymentGateway;
-  await gateway.closeDispute(await gateway.openDispute(payment.paymentRef, 20000), 'lost');
-  await server.advanceClock({ minutes: 10 });
-  expect(
-    await server.queryRows('SELECT amount_minor, status FROM refunds WHERE payment_id = $1', [
-      payment.id,
-    ]),
-  ).toEqual([{ amountMinor: payment.amountMinor - 20000, status: 'succeeded' }]);
-  expect(await market.getLedgerBalances(name)).toEqual({});
-});
+test.each([
+  [20000, [30000]],
+  [50000, []],
+])(
+  'a loss of %i before delivery refunds the rest, and an appeal refunds the loss',
+  async (lostMinor, expectedRefunds) => {
+    const { name, payment } = await sellTrackedName(`appeal-${lostMinor}.com`);
+    const gateway = server.fakes.paymentGateway;
+    const disputeRef = await gateway.openDispute(payment.paymentRef, lostMinor);
+    async function closeDispute(status) {
+      const takePayments = await watchPayments(server);
+      await gateway.closeDispute(disputeRef, status);
+      await server.advanceClock({ minutes: 10 });
+      return (await takePayments()).refunds;
+    }
+    expect(await closeDispute('lost')).toEqual(expectedRefunds);
+    expect(await market.getLedgerBalances(name)).toEqual({});
+    expect(await closeDispute('won')).toEqual([lostMinor]);
+    expect(await market.getLedgerBalances(name)).toEqual({});
+  },
+);
 
 test.each([
   ['no-record', ({ dnsResolver }, name) => dnsResolver.setAnswers(name, {})],

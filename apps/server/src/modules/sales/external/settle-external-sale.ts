@@ -4,15 +4,14 @@ import type { Transaction } from '../../../infrastructure/database/database';
 import type { Domain } from '../../domains/domain';
 import { findDepartureRestrictions } from '../../domains/find-departure-restrictions';
 import { findDomainsByName, lockDomains } from '../../domains/read-domains';
-import { postLedgerEntries } from '../../payments/ledger';
-import { getLostAmount, getPayment, type Payment } from '../../payments/payment-rows';
+import { getPayment } from '../../payments/payment-rows';
 import { cancelPayments } from '../../payments/request-payment';
-import { requestRefund } from '../../payments/request-refund';
 import { deliverSale } from '../deliver-sale';
 import { addThreadNotice, notifyBuyer, notifySeller } from '../sale-messages';
 import { lockSale, updateSale, type Sale } from '../sale-rows';
 import { getAvailability, releaseSaleReservation } from '../start-sale';
 import type { SalePayload } from '../tasks';
+import { offsetLostDispute } from './undelivered-disputes';
 
 const ENDING_MESSAGES = {
   refunded: "The name wasn't delivered in time, so the payment is being refunded in full.",
@@ -34,34 +33,6 @@ async function endSale(
   await notifySeller(context, transaction, sale, {
     title,
     body: `${body} The name stays yours, also if you transfer it in later.`,
-  });
-}
-
-/** The held money covers the lost dispute, so only the undisputed rest is refunded. */
-async function offsetLostDispute(
-  context: Context,
-  transaction: Transaction,
-  sale: Sale,
-  { id: paymentId, amountMinor }: Payment,
-): Promise<void> {
-  const lostMinor = Math.min(await getLostAmount(transaction, paymentId), amountMinor);
-  const key = `undelivered-sale-dispute:${sale.id}`;
-  await postLedgerEntries(context, transaction, [
-    {
-      key,
-      debitAccount: 'customer_prepayments',
-      creditAccount: 'dispute_losses',
-      amountMinor: lostMinor,
-      currency: sale.currency,
-      paymentId,
-      userId: sale.userId,
-    },
-  ]);
-  await requestRefund(context, transaction, {
-    key,
-    paymentId,
-    amountMinor: amountMinor - lostMinor,
-    reason: ENDING_MESSAGES.charged_back,
   });
 }
 
