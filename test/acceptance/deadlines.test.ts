@@ -14,7 +14,7 @@ async function advanceClocks(page, server, duration) {
   await page.clock.setSystemTime(server.context.clock.now());
 }
 
-test('after an idle session has ended, a link opens its screen: an overdue lease', async ({
+test('after an idle session has ended, a link opens its screen: an overdue lease, which is then paid off', async ({
   page,
   server,
 }) => {
@@ -37,6 +37,13 @@ test('after an idle session has ended, a link opens its screen: an overdue lease
 
   await openAs(page, seller, `/sales/${id}`);
   await expect(page.getByText('the name goes back to you')).toBeVisible();
+
+  await openAs(page, buyer, `/leases/${id}`);
+  await getButton(page, 'Pay off $750.00').click();
+  await getButton(page, 'Pay $750.00').click();
+  await expect(page.getByText('Paid in full')).toBeVisible();
+  await expect(page.getByText('4 of 4 paid')).toBeVisible();
+  expect(await market.getDomainStatus(buyer, name)).toBe('active');
 });
 
 test('the last failed auto-renewal names the expiry, then the grace and redemption periods', async ({

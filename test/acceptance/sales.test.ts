@@ -168,6 +168,30 @@ test('a user finds a name in the marketplace and in search, makes an offer, and 
   expect((await seller.get(`/v1/domains/${name}`)).body.status).toBe('sold');
 });
 
+test('a floor price counters a lower offer and accepts one that meets it', async ({
+  page,
+  server,
+}) => {
+  const market = createMarketDriver(server);
+  const listing = await market.listName();
+  await openAs(page, listing.seller, `/domains/${listing.name}?tab=sale`);
+  await getButton(page, 'Edit listing').click();
+  await page.getByLabel('Floor price (optional)').fill('3,000');
+  await page.getByRole('checkbox', { name: 'Accept offers at or above the floor' }).click();
+  await page.getByLabel('Counter lower offers with (optional)').fill('4,200');
+  await getButton(page, 'Save').click();
+  await expect(getText(page, 'Accepts automatically from')).toBeVisible();
+
+  const { id, threadUrl } = await market.makeOffer(listing, { offerMinor: 299_900 });
+  await page.goto(`/inquiries/${id}`);
+  await expect(page.getByRole('log')).toContainText(/Countered automatically.*\$4,200/);
+  await market.submitForm(threadUrl, { amount: '3000' });
+  await expect(getText(page, 'Checkout sent')).toBeVisible();
+  expect((await listing.seller.get(`/v1/inquiries/${id}`)).body.checkoutLink.amountMinor).toBe(
+    300_000,
+  );
+});
+
 test('selected inquiries are answered together, and a refusal is listed with its reason', async ({
   page,
   server,
