@@ -47,7 +47,7 @@ interface NamecomRequest {
 export interface NamecomClient {
   settings: NamecomSettings;
   /** Resolves to the parsed body. Only a request refused with 429 is ever repeated. */
-  send(request: NamecomRequest, options?: CallOptions): Promise<unknown>;
+  sendRequest(request: NamecomRequest, options?: CallOptions): Promise<unknown>;
   /** Returns the bodies of all pages. */
   fetchPages(request: NamecomRequest, options?: CallOptions): Promise<unknown[]>;
   close(): Promise<void>;
@@ -130,7 +130,7 @@ export function createNamecomClient(settings: NamecomSettings, logger: Logger): 
     throw error;
   }
 
-  async function send(request: NamecomRequest, options?: CallOptions): Promise<unknown> {
+  async function sendRequest(request: NamecomRequest, options?: CallOptions): Promise<unknown> {
     for (let attemptCount = 1; attemptCount <= MAX_ATTEMPT_COUNT; attemptCount++) {
       const response = await scheduler.schedule(() => attemptRequest(request), options?.priority);
       if (response) return response.body;
@@ -140,11 +140,11 @@ export function createNamecomClient(settings: NamecomSettings, logger: Logger): 
 
   return {
     settings,
-    send,
+    sendRequest,
     async fetchPages(request, options) {
       const bodies: unknown[] = [];
       for (let page = 1; page > bodies.length;) {
-        const body = await send(
+        const body = await sendRequest(
           { ...request, query: { ...request.query, page, perPage: PAGE_SIZE } },
           options,
         );

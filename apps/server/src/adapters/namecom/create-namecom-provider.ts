@@ -24,7 +24,7 @@ export function createNamecomProvider(settings: NamecomSettings, logger: Logger)
       rateLimits,
     }),
     async verifyCredentials() {
-      await client.send({ path: '/hello' });
+      await client.sendRequest({ path: '/hello' });
       return { registryId: settings.username };
     },
     close: client.close,

@@ -44,11 +44,11 @@ async function replaceRecordSet<Item, Stored extends Item>(
 }
 
 export function createDnsCommands({
-  send,
+  sendRequest,
   fetchPages,
 }: NamecomClient): Pick<Provider, 'upsertDns' | 'getDsRecords' | 'setDsRecords'> {
   async function fetchDsRecords(name: string, options?: CallOptions): Promise<DsRecord[]> {
-    return dsRecordListSchema.parse(await send({ path: `/domains/${name}/dnssec` }, options))
+    return dsRecordListSchema.parse(await sendRequest({ path: `/domains/${name}/dnssec` }, options))
       .dnssec;
   }
 
@@ -67,9 +67,9 @@ export function createDnsCommands({
         areConflicting,
         createItem({ type, host, value, ttl, priority }) {
           const body = { type, host, answer: value, ttl, priority: priority ?? undefined };
-          return send({ method: 'POST', path, body }, options);
+          return sendRequest({ method: 'POST', path, body }, options);
         },
-        deleteItem: ({ id }) => send({ method: 'DELETE', path: `${path}/${id}` }, options),
+        deleteItem: ({ id }) => sendRequest({ method: 'DELETE', path: `${path}/${id}` }, options),
       });
       return { registryId: name };
     },
@@ -88,8 +88,12 @@ export function createDnsCommands({
         getKey: getDsRecordKey,
         areConflicting: (left, right) => left.digest.toUpperCase() === right.digest.toUpperCase(),
         createItem: ({ keyTag, algorithm, digestType, digest }) =>
-          send({ method: 'POST', path, body: { keyTag, algorithm, digestType, digest } }, options),
-        deleteItem: ({ digest }) => send({ method: 'DELETE', path: `${path}/${digest}` }, options),
+          sendRequest(
+            { method: 'POST', path, body: { keyTag, algorithm, digestType, digest } },
+            options,
+          ),
+        deleteItem: ({ digest }) =>
+          sendRequest({ method: 'DELETE', path: `${path}/${digest}` }, options),
       });
       return { registryId: name };
     },

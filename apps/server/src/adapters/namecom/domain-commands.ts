@@ -42,11 +42,11 @@ export function createDomainCommands(
   client: NamecomClient,
   { checkDomains }: Pick<Provider, 'checkDomains'>,
 ): DomainCommands {
-  const { send, settings } = client;
+  const { sendRequest, settings } = client;
 
   const getDomainInfo: Provider['getDomainInfo'] = async (name, options) => ({
     registryId: name,
-    domain: domainSchema.parse(await send({ path: `/domains/${name}` }, options)),
+    domain: domainSchema.parse(await sendRequest({ path: `/domains/${name}` }, options)),
   });
 
   /** Name.com's own auto-renew stays off: it would bill the operator for names nobody paid for. */
@@ -56,7 +56,7 @@ export function createDomainCommands(
     options?: CallOptions,
   ): Promise<{ registryId: string }> {
     const body = { ...fields, autorenewEnabled: false };
-    await send({ method: 'PATCH', path: `/domains/${name}`, body }, options);
+    await sendRequest({ method: 'PATCH', path: `/domains/${name}`, body }, options);
     return { registryId: name };
   }
 
@@ -87,7 +87,7 @@ export function createDomainCommands(
           years,
         }),
       };
-      const reply = await send({ method: 'POST', path: '/domains', body }, options).catch(
+      const reply = await sendRequest({ method: 'POST', path: '/domains', body }, options).catch(
         async (error: unknown) => {
           // No status is specific to a taken name.
           const [check] = isRefusal(error) ? await checkDomains([name], options) : [];
@@ -108,7 +108,7 @@ export function createDomainCommands(
         throw new ProviderError('expiry_mismatch');
       }
       const { order, domain } = domainOrderSchema.parse(
-        await send(
+        await sendRequest(
           { method: 'POST', path: `/domains/${name}:renew`, body: { years, purchasePrice } },
           options,
         ),
@@ -116,7 +116,7 @@ export function createDomainCommands(
       return { registryId: String(order), expiresAt: domain.expiresAt };
     },
     async updateNameservers(name, nameservers, options) {
-      await send(
+      await sendRequest(
         { method: 'POST', path: `/domains/${name}:setNameservers`, body: { nameservers } },
         options,
       );
@@ -131,12 +131,12 @@ export function createDomainCommands(
         options,
       );
       const body = { contacts: createContacts(registrant) };
-      await send({ method: 'POST', path: `/domains/${name}:setContacts`, body }, options);
+      await sendRequest({ method: 'POST', path: `/domains/${name}:setContacts`, body }, options);
       return { registryId: name };
     },
     getAuthCode: async (name, options) => ({
       registryId: name,
-      ...authCodeSchema.parse(await send({ path: `/domains/${name}:getAuthCode` }, options)),
+      ...authCodeSchema.parse(await sendRequest({ path: `/domains/${name}:getAuthCode` }, options)),
     }),
   };
 }

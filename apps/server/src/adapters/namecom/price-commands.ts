@@ -39,7 +39,7 @@ async function fetchPricing(
 ): Promise<Pricing> {
   const query = options.years ? { years: options.years } : undefined;
   return pricingSchema.parse(
-    await client.send({ path: `/domains/${name}:getPricing`, query }, options),
+    await client.sendRequest({ path: `/domains/${name}:getPricing`, query }, options),
   );
 }
 
@@ -73,7 +73,7 @@ export function createPriceCommands(
     options: CheckOptions,
   ): Promise<Availability[]> {
     const body = { domainNames, purchaseType: 'registration' };
-    const reply = await client.send(
+    const reply = await client.sendRequest(
       { method: 'POST', path: '/domains:checkAvailability', body },
       options,
     );

@@ -36,7 +36,7 @@ export function createTransferCommands(
 ): Pick<Provider, 'transfer' | 'getTransfer' | 'cancelTransfer' | 'rejectTransfer'> {
   function createCancellation(basePath: string): Provider['cancelTransfer'] {
     return async (name, options) => {
-      await client.send(
+      await client.sendRequest(
         {
           method: 'POST',
           path: `${basePath}/${name}:cancel`,
@@ -59,13 +59,13 @@ export function createTransferCommands(
         purchasePrice: await confirmPurchasePrice(client, name, 'transferPrice', options),
       };
       const { order, transfer } = transferOrderSchema.parse(
-        await client.send({ method: 'POST', path: '/transfers', body }, options),
+        await client.sendRequest({ method: 'POST', path: '/transfers', body }, options),
       );
       return { registryId: String(order), transfer: toTransferInfo(transfer) };
     },
     async getTransfer(name, options) {
       const transfer = transferSchema.parse(
-        await client.send(
+        await client.sendRequest(
           { path: `/transfers/${name}`, errorCodes: { 404: 'no_transfer' } },
           options,
         ),

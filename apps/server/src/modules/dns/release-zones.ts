@@ -8,7 +8,7 @@ import { dnsSettings } from './settings';
 import { enqueueZonePublications } from './sync-with-registry';
 import { clearDsRecordsTask } from './tasks';
 
-function createRelation(transitions: DomainTransition[]): RawBuilder<unknown> {
+function createTransitionRelation(transitions: DomainTransition[]): RawBuilder<unknown> {
   const rows = transitions.map(({ domain, reason, successor, keepSettings }) => ({
     user_id: domain.userId,
     domain_id: domain.id,
@@ -28,7 +28,7 @@ async function passZonesToSuccessors(
   moves: DomainTransition[],
 ): Promise<void> {
   const { rows: signedSuccessors } = await sql<{ domainId: string }>`
-    WITH moves AS (SELECT * FROM ${createRelation(moves)}),
+    WITH moves AS (SELECT * FROM ${createTransitionRelation(moves)}),
     copied_records AS (
       INSERT INTO dns_records (user_id, domain_id, type, host, name, value, content, ttl, priority, managed_by)
       SELECT successor_user_id, successor_id, type, host, name, value, content, ttl, priority, managed_by
@@ -71,7 +71,7 @@ export async function releaseZones(
     context.getSettings(dnsSettings).ZONE_RETENTION_DAYS,
   );
   await sql`
-    WITH departures AS (SELECT * FROM ${createRelation(departures)}),
+    WITH departures AS (SELECT * FROM ${createTransitionRelation(departures)}),
     retained_zones AS (
       INSERT INTO dns_retained_zones (user_id, domain_id, served_until)
       SELECT user_id, domain_id, ${servedUntil} FROM departures WHERE is_retained)

@@ -49,7 +49,7 @@ function addRows(rows: RowsByOperation, { domain, zone, change }: ZoneWrite): vo
   rows.deleted.push(...removed.map(({ id }) => createRowKey(domain, id)));
 }
 
-function createRelation(rows: RecordRow[]): RawBuilder<unknown> {
+function createRecordRelation(rows: RecordRow[]): RawBuilder<unknown> {
   return sql`jsonb_populate_recordset(NULL::dns_records, ${JSON.stringify(rows)}) AS source`;
 }
 
@@ -66,7 +66,7 @@ export async function writeZones(
 
   if (rows.deleted.length > 0) {
     await sql`
-      DELETE FROM dns_records AS record USING ${createRelation(rows.deleted)} WHERE ${MATCHES_SOURCE}
+      DELETE FROM dns_records AS record USING ${createRecordRelation(rows.deleted)} WHERE ${MATCHES_SOURCE}
     `.execute(scope.transaction);
   }
   if (rows.updated.length > 0) {
@@ -74,7 +74,7 @@ export async function writeZones(
       UPDATE dns_records AS record
       SET (value, content, ttl, priority, managed_by) =
         (source.value, source.content, source.ttl, source.priority, source.managed_by)
-      FROM ${createRelation(rows.updated)} WHERE ${MATCHES_SOURCE}
+      FROM ${createRecordRelation(rows.updated)} WHERE ${MATCHES_SOURCE}
     `.execute(scope.transaction);
   }
   if (rows.inserted.length > 0) {
@@ -83,7 +83,7 @@ export async function writeZones(
         (id, user_id, domain_id, type, host, name, value, content, ttl, priority, managed_by)
       SELECT coalesce(id, gen_random_uuid()),
         user_id, domain_id, type, host, name, value, content, ttl, priority, managed_by
-      FROM ${createRelation(rows.inserted)}
+      FROM ${createRecordRelation(rows.inserted)}
     `.execute(scope.transaction);
   }
   await writeDomainFields(

@@ -66,16 +66,16 @@ describe('checkout', () => {
 
   test('charges once for concurrent requests, with the same key or different keys', async () => {
     const { body: cart } = await addToCart(owner, ['double-tap.com']);
-    const submit = (idempotencyKey) =>
+    const submitWithKey = (idempotencyKey) =>
       submitOrder(owner, { idempotencyKey, expectedTotalMinor: cart.totalMinor });
-    const repeats = await Promise.all(range(5).map(() => submit('same')));
+    const repeats = await Promise.all(range(5).map(() => submitWithKey('same')));
     expect(repeats.map(({ body }) => body.id)).toEqual(Array(5).fill(repeats[0].body.id));
 
     await addToCart(owner, ['two-tabs.com']);
-    const otherAccounts = await Promise.all(['first', 'second'].map(submit));
+    const otherAccounts = await Promise.all(['first', 'second'].map(submitWithKey));
     expect(otherAccounts.map(({ status }) => status).sort()).toEqual([201, 409]);
     await server.waitForTasks();
-    expect((await submit('same')).body).toEqual({ id: repeats[0].body.id, status: 'paid' });
+    expect((await submitWithKey('same')).body).toEqual({ id: repeats[0].body.id, status: 'paid' });
     expect((await getMovements()).charges).toEqual([cart.totalMinor, cart.totalMinor]);
   });
 
