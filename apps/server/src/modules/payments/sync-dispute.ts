@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import type { Context } from '../../infrastructure/context';
 import type { GatewayDispute } from '../../interfaces/payment-gateway';
 import { offsetFailedRefunds, resumeRefunds } from './disputed-refunds';
@@ -41,11 +42,16 @@ export async function syncDispute(context: Context, disputeRef: string): Promise
       .values({ disputeRef, paymentId, amountMinor, status })
       .onConflict((conflict) => conflict.column('disputeRef').doUpdateSet({ amountMinor, status }))
       .execute();
-    await transaction
+    // Of several disputes over one payment, an open one outranks a lost one, and that a won one.
+    const { disputeStatus } = await transaction
       .updateTable('payments')
-      .set({ disputeStatus: status })
+      .set({
+        disputeStatus: sql`(SELECT status FROM disputes WHERE payment_id = ${paymentId}
+          ORDER BY status = 'open' DESC, status = 'lost' DESC LIMIT 1)`,
+      })
       .where('id', '=', paymentId)
-      .execute();
+      .returning('disputeStatus')
+      .executeTakeFirstOrThrow();
     const entry: LedgerEntry = {
       key: `dispute:${disputeRef}`,
       debitAccount: 'dispute_losses',
@@ -61,7 +67,7 @@ export async function syncDispute(context: Context, disputeRef: string): Promise
         reverseLedgerEntry({ ...entry, amountMinor: previous.amountMinor }),
       ]);
     if (status === 'lost') await offsetFailedRefunds(context, transaction, payment);
-    if (status === 'won') await resumeRefunds(context, transaction, payment);
+    if (disputeStatus === 'won') await resumeRefunds(context, transaction, payment);
     await notifyPaymentListeners(context, transaction, payment);
   });
 }

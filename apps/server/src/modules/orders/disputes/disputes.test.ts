@@ -19,12 +19,12 @@ afterEach(async () => {
 });
 afterAll(() => server.stop());
 
-async function disputeOrder({ id }) {
+async function disputeOrder({ id }, amountMinor) {
   const [{ paymentRef }] = await server.queryRows(
     `SELECT payment_ref FROM payments WHERE reference_id = $1 ORDER BY created_at DESC`,
     [id],
   );
-  return gateway.openDispute(paymentRef);
+  return gateway.openDispute(paymentRef, amountMinor);
 }
 
 async function isFrozen(name) {
@@ -180,6 +180,39 @@ test.each(['before', 'after'])(
     expect(await market.getLedgerBalances(`order ${order.number}`)).toEqual({});
   },
 );
+
+test.each([
+  [0, 'won'],
+  [500, 'lost'],
+])(
+  'a loss of a refused refund plus %i leaves only that excess to pay',
+  async (excessMinor, disputeStatus) => {
+    const name = `excess-${excessMinor}.com`;
+    const owner = await server.createAccount();
+    gateway.injectFault({ method: 'refund', kind: 'rejection' });
+    const order = await orderNames(server, owner, [name, `fail-${name}`]);
+    const disputeRef = await disputeOrder(order, order.totalMinor / 2 + excessMinor);
+    await gateway.closeDispute(disputeRef, 'lost');
+    expect(await readOrder(server, owner, order)).toMatchObject({
+      disputeStatus,
+      owedMinor: excessMinor,
+    });
+    expect(await isFrozen(name)).toBe(excessMinor > 0);
+  },
+);
+
+test('a won dispute does not undo a lost one over the same payment', async () => {
+  const owner = await server.createAccount();
+  const order = await orderNames(server, owner, ['disputed-twice.com']);
+  for (const status of ['lost', 'won']) {
+    await gateway.closeDispute(await disputeOrder(order, 500), status);
+    expect(await readOrder(server, owner, order)).toMatchObject({
+      disputeStatus: 'lost',
+      owedMinor: 500,
+    });
+  }
+  expect(await isFrozen('disputed-twice.com')).toBe(true);
+});
 
 test('a disputed repayment freezes the names again, and a frozen name still auto-renews', async () => {
   const { owner, order } = await chargeBackOrder(['twice.com']);

@@ -60,6 +60,16 @@ async function notifyPayer(
   ]);
 }
 
+/** Returns what lost disputes took, less the refunds that they replaced. */
+async function getChargedBackAmount(transaction: Transaction, paymentId: string): Promise<number> {
+  const { replacedMinor } = await transaction
+    .selectFrom('refunds')
+    .select(sql<number>`coalesce(sum(amount_minor), 0)::bigint`.as('replacedMinor'))
+    .where((builder) => builder.and({ paymentId, chargedBack: true }))
+    .executeTakeFirstOrThrow();
+  return (await getLostAmount(transaction, paymentId)) - replacedMinor;
+}
+
 /** Brings a locked order and its names in line with its payment's dispute and any repayment. */
 export async function syncOrderDispute(
   context: Context,
@@ -67,23 +77,24 @@ export async function syncOrderDispute(
   previous: Order,
 ): Promise<void> {
   const payment = await getPayment(transaction, previous.paymentId);
-  const isOwed = payment.disputeStatus === 'lost';
-  const isRepaid = await settleRepayments(context, transaction, previous, isOwed);
-  const disputeStatus = isRepaid ? 'repaid' : payment.disputeStatus;
-  if (disputeStatus === previous.disputeStatus) return;
+  const chargedBackMinor = await getChargedBackAmount(transaction, payment.id);
+  // A loss that only replaced a refund leaves the delivered items paid for.
+  const paymentStatus =
+    payment.disputeStatus === 'lost' && chargedBackMinor <= 0 ? 'won' : payment.disputeStatus;
+  const isRepaid = await settleRepayments(context, transaction, previous, paymentStatus === 'lost');
+  const disputeStatus = isRepaid ? 'repaid' : paymentStatus;
+  const hasNewStatus = disputeStatus !== previous.disputeStatus;
+  if (!hasNewStatus && chargedBackMinor === previous.chargedBackMinor) return;
 
   const order = await transaction
     .updateTable('orders')
-    .set({
-      disputeStatus,
-      chargedBackMinor: await getLostAmount(transaction, payment.id),
-    })
+    .set({ disputeStatus, chargedBackMinor })
     .where('id', '=', previous.id)
     .returningAll()
     .$castTo<Order>()
     .executeTakeFirstOrThrow();
   await syncOrderFreezes(context, transaction, order);
-  await notifyPayer(context, transaction, order);
+  if (hasNewStatus) await notifyPayer(context, transaction, order);
   await publishUserEvent(transaction, order.userId, { type: 'orders' });
 }
 
