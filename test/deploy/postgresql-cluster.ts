@@ -83,6 +83,10 @@ export async function startArchivedCluster() {
         .toContain(`${walFile}.done`);
       runPsql('-c', `ALTER SYSTEM SET archive_command = ''`, '-c', 'SELECT pg_reload_conf()');
     },
+    async crashAndRecover() {
+      await server.stop('SIGQUIT');
+      server = await startServer();
+    },
     /** Loses the data directory, with any WAL that is not archived, and starts from the backup. */
     async destroyAndRestore() {
       await server.stop('SIGQUIT');

@@ -205,6 +205,18 @@ test('answers dig through the read-only role, unless the name is suspended', asy
   );
 });
 
+test('answers a replica cursor from before a database crash with a snapshot', async () => {
+  const { cursor } = (await owner.get('/v1/domain-replica')).body;
+  const readIsSnapshot = async () =>
+    (await owner.get(`/v1/domain-replica?cursor=${cursor}`)).body.isSnapshot;
+  expect(await readIsSnapshot()).toBe(false);
+
+  await stopServerProcesses();
+  await cluster.crashAndRecover();
+  await startServerProcesses();
+  expect(await readIsSnapshot()).toBe(true);
+});
+
 test('restores every row from a base backup and the WAL written after it', async () => {
   cluster.createBaseBackup();
   await buyName('after-base-backup.com');

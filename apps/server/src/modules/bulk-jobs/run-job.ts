@@ -1,5 +1,4 @@
 import { pick } from 'es-toolkit';
-import { sql } from 'kysely';
 import type { Context } from '../../infrastructure/context';
 import type { Transaction } from '../../infrastructure/database/database';
 import { publishUserEvent } from '../../infrastructure/events';
@@ -62,14 +61,6 @@ async function publishProgress(transaction: Transaction, { userId, id }: JobKey)
   await publishUserEvent(transaction, userId, { type: 'domains' });
 }
 
-/**
- * For a batch with no effect outside the database. If a crash loses its commit, the batch runs again,
- * and the commit that ends the time slice flushes all earlier ones.
- */
-async function deferCommitFlush(transaction: Transaction): Promise<void> {
-  await sql`SET LOCAL synchronous_commit = off`.execute(transaction);
-}
-
 async function runTimeSlice(context: Context, job: Job, batches: Batch[]): Promise<void> {
   const request: ChangeRequest = {
     ...pick(job, ['userId', 'params', 'actor', 'isRecentlyAuthenticated']),
@@ -95,10 +86,7 @@ async function runTimeSlice(context: Context, job: Job, batches: Batch[]): Promi
             nextEventTime = performance.now() + PROGRESS_EVENT_INTERVAL_MS;
             await publishProgress(transaction, job);
           }
-          const [{ isCancelRequested }] = await Promise.all([
-            completeBatch(transaction, job, batch, results),
-            !hasRemoteCalls && deferCommitFlush(transaction),
-          ]);
+          const { isCancelRequested } = await completeBatch(transaction, job, batch, results);
           if (isCancelRequested) endTime = 0;
         },
       });

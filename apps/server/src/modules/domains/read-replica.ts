@@ -3,10 +3,14 @@ import { sql } from 'kysely';
 import type { Transaction } from '../../infrastructure/database/database';
 import { hideFromPlanner } from '../../infrastructure/database/hide-from-planner';
 
-/** Identifies the cluster and its timeline: transaction ids mean nothing after a restore. */
+/**
+ * Identifies the cluster, its timeline and its last crash, after which transaction ids can be
+ * assigned again. Crash recovery resets the statistics; the postmaster need not restart.
+ */
 const DATABASE_EPOCH = sql`(
-  SELECT left(md5(system_identifier || '/' || timeline_id || '/' || 'domains'::regclass::oid), 12)
-  FROM pg_control_system(), pg_control_checkpoint())`;
+  SELECT left(md5(concat_ws('/', system_identifier, timeline_id, 'domains'::regclass::oid,
+    extract(epoch FROM stats_reset))), 12)
+  FROM pg_control_system(), pg_control_checkpoint(), pg_stat_bgwriter)`;
 
 /** Returns the cursor's `xmin:xmax:xip,...` snapshot if this database can have produced it. */
 async function readCursor(transaction: Transaction, cursor: string): Promise<string | undefined> {
