@@ -115,9 +115,7 @@ export async function seedDemoDomains(
 
   return async function seedRemainingDomains() {
     await waitForTasks(context);
-    const { totalCount } = await context.database.runAsUser(userId, (transaction) =>
-      listDomains(transaction, userId, { sort: 'name', limit: 1 }),
-    );
+    const { totalCount } = await listDomains(context.database, userId, { sort: 'name', limit: 1 });
     if (totalCount > DOMAIN_COUNT)
       throw new Error(`The demo account has ${totalCount} domains; reduce INITIAL_DOMAIN_COUNT`);
     await seedDomains(context, fakes, userId, {

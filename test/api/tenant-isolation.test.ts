@@ -122,7 +122,7 @@ test("SQL in another user's scope reads, changes and inserts none of the owner's
 
 test("queryAsUser sees one user's rows and leaves no scope on the connection", async () => {
   const { pool, queryAsUser } = server.context.database;
-  expect(await queryAsUser(otherUser.userId, sql`SELECT id FROM users`)).toEqual([
+  expect(await queryAsUser(otherUser.userId, () => sql`SELECT id FROM users`)).toEqual([
     { id: otherUser.userId },
   ]);
   // The pool hands out the connection that was released last.

@@ -20,10 +20,7 @@ class SnakeCaseCompiler extends PostgresQueryCompiler {
   }
 }
 
-/** Returns a Kysely instance that runs every query on `connection` and never releases it. */
-export function createQueryBuilder(connection: DatabaseConnection): Kysely<DB> {
-  const driver = new DummyDriver();
-  driver.acquireConnection = async () => connection;
+function createKysely(driver: DummyDriver): Kysely<DB> {
   return new Kysely({
     dialect: {
       createAdapter: () => new PostgresAdapter(),
@@ -32,4 +29,14 @@ export function createQueryBuilder(connection: DatabaseConnection): Kysely<DB> {
       createQueryCompiler: () => new SnakeCaseCompiler(),
     },
   });
+}
+
+/** Builds and compiles queries. It has no connection. */
+export const QUERY_COMPILER = createKysely(new DummyDriver());
+
+/** Returns a Kysely instance that runs every query on `connection` and never releases it. */
+export function createQueryBuilder(connection: DatabaseConnection): Kysely<DB> {
+  const driver = new DummyDriver();
+  driver.acquireConnection = async () => connection;
+  return createKysely(driver);
 }

@@ -97,7 +97,7 @@ test('a cached plan is prepared once, and its policy follows the scope of each e
   );
   // PostgreSQL reuses a plan from the sixth execution.
   for (let index = 0; index < 7; index++) expect(await queryRows(query)).toHaveLength(1);
-  expect(await database.queryAsUser(crypto.randomUUID(), query)).toEqual([]);
+  expect(await database.queryAsUser(crypto.randomUUID(), () => query)).toEqual([]);
   const statements = await queryRows(sql`
     SELECT generic_plans FROM pg_prepared_statements WHERE statement LIKE '%rate_limits%'`);
   expect(statements).toEqual([{ genericPlans: 3 }]);

@@ -53,8 +53,7 @@ export function registerDomainRoutes(api: Api, context: Context): void {
         response: { 200: createPageSchema(domainListItemSchema) },
       },
     },
-    ({ userId, query }) =>
-      database.runAsUser(userId, (transaction) => listDomains(transaction, userId, query)),
+    ({ userId, query }) => listDomains(database, userId, query),
   );
 
   api.get(

@@ -12,7 +12,7 @@ import { snakeCase } from 'es-toolkit';
 import { sql, type RawBuilder } from 'kysely';
 import { z } from 'zod';
 import { createCachedPlanPlugin } from '../../infrastructure/database/cached-plan';
-import type { Transaction } from '../../infrastructure/database/database';
+import type { Database, Transaction } from '../../infrastructure/database/database';
 import {
   decodeCursor,
   encodeCursor,
@@ -24,13 +24,19 @@ import { GROUPS, PORTFOLIOS } from './collection-kinds';
 import { domainListItemSchema, type DomainListItem } from './domain-schemas';
 import { selectMatchingDomains } from './select-matching-domains';
 
+type ListQuery = DomainFilter & PageQuery & { sort: DomainSort };
+
+interface PageRow {
+  totalCount: number;
+  items: (DomainListItem & { sort_key: unknown })[] | null;
+}
+
 function selectItemColumn(field: string): string {
   const column = snakeCase(field);
-  // JSON decodes faster than PostgreSQL's array syntax.
-  if (field === 'nameservers') return 'to_json(nameservers) AS nameservers';
-  return field.endsWith('At')
-    ? `to_char(${column} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') AS ${column}`
+  const value = field.endsWith('At')
+    ? `to_char(${column} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`
     : column;
+  return `${value} AS "${field}"`;
 }
 
 const ITEM_COLUMNS = sql.raw(Object.keys(domainListItemSchema.shape).map(selectItemColumn).join());
@@ -43,8 +49,8 @@ const SORT_KEY_SCHEMAS: Record<DomainSortField, z.ZodType> = {
   tld: z.string(),
   status: z.string(),
   registrar: z.string(),
-  expiresAt: z.iso.datetime(),
-  updatedAt: z.iso.datetime(),
+  expiresAt: z.iso.datetime({ offset: true }),
+  updatedAt: z.iso.datetime({ offset: true }),
   autoRenew: z.boolean(),
   locked: z.boolean(),
   priceMinor: z.int(),
@@ -78,16 +84,17 @@ function isInNameIndex(condition: FilterCondition): boolean {
   );
 }
 
-export async function listDomains(
-  transaction: Transaction,
+/** Selects one row. Its `items` has more than `limit` elements if another page follows. */
+function selectPage(
+  builder: Transaction,
   userId: string,
-  { sort, limit, cursor, ...filter }: DomainFilter & PageQuery & { sort: DomainSort },
-): Promise<Page<DomainListItem>> {
+  { sort, limit, cursor, ...filter }: ListQuery,
+): RawBuilder<PageRow> {
   const { field, descending } = parseDomainSort(sort);
   const direction = descending ? sql`DESC` : sql`ASC`;
   const order =
     field === 'name' ? sql`name ${direction}` : sql`sort_key ${direction} NULLS LAST, name`;
-  const matches = selectMatchingDomains(transaction, hideFromPlanner(userId), filter).select([
+  const matches = selectMatchingDomains(builder, hideFromPlanner(userId), filter).select([
     'name',
     createSortKey(userId, field).as('sortKey'),
   ]);
@@ -100,30 +107,34 @@ export async function listDomains(
         + (SELECT count(*) FROM matches WHERE name ${descending ? sql`<` : sql`>`}
             (SELECT name FROM page ORDER BY ${order} OFFSET ${sql.lit(limit)}))`
     : sql`(SELECT count(*) FROM matches)`;
-  // The outer join yields the count even when the page is empty.
-  const query = sql<DomainListItem & { sortKey: unknown; totalCount: number }>`
+  const query = sql<PageRow>`
     WITH matches AS ${isIndexRange ? sql`NOT` : sql``} MATERIALIZED ${matches},
     page AS (
       SELECT * FROM matches WHERE ${isAfterCursor} ORDER BY ${order} LIMIT ${sql.lit(limit + 1)})
-    SELECT * FROM (SELECT ${totalCount} AS total_count) AS total
-    LEFT JOIN (
+    SELECT ${totalCount} AS total_count, json_agg(item ORDER BY ${order}) AS items
+    FROM (
       SELECT sort_key, domain.* FROM page, LATERAL (
         SELECT ${ITEM_COLUMNS} FROM domains
         WHERE user_id = ${hideFromPlanner(userId)} AND name = page.name AND NOT hidden LIMIT 1) AS domain
-    ) AS items ON true
-    ORDER BY ${order}
+    ) AS item
   `;
   // The best plan for a range of dates or prices depends on its bounds.
   const isPlanShared =
     !cursor &&
     sort === 'name' &&
     !conditions.some(({ operator }) => operator === 'atLeast' || operator === 'atMost');
-  const { rows } = await (isPlanShared ? query.withPlugin(CACHED_LIST_PLAN) : query).execute(
-    transaction,
-  );
+  return isPlanShared ? query.withPlugin(CACHED_LIST_PLAN) : query;
+}
 
-  const items = rows.slice(0, limit).filter(({ id }) => id !== null);
-  const lastItem = rows.length > limit ? items.at(-1) : undefined;
-  const nextCursor = lastItem ? encodeCursor([sort, lastItem.sortKey, lastItem.name]) : null;
-  return { items, totalCount: rows[0]?.totalCount ?? 0, nextCursor };
+export async function listDomains(
+  database: Database,
+  userId: string,
+  query: ListQuery,
+): Promise<Page<DomainListItem>> {
+  const { sort, limit } = query;
+  const [row] = await database.queryAsUser(userId, (builder) => selectPage(builder, userId, query));
+  const items = row?.items ?? [];
+  const lastItem = items.length > limit ? items[limit - 1] : undefined;
+  const nextCursor = lastItem ? encodeCursor([sort, lastItem.sort_key, lastItem.name]) : null;
+  return { items: items.slice(0, limit), totalCount: row?.totalCount ?? 0, nextCursor };
 }

@@ -81,8 +81,7 @@ async function findActiveSession(
   sessionId: string,
   now: Date,
 ): Promise<ActiveSession | undefined> {
-  const [session] = await database.queryAsUser(
-    userId,
+  const [session] = await database.queryAsUser(userId, () =>
     sql<ActiveSession>`
       SELECT email, email_verified_at IS NOT NULL AS is_email_verified,
         device_id, devices.name AS device_name
