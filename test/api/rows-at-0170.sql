@@ -80,3 +80,14 @@ SELECT id, now(), 'set_lock', '{}', false, '[]', replace((
     {"name": "included.com", "domainId": "included", "usage": "1 MX record", "included": true, "before": "…"}]'
   FROM generate_series(1, 100) AS index)::text, '…', '\ud83d…')::json
 FROM users WHERE email = 'owner@example.com';
+
+INSERT INTO bulk_jobs (user_id, kind, source_id, action, params, is_inverse, actor, is_recently_authenticated,
+  rate_limits, status, total_count, succeeded_count, failed_count, created_at, finished_at)
+SELECT user_id, 'update', gen_random_uuid(), 'set_lock', '{}', false, 'user', false, '[]', 'finished', 2, 1, 1, now(), now()
+FROM domains WHERE name = 'queued.com';
+INSERT INTO bulk_job_items (user_id, job_id, domain_id, result, error_code, error, target)
+SELECT bulk_jobs.user_id, bulk_jobs.id, domains.id, result, error_code, error, target::json
+FROM bulk_jobs, domains JOIN (VALUES
+  ('queued.com', 'ok', NULL, NULL, NULL),
+  ('disputed.com', 'failed', 'domain_busy', 'Busy.', '{"allowsCutOff": true}')
+) AS items(name, result, error_code, error, target) USING (name);

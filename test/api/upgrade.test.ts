@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { migrateDatabase } from '@domain-manager/server/infrastructure/database/migrate-database';
+import { keyBy, omit } from 'es-toolkit';
 import pg from 'pg';
 import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 import { createTemporaryDatabase, MIGRATIONS_DIRECTORY } from '../../dev/database/create-database';
@@ -83,11 +84,20 @@ afterAll(async () => {
 test('an upgrade keeps every row and value', () => {
   expect(previousRowsByTable.get('domains')).toHaveLength(7);
   for (const [table, rows] of previousRowsByTable) {
+    if (table === 'bulk_job_items') continue;
     expect(migratedRowsByTable.get(table), table).toHaveLength(rows.length);
     expect(migratedRowsByTable.get(table), table).toEqual(
       expect.arrayContaining(rows.map((row) => expect.objectContaining(row))),
     );
   }
+});
+
+test("an upgrade splits a job's items into successes and failures", () => {
+  const { ok, failed } = keyBy(previousRowsByTable.get('bulk_job_items'), ({ result }) => result);
+  expect(migratedRowsByTable.get('bulk_job_successes')).toEqual([
+    { user_id: ok.user_id, job_id: ok.job_id, domain_ids: [ok.domain_id] },
+  ]);
+  expect(migratedRowsByTable.get('bulk_job_failures')).toEqual([omit(failed, ['result'])]);
 });
 
 test('an upgrade releases the locks of each migration before the next', () => {

@@ -28,7 +28,8 @@ const RELATED_ROW_STATEMENTS = [
    history AS (
      INSERT INTO domain_changes (user_id, domain_id, job_id, created_at, actor, action, before, after)
      SELECT *, now(), 'user', 'set_auto_renew', 'false', 'true' FROM items)
-   INSERT INTO bulk_job_items (user_id, domain_id, job_id, result) SELECT *, 'ok' FROM items`,
+   INSERT INTO bulk_job_successes (user_id, job_id, domain_ids)
+   SELECT user_id, job_id, array_agg(id) FROM items GROUP BY user_id, job_id`,
 
   `WITH items AS (SELECT name, index, md5(concat(user_id, index / 20))::uuid AS order_id FROM ${DOMAINS}),
    totals AS (

@@ -82,9 +82,10 @@ async function walkBulkJobs({ server, owner, selection, account: { userId } }) {
   const { id } = (await owner.post('/v1/bulk-jobs', { planId })).body;
   const path = `/v1/bulk-jobs/${id}`;
   await server.queryRows(
-    `UPDATE bulk_job_items SET result = 'failed', error_code = 'domain_busy', error = 'Busy.',
-       target = json_build_object('domainId', domain_id)
-     WHERE user_id = $1 AND job_id = $2`,
+    `WITH successes AS (DELETE FROM bulk_job_successes WHERE user_id = $1 AND job_id = $2 RETURNING *)
+     INSERT INTO bulk_job_failures (user_id, job_id, domain_id, error_code, error, target)
+     SELECT user_id, job_id, domain_id, 'domain_busy', 'Busy.', json_build_object('domainId', domain_id)
+     FROM successes, unnest(domain_ids) AS domain_id`,
     [userId, id],
   );
   for (const suffix of ['', '/items', '/failures.csv']) await owner.get(path + suffix);

@@ -38,14 +38,12 @@ export function formatAskingPrice(amountMinor: number, currency: string): string
 
 /** Returns a line such as "$4,800 · Buy now · offers from $2,000". */
 export function describeListingTerms(
-  terms: Pick<ListingTerms, 'method' | 'currency' | 'priceMinor' | 'minOfferMinor'>,
+  terms: Pick<ListingTerms, 'method' | 'currency' | 'priceMinor'> &
+    Partial<Pick<ListingTerms, 'minOfferMinor'>>,
 ): string {
-  const { method, currency, priceMinor, minOfferMinor } = terms;
-  return [
-    priceMinor !== null && formatAskingPrice(priceMinor, currency),
-    SALE_METHOD_LABELS[method],
-    minOfferMinor !== null && `offers from ${formatAskingPrice(minOfferMinor, currency)}`,
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  const { method, currency, priceMinor, minOfferMinor = null } = terms;
+  const price = priceMinor === null ? '' : `${formatAskingPrice(priceMinor, currency)} · `;
+  const minOffer =
+    minOfferMinor === null ? '' : ` · offers from ${formatAskingPrice(minOfferMinor, currency)}`;
+  return price + SALE_METHOD_LABELS[method] + minOffer;
 }

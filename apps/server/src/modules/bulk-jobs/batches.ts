@@ -109,12 +109,13 @@ export async function completeBatch(
       WHERE user_id = ${job.userId} AND job_id = ${job.id} AND id = ${batch.id}
         AND targets IS NOT NULL
       RETURNING user_id, job_id
-    ), items AS (
-      INSERT INTO bulk_job_items (result, user_id, job_id, domain_id, error_code, error, target)
-      SELECT 'failed', * FROM batch, json_to_recordset(${JSON.stringify(failures)})
+    ), failures AS (
+      INSERT INTO bulk_job_failures (user_id, job_id, domain_id, error_code, error, target)
+      SELECT * FROM batch, json_to_recordset(${JSON.stringify(failures)})
         AS failure("domainId" uuid, code text, message text, target json)
-      UNION ALL
-      SELECT 'ok', *, NULL, NULL, NULL FROM batch, unnest(${succeededIds}::uuid[])
+    ), successes AS (
+      INSERT INTO bulk_job_successes (user_id, job_id, domain_ids)
+      SELECT *, string_to_array(${succeededIds.join()}, ',')::uuid[] FROM batch
     )
     SELECT is_cancel_requested FROM batch JOIN bulk_jobs USING (user_id) WHERE id = job_id
   `

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import type { ItemRateLimit } from '@domain-manager/core/bulk/estimate-duration';
-import { chunk, groupBy, memoize } from 'es-toolkit';
+import { chunk, groupBy, mapAsync, memoize } from 'es-toolkit';
 import type { FastifyRequest } from 'fastify';
 import type { Context } from '../../infrastructure/context';
+import type { Transaction } from '../../infrastructure/database/database';
 import {
   getDomainAction,
   parseActionParams,
@@ -13,15 +14,15 @@ import {
   planChanges,
   requiresRecentAuthentication,
   type DomainPlan,
-  type PlanInput,
 } from '../domains/changes/plan-changes';
 import { createPreviewScope } from '../domains/changes/preview-scope';
 import { findReservations } from '../domains/reservations';
 import { createItemColumns, type Plan, type PlanItem } from './plan';
-import { resolveSelection, type Selection } from '../domains/resolve-selection';
+import { listSelectedNames, resolveNames, type Selection } from '../domains/resolve-selection';
 
 const MAX_TEXT_LENGTH = 300;
-const PART_SIZE = 1000;
+const PART_SIZE = 500;
+const CONCURRENT_PART_COUNT = 3;
 /** Bounds the storage that one user's previews can take. */
 const MAX_STORED_PLAN_COUNT = 100;
 
@@ -45,6 +46,10 @@ function createPlanItem(action: DomainAction, plan: DomainPlan): PlanItem {
   };
 }
 
+function createRefusedItems(reasonByEntry: Map<string, string>): PlanItem[] {
+  return [...reasonByEntry].map(([entry, reason]) => ({ name: truncateText(entry), reason }));
+}
+
 interface PreviewPart {
   items: PlanItem[];
   /** The extension of each domain whose change needs a registry call. */
@@ -52,15 +57,26 @@ interface PreviewPart {
   requiresRecentAuthentication: boolean;
 }
 
-async function previewDomains(
+async function previewNames(
   scope: ChangeScope,
   action: DomainAction,
   params: unknown,
-  inputs: PlanInput[],
+  names: string[],
 ): Promise<PreviewPart> {
+  const { domains, reasonByEntry } = await resolveNames(scope.transaction, scope.userId, names);
+  const reservations = action.ignoresReservations
+    ? undefined
+    : await findReservations(
+        scope.transaction,
+        domains.map(({ id }) => id),
+      );
+  const inputs = domains.map((domain) => ({ domain, reservation: reservations?.get(domain.id) }));
   const { plans, state } = await planChanges(scope, action, params, inputs);
   return {
-    items: plans.map((plan) => createPlanItem(action, plan)),
+    items: [
+      ...plans.map((plan) => createPlanItem(action, plan)),
+      ...createRefusedItems(reasonByEntry),
+    ],
     calledTlds: plans
       .filter((plan) => plan.outcome === 'change' && action.createRegistryCall?.(plan, state))
       .map(({ domain }) => domain.tld),
@@ -85,67 +101,72 @@ function getItemRateLimits(
   );
 }
 
-/** Freezes a selection and previews the action on it. No domain changes. */
-export function createPlan(
+async function insertPlan(
+  context: Context,
+  transaction: Transaction,
+  userId: string,
+  plan: Plan,
+): Promise<void> {
+  const olderPlanIds = transaction
+    .selectFrom('bulkPlans')
+    .select('id')
+    .where('userId', '=', userId)
+    .orderBy('createdAt', 'desc')
+    .offset(MAX_STORED_PLAN_COUNT - 1);
+  await transaction
+    .deleteFrom('bulkPlans')
+    .where('userId', '=', userId)
+    .where('id', 'in', olderPlanIds)
+    .execute();
+  await transaction
+    .insertInto('bulkPlans')
+    .values({
+      ...plan,
+      userId,
+      createdAt: context.clock.now(),
+      params: JSON.stringify(plan.params),
+      rateLimits: JSON.stringify(plan.rateLimits),
+      ...createItemColumns(plan),
+    })
+    .execute();
+}
+
+/**
+ * Freezes a selection and previews the action on it. No domain changes. Each part has its own
+ * transaction, so PostgreSQL reads several at once and only their rows are in memory.
+ */
+export async function createPlan(
   context: Context,
   request: FastifyRequest,
   body: { selection: Selection; action: string; params: unknown },
 ): Promise<Plan> {
   const { userId } = request;
+  const { database } = context;
   const action = getDomainAction(context, body.action);
   const params = parseActionParams(action, body.params);
 
-  return context.database.runAsUser(userId, async (transaction) => {
-    const { domains, reasonByEntry } = await resolveSelection(transaction, userId, body.selection);
-    domains.sort((left, right) => (left.name < right.name ? -1 : 1));
-    const reservations = action.ignoresReservations
-      ? undefined
-      : await findReservations(transaction, { userId });
-    const scope = createPreviewScope(context, transaction, request);
-    const inputs = domains.map((domain) => ({ domain, reservation: reservations?.get(domain.id) }));
-    // PostgreSQL reads the state of one part while the previous part is planned.
-    const parts = await Promise.all(
-      chunk(inputs, PART_SIZE).map((partInputs) =>
-        previewDomains(scope, action, params, partInputs),
+  const { names, reasonByEntry } = await database.runAsUser(userId, (transaction) =>
+    listSelectedNames(transaction, userId, body.selection),
+  );
+  const parts = await mapAsync(
+    chunk(names, PART_SIZE),
+    (partNames) =>
+      database.runAsUser(userId, (transaction) =>
+        previewNames(createPreviewScope(context, transaction, request), action, params, partNames),
       ),
-    );
-    const items = parts.flatMap((part) => part.items);
-    const calledTlds = parts.flatMap((part) => part.calledTlds);
-
-    const plan: Plan = {
-      id: randomUUID(),
-      action: action.name,
-      params,
-      requiresRecentAuthentication: parts.some((part) => part.requiresRecentAuthentication),
-      includesAllInUse: false,
-      rateLimits: getItemRateLimits(context, items, calledTlds),
-      items: [
-        ...items,
-        ...[...reasonByEntry].map(([entry, reason]) => ({ name: truncateText(entry), reason })),
-      ],
-    };
-    const olderPlanIds = transaction
-      .selectFrom('bulkPlans')
-      .select('id')
-      .where('userId', '=', userId)
-      .orderBy('createdAt', 'desc')
-      .offset(MAX_STORED_PLAN_COUNT - 1);
-    await transaction
-      .deleteFrom('bulkPlans')
-      .where('userId', '=', userId)
-      .where('id', 'in', olderPlanIds)
-      .execute();
-    await transaction
-      .insertInto('bulkPlans')
-      .values({
-        ...plan,
-        userId,
-        createdAt: context.clock.now(),
-        params: JSON.stringify(params),
-        rateLimits: JSON.stringify(plan.rateLimits),
-        ...createItemColumns(plan),
-      })
-      .execute();
-    return plan;
-  });
+    { concurrency: CONCURRENT_PART_COUNT },
+  );
+  const items = parts.flatMap((part) => part.items);
+  const calledTlds = parts.flatMap((part) => part.calledTlds);
+  const plan: Plan = {
+    id: randomUUID(),
+    action: action.name,
+    params,
+    requiresRecentAuthentication: parts.some((part) => part.requiresRecentAuthentication),
+    includesAllInUse: false,
+    rateLimits: getItemRateLimits(context, items, calledTlds),
+    items: [...items, ...createRefusedItems(reasonByEntry)],
+  };
+  await database.runAsUser(userId, (transaction) => insertPlan(context, transaction, userId, plan));
+  return plan;
 }

@@ -11,12 +11,12 @@ export async function listUndoTargets(
 ): Promise<ChangeTarget[]> {
   const { rows } = await sql<{ domainId: string } & ValueChange>`
     SELECT item.domain_id, change.before, change.after
-    FROM bulk_job_items AS item, LATERAL (
+    FROM bulk_job_successes AS batch, unnest(domain_ids) AS item(domain_id), LATERAL (
       SELECT before, after FROM domain_changes
-      WHERE user_id = item.user_id AND domain_id = item.domain_id AND job_id = item.job_id
+      WHERE user_id = batch.user_id AND domain_id = item.domain_id AND job_id = batch.job_id
       ORDER BY id DESC LIMIT 1
     ) AS change
-    WHERE item.user_id = ${job.userId} AND item.job_id = ${job.id}
+    WHERE batch.user_id = ${job.userId} AND batch.job_id = ${job.id}
   `.execute(transaction);
   return rows.map(({ domainId, ...revertedChange }) => ({
     domainId,
@@ -30,11 +30,10 @@ export async function listFailedTargets(
   job: JobKey,
 ): Promise<ChangeTarget[]> {
   const items = await transaction
-    .selectFrom('bulkJobItems')
+    .selectFrom('bulkJobFailures')
     .select('target')
     .where('userId', '=', job.userId)
     .where('jobId', '=', job.id)
-    .where('result', '=', 'failed')
     .$castTo<{ target: ChangeTarget }>()
     .execute();
   return items.map(({ target }) => target);

@@ -1,3 +1,4 @@
+import { partition } from 'es-toolkit';
 import { afterAll, afterEach, describe, expect, test, vi } from 'vitest';
 import {
   NAMESERVERS,
@@ -18,6 +19,22 @@ afterEach(async () => {
 afterAll(() => server.stop());
 
 describe('plans', () => {
+  test('list a selection of several parts in name order, each name once', async () => {
+    const names = Array.from({ length: 1700 }, (_, index) => `part-${1000 + index}.com`);
+    const [ownNames, otherNames] = partition(names, (name) => !name.endsWith('7.com'));
+    const account = await server.createAccount({ names: ownNames });
+
+    const plan = await createPlan(account, DISABLE_AUTO_RENEW, { names: names.toReversed() });
+    const listNames = async (category) =>
+      (
+        await account.get(`/v1/bulk-plans/${plan.id}/items?category=${category}&limit=1000`)
+      ).body.items.map(({ name }) => name);
+
+    expect(plan).toMatchObject({ changeCount: 1530, refusedCount: 170 });
+    expect(await listNames('change')).toEqual(ownNames.slice(0, 1000));
+    expect(await listNames('refused')).toEqual(otherNames);
+  });
+
   test('normalize the selection and list what cannot change', async () => {
     const account = await server.createAccount({ names: ['möwenkrug.com', 'already-off.com'] });
     await server.createAccount({ names: ['not-mine.com'] });

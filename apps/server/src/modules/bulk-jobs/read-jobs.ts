@@ -2,6 +2,7 @@ import { estimateSecondsLeft } from '@domain-manager/core/bulk/estimate-duration
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import { z } from 'zod';
 import type { Context } from '../../infrastructure/context';
+import { CACHED_PLAN } from '../../infrastructure/database/cached-plan';
 import type { Transaction } from '../../infrastructure/database/database';
 import type { DB } from '../../infrastructure/database/schema.generated';
 import { fetchPage, type Page, type PageQuery } from '../../infrastructure/http/pagination';
@@ -87,6 +88,7 @@ export async function getJobResponse(
 ): Promise<JobResponse> {
   const job = await selectJobRows(transaction, userId)
     .where('id', '=', id)
+    .withPlugin(CACHED_PLAN)
     .executeTakeFirstOrThrow(() => createNotFoundError('job'));
   return addProgress(job, context.clock.now());
 }

@@ -1,25 +1,47 @@
-import { defineJsonRow } from '../../infrastructure/database/json-row';
-import type { Domain, DomainQuery } from './domain';
+import { createJsonRowFetcher } from '../../infrastructure/database/json-row';
+import type { Domain } from './domain';
 
-/** A column that is missing here makes the return type of `fetchDomains` a type error. */
-const DOMAIN_ROW = defineJsonRow('domains', {
-  timestampFields: [
-    ...(['updatedAt', 'expiresAt', 'registeredAt', 'transferredAt'] as const),
-    ...(['leftAt', 'transferHoldUntil', 'acquiredAt'] as const),
-  ],
-  otherFields: [
-    ...(['id', 'userId', 'name', 'unicodeName', 'tld', 'status', 'hidden'] as const),
-    ...(['registrar', 'autoRenew', 'locked', 'contactId', 'privacy', 'ownershipVerified'] as const),
-    ...(['nameservers', 'dnsZoneId', 'dnsSerial', 'predecessorId'] as const),
-    ...(['forwardingUrl', 'forwardingType', 'forwardingKeepsPath'] as const),
-    ...(['groupId', 'portfolioId', 'notes', 'forSale', 'priceMinor', 'currency'] as const),
-    ...(['underLease', 'frozen', 'suspended', 'renewalPriceMinor', 'renewalKey'] as const),
-    ...(['acquisitionPriceMinor', 'acquisitionCurrency', 'externalRenewalsMinor'] as const),
-  ],
-});
-
-/** Runs `query` for whole rows. */
-export async function fetchDomains(query: DomainQuery): Promise<Domain[]> {
-  const rows = await query.select(DOMAIN_ROW.expression.as('domain')).execute();
-  return rows.map(({ domain }) => DOMAIN_ROW.decodeRow(domain));
-}
+/** Runs a query for whole rows. */
+export const fetchDomains = createJsonRowFetcher('domains', (reader): Domain => ({
+  id: reader.readValue(),
+  userId: reader.readValue(),
+  name: reader.readValue(),
+  unicodeName: reader.readValue(),
+  tld: reader.readValue(),
+  status: reader.readValue(),
+  hidden: reader.readValue(),
+  registrar: reader.readValue(),
+  autoRenew: reader.readValue(),
+  locked: reader.readValue(),
+  contactId: reader.readValue(),
+  privacy: reader.readValue(),
+  ownershipVerified: reader.readValue(),
+  nameservers: reader.readValue(),
+  dnsZoneId: reader.readValue(),
+  dnsSerial: reader.readValue(),
+  predecessorId: reader.readValue(),
+  forwardingUrl: reader.readValue(),
+  forwardingType: reader.readValue(),
+  forwardingKeepsPath: reader.readValue(),
+  groupId: reader.readValue(),
+  portfolioId: reader.readValue(),
+  notes: reader.readValue(),
+  forSale: reader.readValue(),
+  priceMinor: reader.readValue(),
+  currency: reader.readValue(),
+  underLease: reader.readValue(),
+  frozen: reader.readValue(),
+  suspended: reader.readValue(),
+  renewalPriceMinor: reader.readValue(),
+  renewalKey: reader.readValue(),
+  acquisitionPriceMinor: reader.readValue(),
+  acquisitionCurrency: reader.readValue(),
+  externalRenewalsMinor: reader.readValue(),
+  updatedAt: reader.readTimestamp(),
+  expiresAt: reader.readTimestamp(),
+  registeredAt: reader.readTimestamp(),
+  transferredAt: reader.readTimestamp(),
+  leftAt: reader.readTimestamp(),
+  transferHoldUntil: reader.readTimestamp(),
+  acquiredAt: reader.readTimestamp(),
+}));

@@ -35,7 +35,7 @@ export function findDomainsByName(
   userId: string,
   names: readonly string[],
 ): Promise<Domain[]> {
-  return fetchDomains(selectDomainsByName(transaction, userId, names));
+  return fetchDomains(transaction, selectDomainsByName(transaction, userId, names));
 }
 
 /** Throws 404 unless the user's list has the name. The result can be a past record. */
@@ -45,6 +45,7 @@ export async function getDomain(
   name: string,
 ): Promise<Domain> {
   const [domain] = await fetchDomains(
+    transaction,
     selectListedDomains(transaction, hideFromPlanner(userId))
       .where('name', '=', name)
       .withPlugin(CACHED_PLAN),
@@ -58,12 +59,13 @@ function selectDomainsById(transaction: Transaction, ids: readonly string[]): Do
 }
 
 export function findDomains(transaction: Transaction, ids: readonly string[]): Promise<Domain[]> {
-  return fetchDomains(selectDomainsById(transaction, ids));
+  return fetchDomains(transaction, selectDomainsById(transaction, ids));
 }
 
 /** Reads rows and locks them until the transaction ends, in one order to avoid deadlocks. */
 export function lockDomains(transaction: Transaction, ids: readonly string[]): Promise<Domain[]> {
   return fetchDomains(
+    transaction,
     selectDomainsById(transaction, ids).orderBy('id').forNoKeyUpdate().withPlugin(CACHED_PLAN),
   );
 }

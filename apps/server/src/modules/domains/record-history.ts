@@ -27,25 +27,19 @@ export interface HistoryEntry {
   after: unknown;
 }
 
-export async function recordHistory(
+/** Each entry omits the `sharedFields`, which would be a third of the text that a job sends. */
+export async function recordHistory<SharedField extends 'userId' | 'action' = never>(
   scope: { context: Context; transaction: Transaction; actor: ChangeActor; jobId?: string | null },
-  entries: readonly HistoryEntry[],
+  entries: readonly Omit<HistoryEntry, NoInfer<SharedField>>[],
+  sharedFields?: Record<SharedField, string>,
 ): Promise<void> {
-  if (!entries[0]) return;
-  const { userId, action } = entries[0];
-  // The entries of a job's batch share these two values, which are a third of the text to parse.
-  const records = entries.map((entry) => ({
-    domainId: entry.domainId,
-    before: entry.before,
-    after: entry.after,
-    userId: entry.userId === userId ? undefined : entry.userId,
-    action: entry.action === action ? undefined : entry.action,
-  }));
+  if (entries.length === 0) return;
+  const { userId, action }: Partial<HistoryEntry> = sharedFields ?? {};
   await sql`
     INSERT INTO domain_changes (user_id, action, domain_id, before, after, actor, job_id, created_at)
-    SELECT coalesce("userId", ${userId}), coalesce(action, ${action}), "domainId", before, after,
+    SELECT coalesce("userId", ${userId ?? null}), coalesce(action, ${action ?? null}), "domainId", before, after,
       ${scope.actor}, ${scope.jobId ?? null}, ${scope.context.clock.now()}
-    FROM jsonb_to_recordset(${JSON.stringify(records)})
+    FROM jsonb_to_recordset(${JSON.stringify(entries)})
       AS entry("userId" uuid, "domainId" uuid, action text, before jsonb, after jsonb)
   `
     .withPlugin(CACHED_PLAN)

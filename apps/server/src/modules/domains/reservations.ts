@@ -7,22 +7,15 @@ import { matchAnyId } from '../../infrastructure/match-any';
 /** `ownerKey` identifies the operation, such as `order-item:<id>`. */
 export type Reservation = Omit<Selectable<DomainReservations>, 'userId'>;
 
-/**
- * Returns the reservations of some domains, or of all of a user's, by domain id. Lock the domains
- * first if the answer must stay true.
- */
+/** Returns reservations by domain id. Lock the domains first if the answer must stay true. */
 export async function findReservations(
   transaction: Transaction,
-  domains: readonly string[] | { userId: string },
+  domainIds: readonly string[],
 ): Promise<Map<string, Reservation>> {
   const reservations = await transaction
     .selectFrom('domainReservations')
     .select(['domainId', 'kind', 'ownerKey'])
-    .where((builder) =>
-      'userId' in domains
-        ? builder('userId', '=', domains.userId)
-        : builder('domainId', '=', matchAnyId(domains)),
-    )
+    .where('domainId', '=', matchAnyId(domainIds))
     .withPlugin(CACHED_PLAN)
     .execute();
   return new Map(reservations.map((reservation) => [reservation.domainId, reservation]));

@@ -72,6 +72,7 @@ async function importBatch(
     portfolioIdByName: await ensureCollections(transaction, userId, PORTFOLIOS, portfolioNames),
   };
   const existingDomains = await fetchDomains(
+    transaction,
     selectDomainsByName(
       transaction,
       userId,

@@ -7,7 +7,7 @@ import { sql, type RawBuilder } from 'kysely';
 import type { Context } from '../../infrastructure/context';
 import { CACHED_PLAN } from '../../infrastructure/database/cached-plan';
 import type { Transaction } from '../../infrastructure/database/database';
-import { defineJsonRow } from '../../infrastructure/database/json-row';
+import { createJsonRowFetcher } from '../../infrastructure/database/json-row';
 import { matchAnyId } from '../../infrastructure/match-any';
 import type { Domain } from '../domains/domain';
 
@@ -56,10 +56,27 @@ const INITIAL_FIELDS: ListingFields = {
 
 export const LISTING_FIELD_NAMES = Object.keys(INITIAL_FIELDS) as (keyof ListingFields)[];
 
-const LISTING_ROW = defineJsonRow('listings', {
-  timestampFields: ['purchasableAt'],
-  otherFields: ['id', ...LISTING_FIELD_NAMES],
-});
+const fetchListings = createJsonRowFetcher(
+  'listings',
+  (reader): StoredListing & { domainId: string } => ({
+    id: reader.readValue(),
+    domainId: reader.readValue(),
+    active: reader.readValue(),
+    showsLandingPage: reader.readValue(),
+    publishesForSaleRecord: reader.readValue(),
+    method: reader.readValue(),
+    currency: reader.readValue(),
+    priceMinor: reader.readValue(),
+    minOfferMinor: reader.readValue(),
+    leaseMonthCount: reader.readValue(),
+    headline: reader.readValue(),
+    theme: reader.readValue(),
+    floorPriceMinor: reader.readValue(),
+    autoAccept: reader.readValue(),
+    autoCounterMinor: reader.readValue(),
+    purchasableAt: reader.readTimestamp(),
+  }),
+);
 
 const NEVER_LISTED: StoredListing = { ...INITIAL_FIELDS, id: null, purchasableAt: null };
 
@@ -72,14 +89,13 @@ export async function readStoredListings(
   transaction: Transaction,
   domains: readonly Domain[],
 ): Promise<(domain: Domain) => StoredListing> {
-  const rows = await transaction
-    .selectFrom('listings')
-    .select(['domainId', LISTING_ROW.expression.as('listing')])
-    .where('domainId', '=', matchAnyId(domains.map(({ id }) => id)))
-    .withPlugin(CACHED_PLAN)
-    .execute();
-  const listingByDomainId = new Map(
-    rows.map(({ domainId, listing }) => [domainId, LISTING_ROW.decodeRow(listing)]),
+  const listings = await fetchListings(
+    transaction,
+    transaction
+      .selectFrom('listings')
+      .where('domainId', '=', matchAnyId(domains.map(({ id }) => id)))
+      .withPlugin(CACHED_PLAN),
   );
+  const listingByDomainId = new Map(listings.map((listing) => [listing.domainId, listing]));
   return ({ id }) => listingByDomainId.get(id) ?? NEVER_LISTED;
 }

@@ -40,6 +40,7 @@ export const setNameserversAction: DomainAction<{ nameservers: string[] }, strin
       areEqual: areNameserversEqual,
       checkChange(change, domain, refusalById) {
         const refusal = refusalById.get(domain.id);
+        // In V8, adding a key to a spread copy is several times slower than spreading last.
         return refusal
           ? { outcome: 'refused', ...refusal }
           : { requiresRecentAuthentication: true, ...change };

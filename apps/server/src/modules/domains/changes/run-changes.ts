@@ -61,9 +61,7 @@ export async function runChanges(
       after,
     }));
     const entries = changedResults.map(({ domainId, before, after }) => ({
-      userId,
       domainId,
-      action: action.name,
       before,
       after,
     }));
@@ -77,7 +75,7 @@ export async function runChanges(
     ];
     await Promise.all([
       entries.length > 0 && action.applyChanges(scope, prepared.changes, prepared.state),
-      recordHistory(scope, entries),
+      recordHistory(scope, entries, { userId, action: action.name }),
       options.recordResults(scope.transaction, results),
     ]);
     return results;

@@ -107,7 +107,6 @@ export function createListingAction<Params>({
       await writeListings(scope, writes);
       await notifyOfPriceHolds(scope, changes);
     },
-    describeValue: (value) =>
-      value.active ? describeListingTerms({ minOfferMinor: null, ...value }) : 'Not for sale',
+    describeValue: (value) => (value.active ? describeListingTerms(value) : 'Not for sale'),
   };
 }

@@ -1,7 +1,7 @@
 import type { ZoneRecord } from '@domain-manager/core/dns/dns-record';
 import { findListingIssues } from '@domain-manager/core/listings/find-listing-issues';
 import { findPriceWarning } from '@domain-manager/core/listings/price-rules';
-import { pick } from 'es-toolkit';
+import type { Money } from '@domain-manager/core/money/currency';
 import { convertZonePlan } from '../../dns/actions/create-record-action';
 import type { ChangePlan } from '../../domains/changes/domain-action';
 import type { Domain } from '../../domains/domain';
@@ -9,10 +9,8 @@ import { LISTING_FIELD_NAMES, type ListingFields } from '../listing';
 import { planListingRecords } from '../plan-listing-records';
 import type { ListingState } from './listing-state';
 
-const SUMMARY_FIELD_NAMES = ['active', 'method', 'currency', 'priceMinor'] as const;
-
 /** One side of a change: the summary fields, any other field that differs, and the owner's records. */
-export type ListingValue = Pick<ListingFields, (typeof SUMMARY_FIELD_NAMES)[number]> &
+export type ListingValue = Pick<ListingFields, 'active' | 'method' | 'currency' | 'priceMinor'> &
   Partial<ListingFields> & { ownRecords?: ZoneRecord[] };
 
 /** Tells whether the change could let the name sell at all, or for less than before. */
@@ -31,13 +29,11 @@ function relaxesSaleTerms(previous: ListingFields, listing: ListingFields): bool
 }
 
 function findWarning(
-  state: ListingState,
-  domain: Domain,
+  previous: ListingFields,
   listing: ListingFields,
+  cost: Money | null,
 ): string | undefined {
   if (!listing.active) return undefined;
-  const previous = state.getListing(domain);
-  const cost = state.getCost(domain);
   // Relisting at an unchanged price still puts that price on the market.
   const relistingWarning = previous.active ? null : findPriceWarning(null, listing, cost);
   return findPriceWarning(previous, listing, cost) ?? relistingWarning ?? undefined;
@@ -48,9 +44,12 @@ function createValue(
   changedNames: (keyof ListingFields)[],
   records: ZoneRecord[] = [],
 ): ListingValue {
+  const { active, method, currency, priceMinor } = listing;
+  const value: ListingValue & Record<string, unknown> = { active, method, currency, priceMinor };
+  for (const name of changedNames) value[name as string] = listing[name];
   const ownRecords = records.filter(({ managedBy }) => !managedBy);
-  const value = pick(listing, [...SUMMARY_FIELD_NAMES, ...changedNames]);
-  return ownRecords.length > 0 ? { ...value, ownRecords } : value;
+  if (ownRecords.length > 0) value.ownRecords = ownRecords;
+  return value;
 }
 
 /** Validates `listing` as the next state of the domain's listing. */
@@ -81,7 +80,7 @@ export function planListingChange(
     outcome: 'change',
     before: createValue(previous, changedNames, recordChange?.before),
     after: createValue(listing, changedNames, recordChange?.after),
-    warning: findWarning(state, domain, listing),
+    warning: findWarning(previous, listing, state.getCost(domain)),
     cutsOff: recordChange?.cutsOff,
     requiresRecentAuthentication: relaxesSaleTerms(previous, listing),
   };
