@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { listRoutes } from '../../apps/mobile/scripts/list-routes.cjs';
+import { generateTotpCode } from '../support/accounts';
 import { DESKTOP_VIEWPORT, expect, openAs, test } from '../support/browser-test';
 import { findAccessibilityViolations } from '../support/expect-no-accessibility-violations';
 import { createScreenOpener, resolvePath } from '../support/screens/create-screen-opener';
@@ -53,6 +54,26 @@ test('a link to a missing record explains itself instead of offering Retry', asy
   await openAs(page, await server.createAccount(), `/sales/${randomUUID()}`);
   await expect(page.getByText("We couldn't find this")).toBeVisible();
   await expect(page.getByLabel('Retry')).toBeHidden();
+});
+
+test('focus stays in a sheet when its next step removes the focused control', async ({
+  page,
+  server,
+}) => {
+  await page.setViewportSize(DESKTOP_VIEWPORT);
+  await openAs(page, await server.createAccount(), '/security');
+  const opener = page.getByRole('radio', { name: /^Authenticator app/ });
+  await opener.press('Space');
+  await page.getByLabel('Continue').press('Enter');
+  await expect(page.getByLabel('Authenticator code')).toBeFocused();
+  const secret = (await page.getByTestId('secret-value').innerText()).replaceAll(' ', '');
+  await page.keyboard.type(generateTotpCode(secret));
+  await page.keyboard.press('Enter');
+  await expect(page.getByLabel('Close', { exact: true })).toBeFocused();
+  expect(await findAccessibilityViolations(page)).toEqual([]);
+  await page.keyboard.press('Escape');
+  await page.getByLabel('Close anyway').press('Enter');
+  await expect(opener).toBeFocused();
 });
 
 const CONFIGURATIONS = [

@@ -168,6 +168,7 @@ export const SIGNED_IN_SCREENS = [
   },
   { name: 'transfer-out', path: '/transfers', steps: [clickButton(/^leaving/)] },
   { name: 'account-moves', path: '/transfers?tab=accounts' },
+  { name: 'account-move', path: '/transfers?tab=accounts', steps: [clickButton(/and 1 more/)] },
   { name: 'transfer-in', path: '/transfer-in' },
   {
     name: 'transfer-in-review',

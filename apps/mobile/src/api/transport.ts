@@ -49,7 +49,7 @@ export async function sendRequest(
     .catch((cause: unknown) => {
       if (signal?.aborted) throw cause;
       if (!timeout.signal.aborted) throwUnreachableError();
-      const detail = 'The server took too long to answer.';
+      const detail = 'The server took too long to answer. Check the result before you try again.';
       throw new ApiError({ status: 0, code: 'timeout', detail });
     })
     .finally(() => clearTimeout(timer));

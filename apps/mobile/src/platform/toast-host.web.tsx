@@ -6,7 +6,7 @@ import { useTheme } from '@/ui/theme';
 
 /** A portal, so that toasts stack above modals, which are also children of `body`. */
 export function ToastHost(): ReactNode {
-  const { colors, isDesktop } = useTheme();
+  const { colors, isDesktop, scaleFont } = useTheme();
   return createPortal(
     <Toaster
       position={isDesktop ? 'bottom-center' : 'top-center'}
@@ -17,6 +17,7 @@ export function ToastHost(): ReactNode {
           color: colors.surface,
           border: 'none',
           fontFamily: fontFamilies.sans,
+          fontSize: scaleFont(13),
           pointerEvents: 'none',
           gap: 12,
         },

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
+import { OfflineBanner } from '@/query/offline-banner';
 import { Button } from './button';
 import { AdaptiveRow, Column } from './layout';
 import { Overlay } from './overlay';
@@ -17,6 +18,8 @@ interface ConfirmDialogProps {
   visible?: boolean;
   destructive?: boolean;
   loading?: boolean;
+  /** Disables the confirm button. */
+  disabled?: boolean;
   /** Defaults to true. */
   requiresNetwork?: boolean;
   children?: ReactNode;
@@ -32,6 +35,7 @@ export function ConfirmDialog({
   visible = true,
   destructive,
   loading,
+  disabled,
   requiresNetwork = true,
   children,
 }: ConfirmDialogProps): ReactNode {
@@ -39,6 +43,7 @@ export function ConfirmDialog({
   if (!visible) return null;
   return (
     <Overlay label={title} onClose={onClose} width={400}>
+      {requiresNetwork && <OfflineBanner />}
       <ScrollView keyboardShouldPersistTaps="handled">
         <Column gap={8} padding={16}>
           <Text role="heading" aria-level={2} variant="heading">
@@ -55,6 +60,7 @@ export function ConfirmDialog({
           variant={destructive ? 'danger' : 'primary'}
           fill={!isDesktop}
           loading={loading}
+          disabled={disabled}
           requiresNetwork={requiresNetwork}
           onPress={onConfirm}
         />

@@ -50,7 +50,7 @@ export function DomainName({
         >{`.${tld}`}</Text>
       )}
       {showPunycode && displayName !== name && (
-        <Text variant="caption" color="secondary">{` (${name})`}</Text>
+        <Text variant="caption" color="secondary">{`${isLarge ? '\n' : ' '}(${name})`}</Text>
       )}
     </Text>
   );

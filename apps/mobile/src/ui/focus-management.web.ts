@@ -31,6 +31,30 @@ function findInitialFocus(panel: HTMLElement, focusesField: boolean): HTMLElemen
 }
 
 /**
+ * A browser moves focus to `body` when the focused control is removed, as in a sheet's next step.
+ * This moves it back into `overlay`. Returns the stop function.
+ */
+function watchRemovedControl(overlay: HTMLElement, focusesField: boolean): () => void {
+  let lastControl = document.activeElement;
+  function rememberControl({ target }: FocusEvent): void {
+    lastControl = target as Element;
+  }
+  const observer = new MutationObserver(() => {
+    if (lastControl?.isConnected || document.activeElement !== document.body) return;
+    (
+      findInitialFocus(overlay, focusesField) ??
+      overlay.querySelector<HTMLElement>('button:enabled')
+    )?.focus();
+  });
+  observer.observe(overlay, { childList: true, subtree: true });
+  overlay.addEventListener('focusin', rememberControl);
+  return () => {
+    observer.disconnect();
+    overlay.removeEventListener('focusin', rememberControl);
+  };
+}
+
+/**
  * Returns the ref of an overlay's panel. Focus enters it on mount and returns to the opener
  * afterwards. `Modal` alone loses the opener after `autoFocus`, or when it was a menu item.
  */
@@ -45,6 +69,7 @@ export function useOverlayFocus(): Ref<HTMLElement> {
     if (!overlay) return;
     openersByOverlay.set(overlay, openers);
     initialFocusRef.current = findInitialFocus(overlay, focusesField);
+    return watchRemovedControl(overlay, focusesField);
   }, [openers, focusesField]);
   // Microtasks run after `Modal`'s own effects, and a closing overlay's before an opening one's.
   useEffect(() => {

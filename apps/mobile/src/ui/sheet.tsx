@@ -1,7 +1,8 @@
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { DiscardDialog } from './confirm-dialog';
+import { OfflineBanner } from '@/query/offline-banner';
+import { ConfirmDialog, DiscardDialog } from './confirm-dialog';
 import { SCROLLER_TAB_INDEX } from './focus-management';
 import { FormScrollView } from './form-scroll-view';
 import { IconButton } from './icon-button';
@@ -17,6 +18,8 @@ export interface SheetProps {
   visible?: boolean;
   /** Asks for confirmation before closing. */
   hasUnsavedChanges?: boolean;
+  /** Names a secret that the sheet shows only once, such as "token". Closing then asks for confirmation. */
+  secretName?: string;
   /** Stays visible above the keyboard. */
   footer?: ReactNode;
   /** Set to false when `children` is a virtualised list: the body gets a fixed height and no padding. */
@@ -31,6 +34,7 @@ export function Sheet({
   onClose,
   visible = true,
   hasUnsavedChanges,
+  secretName,
   footer,
   scroll = true,
   wide,
@@ -39,9 +43,12 @@ export function Sheet({
   const styles = useStyles();
   const [isConfirming, setIsConfirming] = useState(false);
   if (!visible) return null;
-  const requestClose = (): void => (hasUnsavedChanges ? setIsConfirming(true) : onClose());
+  const requestClose = (): void =>
+    hasUnsavedChanges || secretName ? setIsConfirming(true) : onClose();
+  const cancelClose = (): void => setIsConfirming(false);
   return (
     <Overlay label={title} onClose={requestClose} width={wide ? 680 : 460}>
+      <OfflineBanner />
       <SheetHeader title={title} onClose={requestClose} />
       {scroll ? (
         <FormScrollView tabIndex={SCROLLER_TAB_INDEX} contentContainerStyle={styles.content}>
@@ -51,7 +58,19 @@ export function Sheet({
         <View style={styles.fixedBody}>{children}</View>
       )}
       {footer ? <View style={styles.footer}>{footer}</View> : null}
-      {isConfirming && <DiscardDialog onDiscard={onClose} onClose={() => setIsConfirming(false)} />}
+      {isConfirming && !secretName && <DiscardDialog onDiscard={onClose} onClose={cancelClose} />}
+      {isConfirming && secretName && (
+        <ConfirmDialog
+          destructive
+          title={`Have you saved your ${secretName}?`}
+          message="We can't show this again after you close it."
+          confirmLabel="Close anyway"
+          cancelLabel="Go back"
+          requiresNetwork={false}
+          onConfirm={onClose}
+          onClose={cancelClose}
+        />
+      )}
     </Overlay>
   );
 }

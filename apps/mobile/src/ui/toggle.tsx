@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useIsOffline } from '@/query/connectivity';
 import { Column } from './layout';
 import { getSpaceKeyProps } from './space-key-props';
 import { Text } from './text';
@@ -34,6 +35,8 @@ export function Toggle({
   labelStyle,
   ...props
 }: ToggleProps<boolean | 'mixed'> & ToggleLayoutProps): ReactNode {
+  const isOffline = useIsOffline();
+  const isDisabled = Boolean(props.disabled || (props.requiresNetwork && isOffline));
   const toggleValue = (): void => onChange(value !== true);
   return (
     <Touchable
@@ -42,12 +45,13 @@ export function Toggle({
       aria-label={label}
       aria-checked={value}
       feedback="opacity"
+      disabledStyle={styles.disabledTarget}
       onPress={toggleValue}
     >
-      {leading}
+      {leading && <View style={isDisabled && styles.disabledIndicator}>{leading}</View>}
       {!hideLabel && (
         <Column gap={2} style={[{ paddingVertical: 4 }, labelStyle]}>
-          <Text>{label}</Text>
+          <Text color={isDisabled ? 'secondary' : 'text'}>{label}</Text>
           {description !== undefined && (
             <Text variant="caption" color="secondary">
               {description}
@@ -55,7 +59,13 @@ export function Toggle({
           )}
         </Column>
       )}
-      {trailing}
+      {trailing && <View style={isDisabled && styles.disabledIndicator}>{trailing}</View>}
     </Touchable>
   );
 }
+
+const styles = StyleSheet.create({
+  // The text keeps its contrast: it says what the current value means.
+  disabledTarget: { opacity: 1 },
+  disabledIndicator: { opacity: 0.45 },
+});

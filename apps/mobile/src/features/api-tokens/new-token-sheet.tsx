@@ -47,6 +47,7 @@ export function NewTokenSheet({ onClose }: { onClose: () => void }): ReactNode {
     return (
       <Sheet
         title="Copy your token"
+        secretName="token"
         onClose={onClose}
         footer={<Button variant="primary" label="Done" onPress={onClose} />}
       >

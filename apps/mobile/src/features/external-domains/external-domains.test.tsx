@@ -1,8 +1,10 @@
 import { renderScreen } from '@test/app/render-screen';
+import { createProblemResponse } from '@test/app/stub-api';
 import { screen, userEvent } from '@testing-library/react-native';
 import { WatchListScreen } from '@/features/watch-list/watch-list-screen';
 import { TrackingSection } from './tracking-section';
 import { TransferCostSheet } from './transfer-cost-sheet';
+import { UntrackDialog } from './untrack-dialog';
 
 const names = ['heron.com', 'heron.be'];
 const resolveStub = { 'POST /v1/external-domains/resolve': { names, proofValue: 'proof=1' } };
@@ -43,6 +45,23 @@ test('totals the transferable names and explains the others', async () => {
   });
   expect(await screen.findByText('$12.17')).toBeOnTheScreen();
   expect(screen.getByText('Unsupported extension.')).toBeOnTheScreen();
+});
+
+test('tracking cannot be stopped before the number of names is shown', async () => {
+  const { api } = await renderScreen(
+    <UntrackDialog selection={{ names }} onClose={jest.fn()} onUntracked={jest.fn()} />,
+    {
+      api: {
+        'POST /v1/external-domains/resolve': createProblemResponse(500, 'internal', 'Failed'),
+      },
+    },
+  );
+  const retryButton = await screen.findByRole('button', { name: 'Retry' });
+  expect(screen.getByRole('button', { name: 'Stop tracking' })).toBeDisabled();
+  Object.assign(api.handlers, resolveStub);
+  await userEvent.press(retryButton);
+  expect(await screen.findByText(/^2 names at other registrars/)).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Stop tracking' })).toBeEnabled();
 });
 
 test('the watch list offers registration only for an available name', async () => {

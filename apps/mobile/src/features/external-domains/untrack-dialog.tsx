@@ -4,6 +4,7 @@ import { api } from '@/api/client';
 import { QueryBoundary } from '@/query/query-boundary';
 import { useApiMutation } from '@/query/use-api-mutation';
 import { ConfirmDialog } from '@/ui/confirm-dialog';
+import { Skeleton } from '@/ui/skeleton';
 import { Text } from '@/ui/text';
 import { useTrackedSelectionQuery, type SelectionDialogProps } from './tracking-queries';
 
@@ -29,10 +30,11 @@ export function UntrackDialog({
       title="Stop tracking?"
       confirmLabel="Stop tracking"
       loading={untrackNames.isPending}
+      disabled={!query.data}
       onConfirm={() => untrackNames.mutate()}
       onClose={onClose}
     >
-      <QueryBoundary query={query}>
+      <QueryBoundary query={query} skeleton={<Skeleton rowCount={1} />}>
         {({ names }) => (
           <Text color="secondary">
             {formatCount(

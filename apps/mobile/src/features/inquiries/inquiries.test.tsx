@@ -90,6 +90,30 @@ test.each([
   ]);
 });
 
+test('a failed reply to a selection keeps its message for a retry', async () => {
+  const route = 'POST /v1/inquiries/batch';
+  const items = ['1', '2'].map((id) => ({ ...thread, id }));
+  const { api } = await renderScreen(<InquiriesScreen />, {
+    api: {
+      'GET /v1/inquiries': { items, totalCount: items.length, nextCursor: null },
+      [route]: { succeededIds: ['1'], failures: [{ id: '2', message: 'Try again later.' }] },
+    },
+  });
+  for (const text of ['Select', 'Select all 2']) fireEvent.press(await screen.findByText(text));
+  await screen.findByText('2 selected');
+  for (const text of ['Actions', 'Reply']) fireEvent.press(await screen.findByText(text));
+  fireEvent.changeText(await screen.findByLabelText('Message'), 'Back on Monday.');
+  for (const text of ['Confirm for 2 inquiries', 'Try again'])
+    fireEvent.press(await screen.findByText(text));
+
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue('Back on Monday.');
+  api.handlers[route] = { succeededIds: ['2'], failures: [] };
+  fireEvent.press(screen.getByText('Confirm for 1 inquiry'));
+  await screen.findByText('Select');
+  const [firstRequest, retryRequest] = api.getRequests(route);
+  expect(retryRequest.body).toEqual({ ...firstRequest.body, items: [firstRequest.body.items[1]] });
+});
+
 test('an answer refers to a newer offer only after its refusal has been shown', async () => {
   const route = 'POST /v1/inquiries/1/decline';
   const current = { offerMinor: 500000, status: 'new' };

@@ -27,11 +27,11 @@ interface ItemActionSheetProps<Item> {
   onClose: () => void;
 }
 
-/** Asks for confirmation, shows the progress, and stays open if any item remains. */
+/** Asks for confirmation, shows the progress, and offers a retry if any item remains. */
 export function ItemActionSheet<Item extends { id: string }>({
   type,
   action,
-  items,
+  items: selectedItems,
   onFinish,
   onClose,
 }: ItemActionSheetProps<Item>): ReactNode {
@@ -39,7 +39,8 @@ export function ItemActionSheet<Item extends { id: string }>({
   const queryClient = useQueryClient();
   const abortController = useRef<AbortController>(undefined);
   const [processedCount, setProcessedCount] = useState(0);
-  const [result, setResult] = useState<RunResult<Item>>();
+  const [items, setItems] = useState(selectedItems);
+  const [result, setResult] = useState<RunResult<Item> & { remainingItems: Item[] }>();
   const itemCount = formatCount(items.length, type.singular, type.plural);
   useEffect(() => () => abortController.current?.abort(), []);
 
@@ -55,9 +56,11 @@ export function ItemActionSheet<Item extends { id: string }>({
       for (const queryKey of type.invalidates) void queryClient.invalidateQueries({ queryKey });
       const succeededItems = new Set(runResult.succeededItems);
       const failedItemsById = new Map(runResult.failures.map(({ item }) => [item.id, item]));
-      const remainingItems = items.filter((item) => !succeededItems.has(item));
-      onFinish(remainingItems.map((item) => failedItemsById.get(item.id) ?? item));
-      if (succeededItems.size < items.length) return setResult(runResult);
+      const remainingItems = items
+        .filter((item) => !succeededItems.has(item))
+        .map((item) => failedItemsById.get(item.id) ?? item);
+      onFinish(remainingItems);
+      if (remainingItems.length > 0) return setResult({ ...runResult, remainingItems });
       toasts.showSuccess(`${itemCount} updated`);
       onClose();
     },
@@ -65,8 +68,26 @@ export function ItemActionSheet<Item extends { id: string }>({
 
   const showsProgress = form.isSubmitting && items.length > MAX_BATCH_ITEM_COUNT;
 
+  const retryableItems = result?.remainingItems.filter(action.appliesTo) ?? [];
+
+  /** Returns to the confirmation, which keeps the message and shows each item's current values. */
+  function reviewRetry(): void {
+    setItems(retryableItems);
+    setProcessedCount(0);
+    setResult(undefined);
+  }
+
   function renderFooter(): ReactNode {
-    if (result) return <Button label="Back to the list" onPress={onClose} />;
+    if (result) {
+      return (
+        <>
+          {retryableItems.length > 0 && (
+            <Button variant="primary" label="Try again" onPress={reviewRetry} />
+          )}
+          <Button label="Back to the list" onPress={onClose} />
+        </>
+      );
+    }
     if (showsProgress)
       return <Button label="Stop" onPress={() => abortController.current?.abort()} />;
     return (
@@ -87,7 +108,11 @@ export function ItemActionSheet<Item extends { id: string }>({
           <Notice
             tone="warning"
             title={`${formatCount(result.succeededItems.length)} of ${itemCount} updated`}
-            message="The others stay selected."
+            message={
+              result.succeededItems.length === 0
+                ? 'Your selection is kept.'
+                : 'The others stay selected.'
+            }
           />
           <NameIssues
             issues={result.failures.map(({ item, message }) => ({
@@ -118,7 +143,7 @@ export function ItemActionSheet<Item extends { id: string }>({
   return (
     <Sheet
       title={action.label}
-      hasUnsavedChanges={form.isDirty && !result}
+      hasUnsavedChanges={form.isDirty && !result?.succeededItems.length}
       footer={renderFooter()}
       onClose={onClose}
     >

@@ -44,7 +44,7 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactN
               <Notice
                 tone="warning"
                 title="You can't delete it yet"
-                message={blockers.join('\n')}
+                message={blockers.join('\n\n')}
               />
             )}
             <Button

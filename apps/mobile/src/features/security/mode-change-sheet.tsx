@@ -84,6 +84,7 @@ export function ModeChangeSheet({ security, mode, onClose }: ModeChangeSheetProp
   return (
     <Sheet
       title={recoveryCodes ? 'Save your recovery codes' : SECURITY_MODE_LABELS[mode]}
+      secretName={recoveryCodes ? 'recovery codes' : undefined}
       onClose={onClose}
     >
       {renderStep()}

@@ -6,6 +6,7 @@ import { useApiMutation } from '@/query/use-api-mutation';
 import { Button } from '@/ui/button';
 import { AdaptiveRow } from '@/ui/layout';
 import { Text } from '@/ui/text';
+import { useTheme } from '@/ui/theme';
 
 export function RecoveryCodeList({
   codes,
@@ -15,7 +16,8 @@ export function RecoveryCodeList({
   onDone: () => void;
 }): ReactNode {
   const { files } = usePlatform();
-  const text = codes.join('\n');
+  // With large text each code wraps, so a blank line shows where the next one starts.
+  const text = codes.join(useTheme().hasLargeText ? '\n\n' : '\n');
   const saveCodes = useApiMutation({
     mutationFn: () =>
       files.saveFile({

@@ -12,7 +12,11 @@ export function RecoveryCodesSheet({ onClose }: { onClose: () => void }): ReactN
     invalidates: [SECURITY_KEY],
   });
   return (
-    <Sheet title="Recovery codes" onClose={onClose}>
+    <Sheet
+      title="Recovery codes"
+      secretName={replaceCodes.data ? 'recovery codes' : undefined}
+      onClose={onClose}
+    >
       {replaceCodes.data ? (
         <RecoveryCodeList codes={replaceCodes.data.recoveryCodes} onDone={onClose} />
       ) : (

@@ -54,6 +54,8 @@ test('biometric mode is saved only after the keychain credential is enrolled', a
     { body: { kind: 'keychain' } },
     { body: { mode: 'biometric' } },
   ]);
+  await pressButton('Close');
+  expect(screen.getByText('Have you saved your recovery codes?')).toBeOnTheScreen();
 });
 
 test('without a sensor, the biometric modes say why they are unavailable', async () => {
@@ -177,6 +179,24 @@ test('a new API token has the chosen scopes and is shown', async () => {
     scopes: ['read', 'dns'],
     expiresInDays: 90,
   });
+  await pressButton('Close');
+  expect(screen.getByText('Have you saved your token?')).toBeOnTheScreen();
+});
+
+test('new recovery codes are dismissed only after a confirmation', async () => {
+  await renderScreen(<SecurityScreen />, {
+    api: {
+      ...BIOMETRIC_ACCOUNT_API,
+      'POST /v1/security/recovery-codes': { recoveryCodes: ['AAAA-BBBB'] },
+    },
+  });
+  fireEvent.press(await screen.findByText('Recovery codes'));
+  await pressButton('Create new codes');
+  await screen.findByText('AAAA-BBBB');
+  for (const label of ['Close', 'Go back']) await pressButton(label);
+  expect(screen.getByText('AAAA-BBBB')).toBeOnTheScreen();
+  for (const label of ['Close', 'Close anyway']) await pressButton(label);
+  expect(screen.queryByText('AAAA-BBBB')).toBeNull();
 });
 
 test("the sign-in screens follow the server's policy", async () => {

@@ -60,7 +60,11 @@ export function WatchNamesSheet({ onClose }: { onClose: () => void }): ReactNode
       {failures.length > 0 && (
         <Notice
           tone="warning"
-          message={`${formatCount(succeededItems.length, 'name')} added. The others were not.`}
+          message={
+            succeededItems.length === 0
+              ? 'No name was added.'
+              : `${formatCount(succeededItems.length, 'name')} added. The others were not.`
+          }
         />
       )}
       <NameIssues issues={failures.map(({ item, message }) => ({ name: item, message }))} />

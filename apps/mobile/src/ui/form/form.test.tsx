@@ -1,6 +1,7 @@
 import { renderScreen } from '@test/app/render-screen';
 import { createProblemResponse } from '@test/app/stub-api';
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { useState } from 'react';
 import { AccessibilityInfo, Modal, Platform } from 'react-native';
 import { z } from 'zod';
 import { api } from '@/api/client';
@@ -76,11 +77,29 @@ test('asks before discarding typed text', async () => {
   expect(onClose).toHaveBeenCalledTimes(1);
 });
 
-test('disables the submit button while offline', async () => {
+test('disables the submit button while offline, and says so in the sheet', async () => {
   const { platform } = await renderScreen(<ExampleSheet />, { offline: true });
   expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+  expect(screen.getByText('Offline')).toBeVisible();
   act(() => platform.network.setConnected(true));
   expect(screen.getByRole('button', { name: 'Save' })).toBeEnabled();
+  expect(screen.queryByText('Offline')).toBeNull();
+});
+
+test('a save that fails after its sheet was closed is shown as a toast', async () => {
+  function ClosableSheet() {
+    const [isOpen, setIsOpen] = useState(true);
+    return isOpen && <ExampleSheet onClose={() => setIsOpen(false)} />;
+  }
+  let resolveResponse;
+  const response = new Promise((resolve) => (resolveResponse = resolve));
+  const { platform } = await renderScreen(<ClosableSheet />, {
+    api: { 'POST /v1/examples': () => response },
+  });
+  enterText('Name', 'Tea');
+  for (const label of ['Save', 'Close', 'Discard']) await pressButton(label);
+  resolveResponse(createProblemResponse(500, 'internal', 'Try again later.'));
+  await waitFor(() => expect(platform.toasts.showError).toHaveBeenCalledWith('Try again later.'));
 });
 
 test('a dialog above a sheet is a second native modal only on Android', async () => {

@@ -5,9 +5,10 @@ import {
   type FormValidateFn,
   type ReactFormExtendedApi,
 } from '@tanstack/react-form';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import type { ZodType } from 'zod';
 import { ApiError } from '@/api/api-error';
+import { usePlatform } from '@/platform/platform-context';
 import { getErrorMessage } from '@/query/get-error-message';
 
 /** Error messages by field path, such as `nameservers[1]`. The empty path is the form itself. */
@@ -46,7 +47,7 @@ interface SchemaFormOptions<Values, Output> {
   defaultValues: Values;
   /** Maps form values to the schema's input, where they differ. */
   toInput?: (values: Values) => unknown;
-  /** Receives the parsed output. A rejection is shown on its fields, or else by `FormError`. */
+  /** Receives the parsed output. A rejection is shown on its fields, or else by `FormError`; after the form has closed, as a toast. */
   onSubmit: (output: Output, values: Values) => unknown;
 }
 
@@ -74,6 +75,14 @@ export function useSchemaForm<Values, Output>({
 }: SchemaFormOptions<Values, Output>): SchemaForm<Values> {
   const [failure, setFailure] = useState<{ values: Values; messages: FieldMessages }>();
   const [submissionCount, setSubmissionCount] = useState(0);
+  const { toasts } = usePlatform();
+  const isMountedRef = useRef(false);
+  useEffect(() => {
+    isMountedRef.current = true;
+    return () => {
+      isMountedRef.current = false;
+    };
+  }, []);
   const getInput = (values: Values): unknown => (toInput ? toInput(values) : values);
 
   const validateValues: FormValidateFn<Values> = ({ value }) => {
@@ -95,7 +104,10 @@ export function useSchemaForm<Values, Output>({
       try {
         await onSubmit(schema.parse(getInput(value)), value);
       } catch (error) {
-        setFailure({ values: value, messages: getSubmissionMessages(error) });
+        const messages = getSubmissionMessages(error);
+        const [message] = Object.values(messages);
+        if (isMountedRef.current) setFailure({ values: value, messages });
+        else if (message !== undefined) toasts.showError(message);
       }
     },
   });
