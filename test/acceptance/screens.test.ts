@@ -70,7 +70,11 @@ test('focus stays in a sheet when its next step removes the focused control', as
   await page.keyboard.type(generateTotpCode(secret));
   await page.keyboard.press('Enter');
   await expect(page.getByLabel('Close', { exact: true })).toBeFocused();
+  await page.keyboard.press('Escape');
+  await expect(page.getByLabel('Go back')).toBeFocused();
   expect(await findAccessibilityViolations(page)).toEqual([]);
+  await page.keyboard.press('Enter');
+  await expect(page.getByLabel('Close', { exact: true })).toBeFocused();
   await page.keyboard.press('Escape');
   await page.getByLabel('Close anyway').press('Enter');
   await expect(opener).toBeFocused();

@@ -17,7 +17,7 @@ export function Checkbox(props: CheckboxProps): ReactNode {
     <Toggle
       {...props}
       role="checkbox"
-      leading={<CheckboxIndicator value={props.value} />}
+      indicator={<CheckboxIndicator value={props.value} />}
       style={styles.target}
       labelStyle={styles.label}
     />

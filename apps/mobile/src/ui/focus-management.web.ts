@@ -54,6 +54,14 @@ function watchRemovedControl(overlay: HTMLElement, focusesField: boolean): () =>
   };
 }
 
+/** `Modal` removes the role of a covered overlay, but leaves its content exposed to screen readers. */
+function markCoveredOverlays(closingOverlay?: HTMLElement): void {
+  const overlays = [...document.querySelectorAll<HTMLElement>(OVERLAY_SELECTOR)].filter(
+    (overlay) => overlay !== closingOverlay,
+  );
+  for (const overlay of overlays) overlay.inert = overlay !== overlays.at(-1);
+}
+
 /**
  * Returns the ref of an overlay's panel. Focus enters it on mount and returns to the opener
  * afterwards. `Modal` alone loses the opener after `autoFocus`, or when it was a menu item.
@@ -64,13 +72,20 @@ export function useOverlayFocus(): Ref<HTMLElement> {
   const [openers] = useState(listOpeners);
   // On a phone, focus in a field would cover the sheet with the keyboard.
   const [focusesField] = useState(useTheme().isDesktop);
+  // An overlay has no panel while another screen covers its own.
+  const isScreenFocused = useIsFocused();
   useLayoutEffect(() => {
     const overlay = panelRef.current?.closest<HTMLElement>(OVERLAY_SELECTOR);
-    if (!overlay) return;
+    if (!isScreenFocused || !overlay) return;
     openersByOverlay.set(overlay, openers);
     initialFocusRef.current = findInitialFocus(overlay, focusesField);
-    return watchRemovedControl(overlay, focusesField);
-  }, [openers, focusesField]);
+    markCoveredOverlays();
+    const stopWatching = watchRemovedControl(overlay, focusesField);
+    return () => {
+      stopWatching();
+      markCoveredOverlays(overlay);
+    };
+  }, [openers, focusesField, isScreenFocused]);
   // Microtasks run after `Modal`'s own effects, and a closing overlay's before an opening one's.
   useEffect(() => {
     queueMicrotask(() => initialFocusRef.current?.focus());

@@ -9,7 +9,7 @@ export function Switch(props: ToggleProps): ReactNode {
     <Toggle
       {...props}
       role="switch"
-      trailing={
+      indicator={
         <View style={[styles.track, props.value && styles.checkedTrack]}>
           <View style={styles.thumb} />
         </View>

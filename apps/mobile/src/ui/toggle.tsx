@@ -17,7 +17,8 @@ export interface ToggleProps<Value = boolean> extends ControlProps {
 
 interface ToggleLayoutProps {
   role: 'checkbox' | 'switch';
-  leading?: ReactNode;
+  /** Precedes the label of a checkbox, and follows that of a switch. */
+  indicator: ReactNode;
   trailing?: ReactNode;
   style: StyleProp<ViewStyle>;
   labelStyle: StyleProp<ViewStyle>;
@@ -30,13 +31,14 @@ export function Toggle({
   description,
   value,
   onChange,
-  leading,
+  indicator,
   trailing,
   labelStyle,
   ...props
 }: ToggleProps<boolean | 'mixed'> & ToggleLayoutProps): ReactNode {
   const isOffline = useIsOffline();
   const isDisabled = Boolean(props.disabled || (props.requiresNetwork && isOffline));
+  const indicatorView = <View style={isDisabled && styles.disabledIndicator}>{indicator}</View>;
   const toggleValue = (): void => onChange(value !== true);
   return (
     <Touchable
@@ -48,7 +50,7 @@ export function Toggle({
       disabledStyle={styles.disabledTarget}
       onPress={toggleValue}
     >
-      {leading && <View style={isDisabled && styles.disabledIndicator}>{leading}</View>}
+      {props.role === 'checkbox' && indicatorView}
       {!hideLabel && (
         <Column gap={2} style={[{ paddingVertical: 4 }, labelStyle]}>
           <Text color={isDisabled ? 'secondary' : 'text'}>{label}</Text>
@@ -59,7 +61,8 @@ export function Toggle({
           )}
         </Column>
       )}
-      {trailing && <View style={isDisabled && styles.disabledIndicator}>{trailing}</View>}
+      {props.role === 'switch' && indicatorView}
+      {trailing}
     </Touchable>
   );
 }

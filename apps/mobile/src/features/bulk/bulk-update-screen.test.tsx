@@ -2,7 +2,9 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { renderScreen } from '@test/app/render-screen';
 import { JobScreen } from '@/features/bulk-jobs/job-screen';
 import { JobsScreen } from '@/features/bulk-jobs/jobs-screen';
+import { nameserversBulkAction } from './actions/nameservers-action';
 import { BulkUpdateScreen } from './bulk-update-screen';
+import { PlanItemRow } from './review/plan-item-row';
 
 const PLAN = {
   id: 'plan',
@@ -82,6 +84,13 @@ test('the review shows the values of names in use beside those of other names', 
   await pressButton(/Set auto-renew/);
   await pressButton('Review changes');
   await waitFor(() => expect(screen.getAllByLabelText('From Off to On')).toHaveLength(2));
+});
+
+test('the review shows nameservers in full when only a later one changes', async () => {
+  const item = { name: 'alder.com', before: 'a.example, b.example', after: 'a.example, c.example' };
+  await renderScreen(<PlanItemRow item={item} action={nameserversBulkAction} />);
+  expect(screen.getByText(item.before)).toBeVisible();
+  expect(screen.getByText(item.after)).toBeVisible();
 });
 
 test('shows the progress, time left and failures of a running job', async () => {

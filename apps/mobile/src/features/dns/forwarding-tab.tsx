@@ -11,6 +11,7 @@ import { QueryBoundary } from '@/query/query-boundary';
 import { useApiMutation } from '@/query/use-api-mutation';
 import { Button } from '@/ui/button';
 import { ButtonRow } from '@/ui/button-row';
+import { SCROLLER_TAB_INDEX } from '@/ui/focus-management';
 import { FormError, SubmitButton } from '@/ui/form/form-fields';
 import { useSchemaForm } from '@/ui/form/use-schema-form';
 import { FormScrollView } from '@/ui/form-scroll-view';
@@ -103,7 +104,7 @@ function StoredForwarding({
 export function ForwardingTab({ domain }: { domain: DomainRow }): ReactNode {
   const query = useZoneQuery(domain.name);
   return (
-    <FormScrollView>
+    <FormScrollView tabIndex={SCROLLER_TAB_INDEX}>
       <Column padding={16} gap={16}>
         <QueryBoundary query={query} offlineState={<StoredForwarding domain={domain} />}>
           {(zone) => (

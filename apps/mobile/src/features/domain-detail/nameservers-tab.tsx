@@ -11,6 +11,7 @@ import { Button } from '@/ui/button';
 import { ButtonRow } from '@/ui/button-row';
 import { Card } from '@/ui/card';
 import { ConfirmDialog } from '@/ui/confirm-dialog';
+import { SCROLLER_TAB_INDEX } from '@/ui/focus-management';
 import { IconButton } from '@/ui/icon-button';
 import { Column } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
@@ -36,7 +37,7 @@ export function NameserversTab({ row, domain }: DomainViewProps): ReactNode {
   const currentSet = sets.find((set) => areNameserversEqual(set.nameservers, row.nameservers));
 
   return (
-    <ScrollView keyboardShouldPersistTaps="handled">
+    <ScrollView tabIndex={SCROLLER_TAB_INDEX} keyboardShouldPersistTaps="handled">
       <Column gap={24} padding={16}>
         <Section
           title="Current nameservers"

@@ -8,6 +8,7 @@ import { TrackingSection } from '@/features/external-domains/tracking-section';
 import { SaleSummarySection } from '@/features/listings/sale-summary-section';
 import { isRegisteredHere } from '@/features/renewals/renewal-queries';
 import { OwnershipSection } from '@/features/transfers/ownership-section';
+import { SCROLLER_TAB_INDEX } from '@/ui/focus-management';
 import { Divider } from '@/ui/layout';
 import { Section } from '@/ui/section';
 import { gutter } from '@/ui/tokens';
@@ -24,7 +25,11 @@ export function OverviewTab({
   onOpenTab,
 }: DomainViewProps & { onOpenTab: (tab: 'dns' | 'forwarding' | 'sale') => void }): ReactNode {
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+    <ScrollView
+      tabIndex={SCROLLER_TAB_INDEX}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    >
       <DomainNotice row={row} domain={domain} />
       {!isPastStatus(row.status) && (
         <>

@@ -20,6 +20,7 @@ import { Button } from '@/ui/button';
 import { ButtonRow } from '@/ui/button-row';
 import { ConfirmDialog } from '@/ui/confirm-dialog';
 import { EmptyState } from '@/ui/empty-state';
+import { SCROLLER_TAB_INDEX } from '@/ui/focus-management';
 import { formatTime } from '@/ui/format-date';
 import { KeyValueRow } from '@/ui/key-value-row';
 import { Column, Divider } from '@/ui/layout';
@@ -156,7 +157,7 @@ export function SaleTab({ domain }: { domain: DomainRow }): ReactNode {
   const [isVerifying, setIsVerifying] = useState(false);
   const startEditing = (): void => setIsEditing(true);
   return (
-    <ScrollView keyboardShouldPersistTaps="handled">
+    <ScrollView tabIndex={SCROLLER_TAB_INDEX} keyboardShouldPersistTaps="handled">
       <Column padding={16} gap={16}>
         <QueryBoundary
           query={query}

@@ -21,8 +21,9 @@ function ValueChange({ before, after, action }: ValueChangeProps): ReactNode {
   const styles = useStyles();
   const { hasLargeText } = useTheme();
   const { isMonospace, summarizeValue = String } = action;
-  const beforeText = summarizeValue(before);
-  const afterText = summarizeValue(after);
+  const summaryShowsChange = summarizeValue(before) !== summarizeValue(after);
+  const beforeText = summaryShowsChange ? summarizeValue(before) : before;
+  const afterText = summaryShowsChange ? summarizeValue(after) : after;
   const variant = isMonospace ? 'mono' : 'base';
   const isInline =
     !hasLargeText && Math.max(beforeText.length, afterText.length) <= MAX_INLINE_VALUE_LENGTH;
