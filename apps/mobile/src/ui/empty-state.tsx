@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
+import { SCROLLER_TAB_INDEX } from './focus-management';
 import { Icon, type IconComponent } from './icon';
 import { Text } from './text';
-import { createStyles } from './theme';
+import { createStyles, useTheme } from './theme';
 import { radii } from './tokens';
 
 interface EmptyStateProps {
@@ -15,8 +16,10 @@ interface EmptyStateProps {
 
 export function EmptyState({ icon, title, message, children }: EmptyStateProps): ReactNode {
   const styles = useStyles();
+  const { hasLargeText } = useTheme();
   return (
     <ScrollView
+      tabIndex={hasLargeText ? SCROLLER_TAB_INDEX : undefined}
       keyboardShouldPersistTaps="handled"
       alwaysBounceVertical={false}
       contentContainerStyle={styles.container}

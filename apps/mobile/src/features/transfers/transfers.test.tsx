@@ -1,9 +1,11 @@
 import { renderScreen } from '@test/app/render-screen';
+import { createProblemResponse } from '@test/app/stub-api';
 import { screen, waitFor } from '@testing-library/react-native';
 import { useSession } from '@/api/session';
 import { enterText, pressButton } from '../../../../../test/app/user-actions';
 import { CreatePushScreen } from './pushes/create-push-screen';
 import { usePushRequest } from './pushes/open-push';
+import { PushSheet } from './pushes/push-sheet';
 import { TransferInScreen } from './transfer-in/transfer-in-screen';
 import { TransfersScreen } from './transfers-screen';
 
@@ -66,4 +68,27 @@ test('a move to another account lists the names that were left out', async () =>
   await pressButton('Offer 2 names');
   expect(await screen.findByText('1 name offered to friend@example.com')).toBeVisible();
   expect(await screen.findByText('This name is leased.')).toBeOnTheScreen();
+});
+
+test('a move cannot be accepted before its names are shown', async () => {
+  const route = 'GET /v1/domain-pushes/1/names';
+  const push = {
+    id: '1',
+    direction: 'in',
+    status: 'pending',
+    domainCount: 1,
+    expiresAt: '2027-01-17T10:00:00Z',
+  };
+  const { api } = await renderScreen(<PushSheet push={push} onClose={jest.fn()} />, {
+    api: {
+      'GET /v1/contacts': createPage([{ id: '1' }]),
+      [route]: createProblemResponse(500, 'internal'),
+    },
+  });
+  await screen.findByText("Couldn't load this data");
+  expect(screen.getByRole('button', { name: 'Accept 1 name' })).toBeDisabled();
+  api.handlers[route] = { names: ['tea.com'] };
+  await pressButton('Retry');
+  await screen.findByText('tea.com');
+  expect(screen.getByRole('button', { name: 'Accept 1 name' })).toBeEnabled();
 });

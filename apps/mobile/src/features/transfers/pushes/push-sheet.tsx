@@ -61,6 +61,7 @@ export function PushSheet({ push, onClose }: { push: DomainPush; onClose: () => 
           label={needsContact ? 'Add owner details' : `Accept ${nameCount}`}
           requiresNetwork
           loading={answerPush.isPending}
+          disabled={!namesQuery.data}
           onPress={() => (needsContact ? setIsAddingContact(true) : answerPush.mutate('accept'))}
         />
         <Button
