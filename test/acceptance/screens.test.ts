@@ -126,6 +126,16 @@ test.describe('no screen has an accessibility violation, clipped text or a conso
     }
   });
 
+  test('amounts on server-rendered pages stay on one line in a narrow window', async ({ page }) => {
+    for (const screen of SERVER_RENDERED_PAGES) {
+      await page.goto(resolvePath(screen, screenData.params));
+      for (const width of [320, 390, 900]) {
+        await page.setViewportSize({ ...PHONE_VIEWPORT, width });
+        expect(await findBrokenWords(page), `${screen.name} at ${width} px`).toEqual([]);
+      }
+    }
+  });
+
   for (const { title, viewport, colorScheme, fontScale } of CONFIGURATIONS) {
     test(`on ${title}, ${colorScheme}, with text at ${fontScale * 100}%`, async ({ page }) => {
       test.slow();

@@ -1,7 +1,7 @@
 import type { LandingTheme } from '@domain-manager/core/listings/landing-themes';
 import { css } from './page-styles';
 
-// The phone layout. The heading scales with --length, the name's character count, to fit one line.
+// The phone layout. The heading and prices scale with --length, a character count, to fit one line.
 const LAYOUT_STYLES = css`
   body {
     display: flex;
@@ -48,6 +48,7 @@ const LAYOUT_STYLES = css`
     min-width: 120px;
   }
   .price {
+    container-type: inline-size;
     display: flex;
     flex-wrap: wrap;
     align-items: baseline;
@@ -55,6 +56,9 @@ const LAYOUT_STYLES = css`
     font-size: 1.75rem;
     font-weight: 700;
     line-height: 1.2;
+  }
+  .price span {
+    font-size: min(1em, 145cqw / var(--length));
   }
   .price small {
     color: var(--secondary);
@@ -235,7 +239,7 @@ const THEME_STYLES: Record<LandingTheme, string> = {
     .options {
       border-block: 1px solid var(--border);
     }
-    @media (min-width: 56.25em) {
+    @media (min-width: 64em) {
       section {
         grid-template-columns: 11.75rem 14.25rem 1fr 11.25rem;
         padding: 30px 0;

@@ -3,13 +3,17 @@ import { formatAskingPrice } from '@domain-manager/core/listings/listing';
 import { formatMajorUnits } from '@domain-manager/core/money/format-money';
 import { calculateFirstInstallment } from '@domain-manager/core/sales/lease-schedule';
 import { getPurchaseOptions } from '@domain-manager/core/sales/purchase-options';
-import type { ReactElement } from 'react';
+import type { CSSProperties, ReactElement } from 'react';
 import type { PublicListing } from './read-public-domain';
 
 interface PurchaseOptionsProps {
   listing: PublicListing;
   /** The listing's URL on the service's origin, under which the buyer's pages are. */
   pageUrl: string;
+}
+
+function Amount({ text }: { text: string }): ReactElement {
+  return <span style={{ '--length': text.length } as CSSProperties}>{text}</span>;
 }
 
 function OfferOption({ listing, pageUrl }: PurchaseOptionsProps): ReactElement {
@@ -23,7 +27,7 @@ function OfferOption({ listing, pageUrl }: PurchaseOptionsProps): ReactElement {
       )}
       {isMainAction && priceMinor !== null && (
         <p className="price asking">
-          {formatAskingPrice(priceMinor, currency)} <small>asking price</small>
+          <Amount text={formatAskingPrice(priceMinor, currency)} /> <small>asking price</small>
         </p>
       )}
       <form method="post" action={`${pageUrl}/offer`}>
@@ -76,7 +80,12 @@ export function PurchaseOptions({ listing, pageUrl }: PurchaseOptionsProps): Rea
         <section>
           <h2>Lease to own</h2>
           <p className="price">
-            {formatAskingPrice(calculateFirstInstallment(priceMinor, leaseMonthCount), currency)}
+            <Amount
+              text={formatAskingPrice(
+                calculateFirstInstallment(priceMinor, leaseMonthCount),
+                currency,
+              )}
+            />
             <small>/month</small>
           </p>
           <p className="secondary">{`${leaseMonthCount} payments, ${price} in all`}</p>
@@ -88,7 +97,9 @@ export function PurchaseOptions({ listing, pageUrl }: PurchaseOptionsProps): Rea
       {canBuy && (
         <section>
           <h2>Buy now</h2>
-          <p className="price">{price}</p>
+          <p className="price">
+            <Amount text={price} />
+          </p>
           <p className="secondary">One payment</p>
           <a
             className={canLease ? 'button' : 'button primary'}

@@ -53,15 +53,17 @@ export const BUYER_PAGE_STYLES = css`
   }
   .row {
     display: flex;
+    flex-wrap: wrap;
     align-items: baseline;
     justify-content: space-between;
-    gap: 16px;
+    gap: 0 16px;
   }
   .row dt {
     flex: none;
     color: var(--secondary);
   }
   .row dd {
+    flex: auto;
     text-align: right;
   }
   dl {
@@ -69,7 +71,7 @@ export const BUYER_PAGE_STYLES = css`
     gap: 8px;
   }
   .amount {
-    font-size: 1.5rem;
+    font-size: min(1.5rem, 9vw);
     font-weight: 700;
   }
   .notice {
@@ -109,10 +111,6 @@ export const BUYER_PAGE_STYLES = css`
   }
   .message small {
     font-size: 0.8125rem;
-  }
-  .message .row {
-    flex-wrap: wrap;
-    gap: 0 16px;
   }
   .event {
     text-align: center;
