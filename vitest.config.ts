@@ -11,6 +11,8 @@ export default defineConfig({
   test: {
     // Each file builds its own server and database, so files can share loaded modules.
     isolate: false,
+    // A worker opens up to 30 connections, and PostgreSQL allows 100 by default.
+    maxWorkers: 3,
     experimental: { fsModuleCache: true },
     testTimeout: 90_000,
     hookTimeout: 120_000,

@@ -165,7 +165,7 @@ export async function createPlan(
     requiresRecentAuthentication: parts.some((part) => part.requiresRecentAuthentication),
     includesAllInUse: false,
     rateLimits: getItemRateLimits(context, items, calledTlds),
-    items: [...items, ...createRefusedItems(reasonByEntry)],
+    items: [...createRefusedItems(reasonByEntry), ...items],
   };
   await database.runAsUser(userId, (transaction) => insertPlan(context, transaction, userId, plan));
   return plan;
