@@ -1,3 +1,4 @@
+import { addDays } from 'date-fns';
 import { DESKTOP_VIEWPORT, expect, openAs, test } from '../support/browser-test';
 import { expectNoAccessibilityViolations } from '../support/expect-no-accessibility-violations';
 import { getButton } from '../support/locators';
@@ -44,6 +45,19 @@ test('acceptance check 12: a group and an extension filter the list and its coun
   await page.reload();
   await expect(rows).toHaveCount(3);
   await getButton(page, 'Networks').click();
+  await expect(rows).toHaveCount(2);
+
+  await getButton(page, 'Filters').click();
+  await getButton(page, 'Within 90 days 0').click();
+  await getButton(page, 'Show 0 names').click();
+  await getButton(page, 'Save filter').click();
+  await page.getByLabel('Filter name').fill('Due soon');
+  await page.keyboard.press('Enter');
+  await getButton(page, 'Due soon').click();
+  await expect(rows).toHaveCount(5);
+  await page.clock.setSystemTime(addDays(server.context.clock.now(), 300));
+  await getButton(page, 'Due soon').click();
+  await expect(getButton(page, 'Remove filter Expires within 90 days')).toBeVisible();
   await expect(rows).toHaveCount(2);
 });
 

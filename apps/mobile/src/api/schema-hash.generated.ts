@@ -1,1 +1,1 @@
-export const API_SCHEMA_HASH = 'a1911d1de0ec5d24';
+export const API_SCHEMA_HASH = '75dedd7b61ab442c';

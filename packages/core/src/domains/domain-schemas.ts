@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { nameserversSchema } from '../names/nameservers-schema';
 import { domainFilterSchema, domainSortSchema } from './domain-filter-schema';
+import { MAX_EXPIRY_WINDOW_DAYS } from './expiry-window';
 
 const labelSchema = z
   .string()
@@ -16,6 +17,12 @@ export const savedFilterSchema = z.object({
   name: labelSchema,
   filter: domainFilterSchema.strict(),
   sort: domainSortSchema.default('name'),
+  expiresWithinDays: z
+    .int()
+    .min(1)
+    .max(MAX_EXPIRY_WINDOW_DAYS)
+    .optional()
+    .describe('Replaces `filter.expiresBefore` with the current UTC date plus this many days.'),
 });
 
 export const nameserverSetSchema = z.object({ name: labelSchema, nameservers: nameserversSchema });

@@ -6,7 +6,7 @@ import { Column, Divider } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import type { Tone } from '@/ui/tokens';
 import { BarChart, ChartLegend } from './bar-chart';
-import { useOpenDomainList } from './figure-links';
+import { toRollingFilter, useOpenDomainList } from './figure-links';
 import { formatMonth, formatTotal } from './format-figures';
 import type { Insights } from './insight-queries';
 import { ReportCard } from './report-card';
@@ -69,7 +69,7 @@ export function RenewalChartCard({ insights }: { insights: Insights }): ReactNod
   );
 }
 
-export function RiskCard({ risks }: Pick<Insights, 'risks'>): ReactNode {
+export function RiskCard({ risks, asOf }: Pick<Insights, 'risks' | 'asOf'>): ReactNode {
   const openDomainList = useOpenDomainList();
   return (
     <ReportCard
@@ -89,7 +89,7 @@ export function RiskCard({ risks }: Pick<Insights, 'risks'>): ReactNode {
               title={title}
               subtitle={hint}
               trailing={<Badge tone={tone} label={formatCount(risk.domainCount, 'name')} />}
-              onPress={() => openDomainList(risk)}
+              onPress={() => openDomainList({ filter: toRollingFilter(risk.filter, asOf) })}
             />
           </Column>
         );

@@ -125,7 +125,7 @@ function Reports({ insights, report, portfolioId }: ReportsProps): ReactNode {
       <ReportGrid>
         {upcomingRenewals.renewalMinor > 0 && <RenewalChartCard insights={insights} />}
         {report && hasSales && <SpendChartCard report={report} portfolioId={portfolioId} />}
-        {!hasSales && <RiskCard risks={risks} />}
+        {!hasSales && <RiskCard risks={risks} asOf={insights.asOf} />}
         {hasQueue && <RenewalQueueCard portfolioId={portfolioId} />}
         {total.domainCount > 0 && (
           <BreakdownCard dimension="Extension" figures={extensions} total={total} />
@@ -133,7 +133,7 @@ function Reports({ insights, report, portfolioId }: ReportsProps): ReactNode {
         {report && (
           <YearsCard years={years} report={report} hasSales={hasSales} portfolioId={portfolioId} />
         )}
-        {hasSales && <RiskCard risks={risks} />}
+        {hasSales && <RiskCard risks={risks} asOf={insights.asOf} />}
         {registrars.length > 1 && (
           <BreakdownCard dimension="Registrar" figures={registrars} total={total} />
         )}

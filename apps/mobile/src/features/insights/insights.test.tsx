@@ -1,6 +1,7 @@
 import { renderScreen } from '@test/app/render-screen';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { CostsSection } from '@/features/costs/costs-section';
+import { toRollingFilter } from './figure-links';
 import { InsightsScreen } from './insights-screen';
 import { ExpensesScreen, SaleProfitsScreen } from './period-screens';
 import { RenewalQueueScreen } from './queue/renewal-queue-screen';
@@ -78,6 +79,17 @@ test('in January, Insights shows the previous year and labels each bar', async (
   expect(screen.getByText('2.5%')).toBeVisible();
   expect(await screen.findByText('Review 2 suggestions')).toBeVisible();
 });
+
+test.each(['2027-01-07T00:00:00Z', '2027-01-07T23:59:59Z'])(
+  'a risk as of %s links to an expiry window',
+  (time) => {
+    expect(toRollingFilter({ autoRenew: 'false', expiresBefore: '2027-02-06' }, time)).toEqual({
+      autoRenew: 'false',
+      expiresWithinDays: '30',
+    });
+    expect(toRollingFilter({ status: 'expired' }, time)).toEqual({ status: 'expired' });
+  },
+);
 
 test('a marked name replaces the suggestions in the plan', async () => {
   const route = 'POST /v1/bulk-plans';

@@ -5,6 +5,7 @@ import {
 import { savedFilterSchema } from '@domain-manager/core/domains/domain-schemas';
 import type { DomainFilter } from '@domain-manager/core/domains/domain-filter';
 import { DOMAIN_STATUSES } from '@domain-manager/core/domains/domain-status';
+import { applyExpiryWindow } from '@domain-manager/core/domains/expiry-window';
 import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Context } from '../../infrastructure/context';
@@ -36,8 +37,22 @@ const responseSchema = z.object({
   name: z.string(),
   filter: parsedFilterSchema,
   sort: domainSortSchema,
+  expiresWithinDays: savedFilterSchema.shape.expiresWithinDays,
 });
 type SavedFilter = z.output<typeof responseSchema>;
+type SavedFilterRow = Omit<SavedFilter, 'expiresWithinDays'> & {
+  expiresWithinDays?: number | null;
+};
+
+/** Resolves the window, so that `filter` is current for a client that ignores `expiresWithinDays`. */
+function toSavedFilter(row: SavedFilterRow, now: Date): SavedFilter {
+  const expiresWithinDays = row.expiresWithinDays ?? undefined;
+  return {
+    ...row,
+    expiresWithinDays,
+    filter: applyExpiryWindow(row.filter, expiresWithinDays, now),
+  };
+}
 
 export function registerSavedFilterRoutes(api: Api, context: Context): void {
   const { path, tags } = kind;
@@ -54,13 +69,15 @@ export function registerSavedFilterRoutes(api: Api, context: Context): void {
       },
     },
     ({ userId, query }) =>
-      context.database.runAsUser(userId, (transaction) => {
+      context.database.runAsUser(userId, async (transaction) => {
         const savedFilters = transaction
           .selectFrom('savedFilters')
           .selectAll()
           .where('userId', '=', userId)
           .orderBy(sql`lower(name)`);
-        return fetchPage(transaction, savedFilters.$castTo<SavedFilter>(), query);
+        const page = await fetchPage(transaction, savedFilters.$castTo<SavedFilterRow>(), query);
+        const now = context.clock.now();
+        return { ...page, items: page.items.map((row) => toSavedFilter(row, now)) };
       }),
   );
 
@@ -83,7 +100,7 @@ export function registerSavedFilterRoutes(api: Api, context: Context): void {
           .returning('id')
           .executeTakeFirst(),
       );
-      return reply.status(201).send({ id, ...body });
+      return reply.status(201).send(toSavedFilter({ id, ...body }, context.clock.now()));
     },
   );
 

@@ -1,29 +1,47 @@
+import type { DomainFilter } from '@domain-manager/core/domains/domain-filter';
 import { filterDomainRows } from '@domain-manager/core/domains/filter-domain-rows';
 import { useState, type ReactNode } from 'react';
 import { AdaptiveRow } from '@/ui/layout';
 import { Section } from '@/ui/section';
 import { TextField } from '@/ui/text-field';
-import { areFiltersEqual } from '../list/list-params';
+import { areFiltersEqual, type ExpiryWindow } from '../list/list-params';
 import { getExpiryRange, isCalendarDate } from './expiry-range';
 import { OptionChips } from './option-chips';
 import type { FilterControlProps } from './use-facet-options';
 
 const PRESET_DAY_COUNTS = [7, 30, 90];
 
-export function ExpirySection({ rows, filter, onChange }: FilterControlProps): ReactNode {
+export interface ExpirySectionProps extends Omit<FilterControlProps, 'onChange'> {
+  /** True if `filter.expiresBefore` is a fixed date, which selects no preset even if it equals one. */
+  isExpiryFixed?: boolean;
+  /** A preset passes `expiryWindow`. */
+  onChange: (filter: DomainFilter, expiryWindow?: ExpiryWindow) => void;
+}
+
+export function ExpirySection({
+  rows,
+  filter,
+  isExpiryFixed,
+  onChange,
+}: ExpirySectionProps): ReactNode {
   const options = PRESET_DAY_COUNTS.map((dayCount) => {
     const presetFilter = { ...filter, ...getExpiryRange(dayCount) };
-    const isSelected = areFiltersEqual(presetFilter, filter);
+    const isSelected = !isExpiryFixed && areFiltersEqual(presetFilter, filter);
     return {
       label: `Within ${dayCount} days`,
       count: rows && filterDomainRows(rows, presetFilter).length,
       isSelected,
       toggledFilter: isSelected ? { ...filter, expiresBefore: undefined } : presetFilter,
+      expiresWithinDays: isSelected ? undefined : dayCount,
     };
   });
+  function togglePreset(toggledFilter: DomainFilter): void {
+    const option = options.find((candidate) => candidate.toggledFilter === toggledFilter);
+    onChange(toggledFilter, { expiresWithinDays: option?.expiresWithinDays });
+  }
   return (
     <Section title="Expiry">
-      <OptionChips title="Expiry" options={options} onChange={onChange} />
+      <OptionChips title="Expiry" options={options} onChange={togglePreset} />
       <AdaptiveRow align="flex-start">
         <DateField
           label="Expires from"

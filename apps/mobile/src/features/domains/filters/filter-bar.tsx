@@ -9,7 +9,7 @@ import { Chip, ChipBar } from '@/ui/chip';
 import { createStyles, useTheme } from '@/ui/theme';
 import { useDebouncedValue } from '@/ui/use-debounced-value';
 import { useShallow } from 'zustand/react/shallow';
-import { areFiltersEqual } from '../list/list-params';
+import { areFiltersEqual, areFilterViewsEqual } from '../list/list-params';
 import { useListActions, useListState } from '../list/list-store';
 import { ActiveFilterChips, SuggestedFilterChips } from './filter-chips';
 import { FilterSheet } from './filter-sheet';
@@ -34,6 +34,7 @@ export function FilterBar({ rows }: { rows: readonly DomainRow[] | undefined }):
     COUNT_DEBOUNCE_MS,
   );
   const filter = useMemo(() => ({ ...fields, nameContains }), [fields, nameContains]);
+  const expiresWithinDays = useListState((state) => state.expiresWithinDays);
   const closeSheet = (): void => setOpenSheet(undefined);
 
   return (
@@ -44,7 +45,11 @@ export function FilterBar({ rows }: { rows: readonly DomainRow[] | undefined }):
           icon={SlidersHorizontal}
           onPress={() => setOpenSheet('filters')}
         />
-        <ActiveFilterChips filter={fields} onChangeFields={updateFilter} />
+        <ActiveFilterChips
+          filter={fields}
+          expiresWithinDays={expiresWithinDays}
+          onChangeFields={updateFilter}
+        />
         {!areFiltersEqual(filter, {}) && (
           <Chip
             label="Save filter"
@@ -54,7 +59,7 @@ export function FilterBar({ rows }: { rows: readonly DomainRow[] | undefined }):
           />
         )}
         {savedFilters?.map((saved) => {
-          const isSelected = areFiltersEqual(saved.filter, filter);
+          const isSelected = areFilterViewsEqual(saved, { filter, expiresWithinDays });
           return (
             <Chip
               key={saved.id}
@@ -62,7 +67,15 @@ export function FilterBar({ rows }: { rows: readonly DomainRow[] | undefined }):
               icon={Bookmark}
               selected={isSelected}
               onPress={() =>
-                updateView(isSelected ? { filter: {} } : { filter: saved.filter, sort: saved.sort })
+                updateView(
+                  isSelected
+                    ? { filter: {} }
+                    : {
+                        filter: saved.filter,
+                        sort: saved.sort,
+                        expiresWithinDays: saved.expiresWithinDays,
+                      },
+                )
               }
             />
           );
@@ -81,10 +94,12 @@ export function FilterBar({ rows }: { rows: readonly DomainRow[] | undefined }):
 function ListFilterSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { updateView } = useListActions();
   const currentFilter = useListState((state) => state.filter);
+  const isExpiryFixed = useListState((state) => state.expiresWithinDays === undefined);
   return (
     <FilterSheet
       filter={currentFilter}
-      onChange={(filter) => updateView({ filter })}
+      isExpiryFixed={isExpiryFixed}
+      onChange={(filter, expiryWindow) => updateView({ filter, ...expiryWindow })}
       onClose={onClose}
     />
   );

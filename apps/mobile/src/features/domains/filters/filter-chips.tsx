@@ -5,13 +5,14 @@ import type { ReactNode } from 'react';
 import { useCollectionNames } from '@/features/collections/collection-queries';
 import { Chip } from '@/ui/chip';
 import { EXPIRY_WARNING_DAYS } from '../describe-domain';
+import type { ExpiryWindow } from '../list/list-params';
 import { describeExpiryRange, getExpiryRange } from './expiry-range';
 import { FACETS, getSelectedValues, getValueLabel, type Facet } from './facets';
 import { OptionMenu } from './option-chips';
 import { useFacetOptions, type FilterControlProps } from './use-facet-options';
 
 interface FilterChipsProps extends Omit<FilterControlProps, 'onChange'> {
-  onChangeFields: (fields: DomainFilter) => void;
+  onChangeFields: (fields: DomainFilter, expiryWindow?: ExpiryWindow) => void;
 }
 
 const MENU_FACETS = FACETS.filter(
@@ -21,8 +22,9 @@ const MENU_FACETS = FACETS.filter(
 /** One removable chip for each field that is set, other than the name. */
 export function ActiveFilterChips({
   filter,
+  expiresWithinDays,
   onChangeFields,
-}: Omit<FilterChipsProps, 'rows'>): ReactNode {
+}: Omit<FilterChipsProps, 'rows'> & ExpiryWindow): ReactNode {
   const collectionNames = useCollectionNames();
   const chips = FACETS.flatMap((facet): { label: string; clearedFields: DomainFilter }[] => {
     const labels = getSelectedValues(facet, filter).map((value) =>
@@ -32,7 +34,7 @@ export function ActiveFilterChips({
     const prefix = facet.type === 'boolean' || facet.key === 'tld' ? '' : `${facet.title}: `;
     return [{ label: prefix + labels.join(', '), clearedFields: { [facet.key]: undefined } }];
   });
-  const expiryLabel = describeExpiryRange(filter);
+  const expiryLabel = describeExpiryRange(filter, expiresWithinDays);
   if (expiryLabel)
     chips.push({
       label: expiryLabel,
@@ -62,6 +64,7 @@ export function SuggestedFilterChips({
     {
       label: 'Expiring',
       fields: getExpiryRange(EXPIRY_WARNING_DAYS),
+      expiryWindow: { expiresWithinDays: EXPIRY_WARNING_DAYS },
       isSet: Boolean(filter.expiresBefore ?? filter.expiresAfter),
     },
     { label: 'For sale', fields: { forSale: true }, isSet: filter.forSale !== undefined },
@@ -69,11 +72,16 @@ export function SuggestedFilterChips({
   ].filter(({ isSet }) => !isSet);
   return (
     <>
-      {suggestions.map(({ label, fields }) => {
+      {suggestions.map(({ label, fields, expiryWindow }) => {
         const count = filterDomainRows(matchingRows, { status: filter.status, ...fields }).length;
         return (
           count > 0 && (
-            <Chip key={label} label={label} count={count} onPress={() => onChangeFields(fields)} />
+            <Chip
+              key={label}
+              label={label}
+              count={count}
+              onPress={() => onChangeFields(fields, expiryWindow)}
+            />
           )
         );
       })}

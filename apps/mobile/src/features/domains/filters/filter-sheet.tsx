@@ -1,4 +1,3 @@
-import type { DomainFilter } from '@domain-manager/core/domains/domain-filter';
 import { filterDomainRows } from '@domain-manager/core/domains/filter-domain-rows';
 import { formatCount } from '@domain-manager/core/text/format-count';
 import { Fragment, type ReactNode } from 'react';
@@ -9,19 +8,22 @@ import { Section } from '@/ui/section';
 import { Sheet } from '@/ui/sheet';
 import { areFiltersEqual } from '../list/list-params';
 import { useReplica } from '../replica/use-replica';
-import { ExpirySection } from './expiry-section';
+import { ExpirySection, type ExpirySectionProps } from './expiry-section';
 import { FACETS, type Facet } from './facets';
 import { OptionChips } from './option-chips';
 import { useFacetOptions, type FilterControlProps } from './use-facet-options';
 
-interface FilterSheetProps {
-  filter: DomainFilter;
-  onChange: (filter: DomainFilter) => void;
+interface FilterSheetProps extends Omit<ExpirySectionProps, 'rows'> {
   onClose: () => void;
 }
 
 /** Every filter field, with the number of names that each option would match. Changes apply at once. */
-export function FilterSheet({ filter, onChange, onClose }: FilterSheetProps): ReactNode {
+export function FilterSheet({
+  filter,
+  isExpiryFixed,
+  onChange,
+  onClose,
+}: FilterSheetProps): ReactNode {
   const { rows, syncQuery } = useReplica();
   return (
     <Sheet
@@ -54,7 +56,12 @@ export function FilterSheet({ filter, onChange, onClose }: FilterSheetProps): Re
             <Fragment key={facet.key}>
               <FacetSection facet={facet} rows={rows} filter={filter} onChange={onChange} />
               {facet.key === 'status' && (
-                <ExpirySection rows={rows} filter={filter} onChange={onChange} />
+                <ExpirySection
+                  rows={rows}
+                  filter={filter}
+                  isExpiryFixed={isExpiryFixed}
+                  onChange={onChange}
+                />
               )}
             </Fragment>
           ))

@@ -19,6 +19,7 @@ import { useSavedFiltersQuery } from './saved-filter-queries';
 export function SavedFiltersSheet({ onClose }: { onClose: () => void }): ReactNode {
   const filter = useListState((state) => state.filter);
   const sort = useListState((state) => state.sort);
+  const expiresWithinDays = useListState((state) => state.expiresWithinDays);
   const query = useSavedFiltersQuery();
   const saveFilter = useApiMutation({
     mutationFn: (body: z.output<typeof savedFilterSchema>) =>
@@ -35,7 +36,7 @@ export function SavedFiltersSheet({ onClose }: { onClose: () => void }): ReactNo
   const form = useSchemaForm({
     schema: savedFilterSchema,
     defaultValues: { name: '' },
-    toInput: ({ name }) => ({ name, filter, sort }),
+    toInput: ({ name }) => ({ name, filter, sort, expiresWithinDays }),
     onSubmit: (body) => saveFilter.mutateAsync(body),
   });
   return (

@@ -1,8 +1,9 @@
 import type { DomainFilter } from '@domain-manager/core/domains/domain-filter';
 import type { DomainRow } from '@domain-manager/core/domains/domain-row';
+import { applyExpiryWindow } from '@domain-manager/core/domains/expiry-window';
 import { createContext, use } from 'react';
 import { createStore, useStore, type StoreApi } from 'zustand';
-import { areFiltersEqual, type ListView } from './list-params';
+import { areFiltersEqual, type ExpiryWindow, type ListView } from './list-params';
 
 interface Selection {
   /** True while a phone shows checkboxes. */
@@ -16,8 +17,11 @@ interface Selection {
 }
 
 interface ListActions {
+  /** A change of `filter.expiresBefore` clears `expiresWithinDays`, unless `view` sets it. */
   updateView(view: Partial<ListView>): void;
-  updateFilter(fields: DomainFilter): void;
+  updateFilter(fields: DomainFilter, expiryWindow?: ExpiryWindow): void;
+  /** Recomputes a derived `expiresBefore`, unless the filter is the selection. */
+  refreshExpiryBound(): void;
   setActiveName(name: string | undefined): void;
   startSelecting(): void;
   /** With `isRange`, gives every row of `rows` from the anchor to `name` the new state of `name`. */
@@ -59,14 +63,28 @@ export function createListStore(initialView: ListView): StoreApi<ListState> {
     activeName: initialView.openName,
     actions: {
       updateView(view) {
-        const { filter, isAllSelected } = get();
+        const state = get();
+        const filter = applyExpiryWindow(
+          view.filter ?? state.filter,
+          view.expiresWithinDays,
+          new Date(),
+        );
         set({
+          ...(filter.expiresBefore !== state.filter.expiresBefore && {
+            expiresWithinDays: undefined,
+          }),
           ...view,
-          isAllSelected: isAllSelected && areFiltersEqual(filter, view.filter ?? filter),
+          filter,
+          isAllSelected: state.isAllSelected && areFiltersEqual(state.filter, filter),
         });
       },
-      updateFilter: (fields) =>
-        get().actions.updateView({ filter: { ...get().filter, ...fields } }),
+      updateFilter: (fields, expiryWindow) =>
+        get().actions.updateView({ filter: { ...get().filter, ...fields }, ...expiryWindow }),
+      refreshExpiryBound() {
+        const state = get();
+        const filter = applyExpiryWindow(state.filter, state.expiresWithinDays, new Date());
+        if (!state.isAllSelected && !areFiltersEqual(state.filter, filter)) set({ filter });
+      },
       setActiveName: (activeName) => set({ activeName }),
       startSelecting: () => set({ isSelecting: true }),
       toggleRow(name, rows, isRange = false) {

@@ -6,6 +6,7 @@ import { createListStore, type ListState } from './list-store';
 
 /** A URL update re-renders every navigator, so it stays off the path from keystroke to paint. */
 const URL_DEBOUNCE_MS = 250;
+const EXPIRY_REFRESH_INTERVAL_MS = 60_000;
 
 /** Creates the screen's store and keeps its view equal to the route's parameters, in both directions. */
 export function useRouteListStore(): StoreApi<ListState> {
@@ -39,6 +40,14 @@ export function useRouteListStore(): StoreApi<ListState> {
       clearTimeout(timer);
     };
   }, [navigation, store]);
+
+  useEffect(() => {
+    const timer = setInterval(
+      () => store.getState().actions.refreshExpiryBound(),
+      EXPIRY_REFRESH_INTERVAL_MS,
+    );
+    return () => clearInterval(timer);
+  }, [store]);
 
   return store;
 }
