@@ -1,4 +1,5 @@
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { sql } from 'kysely';
+import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import {
   listTrackedName,
   putListing,
@@ -7,6 +8,7 @@ import {
 import { readDomain, watchPayments } from '../../../../../../test/support/lifecycle';
 import { createMarketDriver } from '../../../../../../test/support/market';
 import { startTestServer } from '../../../../../../test/support/test-server';
+import { settleExternalSale } from './settle-external-sale';
 
 const HELD_BALANCES = { gateway_cash: 50000, customer_prepayments: -50000 };
 let server;
@@ -132,6 +134,40 @@ test.each([
     expect(await market.getLedgerBalances(name)).toEqual({});
   },
 );
+
+test('refunds an appeal that is won while the chargeback is being applied', async () => {
+  const { seller, name, payment } = await sellTrackedName('concurrent-appeal.com');
+  const gateway = server.fakes.paymentGateway;
+  const disputeRef = await gateway.openDispute(payment.paymentRef);
+  await gateway.closeDispute(disputeRef, 'lost');
+  await server.waitForTasks();
+  const { id: saleId, status } = await readSale(seller);
+  expect(status).toBe('paid');
+  const waitForBlockedQueries = (queryCount) =>
+    vi.waitFor(async () => {
+      const rows = await server.queryRows(
+        `SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`,
+      );
+      expect(rows).toHaveLength(queryCount);
+    }, 20_000);
+
+  const { settlement } = await server.context.database.runAsSystem(async (transaction) => {
+    // Blocks `settleExternalSale` between its read of the payment and its commit.
+    await sql`SELECT FROM users WHERE id = ${seller.userId} FOR UPDATE`.execute(transaction);
+    const settlement = settleExternalSale(server.context, { saleId });
+    await waitForBlockedQueries(1);
+    await gateway.closeDispute(disputeRef, 'won');
+    await waitForBlockedQueries(2);
+    return { settlement };
+  });
+  await settlement;
+  expect(await market.getLedgerBalances(name)).toEqual({});
+  expect(
+    await server.queryRows('SELECT amount_minor, status FROM refunds WHERE payment_id = $1', [
+      payment.id,
+    ]),
+  ).toEqual([{ amountMinor: 50000, status: 'succeeded' }]);
+});
 
 test.each([
   ['no-record', ({ dnsResolver }, name) => dnsResolver.setAnswers(name, {})],

@@ -4,7 +4,7 @@ import type { Transaction } from '../../../infrastructure/database/database';
 import type { Domain } from '../../domains/domain';
 import { findDepartureRestrictions } from '../../domains/find-departure-restrictions';
 import { findDomainsByName, lockDomains } from '../../domains/read-domains';
-import { getPayment } from '../../payments/payment-rows';
+import { lockPayment } from '../../payments/payment-rows';
 import { cancelPayments } from '../../payments/request-payment';
 import { deliverSale } from '../deliver-sale';
 import { addThreadNotice, notifyBuyer, notifySeller } from '../sale-messages';
@@ -54,17 +54,19 @@ export function settleExternalSale(context: Context, { saleId }: SalePayload): P
   return context.database.runAsSystem(async (transaction) => {
     const sale = await lockSale(transaction, saleId);
     if (sale.status !== 'paid' || !sale.deliveryDueAt) return;
-    const payment = await getPayment(transaction, sale.paymentId);
-    if (payment.disputeStatus === 'lost') {
-      await offsetLostDispute(context, transaction, sale, payment);
-      return endSale(context, transaction, sale, 'charged_back');
-    }
-
     const rows = await findDomainsByName(transaction, sale.userId, [sale.name]);
     const [domain] = await lockDomains(
       transaction,
       rows.map(({ id }) => id),
     );
+    // The lock delays an appeal until its task can find the `charged_back` sale. The lock order is
+    // that of `deliverSale`: sale, domain, payment.
+    const payment = await lockPayment(transaction, sale.paymentId);
+    if (payment.disputeStatus === 'lost') {
+      await offsetLostDispute(context, transaction, sale, payment);
+      return endSale(context, transaction, sale, 'charged_back');
+    }
+
     const state = domain && (await getDeliveryState(context, transaction, domain));
     if (domain && state === 'ready') {
       await releaseSaleReservation(transaction, sale);
