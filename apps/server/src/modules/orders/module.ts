@@ -1,4 +1,5 @@
 import type { ServerModule } from '../../infrastructure/server-module';
+import { REPAYMENT_PURPOSE } from '../payments/payment-rows';
 import { paymentListeners, refundOrderItemsTask } from '../payments/tasks';
 import { handleSaleDisputeTask } from '../sales/tasks';
 import { transferCancellationHooks } from '../transfers/incoming/cancel-transfer';
@@ -6,7 +7,6 @@ import { ordersDeletionHook } from './account-deletion';
 import { registerCartRoutes } from './cart-routes';
 import { deleteTransferCartItems } from './cart-rows';
 import { registerRepaymentRoutes } from './disputes/repayment-routes';
-import { REPAYMENT_PURPOSE } from './disputes/repayments';
 import { handleRepayment } from './disputes/sync-order-dispute';
 import { fulfilBatch } from './fulfil-batch';
 import { handleOrderPayment } from './handle-order-payment';

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import type { Context } from '../../infrastructure/context';
 import type { Transaction } from '../../infrastructure/database/database';
 import { postLedgerEntries, reverseLedgerEntry, type LedgerEntry } from './ledger';
-import type { Payment } from './payment-rows';
+import { REPAYMENT_PURPOSE, type Payment } from './payment-rows';
 import { retryFailedRefunds } from './request-refund';
 
 // The gateway refuses to refund a payment whose dispute is open or lost. `payment` must be locked.
@@ -24,13 +24,16 @@ function createOffsetEntries(
 
 /**
  * Settles the payment's failed refunds if they are covered by the part of its lost disputes that no
- * sale or earlier refund has absorbed. Returns whether any was settled.
+ * sale, earlier refund or repayment has absorbed. Returns whether any was settled.
  */
 export async function offsetFailedRefunds(
   context: Context,
   transaction: Transaction,
   payment: Payment,
 ): Promise<boolean> {
+  const paymentIds = sql`
+    SELECT ${payment.id}::uuid UNION ALL SELECT id FROM payments
+    WHERE reference_id = ${payment.referenceId} AND purpose = ${REPAYMENT_PURPOSE} AND purpose <> ${payment.purpose}`;
   const refunds = await transaction
     .updateTable('refunds')
     .set({ status: 'succeeded', chargedBack: true })
@@ -39,7 +42,7 @@ export async function offsetFailedRefunds(
       sql<boolean>`
         (SELECT sum(amount_minor) FROM refunds WHERE payment_id = ${payment.id} AND status = 'failed')
         <= (SELECT sum(CASE debit_account WHEN 'dispute_losses' THEN amount_minor ELSE -amount_minor END)
-          FROM ledger_entries WHERE payment_id = ${payment.id} AND 'dispute_losses' IN (debit_account, credit_account)
+          FROM ledger_entries WHERE payment_id IN (${paymentIds}) AND 'dispute_losses' IN (debit_account, credit_account)
           HAVING EXISTS (SELECT FROM disputes WHERE payment_id = ${payment.id} AND status = 'lost'))`,
     )
     .returning(['id', 'amountMinor'])

@@ -8,6 +8,9 @@ import { paymentListeners } from './tasks';
 
 export type Payment = Omit<Selectable<Payments>, 'card'> & { card: SavedCard | null };
 
+/** The `purpose` of a payment that replaces an order's charged-back one. They share `referenceId`. */
+export const REPAYMENT_PURPOSE = 'order_repayment';
+
 export interface PaymentRequest extends Money {
   /** Selects the `paymentListeners` that are notified. */
   purpose: string;

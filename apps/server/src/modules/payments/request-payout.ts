@@ -32,6 +32,20 @@ export async function requestPayout(
   if (payout) await syncPayoutTask.enqueue(transaction, { payoutId: payout.id });
 }
 
+/** Whether the seller may still hold a payout from `paymentId` that is to be reversed. */
+export async function hasPendingReversal(
+  transaction: Transaction,
+  { userId, paymentId }: Pick<PayoutIntent, 'userId' | 'paymentId'>,
+): Promise<boolean> {
+  const payout = await transaction
+    .selectFrom('payouts')
+    .select('id')
+    .where((builder) => builder.and({ userId, paymentId, reversalRequested: true }))
+    .where('status', 'in', ['requested', 'paid'])
+    .executeTakeFirst();
+  return payout !== undefined;
+}
+
 /** Cancels the payout with `key` if it was never sent, and otherwise reverses it. */
 export async function requestPayoutReversal(transaction: Transaction, key: string): Promise<void> {
   const payout = await transaction

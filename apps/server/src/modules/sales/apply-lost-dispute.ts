@@ -5,6 +5,7 @@ import { isDelivered } from '@domain-manager/core/sales/sale-status';
 import type { Context } from '../../infrastructure/context';
 import type { Transaction } from '../../infrastructure/database/database';
 import { postLedgerEntries } from '../payments/ledger';
+import { getPayment, notifyPaymentListeners } from '../payments/payment-rows';
 import { requestRefund } from '../payments/request-refund';
 import { moveToSeller } from './move-sold-name';
 import { recordCashFlow } from './record-cash-flow';
@@ -48,6 +49,9 @@ export async function applyLostDispute(
   await postLedgerEntries(context, transaction, [
     createRecoveryEntry(sale, salePayment, 'remainder', rest.amountMinor),
   ]);
+  // A cart's order deducts `chargedBackMinor` from what its payer owes.
+  if (sale.orderItemId)
+    await notifyPaymentListeners(context, transaction, await getPayment(transaction, paymentId));
 
   const title = `A payment for ${toDisplayName(sale.name)} was reversed`;
   const formatAmount = (minor: number): string => formatMoney(minor, sale.currency);

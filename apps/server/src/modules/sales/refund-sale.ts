@@ -76,6 +76,13 @@ async function refundSale(context: Context, transaction: Transaction, sale: Sale
     if (chargedBackMinor > 0) await requestRefund(context, transaction, refund);
     else await refundBuyer(context, transaction, sale, refund);
   }
+  // The seller no longer has a claim to what a dispute took, also from a `reversed` payment.
+  await transaction
+    .updateTable('salePayments')
+    .set({ appealBeneficiary: 'buyer' })
+    .where((builder) => builder.and({ userId: sale.userId, saleId: sale.id }))
+    .where('chargedBackMinor', '>', 0)
+    .execute();
   await updateSale(transaction, sale, { status: 'refunded', refundRequestedAt: null });
 
   const amountMinor = sumBy(salePayments, (salePayment) => salePayment.amountMinor);

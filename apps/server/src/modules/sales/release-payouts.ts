@@ -1,6 +1,6 @@
 import type { Context } from '../../infrastructure/context';
 import type { Transaction } from '../../infrastructure/database/database';
-import { requestPayout } from '../payments/request-payout';
+import { hasPendingReversal, requestPayout } from '../payments/request-payout';
 import { hasUnresolvedDispute, listSalePayments } from './sale-payments';
 import { lockSale, publishSaleEvent } from './sale-rows';
 
@@ -14,6 +14,8 @@ async function releaseSalePayouts(
   if (salePayments.some(hasUnresolvedDispute)) return;
   for (const { id, status, payoutDueAt, paymentId, amountMinor, feeMinor } of salePayments) {
     if (status !== 'held' || payoutDueAt > context.clock.now()) continue;
+    // A reinstated payment's payout replaces an earlier one, so the seller must not hold both.
+    if (await hasPendingReversal(transaction, { userId: sale.userId, paymentId })) continue;
     await transaction
       .updateTable('salePayments')
       .set({ status: 'released' })

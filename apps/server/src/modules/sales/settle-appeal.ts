@@ -15,6 +15,16 @@ import {
 } from './sale-payments';
 import type { Sale } from './sale-rows';
 
+/** Whether the undisputed rest was refunded, by `applyLostDispute` or `refundSale`. */
+async function hasPartialRefund(transaction: Transaction, { id }: SalePayment): Promise<boolean> {
+  const refund = await transaction
+    .selectFrom('refunds')
+    .select('id')
+    .where('key', 'in', [`sale-remainder:${id}`, `sale-refund:${id}`])
+    .executeTakeFirst();
+  return refund !== undefined;
+}
+
 /** Passes the money of a lost dispute that was won on appeal to the side that lacks the name. */
 export async function settleAppeal(
   context: Context,
@@ -48,9 +58,12 @@ export async function settleAppeal(
     const body = `The buyer's bank changed its decision, so we are paying out ${formatMoney(amountMinor - feeMinor, currency)} to you.`;
     return notifySeller(context, transaction, sale, { title, body });
   }
-  const body = `Your bank changed its decision after the name went back to the seller, so we are refunding ${formatMoney(amountMinor, currency)}.`;
+  const outcome =
+    sale.status === 'refunded' ? 'the sale was refunded' : 'the name went back to the seller';
+  const body = `Your bank changed its decision after ${outcome}, so we are refunding ${formatMoney(amountMinor, currency)}.`;
   const refund = { key: `sale-appeal:${id}`, paymentId, amountMinor, reason: body };
-  if (amountMinor < salePayment.amountMinor) await requestRefund(context, transaction, refund);
+  if (await hasPartialRefund(transaction, salePayment))
+    await requestRefund(context, transaction, refund);
   else await refundBuyer(context, transaction, sale, refund);
   await notifyBuyer(context, transaction, sale, { title, body });
 }

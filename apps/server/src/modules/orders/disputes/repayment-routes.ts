@@ -5,11 +5,11 @@ import { ProblemError } from '../../../infrastructure/http/problem';
 import { idParamsSchema } from '../../../infrastructure/http/route-schemas';
 import { consumeRateLimit } from '../../../infrastructure/rate-limit';
 import { BUYER_ACTION_LIMIT } from '../../inquiries/rate-limits';
+import { REPAYMENT_PURPOSE } from '../../payments/payment-rows';
 import { resolveReturnUrl } from '../../payments/return-urls';
 import { startCheckout } from '../../payments/start-checkout';
 import { getPaymentMethod } from '../../sales/checkout/checkout';
 import { getOrderDetail } from '../read-orders';
-import { REPAYMENT_PURPOSE } from './repayments';
 
 export function registerRepaymentRoutes(api: Api, context: Context): void {
   api.post(

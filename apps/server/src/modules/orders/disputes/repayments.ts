@@ -2,12 +2,10 @@ import { sql } from 'kysely';
 import type { Context } from '../../../infrastructure/context';
 import type { Transaction } from '../../../infrastructure/database/database';
 import { postLedgerEntries, reverseLedgerEntry, type LedgerEntry } from '../../payments/ledger';
-import { isDisputed, type Payment } from '../../payments/payment-rows';
+import { isDisputed, REPAYMENT_PURPOSE, type Payment } from '../../payments/payment-rows';
 import { cancelPayments, requestCapture } from '../../payments/request-payment';
 import { isConfirmed, listPayments } from '../../sales/payment-attempts';
 import type { Order } from '../order-rows';
-
-export const REPAYMENT_PURPOSE = 'order_repayment';
 
 /** Returns the price of the order's delivered items, other than marketplace purchases. */
 export async function getDeliveredTotal(

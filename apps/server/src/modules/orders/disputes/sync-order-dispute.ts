@@ -6,7 +6,7 @@ import { publishUserEvent } from '../../../infrastructure/events';
 import { selectListedDomains } from '../../domains/read-domains';
 import { syncFreezes } from '../../domains/sync-freezes';
 import { createNotifications } from '../../notifications/create-notifications';
-import { getLostAmount, getPayment } from '../../payments/payment-rows';
+import { getPayment, LOST_MINOR } from '../../payments/payment-rows';
 import { cancelPayments } from '../../payments/request-payment';
 import { lockOrder, type Order } from '../order-rows';
 import { getAmountOwed, getDeliveredTotal, settleRepayments } from './repayments';
@@ -60,14 +60,31 @@ async function notifyPayer(
   ]);
 }
 
-/** Returns what lost disputes took, less the refunds that they replaced. */
-async function getChargedBackAmount(transaction: Transaction, paymentId: string): Promise<number> {
-  const { replacedMinor } = await transaction
-    .selectFrom('refunds')
-    .select(sql<number>`coalesce(sum(amount_minor), 0)::bigint`.as('replacedMinor'))
-    .where((builder) => builder.and({ paymentId, chargedBack: true }))
+/**
+ * Returns what lost disputes took, less the refunds that they replaced and the part that marketplace
+ * sales absorbed, and whether that leaves the order paid for.
+ */
+async function getDisputeLoss(
+  transaction: Transaction,
+  { id, paymentId }: Order,
+): Promise<{ chargedBackMinor: number; isCovered: boolean }> {
+  const { lostMinor, replacedMinor, absorbedMinor, hasOtherItems } = await transaction
+    .selectFrom('payments')
+    .select([
+      LOST_MINOR.as('lostMinor'),
+      sql<number>`(SELECT coalesce(sum(amount_minor), 0)::bigint FROM refunds
+        WHERE payment_id = payments.id AND charged_back)`.as('replacedMinor'),
+      sql<number>`(SELECT coalesce(sum(charged_back_minor), 0)::bigint FROM sale_payments
+        WHERE payment_id = payments.id)`.as('absorbedMinor'),
+      sql<boolean>`EXISTS (SELECT FROM order_items WHERE order_id = ${id}
+        AND kind <> 'market_buy' AND status IN ('pending', 'delivered'))`.as('hasOtherItems'),
+    ])
+    .where('id', '=', paymentId)
     .executeTakeFirstOrThrow();
-  return (await getLostAmount(transaction, paymentId)) - replacedMinor;
+  const chargedBackMinor = Math.max(0, lostMinor - replacedMinor - absorbedMinor);
+  // An order of only marketplace purchases stays `lost`. Any other would be frozen with nothing to pay.
+  const isCovered = hasOtherItems ? chargedBackMinor === 0 : lostMinor <= replacedMinor;
+  return { chargedBackMinor, isCovered };
 }
 
 /** Brings a locked order and its names in line with its payment's dispute and any repayment. */
@@ -77,10 +94,9 @@ export async function syncOrderDispute(
   previous: Order,
 ): Promise<void> {
   const payment = await getPayment(transaction, previous.paymentId);
-  const chargedBackMinor = await getChargedBackAmount(transaction, payment.id);
-  // A loss that only replaced a refund leaves the delivered items paid for.
+  const { chargedBackMinor, isCovered } = await getDisputeLoss(transaction, previous);
   const paymentStatus =
-    payment.disputeStatus === 'lost' && chargedBackMinor <= 0 ? 'won' : payment.disputeStatus;
+    payment.disputeStatus === 'lost' && isCovered ? 'won' : payment.disputeStatus;
   const isRepaid = await settleRepayments(context, transaction, previous, paymentStatus === 'lost');
   const disputeStatus = isRepaid ? 'repaid' : paymentStatus;
   const hasNewStatus = disputeStatus !== previous.disputeStatus;
