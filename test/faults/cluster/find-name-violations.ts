@@ -31,7 +31,9 @@ async function readSales({ queryRows }) {
       SELECT sales.name, is_kept,
         CASE WHEN is_kept THEN coalesce(buyer_user_id, escrow.user_id) ELSE sales.user_id END AS user_id,
         ARRAY(SELECT payment_ref FROM sale_payments AS earning JOIN payments ON payments.id = earning.payment_id
-          WHERE is_kept AND (earning.user_id, sale_id) = (sales.user_id, sales.id)) AS payment_refs
+          WHERE is_kept AND (earning.user_id, sale_id) = (sales.user_id, sales.id)
+            -- A partial loss that only the cart's other items absorbed does not freeze the purchase.
+            AND (dispute_status IS DISTINCT FROM 'lost' OR charged_back_minor > 0)) AS payment_refs
       FROM sales JOIN domains AS escrow ON escrow.id = delivered_domain_id,
         LATERAL (SELECT sales.status IN ('completed', 'leasing') AS is_kept) AS outcome
       ORDER BY delivered_at`),

@@ -46,10 +46,11 @@ export async function findViolations(cluster, accounts, acknowledged) {
     `SELECT data FROM fakes.gateway_objects WHERE type = 'dispute'`,
   );
   const disputeStatusByRef = new Map(disputes.map(({ data }) => [data.paymentRef, data.status]));
+  const lostDisputes = disputes.map(({ data }) => data).filter(({ status }) => status === 'lost');
   return [
     ...(await findUnfinishedWork(cluster)),
     ...(await findNameViolations(cluster, accounts, disputeStatusByRef)),
-    ...(await findPaymentViolations(cluster, disputeStatusByRef)),
+    ...(await findPaymentViolations(cluster, lostDisputes)),
     ...(await findRequestViolations(cluster, acknowledged)),
   ];
 }

@@ -75,19 +75,20 @@ export async function leaseName(input) {
   await claimMailedNames(input);
 }
 
-/** A bank decides the oldest open dispute, or disputes a recent payment. */
+/** A bank decides the oldest open dispute, or disputes all or part of a recent payment. */
 export async function disputePayment({ cluster, random, disputes }) {
   const { paymentGateway } = cluster.fakes;
   if (disputes.openRefs.length > 0 && random.getFraction() < 0.45)
     return paymentGateway.closeDispute(disputes.openRefs.shift(), random.pickItem(['won', 'lost']));
   const payments = await cluster.queryRows(
-    `SELECT payment_ref FROM payments WHERE status = 'succeeded' AND (purpose = 'order') = $1
+    `SELECT payment_ref, amount_minor FROM payments WHERE status = 'succeeded' AND (purpose = 'order') = $1
      ORDER BY succeeded_at DESC LIMIT 20`,
     [random.getFraction() < 0.4],
   );
-  const paymentRef = random.pickItem(payments)?.paymentRef;
+  const { paymentRef, amountMinor } = random.pickItem(payments) ?? {};
   if (!paymentRef || disputes.paymentRefs.has(paymentRef))
     throw new RefusalError('no_undisputed_payment');
   disputes.paymentRefs.add(paymentRef);
-  disputes.openRefs.push(await paymentGateway.openDispute(paymentRef));
+  const disputedMinor = random.pickItem([amountMinor, random.getInteger(1, amountMinor - 1)]);
+  disputes.openRefs.push(await paymentGateway.openDispute(paymentRef, disputedMinor));
 }

@@ -8,7 +8,8 @@ export async function summarizeRun(cluster, outcomes) {
     SELECT concat_ws(' ', source, kind, item.status) AS result FROM order_items AS item JOIN orders ON orders.id = order_id
     UNION ALL SELECT CASE WHEN lease_month_count IS NULL THEN 'sale ' ELSE 'lease ' END || status FROM sales
     UNION ALL SELECT concat_ws(' ', 'transfer', direction, status) FROM transfers
-    UNION ALL SELECT 'dispute ' || status FROM disputes
+    UNION ALL SELECT CASE WHEN disputes.amount_minor < payments.amount_minor THEN 'partial ' ELSE '' END
+      || 'dispute ' || disputes.status FROM disputes JOIN payments ON payments.id = payment_id
     UNION ALL SELECT 'custody renewal ' || status FROM custody_renewals
     UNION ALL SELECT 'correction from the registry' FROM notifications WHERE title LIKE 'We corrected %'
     UNION ALL SELECT 'payout ' || status FROM payouts
